@@ -1,0 +1,83 @@
+"""Keyset pagination. A cursor holds the sort values of a page's last row."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from datetime import date, datetime
+from decimal import Decimal
+from functools import cache
+from typing import Annotated, Any, Generic, TypeVar
+
+from pydantic import Field, StringConstraints, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import ColumnElement, Row, Select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from tranche.core.errors import InvalidFieldError
+from tranche.core.money import SignedMoney
+from tranche.core.schemas import Date, RequestModel, ResponseModel, Timestamp
+
+ItemT = TypeVar("ItemT")
+SortColumn = InstrumentedAttribute[Any] | ColumnElement[Any]
+
+# A client can alter a cursor, so its values get the limits of their SQL types.
+CURSOR_VALUE_TYPES: dict[type, Any] = {
+    str: Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")],
+    int: Annotated[int, Field(ge=-(2**31), lt=2**31)],
+    date: Date,
+    datetime: Timestamp,
+    Decimal: SignedMoney,
+}
+
+
+class PageQuery(RequestModel):
+    cursor: str | None = Field(default=None, max_length=2000)
+    limit: int = Field(default=30, ge=1, le=100)
+
+
+class Page(ResponseModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@cache
+def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
+    item_types = tuple(CURSOR_VALUE_TYPES.get(item, item) for item in value_types)
+    return TypeAdapter(tuple[item_types])  # type: ignore[valid-type]
+
+
+def encode_cursor(row: Row[Any], sort_columns: Sequence[SortColumn]) -> str:
+    values = [getattr(row, str(column.key)) for column in sort_columns]
+    return urlsafe_b64encode(to_json(values)).decode()
+
+
+def decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> tuple[Any, ...]:
+    value_types: tuple[type, ...] = tuple(column.type.python_type for column in sort_columns)
+    adapter = get_cursor_adapter(value_types)
+    try:
+        return adapter.validate_json(urlsafe_b64decode(cursor))
+    except ValueError:
+        raise InvalidFieldError(
+            "cursor", "invalid_cursor", "Expected the nextCursor of an earlier page"
+        ) from None
+
+
+async def fetch_page(
+    session: AsyncSession,
+    statement: Select[*tuple[Any, ...]],
+    query: PageQuery,
+    item_model: type[ItemT],
+    sort_columns: Sequence[SortColumn],
+    *,
+    descending: bool,
+) -> Page[ItemT]:
+    """Run `statement` for one page. It must select `sort_columns`, which end in a unique one."""
+    if query.cursor:
+        sort_key, last_key = tuple_(*sort_columns), decode_cursor(query.cursor, sort_columns)
+        statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
+    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
+    rows = (await session.execute(statement.order_by(*ordering).limit(query.limit + 1))).all()
+    page_rows = rows[: query.limit]
+    next_cursor = encode_cursor(page_rows[-1], sort_columns) if len(rows) > query.limit else None
+    page_model = Page[item_model]  # type: ignore[valid-type]
+    return page_model.model_validate({"items": page_rows, "next_cursor": next_cursor})

@@ -1,0 +1,93 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tranche.core.models import (
+    EnumText,
+    WorkspaceRecord,
+    WorkspaceRow,
+    build_enum_check,
+    build_foreign_key,
+)
+
+
+class DealStatus(StrEnum):
+    NEW = "new"
+    IN_REVIEW = "in_review"
+    APPROVED = "approved"
+    DECLINED = "declined"
+    OFFERED = "offered"
+    CONTRACTS_OUT = "contracts_out"
+    FUNDED = "funded"
+    CLOSED = "closed"
+
+
+APPROVED_STATUSES = frozenset(
+    {DealStatus.APPROVED, DealStatus.OFFERED, DealStatus.CONTRACTS_OUT, DealStatus.FUNDED}
+)
+
+
+class Deal(WorkspaceRecord):
+    __tablename__ = "deals"
+    __table_args__ = (
+        build_foreign_key("broker_id", "brokers"),
+        build_foreign_key("assignee_id", "users"),
+        build_enum_check("status", DealStatus),
+        CheckConstraint("amount_requested > 0", name="amount_requested"),
+        Index(None, "workspace_id", "updated_at", "id"),
+        Index(None, "workspace_id", "status", "updated_at", "id"),
+        Index(None, "workspace_id", "broker_id", "updated_at", "id"),
+        Index(None, "workspace_id", "assignee_id", "updated_at", "id"),
+        Index(None, "workspace_id", "created_at"),
+    )
+
+    merchant_name: Mapped[str]
+    merchant_phone: Mapped[str | None]
+    search_text: Mapped[str]
+    broker_id: Mapped[UUID]
+    assignee_id: Mapped[UUID | None]
+    amount_requested: Mapped[Decimal]
+    status: Mapped[DealStatus] = mapped_column(EnumText(DealStatus))
+    status_changed_at: Mapped[datetime]
+    """When the deal entered its current status."""
+    approved_at: Mapped[datetime | None]
+    """When the deal first entered one of APPROVED_STATUSES."""
+    declined_at: Mapped[datetime | None]
+    """When the deal was first declined."""
+    has_funding: Mapped[bool] = mapped_column(default=False)
+    """Lets a role that cannot read funding rows apply the status rules of a funded deal."""
+    created_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
+
+
+class StatusChange(WorkspaceRecord):
+    __tablename__ = "status_changes"
+    __table_args__ = (
+        build_foreign_key("deal_id", "deals"),
+        build_foreign_key("actor_id", "users"),
+        build_enum_check("previous_status", DealStatus),
+        build_enum_check("status", DealStatus),
+        Index(None, "workspace_id", "deal_id", "changed_at"),
+        Index(None, "workspace_id", "changed_at"),
+    )
+
+    deal_id: Mapped[UUID]
+    actor_id: Mapped[UUID]
+    previous_status: Mapped[DealStatus] = mapped_column(EnumText(DealStatus))
+    status: Mapped[DealStatus] = mapped_column(EnumText(DealStatus))
+    reason: Mapped[str | None]
+    changed_at: Mapped[datetime]
+
+
+class DealParticipant(WorkspaceRow):
+    """A user who took part in a deal. The current assignee takes part without a row."""
+
+    __tablename__ = "deal_participants"
+    __table_args__ = (build_foreign_key("deal_id", "deals"), build_foreign_key("user_id", "users"))
+
+    deal_id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)

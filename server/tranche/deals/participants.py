@@ -1,0 +1,26 @@
+"""The users who hear about a deal."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tranche.deals.models import Deal, DealParticipant
+
+
+async def add_participants(session: AsyncSession, deal: Deal, user_ids: Collection[UUID]) -> None:
+    rows = [
+        {"workspace_id": deal.workspace_id, "deal_id": deal.id, "user_id": user_id}
+        for user_id in sorted(user_ids)
+    ]
+    if rows:
+        await session.execute(insert(DealParticipant).values(rows).on_conflict_do_nothing())
+
+
+async def get_participant_ids(session: AsyncSession, deal: Deal) -> set[UUID]:
+    user_ids = await session.scalars(
+        select(DealParticipant.user_id).where(DealParticipant.deal_id == deal.id)
+    )
+    return {*user_ids, deal.assignee_id} if deal.assignee_id else set(user_ids)

@@ -1,0 +1,8 @@
+"""Create the search and list indexes."""
+
+revision = "0009"
+down_revision = "0008"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,48 @@
+"""The worker process: `celery -A tranche.worker worker --beat`."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+
+from tranche.auth.rate_limits import delete_expired_events
+from tranche.core.database import Database, open_database
+from tranche.core.model_registry import import_models
+from tranche.core.outbox import DELIVER_MAIL_TASK, deliver_due_messages
+from tranche.core.settings import Settings, load_settings
+from tranche.core.task_queue import create_task_queue
+
+import_models()
+settings = load_settings(Settings)
+app = create_task_queue(settings.celery_broker_url)
+
+
+def run_with_database(job: Callable[[Database], Awaitable[None]]) -> None:
+    async def run_job() -> None:
+        async with open_database(settings.database_url) as database:
+            await job(database)
+
+    asyncio.run(run_job())
+
+
+@app.task(name=DELIVER_MAIL_TASK)
+def deliver_mail() -> None:
+    run_with_database(lambda database: deliver_due_messages(database, settings))
+
+
+@app.task(name="tranche.delete_expired_rows")
+def delete_expired_rows() -> None:
+    async def delete_rows(database: Database) -> None:
+        async with database.begin_as_owner() as session:
+            await delete_expired_events(session)
+
+    run_with_database(delete_rows)
+
+
+def schedule_task(task_name: str, interval_seconds: int) -> None:
+    # An occurrence expires when the next is due, so that an outage leaves no backlog.
+    app.add_periodic_task(
+        interval_seconds, app.signature(task_name), name=task_name, expires=interval_seconds
+    )
+
+
+schedule_task(deliver_mail.name, 10)
+schedule_task(delete_expired_rows.name, 3600)
