@@ -1,0 +1,37 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const MARK_BACKGROUND = '#2D3E8A';
+
+const config: ExpoConfig = {
+  name: 'Tranche',
+  slug: 'tranche',
+  scheme: 'tranche',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'com.tranche.app', config: { usesNonExemptEncryption: false } },
+  android: {
+    package: 'com.tranche.app',
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: MARK_BACKGROUND,
+    },
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 160, backgroundColor: MARK_BACKGROUND },
+    ],
+    'expo-font',
+    'expo-secure-store',
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;

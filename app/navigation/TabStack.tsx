@@ -1,0 +1,24 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import { DealScreen } from '@/app/main/DealScreen';
+import type { ScreenProps, StackParamList } from '@/lib/navigation';
+
+import { STACK_OPTIONS } from './stackOptions';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+/** Each tab has the detail screens, so the tab bar stays and Back returns to the user's list. */
+export function createTabStack<Name extends keyof StackParamList>(
+  rootName: Name,
+  RootScreen: ComponentType<ScreenProps<Name>>,
+) {
+  return function TabStack() {
+    return (
+      <Stack.Navigator initialRouteName={rootName} screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name={rootName} component={RootScreen as ComponentType} />
+        <Stack.Screen name="Deal" component={DealScreen} />
+      </Stack.Navigator>
+    );
+  };
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  titleTone?: Tone;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Defaults to a check mark or a chevron. Pass null for neither. */
+  trailing?: ReactNode;
+  /** Makes the row one choice of several. */
+  isSelected?: boolean;
+  disabled?: boolean;
+  onPress?(): void;
+}
+
+/** A row of a CardGroup or CardSlice. */
+export function ListRow(props: ListRowProps) {
+  const { title, titleTone, subtitle, leading, trailing, isSelected, disabled, onPress } = props;
+  const isChoice = isSelected !== undefined;
+  const indicator = isChoice
+    ? isSelected && <Icon name="checkmark-circle" size={22} color="primary" />
+    : onPress && <Icon name="chevron-forward" size={18} />;
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" tone={titleTone} numberOfLines={2}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="caption" color="textCaption">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing === undefined ? indicator : trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isChoice ? 'radio' : 'button'}
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { useIsOffline } from '@/hooks/useIsOffline';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { formatDate, formatDay, formatTime } from '@/lib/format/dates';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+function describeSavedData(savedAt: number) {
+  const time =
+    formatDay(savedAt) === 'Today' ? `at ${formatTime(savedAt)}` : `on ${formatDate(savedAt)}`;
+  return ` Showing what was saved ${time}.`;
+}
+
+export function OfflineBanner({ savedAt }: { savedAt?: number }) {
+  const styles = useStyles();
+  if (!useIsOffline()) return null;
+  return (
+    <View role="status" aria-live="polite" style={styles.banner}>
+      <Icon name="cloud-offline-outline" size={16} tone="amber" />
+      <AppText variant="captionStrong" tone="amber" style={styles.text}>
+        You’re offline.{savedAt ? describeSavedData(savedAt) : ''}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.tones.amber.tint,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '@/constants/colors';
+import { SPACING } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+
+interface StateMessageProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: { label: string; onPress(): void };
+}
+
+/** Fills the place of content that is empty or failed, and says what to do next. */
+export function StateMessage({ icon, tone = 'blue', title, message, action }: StateMessageProps) {
+  return (
+    <View style={styles.container}>
+      <IconTile icon={icon} tone={tone} size={72} />
+      <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText color="textSubtitle" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+  },
+  title: { marginTop: SPACING.sm, textAlign: 'center' },
+  message: { maxWidth: 280, textAlign: 'center' },
+  action: { marginTop: SPACING.sm, minHeight: 46 },
+});

@@ -1,0 +1,10 @@
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const SEARCH_DEBOUNCE_MS = 250;
+export const MAX_SEARCH_LENGTH = 200;
+export const SIGN_IN_CODE_LENGTH = 6;
+export const MAX_ACCOUNT_COUNT = 5;
+
+/** Per account. Android's AsyncStorage holds 6 MB in all. */
+export const MAX_CACHE_BYTES = 950_000;
+/** Per account and record type. */
+export const MAX_CACHED_RECORD_COUNT = 30;

@@ -1,0 +1,29 @@
+const TRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  '@sentry',
+  '@native-html',
+];
+
+const createProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/tests'],
+  testMatch: ['**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/server'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+  },
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
+});
+
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };

@@ -1,0 +1,3 @@
+export function getId(record: { id: string }): string {
+  return record.id;
+}

@@ -1,0 +1,70 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import type { AxiosRequestConfig } from 'axios';
+import { REHYDRATE } from 'redux-persist';
+
+import type { AccountClient } from '@/lib/api/accountClient';
+import { type ApiError, toApiError } from '@/lib/api/errors';
+
+export const CACHE_KEY_PREFIX = 'cache.';
+
+/** Sends with the client of the store that dispatched the request. */
+const sendRequest: BaseQueryFn<AxiosRequestConfig, unknown, ApiError> = async (
+  config,
+  { extra, signal },
+) => {
+  try {
+    const response = await (extra as AccountClient).http.request({ ...config, signal });
+    return { data: response.data };
+  } catch (error) {
+    return { error: toApiError(error) };
+  }
+};
+
+function isCacheRehydration(
+  action: UnknownAction,
+): action is UnknownAction & { payload?: { queries?: Record<string, never> } } {
+  return action.type === REHYDRATE && String(action.key).startsWith(CACHE_KEY_PREFIX);
+}
+
+/**
+ * Each resource's file injects its endpoints.
+ *
+ * A query takes one object. Name its ids `dealId` or `threadId`, and its search text `search`:
+ * store/cachePolicy.ts decides from those what stays on the device.
+ *
+ * A query about one record provides `{type, id}`. A list provides `{type, id: LIST_ID}`.
+ */
+export const api = createApi({
+  baseQuery: sendRequest,
+  tagTypes: [
+    'AiThread',
+    'Broker',
+    'Deal',
+    'FundedDeal',
+    'Notification',
+    'Profile',
+    'Thread',
+    'User',
+  ],
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  extractRehydrationInfo: (action) =>
+    isCacheRehydration(action)
+      ? ({
+          queries: action.payload?.queries ?? {},
+          mutations: {},
+          provided: { tags: {}, keys: {} },
+        } as never)
+      : undefined,
+  endpoints: () => ({}),
+});
+
+export const LIST_ID = 'LIST';
+
+/** The `infiniteQueryOptions` of every `{items, nextCursor}` collection. */
+export const CURSOR_PAGING = {
+  initialPageParam: null,
+  getNextPageParam: (lastPage: { nextCursor: string | null }) => lastPage.nextCursor,
+};
