@@ -28,11 +28,18 @@ const ACCOUNTS_KEY = 'accounts';
 /** What one saved account owns while the app runs. */
 export type AccountResources = ReturnType<typeof createAccountStore> & { client: AccountClient };
 
+/** `added` is also reported when a saved account signs in again. */
+export interface AccountEvent {
+  type: 'added' | 'expired' | 'removed';
+  accountId: string;
+}
+
 const getRefreshTokenKey = (accountId: string) => `refreshToken.${accountId}`;
 
 /** Saves, opens and removes the device's accounts. */
 export class AccountManager {
   private readonly resourcesById = new Map<string, AccountResources>();
+  private readonly listeners = new Set<(event: AccountEvent) => void>();
 
   constructor(
     private readonly adapters: Adapters,
@@ -54,6 +61,15 @@ export class AccountManager {
     } catch {
       this.deviceStore.dispatch(setLoadStatus('failed'));
     }
+  }
+
+  subscribe(listener: (event: AccountEvent) => void) {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  private emit(event: AccountEvent) {
+    this.listeners.forEach((listener) => listener(event));
   }
 
   getResources(accountId: string): AccountResources {
@@ -78,6 +94,7 @@ export class AccountManager {
       isExpired: false,
     };
     await this.saveAccounts([...this.getOtherAccounts(id), account]);
+    this.emit({ type: 'added', accountId: id });
     await this.switchAccount(id);
   }
 
@@ -136,6 +153,7 @@ export class AccountManager {
     this.leaveAccount(accountId);
     this.getResources(accountId).store.dispatch(api.util.resetApiState());
     await this.updateAccount(accountId, { isExpired: true });
+    this.emit({ type: 'expired', accountId });
   }
 
   private async removeAccount(accountId: string) {
@@ -144,6 +162,7 @@ export class AccountManager {
     this.leaveAccount(accountId);
     await this.saveAccounts(this.getOtherAccounts(accountId));
     await this.adapters.secureStorage.removeItem(getRefreshTokenKey(accountId));
+    this.emit({ type: 'removed', accountId });
     await restored;
     persistor.pause();
     await persistor.flush();

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type AuthMethod = 'code' | 'password' | 'google';
 
@@ -40,9 +40,15 @@ export const accountsSlice = createSlice({
   },
   selectors: {
     selectAccounts: (state) => state.accounts,
+    /** The accounts that can call the server. */
+    selectUsableAccounts: createSelector(
+      (state: AccountsState) => state.accounts,
+      (accounts) => accounts.filter(({ isExpired }) => !isExpired),
+    ),
     selectCurrentAccount: (state) => state.accounts.find(({ id }) => id === state.currentAccountId),
   },
 });
 
 export const { setAccounts, setCurrentAccountId, setLoadStatus } = accountsSlice.actions;
-export const { selectAccounts, selectCurrentAccount } = accountsSlice.selectors;
+export const { selectAccounts, selectCurrentAccount, selectUsableAccounts } =
+  accountsSlice.selectors;

@@ -1,10 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
+import { PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
 
 import { accountsSlice } from './accountsSlice';
+import { lockSlice } from './lockSlice';
+import { settingsSlice } from './settingsSlice';
 
 /** State that belongs to the phone and not to one account. */
 export function createDeviceStore() {
-  return configureStore({ reducer: { accounts: accountsSlice.reducer } });
+  const settingsConfig = { key: 'settings', storage: AsyncStorage, timeout: 0 };
+  return configureStore({
+    reducer: {
+      accounts: accountsSlice.reducer,
+      lock: lockSlice.reducer,
+      settings: persistReducer(settingsConfig, settingsSlice.reducer),
+    },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+  });
 }
 
 export type DeviceStore = ReturnType<typeof createDeviceStore>;

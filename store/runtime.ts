@@ -5,6 +5,7 @@ import { createAuthApi } from '@/services/authApi';
 
 import { AccountManager } from './accountManager';
 import { createDeviceStore } from './deviceStore';
+import { startPersistence } from './persistence';
 
 /** Builds what lives outside React, so that background work can use it with no screen mounted. */
 export function createRuntime(apiUrl: string, adapters: Adapters) {
@@ -15,8 +16,10 @@ export function createRuntime(apiUrl: string, adapters: Adapters) {
   const accountManager = new AccountManager(adapters, deviceStore, authApi, createHttp);
 
   adapters.connectivity.subscribe(reachability.probe);
-  void accountManager.loadAccounts();
-  return { accountManager, adapters, apiUrl, authApi, deviceStore, reachability };
+  const settingsRestored = startPersistence(deviceStore).restored;
+  /** Resolves when the accounts and settings have been read, or have failed to be. */
+  const loaded = Promise.all([accountManager.loadAccounts(), settingsRestored]);
+  return { accountManager, adapters, apiUrl, authApi, deviceStore, loaded, reachability };
 }
 
 export type Runtime = ReturnType<typeof createRuntime>;
