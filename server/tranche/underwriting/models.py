@@ -1,0 +1,63 @@
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tranche.core.models import (
+    EnumText,
+    WorkspaceRecord,
+    WorkspaceRow,
+    build_enum_check,
+    build_foreign_key,
+)
+
+
+class PaymentFrequency(StrEnum):
+    DAILY = "daily"
+    WEEKLY = "weekly"
+
+
+class BankAnalysis(WorkspaceRow):
+    """The figures of one month's bank statement."""
+
+    __tablename__ = "bank_analyses"
+    __table_args__ = (
+        build_foreign_key("deal_id", "deals"),
+        CheckConstraint("extract(day FROM month) = 1", name="month"),
+        CheckConstraint("deposits >= 0", name="deposits"),
+        CheckConstraint("nsf_count >= 0", name="nsf_count"),
+        CheckConstraint("negative_days BETWEEN 0 AND 31", name="negative_days"),
+    )
+
+    deal_id: Mapped[UUID] = mapped_column(primary_key=True)
+    month: Mapped[date] = mapped_column(primary_key=True)
+    """The first day of the month."""
+    deposits: Mapped[Decimal]
+    avg_daily_balance: Mapped[Decimal]
+    nsf_count: Mapped[int]
+    negative_days: Mapped[int]
+    is_partial: Mapped[bool]
+
+
+class Position(WorkspaceRecord):
+    """An advance that the merchant is already repaying to another funder."""
+
+    __tablename__ = "positions"
+    __table_args__ = (
+        build_foreign_key("deal_id", "deals"),
+        build_enum_check("frequency", PaymentFrequency),
+        CheckConstraint("payment > 0", name="payment"),
+        CheckConstraint("est_balance >= 0", name="est_balance"),
+        UniqueConstraint("workspace_id", "deal_id", "ordinal"),
+    )
+
+    deal_id: Mapped[UUID]
+    ordinal: Mapped[int]
+    """1 for the first position."""
+    funder_name: Mapped[str]
+    payment: Mapped[Decimal]
+    frequency: Mapped[PaymentFrequency] = mapped_column(EnumText(PaymentFrequency))
+    est_balance: Mapped[Decimal]
