@@ -1,16 +1,18 @@
 """Events for open apps. PostgreSQL delivers them at commit, to every API process."""
 
+from collections.abc import Iterable
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Text, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tranche.core.permissions import Permission
 
 EVENT_CHANNEL = "tranche_events"
+RECORD_CHANGED_EVENT = "record:changed"
 
 
 class RecordType(StrEnum):
@@ -38,6 +40,12 @@ async def publish_event(session: AsyncSession, event: Event) -> None:
     await session.execute(select(func.pg_notify(EVENT_CHANNEL, event.model_dump_json())))
 
 
+async def publish_events(session: AsyncSession, events: Iterable[Event]) -> None:
+    """Publish `events` with one statement."""
+    messages = literal([event.model_dump_json() for event in events], ARRAY(Text))
+    await session.execute(select(func.pg_notify(EVENT_CHANNEL, func.unnest(messages))))
+
+
 async def publish_record_change(
     session: AsyncSession,
     workspace_id: UUID,
@@ -46,7 +54,7 @@ async def publish_record_change(
     permission: Permission | None = None,
 ) -> None:
     event = Event(
-        name="record:changed",
+        name=RECORD_CHANGED_EVENT,
         workspace_id=workspace_id,
         payload={"type": record_type, "id": record_id},
         permission=permission,
