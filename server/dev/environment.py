@@ -31,6 +31,7 @@ def configure_environment(api_port: int = 8000) -> Settings:
         "SMTP_URL": f"smtp://127.0.0.1:{api_port + 25}",
         "MAIL_FROM": "Tranche <no-reply@tranche.example>",
         "STORAGE_URL": (get_data_directory(database_url) / "storage").as_uri(),
+        "LOG_LEVEL": "warning",
         "CORS_ORIGINS": "http://localhost:8081",
     }
     for name, value in defaults.items():

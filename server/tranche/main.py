@@ -16,7 +16,10 @@ from tranche.core.body_limit import MEGABYTE, BodyLimitMiddleware
 from tranche.core.database import Database
 from tranche.core.dependencies import get_sign_in_id
 from tranche.core.error_handlers import ERROR_RESPONSES, register_error_handlers
+from tranche.core.health import check_database
 from tranche.core.health import router as health_router
+from tranche.core.logs import configure_logging
+from tranche.core.request_log import RequestLogMiddleware
 from tranche.core.resources import Resources
 from tranche.core.settings import Settings, load_settings
 from tranche.core.storage import open_storage
@@ -53,12 +56,14 @@ MAX_BYTES_BY_PATH = {
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     resources: Resources = app.state.resources
+    await check_database(resources.database)
     yield
     await resources.database.close()
 
 
 def create_app(settings: Settings | None = None, task_queue: Celery | None = None) -> FastAPI:
     settings = settings or load_settings(Settings)
+    configure_logging(settings.log_level)
     app = FastAPI(
         title="Tranche",
         version=version("tranche"),
@@ -83,12 +88,13 @@ def create_app(settings: Settings | None = None, task_queue: Celery | None = Non
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BYTES_BY_PATH)
+    app.add_middleware(RequestLogMiddleware)
     if settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,
             allow_origins=settings.cors_origins,
             allow_methods=["*"],
             allow_headers=["*"],
-            expose_headers=["Retry-After", "Content-Disposition"],
+            expose_headers=["Retry-After", "Content-Disposition", "X-Request-ID"],
         )
     return app

@@ -3,8 +3,11 @@
 import asyncio
 from collections.abc import Awaitable, Callable
 
+from celery.signals import setup_logging
+
 from tranche.auth.rate_limits import delete_expired_events
 from tranche.core.database import Database, open_database
+from tranche.core.logs import configure_logging
 from tranche.core.model_registry import import_models
 from tranche.core.outbox import DELIVER_MAIL_TASK, deliver_due_messages
 from tranche.core.settings import Settings, load_settings
@@ -13,6 +16,12 @@ from tranche.core.task_queue import create_task_queue
 import_models()
 settings = load_settings(Settings)
 app = create_task_queue(settings.celery_broker_url)
+app.conf.worker_redirect_stdouts = False
+
+
+@setup_logging.connect
+def configure_worker_logging(**_: object) -> None:
+    configure_logging(settings.log_level)
 
 
 def run_with_database(job: Callable[[Database], Awaitable[None]]) -> None:

@@ -75,9 +75,3 @@ def register_error_handlers(app: FastAPI) -> None:
         return build_error_response(
             ConflictError("already_exists", "A record with the same unique values exists.")
         )
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
-        api_error = ApiError("internal_error", "The server failed to handle the request.")
-        api_error.status_code = HTTPStatus.INTERNAL_SERVER_ERROR
-        return build_error_response(api_error)

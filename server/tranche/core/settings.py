@@ -1,6 +1,6 @@
 """Server settings, read from environment variables."""
 
-from typing import Annotated, TypeVar
+from typing import Annotated, Literal, TypeVar
 
 from pydantic import (
     AnyUrl,
@@ -46,6 +46,7 @@ class Settings(DatabaseSettings):
     language_model_api_key: SecretStr | None = None
     mailbox_allowed_hosts: CommaSeparated = []
     cors_origins: CommaSeparated = []
+    log_level: Literal["info", "warning"] = "info"
 
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)

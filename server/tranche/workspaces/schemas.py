@@ -26,7 +26,7 @@ get_time_zone_names = cache(available_timezones)
 
 
 def validate_time_zone(name: str) -> str:
-    if name not in get_time_zone_names():
+    if name == "localtime" or name not in get_time_zone_names():
         raise PydanticCustomError("unknown_time_zone", "Expected an IANA name: America/Chicago")
     return name
 
