@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 
 import structlog
 from aiosmtplib import SMTPException
-from sqlalchemy import ARRAY, Text, delete, select
+from sqlalchemy import ARRAY, Text, delete, false, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tranche.core.clock import get_current_time
@@ -25,6 +25,7 @@ class OutboxMessage(WorkspaceRecord):
 
     recipients: Mapped[list[str]] = mapped_column(ARRAY(Text))
     content: Mapped[bytes]
+    is_reply: Mapped[bool] = mapped_column(default=False, server_default=false())
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
     expires_at: Mapped[datetime]
