@@ -1,0 +1,57 @@
+"""SQL expressions over FundedDeal, for the funding screens and the assistant.
+
+`today` is the current date in the workspace's time zone.
+"""
+
+from datetime import date
+from decimal import Decimal
+
+from sqlalchemy import ColumnElement, Numeric, case, cast, func, select
+from sqlalchemy.orm import aliased
+
+from tranche.funding.models import FundedDeal, Payment, PaymentStatus
+
+IS_ACTIVE = FundedDeal.paid_off_on.is_(None)
+IS_PAID_OFF = FundedDeal.paid_off_on.is_not(None)
+
+# Truncated, so that 100 means paid off.
+PERCENT_PAID = func.trunc(
+    FundedDeal.collected_amount * 100 / FundedDeal.payback_amount, 2, type_=Numeric()
+)
+
+
+def match_in_returns(today: date) -> ColumnElement[bool]:
+    return FundedDeal.in_returns_from.is_not(None) & (FundedDeal.in_returns_from <= today)
+
+
+def match_renewal_ready(today: date) -> ColumnElement[bool]:
+    return FundedDeal.renewal_ready_from.is_not(None) & (FundedDeal.renewal_ready_from <= today)
+
+
+def build_arrears(today: date) -> ColumnElement[Decimal]:
+    """Add missed payments to `unrecovered_amount`, and subtract payments that cleared early.
+
+    Both sums are short index ranges. An original payment that is pending, or that cleared and was
+    due, is owed and paid in equal amounts and needs no term.
+    """
+    payment = aliased(Payment)
+    sum_original_payments = (
+        select(func.coalesce(func.sum(payment.amount), 0))
+        .where(
+            payment.workspace_id == FundedDeal.workspace_id,
+            payment.deal_id == FundedDeal.deal_id,
+            ~payment.is_extra,
+        )
+        .correlate(FundedDeal)
+    )
+    missed_amount = sum_original_payments.where(
+        payment.status == PaymentStatus.SCHEDULED, payment.due_date < today
+    ).scalar_subquery()
+    prepaid_amount = sum_original_payments.where(
+        payment.status == PaymentStatus.CLEARED, payment.due_date >= today
+    ).scalar_subquery()
+    shortfall = FundedDeal.unrecovered_amount + missed_amount - prepaid_amount
+    arrears = case(
+        (IS_ACTIVE, func.least(func.greatest(shortfall, 0), FundedDeal.balance)), else_=0
+    )
+    return cast(arrears, Numeric(16, 2))
