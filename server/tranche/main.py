@@ -30,6 +30,7 @@ from tranche.funding.router import router as funding_router
 from tranche.inbox.router import router as inbox_router
 from tranche.notifications.router import router as notifications_router
 from tranche.offers.router import router as offers_router
+from tranche.realtime.server import SOCKET_PATH, EventExpander, RealtimeServer
 from tranche.underwriting.router import router as underwriting_router
 from tranche.workspaces.router import router as workspaces_router
 
@@ -52,12 +53,15 @@ MAX_BYTES_BY_PATH = {
     "/inbox/messages": 50 * MEGABYTE,
 }
 
+EVENT_EXPANDERS: dict[str, EventExpander] = {}
+
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     resources: Resources = app.state.resources
     await check_database(resources.database)
-    yield
+    async with app.state.realtime_server.run():
+        yield
     await resources.database.close()
 
 
@@ -78,6 +82,7 @@ def create_app(settings: Settings | None = None, task_queue: Celery | None = Non
         storage=open_storage(settings.storage_url),
         task_queue=task_queue or create_task_queue(settings.celery_broker_url),
     )
+    app.state.realtime_server = RealtimeServer(app.state.resources, EVENT_EXPANDERS)
 
     authenticated_router = APIRouter(dependencies=[Depends(get_sign_in_id)])
     for router in AUTHENTICATED_ROUTERS:
@@ -85,6 +90,7 @@ def create_app(settings: Settings | None = None, task_queue: Celery | None = Non
     app.include_router(authenticated_router)
     app.include_router(auth_router)
     app.include_router(health_router)
+    app.router.add_websocket_route(SOCKET_PATH, app.state.realtime_server.asgi_app)
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BYTES_BY_PATH)

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 from enum import StrEnum
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -34,6 +34,13 @@ class Event(BaseModel):
     payload: dict[str, Any]
     user_id: UUID | None = None
     permission: Permission | None = None
+
+
+class SocketMessage(NamedTuple):
+    """A Socket.IO event, as an app receives it."""
+
+    name: str
+    payload: dict[str, Any]
 
 
 async def publish_event(session: AsyncSession, event: Event) -> None:
