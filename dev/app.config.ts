@@ -8,7 +8,6 @@ const config: ExpoConfig = {
   version,
   platforms: ['web'],
   userInterfaceStyle: 'automatic',
-  web: { favicon: '../assets/icon.png' },
 };
 
 export default config;
