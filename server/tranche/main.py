@@ -10,6 +10,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from tranche.activity.router import router as activity_router
 from tranche.assistant.router import router as assistant_router
+from tranche.assistant.streaming import ANSWER_STORED_EVENT, expand_answer_event
 from tranche.auth.router import router as auth_router
 from tranche.brokers.router import router as brokers_router
 from tranche.core.body_limit import MEGABYTE, BodyLimitMiddleware
@@ -53,7 +54,7 @@ MAX_BYTES_BY_PATH = {
     "/inbox/messages": 50 * MEGABYTE,
 }
 
-EVENT_EXPANDERS: dict[str, EventExpander] = {}
+EVENT_EXPANDERS: dict[str, EventExpander] = {ANSWER_STORED_EVENT: expand_answer_event}
 
 
 @asynccontextmanager
