@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tranche.deals.models import Deal, DealParticipant
+from tranche.workspaces.models import User
 
 
 async def add_participants(session: AsyncSession, deal: Deal, user_ids: Collection[UUID]) -> None:
@@ -20,7 +21,9 @@ async def add_participants(session: AsyncSession, deal: Deal, user_ids: Collecti
 
 
 async def get_participant_ids(session: AsyncSession, deal: Deal) -> set[UUID]:
-    user_ids = await session.scalars(
+    """Return the active participants, so that a caller can tell when nobody is left to notify."""
+    stored_ids = await session.scalars(
         select(DealParticipant.user_id).where(DealParticipant.deal_id == deal.id)
     )
-    return {*user_ids, deal.assignee_id} if deal.assignee_id else set(user_ids)
+    user_ids = {*stored_ids, deal.assignee_id} - {None}
+    return set(await session.scalars(select(User.id).where(User.id.in_(user_ids), User.active)))

@@ -5,10 +5,9 @@ from fastapi import APIRouter, Query
 
 from tranche.core.dependencies import Context, require_permission
 from tranche.core.idempotency import Idempotency, describe_repeat_response
-from tranche.core.pagination import Page
+from tranche.core.pagination import Page, PageQuery
 from tranche.core.permissions import Permission
 from tranche.deals import queries, service, status_changes
-from tranche.deals.models import StatusChange
 from tranche.deals.schemas import (
     DealCreate,
     DealQuery,
@@ -50,6 +49,13 @@ async def update_deal(context: Context, deal_id: UUID, body: DealUpdate) -> Deal
     return await queries.get_deal(context, deal_id)
 
 
+@router.get("/{deal_id}/status-changes")
+async def list_status_changes(
+    context: Context, deal_id: UUID, query: Annotated[PageQuery, Query()]
+) -> Page[StatusChangeRead]:
+    return await status_changes.list_status_changes(context, deal_id, query)
+
+
 @router.post(
     "/{deal_id}/status-changes",
     status_code=201,
@@ -61,4 +67,4 @@ async def change_status(
 ) -> StatusChangeRead:
     if await idempotency.claim_id(body):
         await status_changes.change_status(context, deal_id, body)
-    return StatusChangeRead.model_validate(await context.get_record(StatusChange, body.id))
+    return await status_changes.get_status_change(context, body.id)

@@ -80,6 +80,7 @@ class StatusChangeRead(ResponseModel):
     id: UUID
     deal_id: UUID
     actor_id: UUID
+    actor_name: str
     previous_status: DealStatus
     status: DealStatus
     reason: str | None

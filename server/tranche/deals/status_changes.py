@@ -2,14 +2,47 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
+
 from tranche.core.clock import get_current_time
 from tranche.core.database import RequestContext
 from tranche.core.errors import ConflictError, InvalidFieldError
-from tranche.core.permissions import Permission
+from tranche.core.pagination import Page, PageQuery, fetch_page
+from tranche.core.permissions import Permission, Role
 from tranche.deals.models import APPROVED_STATUSES, Deal, DealStatus, StatusChange
-from tranche.deals.participants import add_participants
-from tranche.deals.schemas import StatusChangeCreate
+from tranche.deals.participants import add_participants, get_participant_ids
+from tranche.deals.schemas import StatusChangeCreate, StatusChangeRead
 from tranche.deals.service import mark_deal_updated
+from tranche.notifications.models import NotificationType, TargetType
+from tranche.notifications.service import create_notifications, get_active_user_ids
+from tranche.workspaces.models import User
+
+SELECT_STATUS_CHANGES = select(
+    StatusChange.id,
+    StatusChange.deal_id,
+    StatusChange.actor_id,
+    User.name.label("actor_name"),
+    StatusChange.previous_status,
+    StatusChange.status,
+    StatusChange.reason,
+    StatusChange.changed_at,
+).outerjoin_from(StatusChange, User)
+
+
+async def get_status_change(context: RequestContext, status_change_id: UUID) -> StatusChangeRead:
+    statement = SELECT_STATUS_CHANGES.where(StatusChange.id == status_change_id)
+    return StatusChangeRead.model_validate((await context.session.execute(statement)).one())
+
+
+async def list_status_changes(
+    context: RequestContext, deal_id: UUID, query: PageQuery
+) -> Page[StatusChangeRead]:
+    await context.get_record(Deal, deal_id)
+    statement = SELECT_STATUS_CHANGES.where(StatusChange.deal_id == deal_id)
+    sort_columns = (StatusChange.changed_at, StatusChange.id)
+    return await fetch_page(
+        context.session, statement, query, StatusChangeRead, sort_columns, descending=True
+    )
 
 
 async def change_status(
@@ -67,5 +100,29 @@ async def record_status_change(
     if body.status == DealStatus.DECLINED:
         deal.declined_at = deal.declined_at or changed_at
     await mark_deal_updated(context.session, deal, changed_at)
+    if body.changed_at is None:
+        await notify_of_status_change(context, deal)
     await add_participants(context.session, deal, [context.user.id])
     return status_change
+
+
+async def notify_of_status_change(context: RequestContext, deal: Deal) -> None:
+    """Notify the deal's participants, or the sales users when the actor is the only one."""
+    recipient_ids = await get_participant_ids(context.session, deal) - {context.user.id}
+    if not recipient_ids:
+        recipient_ids = await get_active_user_ids(context.session, deal.workspace_id, [Role.SALES])
+    await create_notifications(
+        context.session,
+        deal.workspace_id,
+        notification_type=NotificationType.STATUS_CHANGE,
+        title=f"{deal.merchant_name} moved to {format_status(deal.status)}",
+        target_type=TargetType.DEAL,
+        target_id=deal.id,
+        recipient_ids=recipient_ids,
+        actor_id=context.user.id,
+    )
+
+
+def format_status(status: DealStatus) -> str:
+    """DealStatus.CONTRACTS_OUT gives "Contracts out"."""
+    return status.replace("_", " ").capitalize()

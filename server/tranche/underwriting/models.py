@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, UniqueConstraint
+from sqlalchemy import CheckConstraint, Numeric, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tranche.core.models import (
@@ -61,3 +61,24 @@ class Position(WorkspaceRecord):
     payment: Mapped[Decimal]
     frequency: Mapped[PaymentFrequency] = mapped_column(EnumText(PaymentFrequency))
     est_balance: Mapped[Decimal]
+
+
+class UnderwritingSummary(WorkspaceRow):
+    """Figures derived from a deal's months and positions, stored so that SQL can report on them.
+
+    The statement figures are None while no month is complete.
+    """
+
+    __tablename__ = "underwriting_summaries"
+    __table_args__ = (build_foreign_key("deal_id", "deals"),)
+
+    deal_id: Mapped[UUID] = mapped_column(primary_key=True)
+    avg_monthly_deposits: Mapped[Decimal | None]
+    avg_daily_balance: Mapped[Decimal | None]
+    recent_nsf_count: Mapped[int | None]
+    """In the latest three complete months, as is `recent_negative_days`."""
+    recent_negative_days: Mapped[int | None]
+    falling_month_count: Mapped[int]
+    position_count: Mapped[int]
+    monthly_cost: Mapped[Decimal] = mapped_column(Numeric())
+    payment_load_pct: Mapped[Decimal | None] = mapped_column(Numeric())

@@ -21,10 +21,7 @@ class PaymentLoad:
 
     @property
     def pct(self) -> Decimal | None:
-        """None when there are no deposits: the load is then unknown, not zero."""
-        if not self.avg_monthly_deposits:
-            return None
-        return round_to_cent(self.monthly_cost * 100 / self.avg_monthly_deposits)
+        return compute_load_pct(self.monthly_cost, self.avg_monthly_deposits)
 
     @property
     def is_over_limit(self) -> bool:
@@ -41,13 +38,24 @@ def compute_monthly_cost(payment: Decimal, frequency: PaymentFrequency) -> Decim
     return round_to_cent(payment * WEEKS_PER_YEAR / MONTHS_PER_YEAR)
 
 
+def sum_monthly_costs(positions: Iterable[Position]) -> Decimal:
+    monthly_costs = (compute_monthly_cost(item.payment, item.frequency) for item in positions)
+    return sum(monthly_costs, Decimal("0.00"))
+
+
+def compute_load_pct(monthly_cost: Decimal, avg_monthly_deposits: Decimal | None) -> Decimal | None:
+    """Return None when there are no deposits: the load is then unknown, not zero."""
+    if not avg_monthly_deposits:
+        return None
+    return round_to_cent(monthly_cost * 100 / avg_monthly_deposits)
+
+
 def compute_payment_load(
     months: Iterable[BankAnalysis], positions: Iterable[Position], max_pct: Decimal
 ) -> PaymentLoad:
     averages = compute_averages(months)
-    monthly_costs = (compute_monthly_cost(item.payment, item.frequency) for item in positions)
     return PaymentLoad(
-        monthly_cost=sum(monthly_costs, Decimal("0.00")),
+        monthly_cost=sum_monthly_costs(positions),
         avg_monthly_deposits=averages.avg_monthly_deposits if averages else None,
         max_pct=max_pct,
     )

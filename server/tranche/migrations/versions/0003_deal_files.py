@@ -204,10 +204,32 @@ def create_tables() -> None:
             name=op.f("uq_positions_workspace_id_deal_id_ordinal"),
         ),
     )
+    op.create_table(
+        "underwriting_summaries",
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("deal_id", sa.Uuid(), nullable=False),
+        sa.Column("avg_monthly_deposits", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("avg_daily_balance", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("recent_nsf_count", sa.Integer(), nullable=True),
+        sa.Column("recent_negative_days", sa.Integer(), nullable=True),
+        sa.Column("falling_month_count", sa.Integer(), nullable=False),
+        sa.Column("position_count", sa.Integer(), nullable=False),
+        sa.Column("monthly_cost", sa.Numeric(), nullable=False),
+        sa.Column("payment_load_pct", sa.Numeric(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["workspace_id", "deal_id"],
+            ["deals.workspace_id", "deals.id"],
+            name=op.f("fk_underwriting_summaries_workspace_id_deal_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"], ["workspaces.id"], name=op.f("fk_underwriting_summaries_workspace_id")
+        ),
+        sa.PrimaryKeyConstraint("workspace_id", "deal_id", name=op.f("pk_underwriting_summaries")),
+    )
 
 
 def create_policies() -> None:
-    for table in ("bank_analyses", "positions"):
+    for table in ("bank_analyses", "positions", "underwriting_summaries"):
         allow_workspace_access(table, "SELECT, INSERT, DELETE")
         restrict_access(table, CAN_UNDERWRITE, "INSERT")
         restrict_access(table, CAN_UNDERWRITE, "DELETE")
