@@ -2,9 +2,14 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { appState } from '@/adapters/appState';
+import { authBrowser } from '@/adapters/authBrowser';
+import { biometrics } from '@/adapters/biometrics';
+import { clock } from '@/adapters/clock';
 import { connectivity } from '@/adapters/connectivity';
+import { createCrashReporter } from '@/adapters/crashReporter';
 import { DatePicker } from '@/adapters/DatePicker';
 import { privateFiles } from '@/adapters/privateFiles';
+import { screenPrivacy } from '@/adapters/screenPrivacy';
 import { secureStorage } from '@/adapters/secureStorage';
 import { App } from '@/app/App';
 import { validateApiUrl } from '@/lib/api/apiUrl';
@@ -12,9 +17,14 @@ import { createRuntime } from '@/store/runtime';
 
 const runtime = createRuntime(validateApiUrl(process.env.EXPO_PUBLIC_API_URL, __DEV__), {
   appState,
+  authBrowser,
+  biometrics,
+  clock,
   connectivity,
+  crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   DatePicker,
   privateFiles,
+  screenPrivacy,
   secureStorage,
 });
 

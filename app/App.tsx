@@ -5,6 +5,8 @@ import type { Runtime } from '@/store/runtime';
 
 import { RootNavigator } from './navigation/RootNavigator';
 import { AppProviders } from './providers/AppProviders';
+import { ErrorBoundary } from './providers/ErrorBoundary';
+import { LockProvider } from './providers/LockProvider';
 import { StartupGate } from './providers/StartupGate';
 
 export function App({ runtime }: { runtime: Runtime }) {
@@ -12,9 +14,13 @@ export function App({ runtime }: { runtime: Runtime }) {
     <AppProviders runtime={runtime}>
       <StatusBar style="light" />
       <StartupGate>
-        <RootNavigator />
+        <ErrorBoundary runtime={runtime}>
+          <LockProvider>
+            <RootNavigator />
+            <ToastHost />
+          </LockProvider>
+        </ErrorBoundary>
       </StartupGate>
-      <ToastHost />
     </AppProviders>
   );
 }

@@ -1,32 +1,28 @@
 import type { AxiosInstance } from 'axios';
+import { shallowEqual } from 'react-redux';
 
+import { SESSION_IDLE_TIMEOUT_MS } from '@/constants/limits';
 import type { Adapters } from '@/lib/adapters';
-import {
-  type AccountClient,
-  createAccountClient,
-  type SessionEndReason,
-} from '@/lib/api/accountClient';
-import { showErrorToast } from '@/lib/toast';
-import { api } from '@/services/api';
+import { createAccountClient, SESSION_EXPIRED_ERROR } from '@/lib/api/accountClient';
+import { toApiError } from '@/lib/api/errors';
+import { createSerialQueue } from '@/lib/serialQueue';
 import type { AuthApi, Session } from '@/services/authApi';
-import { profileApi } from '@/services/profileApi';
+import type { Profile } from '@/services/profileApi';
 
+import { type AccountResources, createAccountResources } from './accountResources';
 import {
   type Account,
   type AuthMethod,
-  selectAccounts,
+  enterAccount,
+  leaveAccount,
   selectCurrentAccount,
-  setAccounts,
-  setCurrentAccountId,
-  setLoadStatus,
+  type SessionEndReason,
 } from './accountsSlice';
-import { createAccountStore } from './accountStore';
 import type { DeviceStore } from './deviceStore';
+import { getRefreshTokenKey, type Keychain } from './keychain';
+import { getAccountId, getAccountNames, type SavedAccounts } from './savedAccounts';
 
-const ACCOUNTS_KEY = 'accounts';
-
-/** What one saved account owns while the app runs. */
-export type AccountResources = ReturnType<typeof createAccountStore> & { client: AccountClient };
+export type { AccountResources };
 
 /** `added` is also reported when a saved account signs in again. */
 export interface AccountEvent {
@@ -34,42 +30,29 @@ export interface AccountEvent {
   accountId: string;
 }
 
-const getRefreshTokenKey = (accountId: string) => `refreshToken.${accountId}`;
+interface Dependencies {
+  adapters: Adapters;
+  authApi: AuthApi;
+  createHttp(): AxiosInstance;
+  deviceStore: DeviceStore;
+  keychain: Keychain;
+  savedAccounts: SavedAccounts;
+}
 
-/** Saves, opens and removes the device's accounts. */
+/** Adds, opens, refreshes and removes the device's accounts. */
 export class AccountManager {
   private readonly resourcesById = new Map<string, AccountResources>();
   private readonly listeners = new Set<(event: AccountEvent) => void>();
+  /** The accounts whose latest refresh did not restart the server's idle timeout. */
+  private readonly backgroundRefreshedIds = new Set<string>();
+  /** Every keychain write goes through this, so a late refresh cannot undo a sign-out. */
+  private readonly enqueue = createSerialQueue();
 
-  constructor(
-    private readonly adapters: Adapters,
-    private readonly deviceStore: DeviceStore,
-    private readonly authApi: AuthApi,
-    private readonly createHttp: () => AxiosInstance,
-  ) {}
-
-  /** Reads the keychain and opens the account that was used last. */
-  async loadAccounts() {
-    try {
-      const accounts: Account[] = JSON.parse(
-        (await this.adapters.secureStorage.getItem(ACCOUNTS_KEY)) ?? '[]',
-      );
-      this.deviceStore.dispatch(setAccounts(accounts));
-      const [latest] = [...accounts].sort((a, b) => b.lastUsedAt.localeCompare(a.lastUsedAt));
-      if (latest && !latest.isExpired) await this.switchAccount(latest.id);
-      this.deviceStore.dispatch(setLoadStatus('loaded'));
-    } catch {
-      this.deviceStore.dispatch(setLoadStatus('failed'));
-    }
-  }
+  constructor(private readonly deps: Dependencies) {}
 
   subscribe(listener: (event: AccountEvent) => void) {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
-  }
-
-  private emit(event: AccountEvent) {
-    this.listeners.forEach((listener) => listener(event));
   }
 
   getResources(accountId: string): AccountResources {
@@ -78,117 +61,183 @@ export class AccountManager {
     return resources;
   }
 
+  async openLastUsedAccount() {
+    await this.expireIdleAccounts();
+    const accounts = [...this.deps.savedAccounts.getAll()];
+    const [latest] = accounts.sort((a, b) => b.lastUsedAt.localeCompare(a.lastUsedAt));
+    if (latest) await this.switchAccount(latest.id);
+  }
+
   async addAccount(session: Session, authMethod: AuthMethod) {
-    const id = `${session.workspace.id}_${session.user.id}`;
-    await this.storeSession(id, session);
-    this.getResources(id).client.setAccessToken(session.accessToken);
+    const id = getAccountId(session);
     const account: Account = {
+      ...getAccountNames(session),
       id,
       workspaceId: session.workspace.id,
-      workspaceName: session.workspace.name,
-      email: session.user.email,
-      displayName: session.user.name,
       authMethod,
       refreshTokenRef: getRefreshTokenKey(id),
-      lastUsedAt: new Date().toISOString(),
+      lastUsedAt: this.getTimestamp(),
       isExpired: false,
     };
-    await this.saveAccounts([...this.getOtherAccounts(id), account]);
-    this.emit({ type: 'added', accountId: id });
+    await this.enqueue(async () => {
+      await this.deps.savedAccounts.add(account, session.refreshToken);
+      const { client, restored, setProfile } = this.getResources(id);
+      client.setAccessToken(session.accessToken);
+      this.backgroundRefreshedIds.delete(id);
+      await restored;
+      setProfile(session);
+      await this.deps.savedAccounts.saveNotices([]);
+      this.emit({ type: 'added', accountId: id });
+    });
     await this.switchAccount(id);
   }
 
+  /** Does nothing if the account is unknown or expired. */
   async switchAccount(accountId: string) {
+    if (!this.isUsable(accountId)) return;
     await this.getResources(accountId).restored;
-    this.deviceStore.dispatch(setCurrentAccountId(accountId));
-    await this.updateAccount(accountId, { lastUsedAt: new Date().toISOString() });
+    this.deps.deviceStore.dispatch(enterAccount(accountId));
+    await this.recordUse();
   }
 
-  async signOut(accountId: string) {
-    const refreshToken = await this.adapters.secureStorage.getItem(getRefreshTokenKey(accountId));
-    await this.removeAccount(accountId);
-    // The device has forgotten the token, so an unreachable server does not undo the sign-out.
-    if (refreshToken) await this.authApi.signOut({ refreshToken }).catch(() => undefined);
+  signOut(accountId: string) {
+    return this.enqueue(() => this.removeAccount(accountId));
   }
 
-  private createResources(accountId: string): AccountResources {
-    const client = createAccountClient({
-      http: this.createHttp(),
-      requestAccessToken: () => this.refreshSession(accountId),
-      onSessionEnd: (reason) => void this.endSession(accountId, reason),
+  signOutAll() {
+    return this.enqueue(async () => {
+      const { savedAccounts } = this.deps;
+      for (const { id } of savedAccounts.getAll()) await this.removeAccount(id);
+      // This also replaces a list that could not be read.
+      await savedAccounts.saveAll([]);
+      await savedAccounts.saveNotices([]);
     });
-    return { client, ...createAccountStore(accountId, client, this.adapters.privateFiles) };
   }
 
-  private async refreshSession(accountId: string) {
-    const refreshToken = await this.adapters.secureStorage.getItem(getRefreshTokenKey(accountId));
-    const session = await this.authApi.refreshSession({
-      refreshToken: refreshToken ?? '',
-      isBackground: this.adapters.appState.getStatus() === 'background',
-    });
-    if (this.resourcesById.has(accountId)) await this.storeSession(accountId, session);
-    return session.accessToken;
+  clearNotices() {
+    return this.enqueue(() => this.deps.savedAccounts.saveNotices([]));
   }
 
-  private async storeSession(accountId: string, session: Session) {
-    const { refreshToken, user, workspace, permissions } = session;
-    await this.adapters.secureStorage.setItem(getRefreshTokenKey(accountId), refreshToken);
-    const { store, restored } = this.getResources(accountId);
-    await restored;
-    const profile = { user, workspace, permissions };
-    store.dispatch(
-      profileApi.util.upsertQueryEntries([
-        { endpointName: 'getProfile', arg: undefined, value: profile },
-      ]),
+  async handleForeground() {
+    await Promise.all([this.expireIdleAccounts(), this.recordUse()]);
+  }
+
+  private createResources(accountId: string) {
+    const client = createAccountClient(this.deps.createHttp(), (signal) =>
+      this.refreshSession(accountId, signal),
     );
+    return createAccountResources(accountId, client, this.deps.adapters.privateFiles, (profile) =>
+      this.updateNames(accountId, profile),
+    );
+  }
+
+  private async refreshSession(accountId: string, signal: AbortSignal) {
+    const tokenItem = this.deps.keychain.getRefreshTokenItem(accountId);
+    const isBackground = this.getAccountInUse()?.id !== accountId;
+    if (isBackground) this.backgroundRefreshedIds.add(accountId);
+    else this.backgroundRefreshedIds.delete(accountId);
+    const enqueueUnlessAborted = (task: () => Promise<void>) =>
+      this.enqueue(async () => (signal.aborted ? undefined : task()));
+    try {
+      const refreshToken = this.isUsable(accountId) ? await tokenItem.read() : null;
+      if (!refreshToken) throw SESSION_EXPIRED_ERROR;
+      const session = await this.deps.authApi.refreshSession({ refreshToken, isBackground });
+      await enqueueUnlessAborted(async () => {
+        // The server still accepts the previous token, so a failed write signs nobody out.
+        await tokenItem.write(session.refreshToken).catch(() => undefined);
+        const { restored, setProfile } = this.getResources(accountId);
+        await restored;
+        setProfile(session);
+      });
+      return session.accessToken;
+    } catch (error) {
+      const { code } = toApiError(error);
+      if (code === 'account_deactivated' || code === 'session_expired') {
+        await enqueueUnlessAborted(() => this.endSession(accountId, code));
+      }
+      throw error;
+    }
   }
 
   private async endSession(accountId: string, reason: SessionEndReason) {
-    if (reason === 'account_deactivated') {
-      showErrorToast('Your account was deactivated, so it was removed from this phone.');
-      await this.removeAccount(accountId);
-      return;
-    }
-    showErrorToast('Your session has ended. Sign in again to continue.');
-    this.leaveAccount(accountId);
-    this.getResources(accountId).store.dispatch(api.util.resetApiState());
-    await this.updateAccount(accountId, { isExpired: true });
+    const { deviceStore, savedAccounts } = this.deps;
+    const account = savedAccounts.find(accountId);
+    if (!account || account.isExpired) return;
+    deviceStore.dispatch(leaveAccount(accountId));
+    await savedAccounts.addNotice({ reason, email: account.email });
+    if (reason === 'account_deactivated') return this.removeAccount(accountId);
+
+    await savedAccounts.expire(accountId);
+    const { client, deleteCache } = this.getResources(accountId);
+    client.setAccessToken(undefined);
     this.emit({ type: 'expired', accountId });
+    await deleteCache();
   }
 
   private async removeAccount(accountId: string) {
-    const { persistor, restored } = this.getResources(accountId);
-    this.resourcesById.delete(accountId);
-    this.leaveAccount(accountId);
-    await this.saveAccounts(this.getOtherAccounts(accountId));
-    await this.adapters.secureStorage.removeItem(getRefreshTokenKey(accountId));
+    const { adapters, deviceStore, savedAccounts } = this.deps;
+    await savedAccounts.remove(accountId);
+    deviceStore.dispatch(leaveAccount(accountId));
+    const { client, deleteCacheAndDrafts } = this.getResources(accountId);
+    client.close();
     this.emit({ type: 'removed', accountId });
-    await restored;
-    persistor.pause();
-    await persistor.flush();
-    await persistor.purge();
+    await deleteCacheAndDrafts().catch(adapters.crashReporter.reportError);
+    this.resourcesById.delete(accountId);
   }
 
-  private leaveAccount(accountId: string) {
-    if (selectCurrentAccount(this.deviceStore.getState())?.id === accountId) {
-      this.deviceStore.dispatch(setCurrentAccountId(null));
-    }
-  }
-
-  private getOtherAccounts(accountId: string) {
-    return selectAccounts(this.deviceStore.getState()).filter(({ id }) => id !== accountId);
-  }
-
-  private updateAccount(accountId: string, changes: Partial<Account>) {
-    return this.saveAccounts(
-      selectAccounts(this.deviceStore.getState()).map((account) =>
-        account.id === accountId ? { ...account, ...changes } : account,
-      ),
+  /** The server has the same rule. This one also closes the cache of a phone that is offline. */
+  private expireIdleAccounts() {
+    const idleIds = this.deps.savedAccounts
+      .getAll()
+      .filter(this.isIdle)
+      .map(({ id }) => id);
+    return Promise.allSettled(
+      idleIds.map((id) => this.enqueue(() => this.endSession(id, 'session_expired'))),
     );
   }
 
-  private saveAccounts(accounts: Account[]) {
-    this.deviceStore.dispatch(setAccounts(accounts));
-    return this.adapters.secureStorage.setItem(ACCOUNTS_KEY, JSON.stringify(accounts));
+  /** Restarts the idle timeout of the account on screen, on the device and on the server. */
+  private async recordUse() {
+    const account = this.getAccountInUse();
+    if (!account) return;
+    if (this.backgroundRefreshedIds.delete(account.id)) {
+      this.getResources(account.id).client.setAccessToken(undefined);
+    }
+    await this.updateAccount(account.id, { lastUsedAt: this.getTimestamp() });
+  }
+
+  private updateNames(accountId: string, profile: Profile) {
+    const account = this.deps.savedAccounts.find(accountId);
+    const names = getAccountNames(profile);
+    if (account && !shallowEqual(account, { ...account, ...names })) {
+      void this.updateAccount(accountId, names);
+    }
+  }
+
+  /** For changes that the next use repeats, so that a keychain error can be ignored. */
+  private updateAccount(accountId: string, changes: Partial<Account>) {
+    return this.enqueue(() => this.deps.savedAccounts.update(accountId, changes)).catch(
+      () => undefined,
+    );
+  }
+
+  private getAccountInUse() {
+    const isInBackground = this.deps.adapters.appState.getStatus() === 'background';
+    return isInBackground ? undefined : selectCurrentAccount(this.deps.deviceStore.getState());
+  }
+
+  private isUsable(accountId: string) {
+    return this.deps.savedAccounts.find(accountId)?.isExpired === false;
+  }
+
+  private isIdle = ({ lastUsedAt }: Account) =>
+    this.deps.adapters.clock.getWallTime() - Date.parse(lastUsedAt) > SESSION_IDLE_TIMEOUT_MS;
+
+  private getTimestamp() {
+    return new Date(this.deps.adapters.clock.getWallTime()).toISOString();
+  }
+
+  private emit(event: AccountEvent) {
+    this.listeners.forEach((listener) => listener(event));
   }
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, type Middleware } from '@reduxjs/toolkit';
-import { createTransform, persistReducer, persistStore } from 'redux-persist';
+import { createTransform, persistReducer } from 'redux-persist';
 
 import type { KeyValueStorage } from '@/lib/adapters/storage';
 import type { AccountClient } from '@/lib/api/accountClient';
@@ -8,6 +8,7 @@ import { api, CACHE_KEY_PREFIX } from '@/services/api';
 
 import { isRetained, type QueryEntries, selectStoredEntries } from './cachePolicy';
 import { draftsSlice } from './draftsSlice';
+import { startPersistence } from './persistence';
 
 const CACHE_WRITE_INTERVAL_MS = 300;
 
@@ -60,10 +61,7 @@ export function createAccountStore(
       }).concat(retainOfflineEntries, api.middleware),
   });
 
-  let markRestored: () => void;
-  const restored = new Promise<void>((resolve) => (markRestored = resolve));
-  const persistor = persistStore(store, null, () => markRestored());
-  return { store, persistor, restored };
+  return { store, ...startPersistence(store) };
 }
 
 export type AccountStore = ReturnType<typeof createAccountStore>['store'];

@@ -1,6 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type AuthMethod = 'code' | 'password' | 'google';
+export type SessionEndReason = 'account_deactivated' | 'session_expired';
 
 export interface Account {
   id: string;
@@ -16,13 +17,28 @@ export interface Account {
   isExpired: boolean;
 }
 
+/** A session that ended without a sign-out, and that the user has not been told about yet. */
+export interface AccountNotice {
+  reason: SessionEndReason;
+  email: string;
+}
+
 interface AccountsState {
   loadStatus: 'loading' | 'loaded' | 'failed';
   accounts: Account[];
   currentAccountId: string | null;
+  notices: AccountNotice[];
+  /** Set while the sign-in screens are open above the current account's tabs. */
+  signInRequest: { email: string } | null;
 }
 
-const initialState: AccountsState = { loadStatus: 'loading', accounts: [], currentAccountId: null };
+const initialState: AccountsState = {
+  loadStatus: 'loading',
+  accounts: [],
+  currentAccountId: null,
+  notices: [],
+  signInRequest: null,
+};
 
 export const accountsSlice = createSlice({
   name: 'accounts',
@@ -34,8 +50,19 @@ export const accountsSlice = createSlice({
     setAccounts(state, { payload }: PayloadAction<Account[]>) {
       state.accounts = payload;
     },
-    setCurrentAccountId(state, { payload }: PayloadAction<string | null>) {
-      state.currentAccountId = payload;
+    setNotices(state, { payload }: PayloadAction<AccountNotice[]>) {
+      state.notices = payload;
+    },
+    setSignInRequest(state, { payload }: PayloadAction<AccountsState['signInRequest']>) {
+      state.signInRequest = payload;
+    },
+    enterAccount(state, { payload: accountId }: PayloadAction<string>) {
+      if (!state.accounts.some(({ id, isExpired }) => id === accountId && !isExpired)) return;
+      state.currentAccountId = accountId;
+      state.signInRequest = null;
+    },
+    leaveAccount(state, { payload: accountId }: PayloadAction<string>) {
+      if (state.currentAccountId === accountId) state.currentAccountId = null;
     },
   },
   selectors: {
@@ -46,9 +73,17 @@ export const accountsSlice = createSlice({
       (accounts) => accounts.filter(({ isExpired }) => !isExpired),
     ),
     selectCurrentAccount: (state) => state.accounts.find(({ id }) => id === state.currentAccountId),
+    selectNotices: (state) => state.notices,
   },
 });
 
-export const { setAccounts, setCurrentAccountId, setLoadStatus } = accountsSlice.actions;
-export const { selectAccounts, selectCurrentAccount, selectUsableAccounts } =
+export const {
+  enterAccount,
+  leaveAccount,
+  setAccounts,
+  setLoadStatus,
+  setNotices,
+  setSignInRequest,
+} = accountsSlice.actions;
+export const { selectAccounts, selectCurrentAccount, selectNotices, selectUsableAccounts } =
   accountsSlice.selectors;

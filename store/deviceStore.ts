@@ -9,11 +9,12 @@ import { settingsSlice } from './settingsSlice';
 /** State that belongs to the phone and not to one account. */
 export function createDeviceStore() {
   const settingsConfig = { key: 'settings', storage: AsyncStorage, timeout: 0 };
+  const settingsReducer = persistReducer(settingsConfig, settingsSlice.reducer);
   return configureStore({
     reducer: {
       accounts: accountsSlice.reducer,
       lock: lockSlice.reducer,
-      settings: persistReducer(settingsConfig, settingsSlice.reducer),
+      settings: settingsReducer,
     },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),

@@ -1,6 +1,8 @@
 import { Provider } from 'react-redux';
 
-import { StateMessage } from '@/components/common/StateMessage';
+import { KeychainErrorScreen } from '@/app/auth/KeychainErrorScreen';
+import { Coverable } from '@/components/common/Coverable';
+import { useAccountNoticeToast } from '@/hooks/useAccountNoticeToast';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useDeviceSelector } from '@/hooks/useStores';
 
@@ -12,30 +14,26 @@ export function RootNavigator() {
   const { accountManager } = useRuntime();
   const loadStatus = useDeviceSelector((state) => state.accounts.loadStatus);
   const accountId = useDeviceSelector((state) => state.accounts.currentAccountId);
+  const isSignInRequested = useDeviceSelector((state) => state.accounts.signInRequest !== null);
+  useAccountNoticeToast();
 
-  if (loadStatus === 'failed') {
-    return (
-      <StateMessage
-        icon="key-outline"
-        tone="amber"
-        title="Couldn’t open your accounts"
-        message="This phone’s secure storage didn’t respond. You’re still signed in."
-        action={{ label: 'Try again', onPress: () => accountManager.loadAccounts() }}
-      />
-    );
-  }
-  if (!accountId) {
-    return (
-      <ThemedNavigationContainer>
-        <AuthNavigator />
-      </ThemedNavigationContainer>
-    );
-  }
+  if (loadStatus === 'failed') return <KeychainErrorScreen />;
+
+  // The tabs stay mounted under "Add account", so that cancelling it changes nothing.
+  const signInScreens = (!accountId || isSignInRequested) && (
+    <ThemedNavigationContainer>
+      <AuthNavigator />
+    </ThemedNavigationContainer>
+  );
   return (
-    <Provider key={accountId} store={accountManager.getResources(accountId).store}>
-      <ThemedNavigationContainer>
-        <TabNavigator />
-      </ThemedNavigationContainer>
-    </Provider>
+    <Coverable cover={signInScreens}>
+      {accountId && (
+        <Provider key={accountId} store={accountManager.getResources(accountId).store}>
+          <ThemedNavigationContainer>
+            <TabNavigator />
+          </ThemedNavigationContainer>
+        </Provider>
+      )}
+    </Coverable>
   );
 }

@@ -13,6 +13,8 @@ const LABEL_COLORS = {
   secondary: 'textBody',
   danger: 'onHeader',
   text: 'primary',
+  onHeader: 'header',
+  textOnHeader: 'onHeaderMuted',
 } satisfies Record<string, ColorName>;
 
 interface ButtonProps {
@@ -47,7 +49,7 @@ export function Button({
       {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
       {!isBusy && icon && <Icon name={icon} color={color} />}
       <AppText
-        variant={variant === 'text' ? 'bodyStrong' : 'rowTitle'}
+        variant={variant.startsWith('text') ? 'bodyStrong' : 'rowTitle'}
         color={color}
         style={styles.label}
       >
@@ -72,5 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   danger: { backgroundColor: colors.danger },
   text: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.sm },
+  onHeader: { backgroundColor: colors.onHeader },
+  textOnHeader: { minHeight: MIN_TOUCH_SIZE },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -10,6 +10,7 @@ import { MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS, SPACING } from '@/constants/layout
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
+import { Coverable, LockCoverContext } from './Coverable';
 
 const SLIDE = { duration: 220 };
 const CLOSING_DRAG_DISTANCE = 100;
@@ -34,6 +35,7 @@ interface SheetProps {
  * iOS presents one modal at a time, so swap a sheet's content instead of opening a second sheet.
  */
 export function Sheet(props: SheetProps) {
+  const lockCover = useContext(LockCoverContext);
   const [isMounted, setIsMounted] = useState(props.isOpen);
   if (props.isOpen && !isMounted) setIsMounted(true);
 
@@ -50,9 +52,11 @@ export function Sheet(props: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={props.title}
-      onRequestClose={props.onClose}
+      onRequestClose={() => !lockCover && props.onClose()}
     >
-      <SheetPanel {...props} />
+      <Coverable cover={lockCover}>
+        <SheetPanel {...props} />
+      </Coverable>
     </Modal>
   );
 }

@@ -1,17 +1,28 @@
 import type { Adapters } from '@/lib/adapters';
 
 import { createFakeAppState } from './appState';
+import { createFakeAuthBrowser } from './authBrowser';
+import { createFakeBiometrics } from './biometrics';
+import { createFakeClock } from './clock';
+import { createFakeCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
 import { createEmitter } from './emitter';
+import { createFakeScreenPrivacy } from './screenPrivacy';
 import { createFakeStorage, type StorageBackend } from './storage';
 
 /** The adapters of a phone that tests and the control panel can drive. */
 export function createFakeDevice(storage: StorageBackend) {
+  const appState = createFakeAppState();
   return {
-    appState: createFakeAppState(),
+    appState,
+    authBrowser: createFakeAuthBrowser(),
+    biometrics: createFakeBiometrics(storage, appState),
+    clock: createFakeClock(),
     connectivity: createEmitter(),
+    crashReporter: createFakeCrashReporter(),
     DatePicker,
     privateFiles: createFakeStorage(storage, 'files'),
+    screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: createFakeStorage(storage, 'keychain'),
   } satisfies Adapters;
 }

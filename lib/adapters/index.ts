@@ -1,17 +1,27 @@
 import type { ComponentType } from 'react';
 
 import type { AppStateAdapter } from './appState';
+import type { AuthBrowser } from './authBrowser';
+import type { Biometrics } from './biometrics';
+import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { CrashReporter } from './crashReporter';
 import type { DatePickerProps } from './datePicker';
+import type { ScreenPrivacy } from './screenPrivacy';
 import type { KeyValueStorage } from './storage';
 
 /** What the app needs from the phone. The entry point hands the implementations in. */
 export interface Adapters {
   appState: AppStateAdapter;
+  authBrowser: AuthBrowser;
+  biometrics: Biometrics;
+  clock: Clock;
   connectivity: Connectivity;
+  crashReporter: CrashReporter;
   DatePicker: ComponentType<DatePickerProps>;
   /** App-private files, for drafts. */
   privateFiles: KeyValueStorage;
+  screenPrivacy: ScreenPrivacy;
   /** The keychain, for accounts and refresh tokens. Keys match `[\w.-]+`. */
   secureStorage: KeyValueStorage;
 }

@@ -1,0 +1,6 @@
+import type { Clock } from '@/lib/adapters/clock';
+
+export const clock: Clock = {
+  getWallTime: () => Date.now(),
+  getMonotonicTime: () => performance.now(),
+};

@@ -1,0 +1,7 @@
+export function createFakeScreenPrivacy() {
+  let isCurrentlyEnabled = false;
+  return {
+    isEnabled: () => isCurrentlyEnabled,
+    setEnabled: async (isEnabled: boolean) => void (isCurrentlyEnabled = isEnabled),
+  };
+}

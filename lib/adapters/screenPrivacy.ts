@@ -1,0 +1,4 @@
+export interface ScreenPrivacy {
+  /** Hides the app's content in the system's app switcher. */
+  setEnabled(isEnabled: boolean): Promise<void>;
+}
