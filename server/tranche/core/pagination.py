@@ -9,7 +9,7 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, tuple_
+from sqlalchemy import ColumnElement, Result, Row, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -19,6 +19,7 @@ from tranche.core.schemas import Date, RequestModel, ResponseModel, Timestamp
 
 ItemT = TypeVar("ItemT")
 SortColumn = InstrumentedAttribute[Any] | ColumnElement[Any]
+AnySelect = Select[*tuple[Any, ...]]
 
 # A client can alter a cursor, so its values get the limits of their SQL types.
 CURSOR_VALUE_TYPES: dict[type, Any] = {
@@ -62,9 +63,49 @@ def decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> tuple[Any,
         ) from None
 
 
+def limit_to_page(
+    statement: AnySelect, sort_columns: Sequence[SortColumn], *, descending: bool, has_cursor: bool
+) -> AnySelect:
+    """Sort and limit `statement`, so that it can be reused. Bind `build_page_parameters`."""
+    if has_cursor:
+        sort_key = tuple_(*sort_columns)
+        last_key = tuple_(
+            *(bindparam(f"last_{column.key}", type_=column.type) for column in sort_columns)
+        )
+        statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
+    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
+    return statement.order_by(*ordering).limit(bindparam("row_limit"))
+
+
+def build_page_parameters(query: PageQuery, sort_columns: Sequence[SortColumn]) -> dict[str, Any]:
+    # The extra row shows whether another page follows.
+    parameters: dict[str, Any] = {"row_limit": query.limit + 1}
+    if query.cursor:
+        last_values = decode_cursor(query.cursor, sort_columns)
+        for column, value in zip(sort_columns, last_values, strict=True):
+            parameters[f"last_{column.key}"] = value
+    return parameters
+
+
+def build_page(
+    result: Result[*tuple[Any, ...]],
+    query: PageQuery,
+    item_model: type[ItemT],
+    sort_columns: Sequence[SortColumn],
+) -> Page[ItemT]:
+    """Convert the result of a statement that ran with `build_page_parameters`."""
+    column_names, rows = list(result.keys()), result.all()
+    page_rows = rows[: query.limit]
+    next_cursor = encode_cursor(page_rows[-1], sort_columns) if len(rows) > query.limit else None
+    # Pydantic validates a dict several times as fast as a Row.
+    items = [dict(zip(column_names, row, strict=True)) for row in page_rows]
+    page_model = Page[item_model]  # type: ignore[valid-type]
+    return page_model.model_validate({"items": items, "next_cursor": next_cursor})
+
+
 async def fetch_page(
     session: AsyncSession,
-    statement: Select[*tuple[Any, ...]],
+    statement: AnySelect,
     query: PageQuery,
     item_model: type[ItemT],
     sort_columns: Sequence[SortColumn],
@@ -72,12 +113,8 @@ async def fetch_page(
     descending: bool,
 ) -> Page[ItemT]:
     """Run `statement` for one page. It must select `sort_columns`, which end in a unique one."""
-    if query.cursor:
-        sort_key, last_key = tuple_(*sort_columns), decode_cursor(query.cursor, sort_columns)
-        statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
-    ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    rows = (await session.execute(statement.order_by(*ordering).limit(query.limit + 1))).all()
-    page_rows = rows[: query.limit]
-    next_cursor = encode_cursor(page_rows[-1], sort_columns) if len(rows) > query.limit else None
-    page_model = Page[item_model]  # type: ignore[valid-type]
-    return page_model.model_validate({"items": page_rows, "next_cursor": next_cursor})
+    statement = limit_to_page(
+        statement, sort_columns, descending=descending, has_cursor=bool(query.cursor)
+    )
+    result = await session.execute(statement, build_page_parameters(query, sort_columns))
+    return build_page(result, query, item_model, sort_columns)

@@ -30,6 +30,11 @@ def build_search_text(*texts: str) -> str:
     return "".join(f" {term}" for term in dict.fromkeys(terms))
 
 
+def build_like_pattern(term: str) -> str:
+    """`term` comes from `extract_query_terms`, so it holds no LIKE wildcard."""
+    return f"% {term}%"
+
+
 def match_term(search_text: InstrumentedAttribute[str], term: str) -> ColumnElement[bool]:
-    """Match a term from `extract_query_terms`, which holds no LIKE wildcard."""
-    return search_text.like(f"% {term}%")
+    """Test each row, which suits a small table. `search_index` serves a large one."""
+    return search_text.like(build_like_pattern(term))

@@ -1,9 +1,9 @@
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
+from sqlalchemy import CheckConstraint, Computed, FetchedValue, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tranche.core.models import (
@@ -13,6 +13,7 @@ from tranche.core.models import (
     build_enum_check,
     build_foreign_key,
 )
+from tranche.core.search_index import SearchEntry, build_entry_key
 
 
 class DealStatus(StrEnum):
@@ -29,6 +30,15 @@ class DealStatus(StrEnum):
 APPROVED_STATUSES = frozenset(
     {DealStatus.APPROVED, DealStatus.OFFERED, DealStatus.CONTRACTS_OUT, DealStatus.FUNDED}
 )
+FILTER_COLUMN_NAMES = ("status", "broker_id", "assignee_id", "created_at")
+
+
+def build_filter_index(column_name: str) -> Index:
+    """Index one filter in the order of Cases. The last columns let it test the other filters."""
+    other_names = (name for name in FILTER_COLUMN_NAMES if name != column_name)
+    return Index(
+        f"ix_deals_by_{column_name}", "workspace_id", column_name, "updated_at", "id", *other_names
+    )
 
 
 class Deal(WorkspaceRecord):
@@ -38,16 +48,20 @@ class Deal(WorkspaceRecord):
         build_foreign_key("assignee_id", "users"),
         build_enum_check("status", DealStatus),
         CheckConstraint("amount_requested > 0", name="amount_requested"),
+        CheckConstraint("updated_at >= created_at", name="updated_at"),
         Index(None, "workspace_id", "updated_at", "id"),
-        Index(None, "workspace_id", "status", "updated_at", "id"),
-        Index(None, "workspace_id", "broker_id", "updated_at", "id"),
-        Index(None, "workspace_id", "assignee_id", "updated_at", "id"),
+        build_filter_index("status"),
+        build_filter_index("broker_id"),
+        build_filter_index("assignee_id"),
+        build_filter_index("created_month"),
         Index(None, "workspace_id", "created_at"),
     )
 
     merchant_name: Mapped[str]
     merchant_phone: Mapped[str | None]
     search_text: Mapped[str]
+    full_search_text: Mapped[str] = mapped_column(server_default=FetchedValue(), deferred=True)
+    """`search_text` followed by the broker's. Triggers keep it current."""
     broker_id: Mapped[UUID]
     assignee_id: Mapped[UUID | None]
     amount_requested: Mapped[Decimal]
@@ -61,7 +75,23 @@ class Deal(WorkspaceRecord):
     has_funding: Mapped[bool] = mapped_column(default=False)
     """Lets a role that cannot read funding rows apply the status rules of a funded deal."""
     created_at: Mapped[datetime]
+    created_month: Mapped[date] = mapped_column(
+        Computed("date_trunc('month', created_at AT TIME ZONE 'UTC')::date", persisted=True)
+    )
+    """The first day of the month in UTC. For the date filter's index, not for reports."""
     updated_at: Mapped[datetime]
+
+
+class DealSearchEntry(SearchEntry):
+    __tablename__ = "deal_search_entries"
+    __table_args__ = (build_entry_key(("updated_at", "id"), FILTER_COLUMN_NAMES),)
+
+    updated_at: Mapped[datetime]
+    id: Mapped[UUID]
+    status: Mapped[DealStatus] = mapped_column(EnumText(DealStatus))
+    broker_id: Mapped[UUID]
+    assignee_id: Mapped[UUID | None]
+    created_at: Mapped[datetime]
 
 
 class StatusChange(WorkspaceRecord):

@@ -1,17 +1,18 @@
-"""Reads deals with the names of their broker and assignee."""
+"""Reads deals with the names of their broker and assignee.
 
-from datetime import timedelta
+Building a statement takes longer than PostgreSQL takes to run it, so each one is built once.
+"""
+
+from functools import cache
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import any_, bindparam, func, select
 
 from tranche.brokers.models import Broker
-from tranche.core.clock import get_start_of_day
 from tranche.core.database import RequestContext
 from tranche.core.errors import NotFoundError
-from tranche.core.pagination import Page, fetch_page
-from tranche.core.search import extract_query_terms, match_term
+from tranche.core.pagination import AnySelect, Page, build_page, build_page_parameters
+from tranche.deals.filters import build_filter_parameters, select_page_ids
 from tranche.deals.models import Deal
 from tranche.deals.schemas import DealQuery, DealRead
 from tranche.workspaces.models import User
@@ -36,36 +37,28 @@ SELECT_DEALS = (
     .outerjoin_from(Deal, Broker)
     .outerjoin_from(Deal, User)
 )
+SELECT_DEAL_BY_ID = SELECT_DEALS.where(Deal.id == bindparam("deal_id"))
+SORT_COLUMNS = (Deal.updated_at, Deal.id)
 
 
 async def get_deal(context: RequestContext, deal_id: UUID) -> DealRead:
-    row = (await context.session.execute(SELECT_DEALS.where(Deal.id == deal_id))).first()
+    row = (await context.session.execute(SELECT_DEAL_BY_ID, {"deal_id": deal_id})).first()
     if row is None:
         raise NotFoundError("Deal", f"id {deal_id}")
     return DealRead.model_validate(row)
 
 
 async def list_deals(context: RequestContext, query: DealQuery) -> Page[DealRead]:
-    statement = SELECT_DEALS.where(*build_conditions(query, context.user.time_zone))
-    return await fetch_page(
-        context.session, statement, query, DealRead, (Deal.updated_at, Deal.id), descending=True
+    filter_parameters = build_filter_parameters(query, context.user.time_zone)
+    statement = select_page(frozenset(filter_parameters), has_cursor=bool(query.cursor))
+    parameters = filter_parameters | build_page_parameters(query, SORT_COLUMNS)
+    result = await context.session.execute(statement, parameters)
+    return build_page(result, query, DealRead, SORT_COLUMNS)
+
+
+@cache
+def select_page(parameter_names: frozenset[str], *, has_cursor: bool) -> AnySelect:
+    page_ids = select_page_ids(parameter_names, has_cursor=has_cursor)
+    return SELECT_DEALS.where(Deal.id == any_(func.array(page_ids.scalar_subquery()))).order_by(
+        *(column.desc() for column in SORT_COLUMNS)
     )
-
-
-def build_conditions(query: DealQuery, time_zone: ZoneInfo) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = [
-        match_term(Deal.search_text, term) | match_term(Broker.search_text, term)
-        for term in extract_query_terms(query.search)
-    ]
-    if query.status:
-        conditions.append(Deal.status.in_(query.status))
-    if query.broker_id:
-        conditions.append(Deal.broker_id == query.broker_id)
-    if query.assignee_id:
-        conditions.append(Deal.assignee_id == query.assignee_id)
-    if query.created_from:
-        conditions.append(Deal.created_at >= get_start_of_day(query.created_from, time_zone))
-    if query.created_to:
-        next_day = query.created_to + timedelta(days=1)
-        conditions.append(Deal.created_at < get_start_of_day(next_day, time_zone))
-    return conditions
