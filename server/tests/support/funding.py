@@ -3,6 +3,7 @@
 from datetime import date, timedelta
 from zoneinfo import ZoneInfo
 
+from tests.support import deal_files
 from tranche.core.clock import get_current_date
 
 # $50,000 × 1.40 over 125 banking days is 125 payments of $560.00.
@@ -14,8 +15,8 @@ def get_workspace_date(day_offset=0) -> date:
 
 
 def create_offer(workspace, deal, **terms):
-    body = {**DEFAULT_TERMS, "status": "accepted", **terms}
-    return workspace.admin.create(f"/deals/{deal['id']}/offers", **body)
+    fields = {**DEFAULT_TERMS, "status": "accepted", **terms}
+    return deal_files.create_offer(workspace.admin, deal, **fields)
 
 
 class FundingFixture:

@@ -43,6 +43,8 @@ async def update_payment(context: RequestContext, payment_id: UUID, body: Paymen
 async def create_extra_payment(context: RequestContext, deal_id: UUID, body: PaymentCreate) -> None:
     funded_deal = await get_funded_deal(context, deal_id, lock=True)
     check_return_code(body)
+    if await context.find_record(Payment, body.id):
+        raise ConflictError("id_conflict", f"The id {body.id} belongs to another payment.")
     if body.due_date < funded_deal.funded_at:
         raise InvalidFieldError(
             "dueDate", "before_funding", f"The deal was funded later, on {funded_deal.funded_at}"

@@ -32,8 +32,6 @@ async def list_payments(context: RequestContext, deal_id: UUID, query: PaymentQu
     conditions = [Payment.deal_id == deal_id]
     if query.status:
         conditions.append(Payment.status.in_(query.status))
-    if query.is_extra is not None:
-        conditions.append(Payment.is_extra == query.is_extra)
 
     skipped_count = 0
     if query.around_payment_id and not query.cursor:

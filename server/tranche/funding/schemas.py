@@ -134,7 +134,6 @@ class PaymentCreate(CreateModel, PaymentUpdate):
 
 class PaymentQuery(PageQuery):
     status: list[PaymentStatus] = Field(default=[], max_length=100)
-    is_extra: bool | None = None
     order: Literal["asc", "desc"] = Field(default="asc", description="By due date")
     around_payment_id: UUID | None = Field(
         default=None, description="Start the first page a few rows before this payment"
