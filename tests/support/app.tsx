@@ -43,6 +43,7 @@ export async function startRuntime(server, storage = createMemoryStorage()) {
   const runtime = createRuntime(server.url, device);
   const getResources = jest.spyOn(runtime.accountManager, 'getResources');
   cleanups.push(() => {
+    runtime.sockets.stop();
     runtime.reachability.stop();
     // Resetting a store cancels the timers of its cache.
     getResources.mock.results.forEach(({ value }) =>

@@ -33,13 +33,17 @@ export async function startFakeServer(routes) {
     const { status, body } = result instanceof Reply ? result : new Reply(200, result);
     response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
   });
+  // closeAllConnections would leave WebSockets open.
+  const connections = [];
+  server.on('connection', (connection) => connections.push(connection));
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   return {
     url: `http://127.0.0.1:${server.address().port}`,
+    httpServer: server,
     routes,
     getRequests: (route) => requests.filter((request) => request.route === route),
     stop() {
-      server.closeAllConnections();
+      connections.forEach((connection) => connection.destroy());
       server.close();
     },
   };
