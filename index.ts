@@ -8,7 +8,10 @@ import { clock } from '@/adapters/clock';
 import { connectivity } from '@/adapters/connectivity';
 import { createCrashReporter } from '@/adapters/crashReporter';
 import { DatePicker } from '@/adapters/DatePicker';
+import { links } from '@/adapters/links';
+import { notificationDisplay } from '@/adapters/notificationDisplay';
 import { privateFiles } from '@/adapters/privateFiles';
+import { createPushGateway } from '@/adapters/pushGateway';
 import { screenPrivacy } from '@/adapters/screenPrivacy';
 import { secureStorage } from '@/adapters/secureStorage';
 import { App } from '@/app/App';
@@ -22,7 +25,10 @@ const runtime = createRuntime(validateApiUrl(process.env.EXPO_PUBLIC_API_URL, __
   clock,
   connectivity,
   crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
+  createPushGateway: (environment) => createPushGateway(environment, privateFiles),
   DatePicker,
+  links,
+  notificationDisplay,
   privateFiles,
   screenPrivacy,
   secureStorage,

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 
 import { ToastHost } from '@/components/common/ToastHost';
+import { useIncomingLinks } from '@/hooks/useDeepLinks';
 import type { Runtime } from '@/store/runtime';
 
 import { RootNavigator } from './navigation/RootNavigator';
@@ -10,6 +11,7 @@ import { LockProvider } from './providers/LockProvider';
 import { StartupGate } from './providers/StartupGate';
 
 export function App({ runtime }: { runtime: Runtime }) {
+  useIncomingLinks(runtime);
   return (
     <AppProviders runtime={runtime}>
       <StatusBar style="light" />

@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { LinkTarget } from './deepLinks';
+
 export type AuthParamList = {
   SignIn: undefined;
   Code: { email: string; resendInSeconds: number };
@@ -30,6 +32,7 @@ export type StackParamList = {
     sizeBytes: number;
   };
   FundedDeal: { dealId: string; paymentId?: string };
+  Link: { target: LinkTarget };
   Settings: undefined;
   Thread: { threadId: string };
 };

@@ -6,16 +6,31 @@ import { REHYDRATE } from 'redux-persist';
 import type { AccountClient } from '@/lib/api/accountClient';
 import { type ApiError, toApiError } from '@/lib/api/errors';
 
+import { reuseMiddlePages } from './longLists';
+
 export const CACHE_KEY_PREFIX = 'cache.';
+
+export const TAG_TYPES = [
+  'AiThread',
+  'Broker',
+  'Deal',
+  'FundedDeal',
+  'Notification',
+  'Profile',
+  'Thread',
+  'User',
+] as const;
 
 /** Sends with the client of the store that dispatched the request. */
 const sendRequest: BaseQueryFn<AxiosRequestConfig, unknown, ApiError> = async (
   config,
-  { extra, signal },
+  queryApi,
 ) => {
+  const { extra, signal } = queryApi;
+  const fetchData = async () =>
+    (await (extra as AccountClient).http.request({ ...config, signal })).data;
   try {
-    const response = await (extra as AccountClient).http.request({ ...config, signal });
-    return { data: response.data };
+    return { data: await reuseMiddlePages(queryApi, config.params?.cursor ?? null, fetchData) };
   } catch (error) {
     return { error: toApiError(error) };
   }
@@ -37,16 +52,7 @@ function isCacheRehydration(
  */
 export const api = createApi({
   baseQuery: sendRequest,
-  tagTypes: [
-    'AiThread',
-    'Broker',
-    'Deal',
-    'FundedDeal',
-    'Notification',
-    'Profile',
-    'Thread',
-    'User',
-  ],
+  tagTypes: TAG_TYPES,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

@@ -9,7 +9,7 @@ import type { api } from '@/services/api';
 export type QueryEntries = ReturnType<typeof api.reducer>['queries'];
 type QueryEntry = NonNullable<QueryEntries[string]>;
 
-const RECORD_ID_NAMES = ['dealId', 'threadId', 'aiThreadId'] as const;
+const RECORD_ID_NAMES = ['dealId', 'threadId', 'aiThreadId', 'notificationId'] as const;
 
 type QueryArguments = Partial<Record<(typeof RECORD_ID_NAMES)[number] | 'search', string>>;
 
@@ -26,7 +26,12 @@ function selectRetainedEntries(queries: QueryEntries): [string, QueryEntry][] {
   const candidates = Object.entries(queries)
     .filter((pair): pair is [string, QueryEntry] => isWorthKeeping(pair[1]))
     .sort(([, a], [, b]) => (b.startedTimeStamp ?? 0) - (a.startedTimeStamp ?? 0));
-  const recordIds = { dealId: new Set(), threadId: new Set(), aiThreadId: new Set() };
+  const recordIds = {
+    dealId: new Set(),
+    threadId: new Set(),
+    aiThreadId: new Set(),
+    notificationId: new Set(),
+  };
   const listEntries: [string, QueryEntry][] = [];
   const recordEntries: [string, QueryEntry][] = [];
   for (const [cacheKey, entry] of candidates) {

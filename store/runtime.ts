@@ -4,6 +4,8 @@ import { Reachability } from '@/lib/api/reachability';
 import { createAuthApi } from '@/services/authApi';
 
 import { AccountSockets } from './accountSockets';
+import { startAlerts } from './alerts';
+import { DeepLinkQueue } from './deepLinkQueue';
 import { createDeviceServices } from './deviceServices';
 
 /** Builds what lives outside React, so that background work can use it with no screen mounted. */
@@ -12,7 +14,7 @@ export function createRuntime(apiUrl: string, adapters: Adapters) {
   const createHttp = () => reachability.observe(createHttpClient(apiUrl));
   const authApi = createAuthApi(createHttp());
   const deviceServices = createDeviceServices(adapters, authApi, reachability, createHttp);
-  const { accountManager, deviceStore } = deviceServices;
+  const { accountManager, deviceStore, loaded } = deviceServices;
   const { appState } = adapters;
   const sockets = new AccountSockets({
     accountManager,
@@ -21,9 +23,16 @@ export function createRuntime(apiUrl: string, adapters: Adapters) {
     deviceStore,
     reachability,
   });
+  const pushGateway = adapters.createPushGateway({
+    getHttp: (accountId) => accountManager.getResources(accountId).client.http,
+    getSocket: (accountId) => sockets.get(accountId),
+    loaded,
+  });
+  const deepLinks = new DeepLinkQueue(deviceStore, accountManager);
 
+  startAlerts({ accountManager, adapters, deviceStore, pushGateway, sockets });
   adapters.connectivity.subscribe(reachability.probe);
-  return { ...deviceServices, adapters, apiUrl, authApi, reachability, sockets };
+  return { ...deviceServices, adapters, apiUrl, authApi, deepLinks, reachability, sockets };
 }
 
 export type Runtime = ReturnType<typeof createRuntime>;

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { Screen } from '@/components/common/Screen';
 import { SectionLabel } from '@/components/common/SectionLabel';
+import { AlertSettings } from '@/components/notifications/AlertSettings';
 import { LockSetting } from '@/components/settings/LockSetting';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 
@@ -15,6 +16,10 @@ export function SettingsScreen() {
         <View style={styles.section}>
           <SectionLabel>Security</SectionLabel>
           <LockSetting />
+        </View>
+        <View style={styles.section}>
+          <SectionLabel>Notify me about</SectionLabel>
+          <AlertSettings />
         </View>
         <AppText variant="caption" color="textCaption" style={styles.version}>
           Tranche {Constants.expoConfig?.version}

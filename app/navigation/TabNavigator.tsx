@@ -1,7 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { CasesScreen } from '@/app/main/CasesScreen';
+import { NotificationsScreen } from '@/app/main/NotificationsScreen';
 import { useAutomaticRefetch } from '@/hooks/useAutomaticRefetch';
+import { useLinkNavigation } from '@/hooks/useDeepLinks';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useUnreadNotificationCount } from '@/hooks/useNotifications';
 import type { TabParamList } from '@/lib/navigation';
 import { useGetProfileQuery } from '@/services/profileApi';
 
@@ -11,10 +15,14 @@ import { createTabStack } from './TabStack';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 const CasesStack = createTabStack('Cases', CasesScreen);
+const NotificationsStack = createTabStack('Notifications', NotificationsScreen);
 
 export function TabNavigator() {
   useGetProfileQuery();
   useAutomaticRefetch();
+  useLiveUpdates();
+  useLinkNavigation();
+  const unreadNotificationCount = useUnreadNotificationCount();
   return (
     <Tabs.Navigator
       initialRouteName="CasesTab"
@@ -23,6 +31,11 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="CasesTab" component={CasesStack} />
+      <Tabs.Screen
+        name="NotificationsTab"
+        component={NotificationsStack}
+        options={{ tabBarBadge: unreadNotificationCount }}
+      />
     </Tabs.Navigator>
   );
 }

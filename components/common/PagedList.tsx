@@ -1,4 +1,12 @@
-import { type ReactElement, type Ref, useMemo } from 'react';
+import {
+  type ReactElement,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+} from 'react';
 import {
   ActivityIndicator,
   FlatList,
@@ -11,10 +19,14 @@ import {
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { type PagedQueryState, useNextPage } from '@/hooks/useNextPage';
 import { usePullToRefresh, useQueryDisplay } from '@/hooks/useQueryDisplay';
+import { useStableRows } from '@/hooks/useStableRows';
 import { useColors } from '@/hooks/useTheme';
+import { removeDuplicateRows } from '@/lib/rowOrder';
+import { isLongList } from '@/services/longLists';
 
 import { Button } from './Button';
 import { ErrorState } from './ErrorState';
+import { NewRowsButton } from './NewRowsButton';
 import { SkeletonCards } from './Skeleton';
 
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
@@ -32,7 +44,12 @@ interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'rende
 }
 
 /** The one list: loading, empty, error, timeout, offline, refresh and next-page states. */
-export function PagedList<Item>({
+export function PagedList<Item>(props: PagedListProps<Item>) {
+  // Other search text or filters make another list, which starts at its top.
+  return <QueryList key={JSON.stringify(props.query.originalArgs)} {...props} />;
+}
+
+function QueryList<Item>({
   query,
   subject,
   renderRow,
@@ -41,18 +58,35 @@ export function PagedList<Item>({
   skeleton = <SkeletonCards />,
   rowGap = 10,
   contentContainerStyle,
+  ref,
   ...listProps
 }: PagedListProps<Item>) {
   const colors = useColors();
   const { data, error } = useQueryDisplay(query);
   const requestNextPage = useNextPage(query);
-  const refresh = usePullToRefresh(() => query.refetch({ refetchCachedPages: false }));
+  const reloadFirstPage = () => query.refetch({ refetchCachedPages: false });
+  const refresh = usePullToRefresh(reloadFirstPage);
+  const listRef = useRef<FlatList<Item>>(null);
+  useImperativeHandle(ref, () => listRef.current!, []);
 
-  // A row that changed between two page requests can be on both pages.
-  const items = useMemo(() => {
-    const rows = data?.pages.flatMap((page) => page.items) ?? [];
-    return [...new Map(rows.map((item) => [getKey(item), item])).values()];
-  }, [data, getKey]);
+  const latestItems = useMemo(
+    () => removeDuplicateRows(data?.pages.flatMap((page) => page.items) ?? [], getKey),
+    [data, getKey],
+  );
+  const {
+    rows: items,
+    isAtTop,
+    hasWaitingRows,
+    stableListProps,
+  } = useStableRows(latestItems, getKey);
+
+  // The middle pages of a long list may be stale: see services/longLists.ts.
+  const shortenLongList = useEffectEvent(() => isLongList(data) && reloadFirstPage());
+  const wasAtTop = useRef(isAtTop);
+  useEffect(() => {
+    if (isAtTop && !wasAtTop.current) shortenLongList();
+    wasAtTop.current = isAtTop;
+  }, [isAtTop]);
 
   function renderPlaceholder() {
     if (data) return emptyState;
@@ -74,36 +108,45 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlatList
-      // Other search text or filters make another list, which starts at its top.
-      key={JSON.stringify(query.originalArgs)}
-      data={items}
-      keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <View style={{ marginBottom: rowGap }}>{renderRow(item, index, items)}</View>
-      )}
-      ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={renderFooter()}
-      onEndReached={requestNextPage}
-      onEndReachedThreshold={1.5}
-      refreshControl={
-        <RefreshControl
-          {...refresh}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-          progressBackgroundColor={colors.surface}
+    <View style={styles.container}>
+      <FlatList
+        ref={listRef}
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => (
+          <View style={{ marginBottom: rowGap }}>{renderRow(item, index, items)}</View>
+        )}
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={renderFooter()}
+        onEndReached={requestNextPage}
+        onEndReachedThreshold={1.5}
+        refreshControl={
+          <RefreshControl
+            {...refresh}
+            tintColor={colors.primary}
+            colors={[colors.primary]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+        scrollEnabled={Boolean(data ?? error)}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, contentContainerStyle]}
+        {...stableListProps}
+        {...listProps}
+      />
+      {hasWaitingRows && (
+        <NewRowsButton
+          isInverted={!!listProps.inverted}
+          onPress={() => listRef.current?.scrollToOffset({ offset: 0, animated: false })}
         />
-      }
-      scrollEnabled={Boolean(data ?? error)}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, contentContainerStyle]}
-      {...listProps}
-    />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flexGrow: 1, flexShrink: 1 },
   content: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingBottom: SPACING.lg },
   footer: { height: 56, justifyContent: 'center' },
 });

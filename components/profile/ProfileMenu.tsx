@@ -9,6 +9,7 @@ import { CardGroup } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { AccountUnreadCount } from '@/components/notifications/AccountUnreadCount';
 import { SPACING } from '@/constants/layout';
 import { ROLE_LABELS } from '@/constants/roles';
 import { useProfile } from '@/hooks/useProfile';
@@ -58,6 +59,11 @@ export function ProfileMenu({ currentAccount, onClose }: ProfileMenuProps) {
     void signOut(currentAccount.id);
   }
 
+  function renderAccountStatus({ id, isExpired }: Account) {
+    if (id === currentAccount.id) return <CurrentAccountMark />;
+    return isExpired ? undefined : <AccountUnreadCount accountId={id} />;
+  }
+
   if (isConfirmingSignOut) {
     return (
       <>
@@ -92,7 +98,7 @@ export function ProfileMenu({ currentAccount, onClose }: ProfileMenuProps) {
           <AccountRow
             key={account.id}
             account={account}
-            trailing={account.id === currentAccount.id ? <CurrentAccountMark /> : undefined}
+            trailing={renderAccountStatus(account)}
             onPress={() => selectAccount(account)}
           />
         ))}

@@ -7,6 +7,9 @@ import { createFakeClock } from './clock';
 import { createFakeCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
 import { createEmitter } from './emitter';
+import { createLaunchEvents } from './launchEvents';
+import { createFakeNotificationDisplay } from './notificationDisplay';
+import { createFakePushGateway } from './pushGateway';
 import { createFakeScreenPrivacy } from './screenPrivacy';
 import { createFakeStorage, type StorageBackend } from './storage';
 
@@ -20,7 +23,10 @@ export function createFakeDevice(storage: StorageBackend) {
     clock: createFakeClock(),
     connectivity: createEmitter(),
     crashReporter: createFakeCrashReporter(),
+    createPushGateway: createFakePushGateway,
     DatePicker,
+    links: createLaunchEvents<string>(storage, 'launchUrl'),
+    notificationDisplay: createFakeNotificationDisplay(storage),
     privateFiles: createFakeStorage(storage, 'files'),
     screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: createFakeStorage(storage, 'keychain'),

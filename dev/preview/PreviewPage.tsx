@@ -1,5 +1,6 @@
 import type { CSSProperties } from 'react';
 
+import { AlertControls } from './AlertControls';
 import { NetworkControls } from './NetworkControls';
 import { PHONE_FRAME_ID } from './phoneFrame';
 import { SignInControls } from './SignInControls';
@@ -12,6 +13,7 @@ export function PreviewPage() {
       <aside style={styles.panel}>
         <SignInControls />
         <NetworkControls />
+        <AlertControls />
       </aside>
     </div>
   );

@@ -7,6 +7,9 @@ import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { CrashReporter } from './crashReporter';
 import type { DatePickerProps } from './datePicker';
+import type { Links } from './links';
+import type { NotificationDisplay } from './notificationDisplay';
+import type { PushEnvironment, PushGateway } from './pushGateway';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { KeyValueStorage } from './storage';
 
@@ -18,7 +21,10 @@ export interface Adapters {
   clock: Clock;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
+  createPushGateway(environment: PushEnvironment): PushGateway;
   DatePicker: ComponentType<DatePickerProps>;
+  links: Links;
+  notificationDisplay: NotificationDisplay;
   /** App-private files, for drafts. */
   privateFiles: KeyValueStorage;
   screenPrivacy: ScreenPrivacy;

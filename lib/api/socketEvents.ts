@@ -1,6 +1,6 @@
 /** The Socket.IO events of the server. OpenAPI does not describe them. */
 
-export type NotificationType = 'status_change' | 'mention' | 'broker_reply' | 'ach_return';
+import type { NotificationType } from '@/constants/notificationTypes';
 
 export type RecordType = 'workspace' | 'user' | 'broker' | 'deal' | 'thread' | 'funded_deal';
 

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionLabel } from '@/components/common/SectionLabel';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { formatDay } from '@/lib/format/dates';
+
+export function DayHeading({ time, action }: { time: string; action?: ReactNode }) {
+  return (
+    <View style={styles.heading}>
+      <SectionLabel>{formatDay(time)}</SectionLabel>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,101 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '@/components/common/AppText';
+import { CardSlice } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
+import { IconTile } from '@/components/common/IconTile';
+import { Touchable } from '@/components/common/Touchable';
+import { RADIUS, SPACING } from '@/constants/layout';
+import { NOTIFICATION_TYPES } from '@/constants/notificationTypes';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { formatTime } from '@/lib/format/dates';
+import { playLightHaptic } from '@/lib/haptics';
+import type { Notification } from '@/services/notificationsApi';
+
+const CLEAR_ACTION_WIDTH = 88;
+const CLEAR_THRESHOLD = 64;
+const ACCESSIBILITY_ACTIONS = [{ name: 'clear', label: 'Clear' }];
+
+interface NotificationRowProps {
+  notification: Notification;
+  isFirstOfDay: boolean;
+  isLastOfDay: boolean;
+  onOpen(notification: Notification): void;
+  onClear(scope: { id: string }): void;
+}
+
+export const NotificationRow = memo(function NotificationRow(props: NotificationRowProps) {
+  const { notification, isFirstOfDay, isLastOfDay, onOpen, onClear } = props;
+  const styles = useStyles();
+  const { id, title, read } = notification;
+  const { label, icon, tone } = NOTIFICATION_TYPES[notification.type];
+  const time = formatTime(notification.createdAt);
+
+  function clearRow() {
+    playLightHaptic();
+    onClear({ id });
+  }
+
+  const renderClearAction = () => (
+    <View aria-hidden style={styles.clearAction}>
+      <Icon name="close-circle-outline" color="onHeader" />
+      <AppText variant="captionStrong" color="onHeader" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        Clear
+      </AppText>
+    </View>
+  );
+
+  return (
+    <CardSlice isFirst={isFirstOfDay} isLast={isLastOfDay}>
+      <Swipeable
+        rightThreshold={CLEAR_THRESHOLD}
+        renderRightActions={renderClearAction}
+        onSwipeableWillOpen={clearRow}
+        containerStyle={styles.behindRow}
+        childrenContainerStyle={styles.surface}
+      >
+        <Touchable
+          aria-label={`${read ? '' : 'Unread. '}${title}. ${label}, ${time}`}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={clearRow}
+          onPress={() => onOpen(notification)}
+          style={styles.row}
+        >
+          <IconTile icon={icon} tone={tone} />
+          <View style={styles.text}>
+            <AppText variant={read ? 'body' : 'bodyStrong'} numberOfLines={4}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="textCaption">
+              {label} · {time}
+            </AppText>
+          </View>
+          {!read && <View style={styles.unreadDot} />}
+        </Touchable>
+      </Swipeable>
+    </CardSlice>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  behindRow: { backgroundColor: colors.danger },
+  surface: { backgroundColor: colors.surface },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1, gap: 2 },
+  unreadDot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: colors.accent },
+  clearAction: {
+    width: CLEAR_ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+}));
