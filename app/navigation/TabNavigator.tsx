@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { AssistantScreen } from '@/app/main/AssistantScreen';
 import { CasesScreen } from '@/app/main/CasesScreen';
 import { NotificationsScreen } from '@/app/main/NotificationsScreen';
 import { useAutomaticRefetch } from '@/hooks/useAutomaticRefetch';
@@ -14,6 +15,7 @@ import { createTabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
+const AssistantStack = createTabStack('Assistant', AssistantScreen);
 const CasesStack = createTabStack('Cases', CasesScreen);
 const NotificationsStack = createTabStack('Notifications', NotificationsScreen);
 
@@ -30,6 +32,7 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
+      <Tabs.Screen name="AssistantTab" component={AssistantStack} />
       <Tabs.Screen name="CasesTab" component={CasesStack} />
       <Tabs.Screen
         name="NotificationsTab"

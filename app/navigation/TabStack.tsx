@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { AssistantHistoryScreen } from '@/app/main/AssistantHistoryScreen';
 import { DealScreen } from '@/app/main/DealScreen';
 import { LinkScreen } from '@/app/main/LinkScreen';
 import { SettingsScreen } from '@/app/main/SettingsScreen';
@@ -19,6 +20,7 @@ export function createTabStack<Name extends keyof StackParamList>(
     return (
       <Stack.Navigator initialRouteName={rootName} screenOptions={STACK_OPTIONS}>
         <Stack.Screen name={rootName} component={RootScreen as ComponentType} />
+        <Stack.Screen name="AssistantHistory" component={AssistantHistoryScreen} />
         <Stack.Screen name="Deal" component={DealScreen} />
         <Stack.Screen name="Link" component={LinkScreen} options={{ animation: 'none' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
