@@ -13,8 +13,7 @@ export function createAuthApi(http: AxiosInstance) {
       post<Schemas['CodeSent']>('/auth/code/request', body),
     verifyCode: (body: Schemas['CodeVerification']) => post<Session>('/auth/code/verify', body),
     signInWithPassword: (body: Schemas['PasswordSignIn']) => post<Session>('/auth/password', body),
-    signInWithGoogle: (body: { code: string; codeVerifier: string }) =>
-      post<Session>('/auth/google', body),
+    signInWithGoogle: (body: Schemas['GoogleSignIn']) => post<Session>('/auth/google', body),
     refreshSession: (body: Schemas['RefreshRequest']) => post<Session>('/auth/refresh', body),
     signOut: (body: Schemas['SignOutRequest']) => post<void>('/auth/sign-out', body),
   };

@@ -5,6 +5,7 @@ import json
 import os
 import signal
 import sys
+from contextlib import nullcontext
 from pathlib import Path
 from typing import Annotated
 
@@ -17,6 +18,7 @@ from alembic.script import ScriptDirectory
 from dev.app import add_controls, add_preview, create_dev_app
 from dev.databases import create_database_if_missing, drop_database, replace_database_name
 from dev.environment import SERVER_DIRECTORY, configure_environment, get_database_url
+from dev.google_stand_in import configure_google_stand_in
 from dev.processes import run_worker
 from dev.seed.accounts import describe_logins
 from dev.seed.runner import seed_if_empty
@@ -58,12 +60,14 @@ def serve_api(
     phone: Annotated[bool, typer.Option(help="Listen on the network, with no controls.")] = False,
     preview: Annotated[Path | None, typer.Option(help="Serve this exported preview.")] = None,
 ) -> None:
-    """Run the API, the worker and the SMTP sink."""
+    """Run the API, the worker, the SMTP sink and the OpenID provider."""
+    # A phone cannot reach the provider, which listens on loopback.
+    openid_provider = nullcontext() if phone else configure_google_stand_in(port)
     settings = configure_environment(port)
     api = create_dev_app(settings)
     # uvicorn raises the signal again after its shutdown; exiting lets the blocks below clean up.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
-    with run_smtp_sink(port + 25, print_codes=True) as smtp_sink, run_worker():
+    with run_smtp_sink(port + 25, print_codes=True) as smtp_sink, run_worker(), openid_provider:
         if not phone:
             add_controls(api, smtp_sink)
         if preview:

@@ -10,6 +10,7 @@ from tranche.core.settings import Settings, load_settings
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 DEFAULT_DATABASE_URL = "postgresql:///tranche_dev"
+METRO_URL = "http://localhost:8081"
 
 
 def get_database_url() -> str:
@@ -32,7 +33,7 @@ def configure_environment(api_port: int = 8000) -> Settings:
         "MAIL_FROM": "Tranche <no-reply@tranche.example>",
         "STORAGE_URL": (get_data_directory(database_url) / "storage").as_uri(),
         "LOG_LEVEL": "warning",
-        "CORS_ORIGINS": "http://localhost:8081",
+        "CORS_ORIGINS": METRO_URL,
     }
     for name, value in defaults.items():
         os.environ[name] = os.environ.get(name) or value

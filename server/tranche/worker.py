@@ -5,6 +5,7 @@ from collections.abc import Awaitable, Callable
 
 from celery.signals import setup_logging
 
+from tranche.auth.google.service import delete_expired_google_rows
 from tranche.auth.rate_limits import delete_expired_events
 from tranche.core.database import Database, open_database
 from tranche.core.logs import configure_logging
@@ -42,6 +43,7 @@ def delete_expired_rows() -> None:
     async def delete_rows(database: Database) -> None:
         async with database.begin_as_owner() as session:
             await delete_expired_events(session)
+            await delete_expired_google_rows(session)
 
     run_with_database(delete_rows)
 

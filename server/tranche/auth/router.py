@@ -2,6 +2,7 @@ from fastapi import APIRouter, BackgroundTasks
 
 from tranche.auth import codes, credentials, sessions
 from tranche.auth.dependencies import ClientAddress, OwnerSession
+from tranche.auth.google.router import router as google_router
 from tranche.auth.schemas import (
     CodeRequest,
     CodeSent,
@@ -16,6 +17,7 @@ from tranche.core.outbox import DELIVER_MAIL_TASK
 from tranche.core.task_queue import enqueue_task
 
 router = APIRouter(prefix="/auth", tags=["sign-in"])
+router.include_router(google_router)
 
 
 @router.post("/code/request")

@@ -41,6 +41,8 @@ class Settings(DatabaseSettings):
     public_url: HttpUrl | None = None
     google_client_id: str | None = None
     google_client_secret: SecretStr | None = None
+    google_issuer_url: HttpUrl = HttpUrl("https://accounts.google.com")
+    app_redirect_urls: CommaSeparated = ["tranche://auth/google"]
     language_model_url: HttpUrl | None = None
     language_model_name: str | None = None
     language_model_api_key: SecretStr | None = None
