@@ -59,6 +59,7 @@ def serve_api(
     port: int = 8000,
     phone: Annotated[bool, typer.Option(help="Listen on the network, with no controls.")] = False,
     preview: Annotated[Path | None, typer.Option(help="Serve this exported preview.")] = None,
+    worker: Annotated[bool, typer.Option(help="Turn off for a database's second server.")] = True,
 ) -> None:
     """Run the API, the worker, the SMTP sink and the OpenID provider."""
     # A phone cannot reach the provider, which listens on loopback.
@@ -67,7 +68,11 @@ def serve_api(
     api = create_dev_app(settings)
     # uvicorn raises the signal again after its shutdown; exiting lets the blocks below clean up.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
-    with run_smtp_sink(port + 25, print_codes=True) as smtp_sink, run_worker(), openid_provider:
+    with (
+        run_smtp_sink(port + 25, print_codes=True) as smtp_sink,
+        run_worker() if worker else nullcontext(),
+        openid_provider,
+    ):
         if not phone:
             add_controls(api, smtp_sink)
         if preview:

@@ -22,6 +22,8 @@ async def set_network_mode(
     request: Request, mode: Annotated[NetworkMode, Body(embed=True)]
 ) -> None:
     request.app.state.network_mode = mode
+    if mode == "offline":
+        await request.app.state.realtime_server.disconnect_all()
 
 
 class NetworkModeMiddleware:
