@@ -6,6 +6,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass, field
 from email import message_from_bytes, policy
 from email.message import EmailMessage
+from typing import Any
 
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import SMTP, Envelope, Session
@@ -27,6 +28,16 @@ class ReceivedMail:
 class SmtpSink:
     print_codes: bool
     received: list[ReceivedMail] = field(default_factory=list)
+    refusals: dict[str, str] = field(default_factory=dict)
+    """The SMTP response to give for a recipient, in place of accepting it."""
+
+    async def handle_RCPT(  # noqa: N802
+        self, _: SMTP, __: Session, envelope: Envelope, address: str, ___: list[str]
+    ) -> str:
+        if address in self.refusals:
+            return self.refusals[address]
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
 
     async def handle_DATA(self, _: SMTP, __: Session, envelope: Envelope) -> str:  # noqa: N802
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
@@ -41,9 +52,9 @@ class SmtpSink:
 
 
 @contextmanager
-def run_smtp_sink(port: int, *, print_codes: bool = False) -> Iterator[SmtpSink]:
+def run_smtp_sink(port: int, *, print_codes: bool = False, **smtp_options: Any) -> Iterator[SmtpSink]:
     sink = SmtpSink(print_codes)
-    controller = Controller(sink, hostname="127.0.0.1", port=port, ready_timeout=30)
+    controller = Controller(sink, hostname="127.0.0.1", port=port, ready_timeout=30, **smtp_options)
     controller.start()
     try:
         yield sink

@@ -13,11 +13,15 @@ from tranche.core.model_registry import import_models
 from tranche.core.outbox import DELIVER_MAIL_TASK, deliver_due_messages
 from tranche.core.settings import Settings, load_settings
 from tranche.core.task_queue import create_task_queue
+from tranche.inbox.delivery import DELIVER_REPLIES_TASK, deliver_due_replies
+from tranche.inbox.polling import POLL_MAILBOXES_TASK, poll_due_mailboxes
 
 import_models()
 settings = load_settings(Settings)
 app = create_task_queue(settings.celery_broker_url)
 app.conf.worker_redirect_stdouts = False
+# Stalled mail servers can occupy two processes. A machine with few cores still needs one for codes.
+app.conf.worker_concurrency = 4
 
 
 @setup_logging.connect
@@ -38,6 +42,16 @@ def deliver_mail() -> None:
     run_with_database(lambda database: deliver_due_messages(database, settings))
 
 
+@app.task(name=DELIVER_REPLIES_TASK)
+def deliver_replies() -> None:
+    run_with_database(lambda database: deliver_due_replies(database, settings))
+
+
+@app.task(name=POLL_MAILBOXES_TASK)
+def poll_mailboxes() -> None:
+    run_with_database(lambda database: poll_due_mailboxes(database, settings))
+
+
 @app.task(name="tranche.delete_expired_rows")
 def delete_expired_rows() -> None:
     async def delete_rows(database: Database) -> None:
@@ -56,4 +70,6 @@ def schedule_task(task_name: str, interval_seconds: int) -> None:
 
 
 schedule_task(deliver_mail.name, 10)
+schedule_task(deliver_replies.name, 5)
+schedule_task(poll_mailboxes.name, 5)
 schedule_task(delete_expired_rows.name, 3600)

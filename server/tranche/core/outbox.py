@@ -15,7 +15,7 @@ from tranche.core.smtp import parse_smtp_url, send_message
 
 DELIVER_MAIL_TASK = "tranche.deliver_mail"
 FIRST_RETRY_DELAY = timedelta(seconds=5)
-MAX_RETRY_DELAY = timedelta(minutes=15)
+MAX_DOUBLING_COUNT = 7
 
 logger = structlog.get_logger()
 
@@ -26,15 +26,23 @@ class OutboxMessage(WorkspaceRecord):
     recipients: Mapped[list[str]] = mapped_column(ARRAY(Text))
     content: Mapped[bytes]
     is_reply: Mapped[bool] = mapped_column(default=False, server_default=false())
+    """A reply has the id of its EmailMessage. The inbox delivers it, apart from sign-in mail."""
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
     expires_at: Mapped[datetime]
+
+    def schedule_retry(self) -> None:
+        delay = FIRST_RETRY_DELAY * 2 ** min(self.attempt_count, MAX_DOUBLING_COUNT)
+        self.attempt_count += 1
+        self.next_attempt_at = get_current_time() + delay
 
 
 async def deliver_due_messages(database: Database, settings: Settings) -> None:
     async with database.begin_as_owner() as session:
         await session.execute(
-            delete(OutboxMessage).where(OutboxMessage.expires_at <= get_current_time())
+            delete(OutboxMessage).where(
+                ~OutboxMessage.is_reply, OutboxMessage.expires_at <= get_current_time()
+            )
         )
     while await deliver_next_message(database, settings):
         pass
@@ -45,7 +53,7 @@ async def deliver_next_message(database: Database, settings: Settings) -> bool:
     async with database.begin_as_owner() as session:
         message = await session.scalar(
             select(OutboxMessage)
-            .where(OutboxMessage.next_attempt_at <= get_current_time())
+            .where(~OutboxMessage.is_reply, OutboxMessage.next_attempt_at <= get_current_time())
             .order_by(OutboxMessage.next_attempt_at)
             .limit(1)
             .with_for_update(skip_locked=True)
@@ -59,9 +67,7 @@ async def deliver_next_message(database: Database, settings: Settings) -> bool:
             )
         except (SMTPException, OSError) as error:
             logger.warning("mail_not_delivered", id=str(message.id), error=type(error).__name__)
-            delay = min(FIRST_RETRY_DELAY * 2**message.attempt_count, MAX_RETRY_DELAY)
-            message.attempt_count += 1
-            message.next_attempt_at = get_current_time() + delay
+            message.schedule_retry()
         else:
             await session.delete(message)
         return True

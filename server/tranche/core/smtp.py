@@ -1,3 +1,5 @@
+import asyncio
+import socket
 from dataclasses import dataclass, field
 from ipaddress import ip_address
 from urllib.parse import unquote
@@ -15,6 +17,8 @@ class SmtpServer:
     use_implicit_tls: bool
     username: str | None = None
     password: str | None = field(default=None, repr=False)
+    ip_address: str | None = None
+    """Where to connect, so that `host` is not resolved again after it was checked."""
 
 
 def parse_smtp_url(url: AnyUrl) -> SmtpServer:
@@ -35,19 +39,38 @@ def is_loopback_host(host: str) -> bool:
         return host == "localhost"
 
 
+async def open_socket(address: str, port: int) -> socket.socket:
+    sock = socket.socket(socket.AF_INET6 if ":" in address else socket.AF_INET)
+    sock.setblocking(False)
+    try:
+        async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+            await asyncio.get_running_loop().sock_connect(sock, (address, port))
+    except BaseException:
+        sock.close()
+        raise
+    return sock
+
+
 async def send_message(
     server: SmtpServer, sender: str, recipients: list[str], content: bytes
-) -> None:
-    """Send over verified TLS. Only a loopback server may take plain text."""
-    await aiosmtplib.send(
+) -> dict[str, int]:
+    """Send over verified TLS. Only a loopback server may take plain text.
+
+    Return the SMTP code of each recipient that the server refused while it accepted others.
+    """
+    sock = await open_socket(server.ip_address, server.port) if server.ip_address else None
+    refusals, _ = await aiosmtplib.send(
         content,
         sender=sender,
         recipients=recipients,
+        mail_options=[] if content.isascii() else ["SMTPUTF8"],
         hostname=server.host,
-        port=server.port,
+        port=None if sock else server.port,
+        sock=sock,
         username=server.username,
         password=server.password,
         use_tls=server.use_implicit_tls,
         start_tls=not server.use_implicit_tls and not is_loopback_host(server.host),
         timeout=SMTP_TIMEOUT_SECONDS,
     )
+    return {address: response.code for address, response in refusals.items()}

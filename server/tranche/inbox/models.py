@@ -77,7 +77,7 @@ class MailServer(WorkspaceRow):
 
 
 class EmailThread(WorkspaceRecord):
-    """The columns from `participants` on summarize the messages; see `threads.summarize_thread`."""
+    """The columns from `participants` on summarize the messages; see `summary.summarize_thread`."""
 
     __tablename__ = "email_threads"
     __table_args__ = (
@@ -151,7 +151,7 @@ class EmailMessage(WorkspaceRecord):
     cc_addresses: Mapped[list[str]] = mapped_column(ARRAY(Text))
     reply_to_addresses: Mapped[list[str]] = mapped_column(ARRAY(Text))
     body: Mapped[str]
-    """The full text."""
+    """An incoming message's full text, or what the author of a reply typed."""
     new_text: Mapped[str]
     """`body` without its quoted history."""
     html: Mapped[str | None]
@@ -162,6 +162,8 @@ class EmailMessage(WorkspaceRecord):
     author_id: Mapped[UUID | None]
     delivery_status: Mapped[DeliveryStatus | None] = mapped_column(EnumText(DeliveryStatus))
     delivery_error: Mapped[DeliveryError | None] = mapped_column(EnumText(DeliveryError))
+    failed_addresses: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+    """The recipients that a failed reply did not reach."""
     sent_at: Mapped[datetime]
 
 

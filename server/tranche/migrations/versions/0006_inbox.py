@@ -141,6 +141,7 @@ def create_tables() -> None:
         sa.Column("author_id", sa.Uuid(), nullable=True),
         sa.Column("delivery_status", sa.Text(), nullable=True),
         sa.Column("delivery_error", sa.Text(), nullable=True),
+        sa.Column("failed_addresses", sa.ARRAY(sa.Text()), server_default="{}", nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "delivery_error IN ('server_unavailable', 'refused', 'bounced')",
@@ -253,6 +254,6 @@ def create_policies() -> None:
     allow_workspace_access("email_threads", "SELECT, INSERT, UPDATE")
     allow_workspace_access("thread_references", "SELECT, INSERT")
     allow_workspace_access(
-        "email_messages", "SELECT, INSERT, UPDATE (delivery_status, delivery_error)"
+        "email_messages", "SELECT, INSERT, UPDATE (delivery_status, delivery_error, failed_addresses)"
     )
     allow_workspace_access("email_attachments", "SELECT, INSERT, UPDATE (saved_deal_id)")
