@@ -52,7 +52,9 @@ class SmtpSink:
 
 
 @contextmanager
-def run_smtp_sink(port: int, *, print_codes: bool = False, **smtp_options: Any) -> Iterator[SmtpSink]:
+def run_smtp_sink(
+    port: int, *, print_codes: bool = False, **smtp_options: Any
+) -> Iterator[SmtpSink]:
     sink = SmtpSink(print_codes)
     controller = Controller(sink, hostname="127.0.0.1", port=port, ready_timeout=30, **smtp_options)
     controller.start()

@@ -61,7 +61,9 @@ def deliver_replies(database_url, mail_settings, smtp_sink, owner_connection):
     """Run the worker's delivery once, as if each retry delay had passed."""
 
     def deliver():
-        owner_connection.execute("UPDATE outbox_messages SET next_attempt_at = now() WHERE is_reply")
+        owner_connection.execute(
+            "UPDATE outbox_messages SET next_attempt_at = now() WHERE is_reply"
+        )
         run_with_database(database_url, partial(deliver_due_replies, settings=mail_settings))
 
     return deliver

@@ -61,7 +61,7 @@ def test_the_sender_is_read_from_each_form_of_the_from_header(header, name, addr
     assert (sender.name, sender.address) == (name, address)
 
 
-@pytest.mark.parametrize("value", ["", "yesterday", "Mon, 1 Jan 0001 00:00:00 +1400"])
+@pytest.mark.parametrize("value", ["", "yesterday", "Fri, 31 Dec 9999 23:59:59 -1400"])
 def test_an_unusable_date_is_absent(value):
     assert parse_message(f"Date: {value}\n\nText".encode()).date is None
 

@@ -86,7 +86,10 @@ def test_a_link_can_be_removed(inbox):
 def test_a_link_to_an_unknown_deal_is_refused(inbox):
     path = f"/inbox/threads/{inbox.receive()['threadId']}"
 
-    assert get_error(inbox.admin.patch(path, json={"dealId": str(uuid4())})) == (422, "unknown_deal")
+    assert get_error(inbox.admin.patch(path, json={"dealId": str(uuid4())})) == (
+        422,
+        "unknown_deal",
+    )
 
 
 def test_suggestions_rank_the_subjects_merchant_above_the_brokers_other_deals(inbox):
