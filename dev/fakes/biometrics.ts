@@ -18,16 +18,16 @@ const DEFAULT_SETTINGS: BiometricSettings = {
 };
 
 /** The settings are in `storage`, so that they also apply to the prompt of a cold start. */
+export function readBiometricSettings(storage: StorageBackend): BiometricSettings {
+  return { ...DEFAULT_SETTINGS, ...JSON.parse(storage.getItem(STORAGE_KEY) ?? '{}') };
+}
+
 export function createFakeBiometrics(
   storage: StorageBackend,
   appState: ReturnType<typeof createFakeAppState>,
 ) {
-  const getSettings = (): BiometricSettings => ({
-    ...DEFAULT_SETTINGS,
-    ...JSON.parse(storage.getItem(STORAGE_KEY) ?? '{}'),
-  });
+  const getSettings = () => readBiometricSettings(storage);
   return {
-    getSettings,
     configure(changes: Partial<BiometricSettings>) {
       storage.setItem(STORAGE_KEY, JSON.stringify({ ...getSettings(), ...changes }));
     },

@@ -1,9 +1,11 @@
 import type { CSSProperties } from 'react';
 
 import { AlertControls } from './AlertControls';
+import { LockControls } from './LockControls';
 import { NetworkControls } from './NetworkControls';
 import { PHONE_FRAME_ID } from './phoneFrame';
 import { SignInControls } from './SignInControls';
+import { UserControls } from './UserControls';
 
 /** The app in a frame of phone size, beside the control panel. */
 export function PreviewPage() {
@@ -13,6 +15,8 @@ export function PreviewPage() {
       <aside style={styles.panel}>
         <SignInControls />
         <NetworkControls />
+        <LockControls />
+        <UserControls />
         <AlertControls />
       </aside>
     </div>
