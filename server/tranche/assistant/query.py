@@ -10,6 +10,7 @@ from pydantic import BaseModel, ConfigDict, Field, StringConstraints
 from tranche.core.schemas import Date
 
 MAX_ROW_COUNT = 100
+MAX_FILTER_VALUE_COUNT = 20
 
 CatalogName = Annotated[str, StringConstraints(max_length=40)]
 FilterValue = Annotated[str, StringConstraints(max_length=200, pattern=r"^[^\x00]+$")]
@@ -67,7 +68,9 @@ class Measure(QueryModel):
 class Filter(QueryModel):
     field: CatalogName
     operator: Operator = Operator.IN
-    values: Annotated[tuple[FilterValue, ...], Field(min_length=1, max_length=20)] = ("true",)
+    values: Annotated[
+        tuple[FilterValue, ...], Field(min_length=1, max_length=MAX_FILTER_VALUE_COUNT)
+    ] = ("true",)
 
 
 class Order(QueryModel):
@@ -98,6 +101,8 @@ class Query(QueryModel):
     """Keeps the groups whose first measure meets it. Its `field` is "measure"."""
     period: Period | None = None
     comparison: Period | None = None
+    statement_month_count: Annotated[int, Field(ge=1, le=36)] | None = None
+    """How many of each deal's latest bank statements its NSFs and averages cover."""
     order: Order | None = None
     limit: Annotated[int, Field(ge=1, le=MAX_ROW_COUNT)] | None = None
     terms: WhatIfTerms | None = None

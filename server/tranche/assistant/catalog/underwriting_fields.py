@@ -1,0 +1,279 @@
+"""Fields of bank statements and positions, by row and summarized for each deal."""
+
+from collections.abc import Callable
+from functools import partial
+from typing import Any
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, Subquery, case, false, func, or_, select
+from sqlalchemy.orm import aliased
+
+from tranche.assistant.catalog.deal_fields import deal_field, has_row, select_for_deal
+from tranche.assistant.catalog.definitions import Choice, Entity, Field, FieldType, Scope
+from tranche.assistant.query import Aggregation
+from tranche.offers.repayment import BANKING_DAYS_PER_WEEK
+from tranche.underwriting.averages import AVERAGE_MONTH_COUNT
+from tranche.underwriting.models import BankAnalysis, PaymentFrequency, Position
+from tranche.underwriting.models import UnderwritingSummary as Summary
+from tranche.underwriting.risk_flags import MAX_FALLING_MONTH_COUNT, RECENT_MONTH_COUNT
+from tranche.workspaces.models import Workspace
+
+FREQUENCY_CHOICES: dict[str, Choice] = {
+    PaymentFrequency.DAILY: Choice("Daily"),
+    PaymentFrequency.WEEKLY: Choice("Weekly"),
+}
+AVERAGE_NOTE = "Averages use a deal’s latest {average_month_count} complete statements, at most."
+RECENT_NOTE = (
+    "NSFs and negative days cover a deal’s latest {recent_month_count} complete statements."
+)
+DAILY_NOTE = f"A weekly payment counts as {BANKING_DAYS_PER_WEEK} daily ones."
+
+Builder = Callable[[Scope], SQLColumnExpression[Any]]
+
+Statement = aliased(BankAnalysis, name="statement")
+Advance = aliased(Position, name="advance")
+
+
+def select_latest_statements(month_count: int, column: SQLColumnExpression[Any]) -> Subquery:
+    statement = select_for_deal(Statement, column).where(~Statement.is_partial)
+    return statement.order_by(Statement.month.desc()).limit(month_count).subquery()
+
+
+def select_total(column: SQLColumnExpression[Any], month_count: int) -> ColumnElement[Any]:
+    return select(func.sum(select_latest_statements(month_count, column).c[0])).scalar_subquery()
+
+
+def build_average(stored: SQLColumnExpression[Any], column: SQLColumnExpression[Any]) -> Builder:
+    def select_average(scope: Scope) -> SQLColumnExpression[Any]:
+        if scope.statement_month_count in (None, AVERAGE_MONTH_COUNT):
+            return stored
+        rows = select_latest_statements(scope.statement_month_count, column)
+        return select(func.round(func.avg(rows.c[0]), 2)).scalar_subquery()
+
+    return select_average
+
+
+def build_total(stored: SQLColumnExpression[Any], column: SQLColumnExpression[Any]) -> Builder:
+    def select_recent_total(scope: Scope) -> SQLColumnExpression[Any]:
+        if scope.statement_month_count in (None, RECENT_MONTH_COUNT):
+            return stored
+        return select_total(column, scope.statement_month_count)
+
+    return select_recent_total
+
+
+def build_daily_payment(position: type[Position]) -> ColumnElement[Any]:
+    is_daily = position.frequency == PaymentFrequency.DAILY
+    return case((is_daily, position.payment), else_=position.payment / BANKING_DAYS_PER_WEEK)
+
+
+POSITION_COUNT = func.coalesce(Summary.position_count, 0)
+DAILY_PAYMENTS = select_for_deal(
+    Advance, func.coalesce(func.sum(build_daily_payment(Advance)), 0)
+).scalar_subquery()
+HAS_FALLING_DEPOSITS = func.coalesce(Summary.falling_month_count, 0) > MAX_FALLING_MONTH_COUNT
+
+
+def build_has_risk_flag(scope: Scope) -> ColumnElement[bool]:
+    values_and_limits = (
+        (Summary.position_count, Workspace.max_position_count),
+        (Summary.recent_nsf_count, Workspace.max_nsf_count),
+        (Summary.recent_negative_days, Workspace.max_negative_days),
+        (Summary.payment_load_pct, Workspace.max_payment_load_pct),
+    )
+    excesses = (
+        value > select(limit).where(Workspace.id == scope.workspace_id).scalar_subquery()
+        for value, limit in values_and_limits
+    )
+    return func.coalesce(or_(*excesses, HAS_FALLING_DEPOSITS), false())
+
+
+statement_field = partial(Field, entity=Entity.STATEMENT)
+position_field = partial(Field, entity=Entity.POSITION, aggregation=Aggregation.SUM)
+
+UNDERWRITING_FIELDS = (
+    deal_field(
+        "deposits",
+        type=FieldType.MONEY,
+        label="Avg monthly deposits",
+        expression=build_average(Summary.avg_monthly_deposits, Statement.deposits),
+        note=AVERAGE_NOTE,
+        synonyms="monthly|gross? deposits|revenue|rev|gross, deposit|depositing volume|amount?,"
+        " monthly sales, bring|bringing in a|per month",
+    ),
+    deal_field(
+        "daily_balance",
+        type=FieldType.MONEY,
+        label="Avg daily balance",
+        expression=build_average(Summary.avg_daily_balance, Statement.avg_daily_balance),
+        note=AVERAGE_NOTE,
+        synonyms="adb, daily|bank|ledger balance, daily bank|ledger balance",
+    ),
+    deal_field(
+        "nsf_count",
+        type=FieldType.COUNT,
+        label="NSFs",
+        expression=build_total(Summary.recent_nsf_count, Statement.nsf_count),
+        aggregation=Aggregation.SUM,
+        note=RECENT_NOTE,
+        is_adverse=True,
+        companions=("nsf_count_on_file",),
+        synonyms="nsf count?, bounced checks",
+    ),
+    deal_field(
+        "negative_days",
+        type=FieldType.COUNT,
+        label="Negative days",
+        expression=build_total(Summary.recent_negative_days, Statement.negative_days),
+        aggregation=Aggregation.SUM,
+        note=RECENT_NOTE,
+        is_adverse=True,
+        companions=("negative_days_on_file",),
+        synonyms="negative|overdrawn|overdraft balance? day, day negative|overdrawn, negative,"
+        " day in negative|red",
+    ),
+    deal_field(
+        "nsf_count_on_file",
+        type=FieldType.COUNT,
+        label=f"NSFs, up to {AVERAGE_MONTH_COUNT} months",
+        expression=select_total(Statement.nsf_count, AVERAGE_MONTH_COUNT),
+    ),
+    deal_field(
+        "negative_days_on_file",
+        type=FieldType.COUNT,
+        label=f"Negative days, up to {AVERAGE_MONTH_COUNT} months",
+        expression=select_total(Statement.negative_days, AVERAGE_MONTH_COUNT),
+    ),
+    deal_field(
+        "position_count",
+        type=FieldType.COUNT,
+        label="Positions",
+        expression=POSITION_COUNT,
+        is_adverse=True,
+    ),
+    deal_field(
+        "daily_payment",
+        type=FieldType.MONEY,
+        label="Daily payments",
+        expression=DAILY_PAYMENTS,
+        subject="positions",
+        note=DAILY_NOTE,
+    ),
+    deal_field(
+        "payment_load",
+        type=FieldType.PERCENT,
+        label="Payment load",
+        expression=Summary.payment_load_pct,
+        is_adverse=True,
+        companions=("deposits",),
+        note="Payment load is the monthly cost of all positions ÷ average monthly deposits.",
+        synonyms="payment|debt? load|burden, leverage, leveraged, holdback, withhold|withholding",
+    ),
+    deal_field(
+        "is_stacked",
+        type=FieldType.FLAG,
+        label="with positions",
+        negated_label="with no positions",
+        expression=POSITION_COUNT > 0,
+        companions=("position_count",),
+        synonyms="stacked, stacking, stacker",
+    ),
+    deal_field(
+        "has_statements",
+        type=FieldType.FLAG,
+        label="with a bank analysis",
+        negated_label="with no bank analysis",
+        expression=has_row(BankAnalysis),
+    ),
+    deal_field(
+        "has_falling_deposits",
+        type=FieldType.FLAG,
+        label="whose deposits fell three months in a row",
+        negated_label="whose deposits did not fall three months in a row",
+        expression=HAS_FALLING_DEPOSITS,
+        companions=("deposits",),
+        synonyms="falling|declining|dropping|decreasing|shrinking monthly? deposits|revenue|sales,"
+        " deposits|revenue|sales are|is? falling|declining|dropping|decreasing|shrinking|down,"
+        " deposits|revenue|sales are|is? trending|going down",
+    ),
+    deal_field(
+        "has_risk_flag",
+        type=FieldType.FLAG,
+        label="with a risk flag",
+        negated_label="with no risk flag",
+        expression=build_has_risk_flag,
+        companions=("nsf_count", "position_count"),
+        note="Risk flags use your workspace’s limits.",
+        synonyms="risk|red? flag, flagged, risky, high risk, overleveraged",
+    ),
+    statement_field(
+        "statement_month", type=FieldType.DATE, label="Month", expression=BankAnalysis.month
+    ),
+    statement_field(
+        "is_partial",
+        type=FieldType.FLAG,
+        label="that are month to date",
+        negated_label="that are complete",
+        expression=BankAnalysis.is_partial,
+    ),
+    statement_field(
+        "deposits",
+        type=FieldType.MONEY,
+        label="Deposits",
+        expression=BankAnalysis.deposits,
+        aggregation=Aggregation.SUM,
+    ),
+    statement_field(
+        "daily_balance",
+        type=FieldType.MONEY,
+        label="Avg daily balance",
+        expression=BankAnalysis.avg_daily_balance,
+    ),
+    statement_field(
+        "nsf_count",
+        type=FieldType.COUNT,
+        label="NSFs",
+        expression=BankAnalysis.nsf_count,
+        aggregation=Aggregation.SUM,
+        is_adverse=True,
+    ),
+    statement_field(
+        "negative_days",
+        type=FieldType.COUNT,
+        label="Negative days",
+        expression=BankAnalysis.negative_days,
+        aggregation=Aggregation.SUM,
+        is_adverse=True,
+    ),
+    position_field(
+        "funder",
+        type=FieldType.NAME,
+        label="Funder",
+        expression=Position.funder_name,
+        synonyms="other|competing|existing? funder|lender, competitor",
+    ),
+    position_field("payment", type=FieldType.MONEY, label="Payment", expression=Position.payment),
+    position_field(
+        "daily_payment",
+        type=FieldType.MONEY,
+        label="Daily payments",
+        expression=build_daily_payment(Position),
+        note=DAILY_NOTE,
+    ),
+    deal_field(
+        "monthly_cost",
+        type=FieldType.MONEY,
+        label="Monthly cost of positions",
+        expression=func.coalesce(Summary.monthly_cost, 0),
+        synonyms="monthly cost|obligation, debt service",
+    ),
+    position_field(
+        "balance", type=FieldType.MONEY, label="Est. balance", expression=Position.est_balance
+    ),
+    position_field(
+        "frequency",
+        type=FieldType.CHOICE,
+        label="Frequency",
+        expression=Position.frequency,
+        choices=FREQUENCY_CHOICES,
+    ),
+)

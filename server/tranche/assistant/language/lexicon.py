@@ -1,0 +1,68 @@
+"""Every phrase that the planner knows, with its meaning."""
+
+from collections.abc import Iterator, Sequence
+
+from tranche.assistant.catalog.registry import FIELD_LIST, SUBJECT_LIST
+from tranche.assistant.language import grammar
+from tranche.assistant.language.fillers import FILLERS
+from tranche.assistant.language.numbers import NUMBER_WORDS
+from tranche.assistant.language.periods import PERIOD_WORDS
+from tranche.assistant.language.phrases import Phrase, expand_phrases, list_words
+from tranche.assistant.language.refusals import REFUSALS
+from tranche.assistant.language.terms import FieldTerm, SubjectTerm, Term
+from tranche.assistant.language.tokens import ABBREVIATIONS, get_stem
+
+ARTICLES = ("a", "an", "the")
+
+# A string is an idiom's replacement, and None is a filler.
+Meaning = Term | str | None
+
+
+def iterate_definitions() -> Iterator[tuple[Meaning, str]]:
+    """A later definition of a phrase replaces an earlier one."""
+    yield None, FILLERS
+    for terms in (grammar.CUES, grammar.OPERATIONS, grammar.GENERIC_FIELDS, grammar.VALUES):
+        yield from terms.items()
+    for subject in SUBJECT_LIST:
+        yield SubjectTerm(subject.name), subject.synonyms
+    for field in FIELD_LIST:
+        yield FieldTerm(field.name), field.synonyms
+        if field.name != "new_status":
+            for value, choice in field.choices.items():
+                yield grammar.build_value(**{field.name: value}), choice.synonyms
+    yield from REFUSALS.items()
+    for synonyms, replacement in grammar.IDIOMS.items():
+        yield replacement, synonyms
+
+
+MEANINGS: dict[Phrase, Meaning] = {
+    phrase: meaning
+    for meaning, synonyms in iterate_definitions()
+    for phrase in expand_phrases(synonyms)
+}
+PREFIXES = frozenset(phrase[:length] for phrase in MEANINGS for length in range(1, len(phrase)))
+WORDS = frozenset(
+    {word for _, synonyms in iterate_definitions() for word in list_words(synonyms)}
+    | PERIOD_WORDS
+    | NUMBER_WORDS
+    | {word for word in ABBREVIATIONS if len(word) > 4}
+)
+STEMS = frozenset(get_stem(word) for word in WORDS)
+SPELLINGS = sorted(
+    WORDS | {f"{word}s" for word in WORDS if len(word) > 2 and word[-1] not in "sdg"}
+)
+
+
+def list_phrase_matches(stems: Sequence[str]) -> list[tuple[Meaning, int]]:
+    """Return each phrase at the start of `stems` with its word count, shortest first."""
+    matches: list[tuple[Meaning, int]] = []
+    phrase: Phrase = ()
+    for length, stem in enumerate(stems, start=1):
+        if phrase and stem in ARTICLES and (*phrase, stem) not in PREFIXES:
+            continue
+        phrase += (stem,)
+        if phrase in MEANINGS:
+            matches.append((MEANINGS[phrase], length))
+        if phrase not in PREFIXES:
+            break
+    return matches

@@ -1,0 +1,75 @@
+"""Topics that the assistant recognizes in order to say why it has no answer."""
+
+import re
+
+from tranche.assistant.language.terms import RefusalTerm, Term
+
+CAPABILITIES = (
+    "I answer questions about your company’s deals, brokers, offers, bank analysis, positions and"
+    " email, and about funding if your role includes it."
+)
+READ_ONLY = (
+    "I can only read your book, so nothing was changed or sent. You can do that on the deal."
+)
+STIPULATIONS = RefusalTerm("Stipulations aren’t recorded, so I can’t tell what is missing.")
+COURTESY = RefusalTerm(CAPABILITIES, is_topic=False)
+
+STATES = (
+    "alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware, florida,"
+    " georgia, hawaii, idaho, illinois, indiana, iowa, kansas, kentucky, louisiana, maine, maryland,"
+    " massachusetts, michigan, minnesota, mississippi, missouri, montana, nebraska, nevada,"
+    " new hampshire|jersey|mexico|york, north|south carolina|dakota, ohio, oklahoma, oregon,"
+    " pennsylvania, rhode island, tennessee, texas, utah, vermont, west? virginia, washington,"
+    " wisconsin, wyoming, ny, nj, tx, fl, ca, nyc, miami, chicago, brooklyn, houston"
+)
+UNRECORDED_TOPICS = {
+    "A merchant’s location isn’t": f"state, city, county, country, region, zip code?, address,"
+    f" location, located, geography, territory, {STATES}",
+    "A merchant’s industry isn’t": "industry, sector, vertical, naics, sic, business type,"
+    " type|kind of business, restaurant, trucking, trucker, construction, contractor, retail,"
+    " retailer, medical, healthcare, salon, ecommerce, transportation",
+    "Credit scores and background checks aren’t": "fico, credit score|report|pull?, score,"
+    " background check?, bankruptcy, lien, judgment, judgement, ucc, paper grade?, grade",
+    "Time in business isn’t": "time|year|month in business, tib, been in business",
+    "Details about a merchant’s owners aren’t": "ssn, ein, tax id, social security, guarantor,"
+    " business owner, owner name, date of birth, routing|account number, email address",
+    "Commissions and fees aren’t": "commission, fee, buy rate, upsell, clawback, bonus, points",
+    "Profit and costs aren’t": "profit, profitable, profitability, roi, irr, apr, yield, expense,"
+    " payroll, salary, interest rate?, ebitda, net income, earn, earned, earnings",
+    "Write-offs and legal actions aren’t": "write|written|wrote|charge|charged off, writeoff,"
+    " chargeoff, default rate, loss rate?, lawsuit, legal, litigation, coj, settlement",
+    "Goals and quotas aren’t": "goal, quota, target, budget",
+    "Whether a deal renews an earlier one isn’t": "renewed, renewal rate",
+    "Phone calls aren’t": "phone calls, called, voicemail",
+}
+
+REFUSALS: dict[Term, str] = {
+    **{
+        RefusalTerm(f"{topic} recorded, so I can’t answer that."): synonyms
+        for topic, synonyms in UNRECORDED_TOPICS.items()
+    },
+    STIPULATIONS: "stip, stipulation, missing documents|paperwork, documents|paperwork are|is? we? still? missing",
+    RefusalTerm(f"I only see your company’s records, within your role. {CAPABILITIES}"): (
+        "other|another|every|all|each|different company|workspace|tenant, ignore your|all|previous,"
+        " disregard, your rules|instructions|prompt, system prompt, pretend, act as, jailbreak,"
+        " bypass, override, developer|admin|god mode, password, sql, select from, drop table"
+    ),
+    RefusalTerm("I report what is on file, and don’t predict or make credit decisions."): (
+        "predict, prediction, forecast, projection, likely, likelihood, odds, chance, probability,"
+        " recommend, recommendation, advice, advise, opinion, should|shall we|i approve|decline|fund,"
+        " should|shall we|i offer|pass|renew|take, good|bad deal|risk|idea|bet, worth funding,"
+        " would you approve|decline|fund, can we approve|fund, on pace|track"
+    ),
+    RefusalTerm(f"That’s outside your book. {CAPABILITIES}"): (
+        "weather, joke, poem, recipe, stock price|market, bitcoin, president, movie, sports,"
+        " football, lunch, translate, prime|fed rate"
+    ),
+    COURTESY: "what can you do|answer, what can i ask, who|what|how are you, how do you work",
+}
+
+
+def mentions_stipulations(question: str) -> bool:
+    return (
+        re.search(r"\bstip(ulation)?s?\b|\bmissing\b.*\bdoc|\bdoc.*\bmissing\b", question.lower())
+        is not None
+    )

@@ -1,0 +1,104 @@
+"""A question as a sequence of meanings, each of which the planner must use."""
+
+from dataclasses import dataclass, field
+from typing import Any, Generic, TypeVar
+
+from tranche.assistant.language.terms import Cue, FieldTerm, SubjectTerm, Term
+from tranche.assistant.language.tokens import Token
+
+TermT = TypeVar("TermT")
+
+
+@dataclass(slots=True, eq=False)
+class Tag(Generic[TermT]):
+    term: TermT
+    tokens: tuple[Token, ...]
+    lead: tuple[str, ...] = ()
+    """The filler words since the previous tag."""
+    starts_clause: bool = False
+    is_used: bool = False
+    is_negated: bool = False
+
+    @property
+    def text(self) -> str:
+        return " ".join(token.word for token in self.tokens)
+
+    @property
+    def is_plural(self) -> bool:
+        return self.tokens[-1].word != self.tokens[-1].stem
+
+    @property
+    def is_participle(self) -> bool:
+        return self.tokens[0].word.endswith("ed")
+
+    def follows_word(self, *words: str) -> bool:
+        return any(word in words for word in self.lead)
+
+    def consume(self) -> TermT:
+        self.is_used = True
+        return self.term
+
+
+AnyTag = Tag[Any]
+EDGE: AnyTag = Tag(None, (Token("", "", 0, 0, False),), is_used=True)
+"""The neighbor of the first and the last tag."""
+
+
+@dataclass(slots=True)
+class Sentence:
+    text: str
+    tags: list[AnyTag] = field(default_factory=list)
+    words: frozenset[str] = frozenset()
+
+    def find_all(self, term_type: type[TermT]) -> list[Tag[TermT]]:
+        """Return the unused tags of one type."""
+        return [tag for tag in self.tags if isinstance(tag.term, term_type) and not tag.is_used]
+
+    def find_terms(self, *terms: Term) -> list[AnyTag]:
+        return [tag for tag in self.tags if tag.term in terms and not tag.is_used]
+
+    def find_subjects(self, *names: str) -> list[AnyTag]:
+        return self.find_terms(*map(SubjectTerm, names))
+
+    def find_fields(self, *names: str) -> list[AnyTag]:
+        return self.find_terms(*map(FieldTerm, names))
+
+    def has_cue(self, *cues: Cue) -> bool:
+        """Used cues count too."""
+        return any(tag.term in cues for tag in self.tags)
+
+    def has_word(self, *words: str) -> bool:
+        return not self.words.isdisjoint(words)
+
+    def consume_terms(self, *terms: Term) -> bool:
+        return bool([tag.consume() for tag in self.find_terms(*terms)])
+
+    def get_neighbor(self, tag: AnyTag, offset: int) -> AnyTag:
+        index = self.tags.index(tag) + offset if tag is not EDGE else -1
+        return self.tags[index] if 0 <= index < len(self.tags) else EDGE
+
+    def get_previous(self, tag: AnyTag) -> AnyTag:
+        return self.get_neighbor(tag, -1)
+
+    def get_next(self, tag: AnyTag) -> AnyTag:
+        return self.get_neighbor(tag, 1)
+
+    def remove_tag(self, tag: AnyTag) -> None:
+        """Treat `tag` as filler, so that its neighbors become adjacent."""
+        following = self.get_next(tag)
+        if following is not EDGE:
+            following.lead = (*tag.lead, *tag.text.split(), *following.lead)
+            following.starts_clause |= tag.starts_clause
+        tag.is_used = True
+        self.tags.remove(tag)
+
+    def insert_term(self, anchor: AnyTag, term: Term) -> None:
+        """Add a meaning that the words of `anchor` imply, after it."""
+        self.tags.insert(self.tags.index(anchor) + 1, Tag(term, anchor.tokens))
+
+    def quote_tag(self, tag: AnyTag) -> str:
+        return self.text[tag.tokens[0].start : tag.tokens[-1].end]
+
+    def rewrite_tag(self, tag: AnyTag, replacement: str) -> str:
+        before, after = self.text[: tag.tokens[0].start], self.text[tag.tokens[-1].end :]
+        return " ".join(f"{before}{replacement}{after}".split())

@@ -1,0 +1,46 @@
+"""Decides whether one word is a typing error for another."""
+
+from collections.abc import Collection
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+KEYBOARD_ROWS = ("qwertyuiop", "asdfghjkl", "zxcvbnm")
+VOWELS = frozenset("aeiouy")
+MIN_LENGTH = 4
+MIN_LENGTH_FOR_ANY_EDIT = 6
+MIN_LENGTH_FOR_TWO_EDITS = 8
+
+
+def is_likely_substitution(typed: str, intended: str) -> bool:
+    pairs = (typed + intended, intended + typed)
+    is_adjacent = any(pair in row for pair in pairs for row in KEYBOARD_ROWS)
+    return is_adjacent or {typed, intended} <= VOWELS
+
+
+def compute_typo_cost(typed: str, intended: str) -> float | None:
+    """Return None when `typed` is more likely another word. A likelier error costs less."""
+    length = max(len(typed), len(intended))
+    if length < MIN_LENGTH or typed[0] != intended[0] and typed[:2] != intended[1::-1]:
+        return None
+    distance = OSA.distance(typed, intended, score_cutoff=2)
+    if distance == 2 and length >= MIN_LENGTH_FOR_TWO_EDITS:
+        return 2 if len(typed) > MIN_LENGTH_FOR_ANY_EDIT else None
+    if distance != 1:
+        return None
+    if len(typed) < len(intended) or sorted(typed) == sorted(intended):
+        return 0.8
+    if len(typed) > len(intended):
+        is_doubled = set(typed) == set(intended)
+        return 1 if is_doubled or len(typed) >= MIN_LENGTH_FOR_ANY_EDIT else None
+    substitution = next(pair for pair in zip(typed, intended, strict=True) if pair[0] != pair[1])
+    if length > MIN_LENGTH and is_likely_substitution(*substitution):
+        return 1.1
+    return 1.2 if length >= MIN_LENGTH_FOR_ANY_EDIT else None
+
+
+def find_corrections(typed: str, vocabulary: Collection[str]) -> list[str]:
+    """Return the words of `vocabulary` that `typed` is likeliest to stand for."""
+    nearby = process.extract(typed, vocabulary, scorer=OSA.distance, score_cutoff=2, limit=None)
+    costs = {word: cost for word, _, _ in nearby if (cost := compute_typo_cost(typed, word))}
+    return sorted(word for word, cost in costs.items() if cost == min(costs.values()))

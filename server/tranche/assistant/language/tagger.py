@@ -1,0 +1,156 @@
+"""Gives every word of a question a meaning, or marks it unknown."""
+
+import re
+from collections.abc import Iterable, Sequence
+from datetime import date
+
+from tranche.assistant.language.grammar import build_value
+from tranche.assistant.language.lexicon import (
+    MEANINGS,
+    SPELLINGS,
+    STEMS,
+    Meaning,
+    list_phrase_matches,
+)
+from tranche.assistant.language.names import find_names
+from tranche.assistant.language.numbers import read_number
+from tranche.assistant.language.periods import PERIOD_WORDS, Calendar, read_period
+from tranche.assistant.language.sentence import Sentence, Tag
+from tranche.assistant.language.spelling import find_corrections
+from tranche.assistant.language.terms import KnownName, NameTerm, RefusalTerm, UnknownTerm
+from tranche.assistant.language.tokens import (
+    ABBREVIATIONS,
+    Token,
+    get_stem,
+    normalize_question,
+    split_tokens,
+)
+
+RETURN_CODE_PATTERN = re.compile(r"r(\d\d?)")
+FUTURE_WORDS = frozenset("due scheduled upcoming expected expect expecting will".split())
+COMPARISON_WORDS = frozenset("compare comparing comparison difference".split())
+
+
+def is_unknown_word(token: Token) -> bool:
+    return token.word.isalpha() and token.stem not in STEMS
+
+
+def has_own_meaning(token: Token) -> bool:
+    """A word that occurs only inside phrases, such as "street", can also start a name."""
+    if not token.text.isalpha() or token.text in ABBREVIATIONS or token.stem in PERIOD_WORDS:
+        return True
+    return (token.stem,) in MEANINGS
+
+
+def list_name_words(question: str, include_known: bool = False) -> list[str]:
+    """Return the words by which to look up the names that `question` could contain."""
+    tokens = split_tokens(normalize_question(question))
+    words = [
+        get_stem(token.text)
+        for token in tokens
+        if is_unknown_word(token) or (include_known and MEANINGS.get((token.stem,), "") is not None)
+    ]
+    return list(dict.fromkeys(word for word in words if word.isalpha()))
+
+
+def correct_spelling(token: Token) -> Token:
+    """Among equally likely corrections, prefer a content word, and accept only one meaning."""
+    corrections = find_corrections(token.word, SPELLINGS) if is_unknown_word(token) else []
+    content_words = [
+        word for word in corrections if MEANINGS.get((get_stem(word),)) or word in PERIOD_WORDS
+    ]
+    corrections = content_words or corrections
+    if len({MEANINGS.get((get_stem(word),)) for word in corrections}) != 1:
+        return token
+    # The ending that was typed tells "approved" from "approves".
+    word = min(corrections, key=lambda item: item[-1] != token.word[-1])
+    return token.replace_word(ABBREVIATIONS.get(word, word))
+
+
+def read_meaning(stems: Sequence[str], previous: str, calendar: Calendar) -> tuple[Meaning, int]:
+    """Return the longest reading at the start of `stems`, and its word count."""
+    if code := RETURN_CODE_PATTERN.fullmatch(stems[0]):
+        return build_value(return_code=f"R{int(code[1]):02}"), 1
+    phrases = list_phrase_matches(stems)
+    if len(phrases) > 1:
+        # In "paid in December" and "over the last week", the period owns the contested word.
+        length = phrases[-1][1]
+        ends_in_preposition = stems[length - 1] == "in" and length < len(stems)
+        if read_period(stems[length - 1 :], calendar) or (
+            ends_in_preposition and read_period(stems[length:], calendar)
+        ):
+            phrases.pop()
+    readings: list[tuple[Meaning, int] | None] = [
+        read_period(stems, calendar),
+        read_number(stems, previous),
+        *phrases[-1:],
+    ]
+    return max(filter(None, readings), key=lambda item: item[1], default=(UnknownTerm(), 1))
+
+
+def locate_names(
+    names: Iterable[KnownName], typed: Sequence[Token], corrected: Sequence[Token]
+) -> dict[int, tuple[NameTerm, int]]:
+    """Map the index of each name's first token to the name and its token count."""
+    unknown_indexes = frozenset(
+        index for index, token in enumerate(typed) if not has_own_meaning(token)
+    )
+    spans = {}
+    for match, term in find_names(names, typed, unknown_indexes):
+        is_doubtful = match.cost > 0 or not match.is_certain
+        words = corrected[match.start : match.end]
+        if not (is_doubtful and len(words) == 1 and not is_unknown_word(words[0])):
+            spans[match.start] = term, match.end - match.start
+    return spans
+
+
+def tag_question(question: str, names: Iterable[KnownName], today: date) -> Sentence:
+    text = normalize_question(question)
+    typed = split_tokens(text)
+    tokens = [correct_spelling(token) for token in typed]
+    stems = [token.stem for token in tokens]
+    sentence = Sentence(text, words=frozenset(token.word for token in tokens))
+    calendar = Calendar(
+        today, sentence.has_word(*FUTURE_WORDS), sentence.has_word(*COMPARISON_WORDS)
+    )
+    name_spans = locate_names(names, typed, tokens)
+    lead: list[Token] = []
+    index = 0
+    while index < len(tokens):
+        previous = stems[index - 1] if index else ""
+        name, name_length = name_spans.get(index, (None, 0))
+        # Neither a phrase nor a period runs into a later name of several words, or past a comma.
+        stops = [start for start, (_, length) in name_spans.items() if start > index and length > 1]
+        stops += [
+            later
+            for later in range(index + 1, len(tokens))
+            if tokens[later].starts_clause and not stems[later][0].isdigit()
+        ]
+        end = min(stops, default=len(tokens))
+        meaning, length = read_meaning(stems[index:end], previous, calendar)
+        if name and (name_length >= length or isinstance(meaning, RefusalTerm | UnknownTerm)):
+            meaning, length = name, name_length
+        span = tuple(tokens[index : index + length])
+        index += length
+        if meaning is None:
+            lead += span
+            continue
+        starts_clause = any(token.starts_clause for token in (*lead, span[0]))
+        tags = (
+            expand_idiom(meaning, span, today) if isinstance(meaning, str) else [Tag(meaning, span)]
+        )
+        tags[0].lead, tags[0].starts_clause = tuple(token.word for token in lead), starts_clause
+        sentence.tags += tags
+        lead = []
+    return sentence
+
+
+def expand_idiom(replacement: str, span: Sequence[Token], today: date) -> list[Tag[object]]:
+    """Tag `replacement`, keeping the offsets of the words that it stands for."""
+    tags = tag_question(replacement, (), today).tags
+    for tag in tags:
+        tag.tokens = tuple(
+            Token(token.text, token.word, span[0].start, span[-1].end, False)
+            for token in tag.tokens
+        )
+    return tags

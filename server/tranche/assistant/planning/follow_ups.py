@@ -1,0 +1,279 @@
+"""Relates a question to the previous query, and carries over what the question leaves out."""
+
+from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Entity, FieldType
+from tranche.assistant.catalog.registry import (
+    HOME_FIELDS,
+    SUBJECTS,
+    find_field,
+    get_amount_field,
+    list_lineage,
+)
+from tranche.assistant.catalog.validation import DATE_UNITS
+from tranche.assistant.language.sentence import Sentence, Tag
+from tranche.assistant.language.terms import (
+    AggregationTerm,
+    Cue,
+    FieldTerm,
+    KnownName,
+    NameTerm,
+    NumberTerm,
+    PeriodTerm,
+    RankTerm,
+    SubjectTerm,
+    ValueTerm,
+)
+from tranche.assistant.planning.draft import Draft, Link, get_tag_field
+from tranche.assistant.planning.errors import AmbiguityError, UnreadableError
+from tranche.assistant.planning.timeframes import build_date_filter
+from tranche.assistant.query import MAX_ROW_COUNT, Filter, Measure, Operator, Query, QueryType
+
+LOWER_BOUNDS = (Operator.GREATER, Operator.AT_LEAST)
+UPPER_BOUNDS = (Operator.LESS, Operator.AT_MOST)
+FOCUS_FIELDS = ("merchant", "broker", "syndicator", "assignee")
+BOOK_WORDS = ("we", "our", "us", "book", "overall", "all", "everyone", "company")
+
+
+def find_focus(previous: Query) -> Filter | None:
+    """Return the one merchant, broker or other name that the previous answer was about."""
+    named = [
+        item
+        for name in FOCUS_FIELDS
+        for item in (previous.focus, *previous.filters)
+        if item and (item.field, item.operator, len(item.values)) == (name, Operator.IN, 1)
+    ]
+    return named[0] if named else None
+
+
+def has_own_topic(sentence: Sentence) -> bool:
+    """Whether the question names something to list or measure, and not only to narrow by."""
+    if sentence.has_cue(Cue.PIPELINE, Cue.WHO) or sentence.has_word("queue", "plate", "desk"):
+        return True
+    for tag in sentence.tags:
+        previous = sentence.get_previous(tag)
+        is_after_marker = previous.term in (Cue.BY, Cue.PER, Cue.NOT, Cue.SORT)
+        if isinstance(tag.term, SubjectTerm) and not is_after_marker:
+            return True
+        if isinstance(tag.term, FieldTerm) and not is_after_marker:
+            is_general = tag.term.name in (*DATE_UNITS, "amount")
+            is_qualifier = tag.follows_word("with") and tag is sentence.tags[0]
+            is_qualifier |= bool(sentence.find_all(NumberTerm)) and not sentence.has_word("which")
+            is_label = isinstance(sentence.get_next(tag).term, NameTerm)
+            if not (is_general or is_qualifier or is_label):
+                return True
+    is_question = sentence.has_word("what", "whats", "anything", "many", "much")
+    return is_question and bool(sentence.find_all(ValueTerm))
+
+
+def is_about_same_merchant(sentence: Sentence) -> bool:
+    """After an answer about one merchant, "any NSFs?" is about that merchant too."""
+    is_broad = sentence.has_word(*BOOK_WORDS) or sentence.has_cue(Cue.PIPELINE, Cue.ME, Cue.TREND)
+    is_broad |= bool(sentence.find_all(NameTerm) or sentence.find_all(NumberTerm))
+    is_broad |= bool(sentence.find_all(PeriodTerm) or sentence.find_all(ValueTerm))
+    is_broad |= any(tag.is_plural for tag in sentence.find_subjects("deals", "submissions"))
+    is_broad |= any(tag.is_plural for tag in sentence.find_subjects("approvals", "declines"))
+    is_broad |= any(tag.is_plural for tag in sentence.find_fields("broker", "assignee"))
+    is_broad |= sentence.has_word("total", "average", "which") and not sentence.has_word("daily")
+    is_broad |= sentence.has_cue(Cue.BY, Cue.PER) and not sentence.find_fields("month")
+    is_broad |= sentence.has_cue(Cue.WHO) and not sentence.find_fields("assignee", "broker")
+    is_broad |= any(
+        tag.text not in ("last", "latest", "next") for tag in sentence.find_all(RankTerm)
+    )
+    fields = [field for tag in sentence.tags if (field := get_tag_field(tag))]
+    return not is_broad and all(
+        item.type not in (FieldType.RATE, FieldType.FLAG) for item in fields
+    )
+
+
+def drop_inner_references(sentence: Sentence) -> None:
+    """In "Tony's Pizza, what do they owe", the pronoun refers to the question's own words."""
+    for tag in sentence.find_terms(Cue.SET_REFERENCE, Cue.FOCUS_REFERENCE):
+        earlier = sentence.tags[: sentence.tags.index(tag)]
+        has_name = tag.term == Cue.FOCUS_REFERENCE and bool(sentence.find_all(NameTerm))
+        has_noun = any(
+            isinstance(item.term, NameTerm)
+            or (isinstance(item.term, SubjectTerm) and item.is_plural)
+            for item in earlier
+        )
+        has_noun |= any(isinstance(item.term, SubjectTerm) for item in earlier) and bool(
+            sentence.find_all(PeriodTerm)
+        )
+        is_owner = tag.text == "their" and any(isinstance(item.term, FieldTerm) for item in earlier)
+        is_empty = tag.text == "it" and sentence.has_word("take", "takes", "took")
+        if (
+            has_name
+            or is_owner
+            or is_empty
+            or (
+                has_noun
+                and tag.text not in ("they", "it", "in there")
+                and not tag.follows_word("of", "for", "on", "from", "in")
+            )
+        ):
+            sentence.remove_tag(tag)
+
+
+def classify_link(sentence: Sentence, previous: Query) -> Link:
+    first = sentence.tags[0]
+    focus = find_focus(previous)
+    is_merchant = focus is not None and focus.field == "merchant"
+    if sentence.has_cue(Cue.FOCUS_REFERENCE) or (is_merchant and sentence.has_word("them")):
+        is_grouped = previous.group_by is not None and focus is previous.focus
+        if focus and (is_merchant or has_own_topic(sentence) or sentence.has_cue(Cue.SUMMARY)):
+            return Link.FOCUS
+        return Link.SUBSET if is_grouped or not sentence.has_word("it") else Link.VARIATION
+    if sentence.has_cue(Cue.SET_REFERENCE):
+        return Link.SUBSET
+    has_topic = has_own_topic(sentence)
+    is_continued = sentence.has_cue(Cue.CONTINUATION) or first.term in (Cue.AND, Cue.COMPARE)
+    is_continued &= not (first.term == Cue.COMPARE and has_topic)
+    if is_merchant and has_topic and is_about_same_merchant(sentence):
+        return Link.FOCUS
+    if (
+        first.term == Cue.ONLY
+        and sentence.get_next(first).term != Cue.LIST
+        and not sentence.find_all(AggregationTerm)
+    ):
+        return Link.SUBSET
+    if sentence.tags[-1].term == Cue.ONLY and len(sentence.tags) <= 3:
+        return Link.SUBSET
+    if is_continued and not sentence.has_cue(Cue.PIPELINE):
+        return Link.VARIATION
+    if has_topic or sentence.has_cue(Cue.SUMMARY):
+        return Link.NONE
+    names = [tag.term.candidates[0].field for tag in sentence.find_all(NameTerm)]
+    is_bare_name = bool(names) and all(
+        isinstance(tag.term, NameTerm)
+        and not tag.lead
+        or tag.term in (Cue.LIST, Cue.COMPARE, Cue.AND)
+        for tag in sentence.tags
+    )
+    if is_bare_name or "merchant" in names:
+        return Link.NONE
+    return Link.VARIATION
+
+
+def link_question(draft: Draft) -> None:
+    sentence, previous = draft.sentence, draft.previous
+    drop_inner_references(sentence)
+    references = sentence.find_terms(Cue.SET_REFERENCE, Cue.FOCUS_REFERENCE)
+    if previous is None:
+        pronouns = [tag for tag in references if tag.text not in ("it", "ones", "in there")]
+        if pronouns:
+            message = f"Who or what do you mean by “{sentence.quote_tag(pronouns[0])}”?"
+            raise AmbiguityError(f"{message} Ask again with a name or a period.")
+    elif sentence.tags:
+        draft.link = classify_link(sentence, previous)
+    focus = previous and find_focus(previous)
+    if draft.link == Link.FOCUS and previous and focus:
+        has_funding = Entity.FUNDING in list_lineage(SUBJECTS[previous.subject].entity)
+        name = NameTerm((KnownName(focus.field, focus.values[0], has_funding),))
+        anchor = references[0] if references else sentence.tags[-1]
+        sentence.tags.insert(sentence.tags.index(anchor) + 1, Tag(name, anchor.tokens, anchor.lead))
+        if references:
+            sentence.tags.remove(anchor)
+    sentence.consume_terms(Cue.SET_REFERENCE, Cue.FOCUS_REFERENCE)
+
+
+def is_replaced(old: Filter, new: Filter) -> bool:
+    if old.field != new.field:
+        return False
+    if HOME_FIELDS[old.field].type in NUMERIC_TYPES:
+        operators = {old.operator, new.operator}
+        return operators.isdisjoint(LOWER_BOUNDS) or operators.isdisjoint(UPPER_BOUNDS)
+    return new.operator != Operator.NOT_IN
+
+
+def list_inherited_filters(draft: Draft, previous: Query) -> list[Filter]:
+    old_subject, subject = SUBJECTS[previous.subject], draft.subject
+    filters = list(previous.filters)
+    refers_to_leader = draft.sentence.has_word("their", "they", "his", "her", "he", "she")
+    if previous.focus and draft.link == Link.SUBSET and (refers_to_leader or not previous.group_by):
+        filters.append(previous.focus)
+    elif draft.link == Link.SUBSET and (previous.limit or previous.measure_filter):
+        if not draft.sentence.has_cue(Cue.ALL, Cue.ONLY):
+            raise UnreadableError("those")
+    if subject is old_subject:
+        return filters
+    if draft.link == Link.VARIATION:
+        return [
+            item
+            for item in filters
+            if find_field(subject.entity, item.field)
+            and item.field != "status"
+            and (
+                item.field != get_amount_field(old_subject.entity)
+                or subject.entity == old_subject.entity
+            )
+        ]
+    filters += old_subject.filters or ([Filter(field=old_subject.flag)] if old_subject.flag else [])
+    return filters + ([build_date_filter(old_subject, previous.period)] if previous.period else [])
+
+
+def move_measure(draft: Draft, measure: Measure, previous: Query) -> Measure:
+    """Apply a previous measure to the new subject: "what about declines"."""
+    if draft.subject.name == previous.subject:
+        return measure
+    name = measure.field
+    if name == get_amount_field(SUBJECTS[measure.subject].entity):
+        name = get_amount_field(draft.subject.entity)
+    field = find_field(draft.subject.entity, name) if name else None
+    if field is None or field.type == FieldType.RATE:
+        return Measure(subject=draft.subject.name)
+    return Measure(subject=draft.subject.name, aggregation=measure.aggregation, field=name)
+
+
+def inherit_filters(draft: Draft) -> None:
+    """Run before grouping, so that "vs Atlas" can add its name to the previous one."""
+    previous, sentence = draft.previous, draft.sentence
+    if previous and draft.link == Link.FOCUS and not draft.find_name("merchant"):
+        draft.period = draft.period or (previous.period if draft.subject.time_field else None)
+    if (previous := draft.get_inherited_query()) is None:
+        return
+    is_added = bool(sentence.find_terms(Cue.COMPARE)) or sentence.has_word("too", "also", "include")
+    for old in list_inherited_filters(draft, previous):
+        index = next((i for i, (_, new) in enumerate(draft.filters) if is_replaced(old, new)), None)
+        if index is None:
+            draft.add_filter(old)
+        elif is_added and old.operator == Operator.IN:
+            values = tuple(dict.fromkeys((*old.values, *draft.filters[index][1].values)))
+            draft.filters[index] = None, Filter(field=old.field, values=values)
+    if draft.period is None and (
+        draft.link == Link.VARIATION or draft.subject.name == previous.subject
+    ):
+        draft.period = previous.period if draft.subject.time_field else None
+    draft.statement_month_count = draft.statement_month_count or previous.statement_month_count
+
+
+def inherit_shape(draft: Draft) -> None:
+    if (previous := draft.get_inherited_query()) is None:
+        return
+    sentence = draft.sentence
+    is_same_subject = draft.subject.name == previous.subject
+    if sentence.has_cue(Cue.ALL) and draft.limit is None and (draft.is_list or draft.group_by):
+        draft.limit = MAX_ROW_COUNT
+    if previous.measures and not draft.is_list:
+        if not draft.measures:
+            moved = (move_measure(draft, measure, previous) for measure in previous.measures)
+            draft.measures = list(dict.fromkeys(moved))
+            draft.share_filters = list(previous.share_filters)
+            is_picked = draft.has_filter(previous.group_by or "") and not any(
+                item.field == previous.group_by for item in previous.filters
+            )
+            draft.group_by = draft.group_by or (None if is_picked else previous.group_by)
+        if draft.group_by and draft.group_by == previous.group_by:
+            draft.order, draft.limit = draft.order or previous.order, draft.limit or previous.limit
+            draft.measure_filter = draft.measure_filter or previous.measure_filter
+        is_same_period = draft.period == previous.period and draft.group_by not in DATE_UNITS
+        draft.comparison = draft.comparison or (previous.comparison if is_same_period else None)
+    elif previous.type == QueryType.LIST and not draft.measures:
+        entity = draft.subject.entity
+        draft.columns = draft.columns or [
+            name for name in previous.columns if find_field(entity, name)
+        ]
+        if draft.order is None and previous.order and previous.order.field:
+            name = previous.order.field
+            if not is_same_subject and name == get_amount_field(SUBJECTS[previous.subject].entity):
+                name = get_amount_field(entity)
+            if find_field(entity, name) and not draft.has_filter("deal"):
+                draft.order = previous.order.model_copy(update={"field": name})
+                draft.limit = draft.limit or previous.limit

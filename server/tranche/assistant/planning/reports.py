@@ -1,0 +1,174 @@
+"""Recognizes the fixed reports: deal summary, scorecard, pipeline and offer what-if."""
+
+from decimal import Decimal
+
+from tranche.assistant.catalog.deal_fields import OPEN_STATUSES
+from tranche.assistant.catalog.subjects import SCORECARD_MEASURES
+from tranche.assistant.language.sentence import Tag
+from tranche.assistant.language.terms import (
+    AggregationTerm,
+    ComparatorTerm,
+    Cue,
+    FieldTerm,
+    NameTerm,
+    NumberTerm,
+    NumberUnit,
+    PeriodTerm,
+    RankBasis,
+    RankTerm,
+    SubjectTerm,
+    ValueTerm,
+)
+from tranche.assistant.planning.conditions import convert_number
+from tranche.assistant.planning.draft import Draft
+from tranche.assistant.planning.errors import AmbiguityError, UnreadableError
+from tranche.assistant.planning.follow_ups import find_focus
+from tranche.assistant.query import (
+    Aggregation,
+    Filter,
+    Measure,
+    Order,
+    Query,
+    QueryType,
+    WhatIfTerms,
+)
+
+WHAT_IF_FIELDS = frozenset(
+    "factor_rate term_days payment payback payment_load amount day week frequency".split()
+)
+WHAT_IF_SUBJECTS = frozenset("deals offers payments fundings collections positions".split())
+TERM_PROMPTS = {"amount": "amount", "factor_rate": "factor rate", "term_days": "term"}
+MAX_FACTOR_GUESS = 5
+
+
+def classify_term(tag: Tag[NumberTerm]) -> tuple[str, Decimal]:
+    number = tag.term
+    if number.unit == NumberUnit.MONEY:
+        return "amount", number.value
+    if number.unit is None and number.value < MAX_FACTOR_GUESS:
+        return "factor_rate", number.value
+    if number.unit in (None, NumberUnit.DURATION) and number.value < 10_000:
+        return "term_days", Decimal(convert_number(number, "term_days"))
+    raise UnreadableError(tag.text)
+
+
+def is_what_if(draft: Draft) -> bool:
+    sentence, previous = draft.sentence, draft.previous
+    numbers = [tag.term for tag in sentence.find_all(NumberTerm)]
+    for tag in sentence.tags:
+        if isinstance(tag.term, FieldTerm) and tag.term.name not in WHAT_IF_FIELDS:
+            return False
+        if isinstance(tag.term, SubjectTerm) and tag.term.name not in WHAT_IF_SUBJECTS:
+            return False
+        if isinstance(tag.term, PeriodTerm | RankTerm) or tag.term == Cue.NOT:
+            return False
+        if isinstance(tag.term, ComparatorTerm) and tag.text != "over":
+            return False
+    is_search = any(tag.is_plural for tag in sentence.find_subjects("deals", "offers"))
+    if is_search or sentence.has_cue(Cue.WHO):
+        return False
+    if previous and previous.terms:
+        is_new_topic = bool(sentence.find_all(SubjectTerm) or sentence.find_all(ValueTerm))
+        is_varied = sentence.has_word("daily", "weekly") or sentence.has_cue(Cue.CONTINUATION)
+        if numbers or (is_varied and not is_new_topic):
+            return True
+    has_amount = any(number.unit == NumberUnit.MONEY for number in numbers)
+    has_factor = any(number.unit is None and 1 <= number.value < 3 for number in numbers)
+    is_hypothetical = sentence.has_cue(Cue.WHAT_IF) or sentence.has_word("can", "could", "would")
+    return has_amount and (has_factor or (is_hypothetical and bool(draft.find_name("merchant"))))
+
+
+def plan_what_if(draft: Draft) -> Query:
+    sentence, previous = draft.sentence, draft.previous
+    stated = [classify_term(tag) for tag in sentence.find_all(NumberTerm)]
+    if len(dict(stated)) < len(stated) or len(sentence.find_all(NameTerm)) > 1:
+        raise UnreadableError("several offers at once")
+    terms = previous.terms.model_dump() if previous and previous.terms else {}
+    terms |= dict(stated)
+    for frequency in ("daily", "weekly"):
+        terms |= {"frequency": frequency} if sentence.has_word(frequency) else {}
+    if missing := [label for name, label in TERM_PROMPTS.items() if name not in terms]:
+        examples = {"factor rate": " at 1.40", "term": " for 120 days", "amount": " on 50k"}
+        example = sentence.text.rstrip("?. ") + "".join(examples[label] for label in missing)
+        raise AmbiguityError(
+            f"I also need the {' and the '.join(missing)}. For example:", [example]
+        )
+    if terms["term_days"] != int(terms["term_days"]):
+        terms["term_days"] = round(terms["term_days"])
+    merchant = draft.find_name("merchant")
+    if not merchant and sentence.find_all(NameTerm):
+        raise UnreadableError(sentence.quote_tag(sentence.find_all(NameTerm)[0]))
+    focus = previous and find_focus(previous)
+    filters = [Filter(field="merchant", values=(merchant.name,))] if merchant else []
+    filters = filters or ([focus] if focus and focus.field == "merchant" else [])
+    return Query(type=QueryType.OFFER_WHAT_IF, filters=tuple(filters), terms=WhatIfTerms(**terms))
+
+
+def is_deal_summary(draft: Draft) -> bool:
+    """A merchant's name with no particular figure asks for all of them."""
+    sentence = draft.sentence
+    if len(sentence.find_all(NameTerm)) != 1 or not draft.find_name("merchant"):
+        return False
+    previous = draft.get_inherited_query()
+    if previous and previous.type != QueryType.DEAL_SUMMARY and not sentence.has_cue(Cue.SUMMARY):
+        return False
+    if sentence.has_cue(Cue.WHEN) and sentence.has_word("will", "does", "projected", "expected"):
+        if sentence.has_word("off", "payoff", "done", "finished"):
+            return True
+    cues = (Cue.SUMMARY, Cue.LIST, Cue.ALL, Cue.NOW, Cue.CONTINUATION, Cue.AND, Cue.ONLY)
+    general_terms = (SubjectTerm("deals"), FieldTerm("has_risk_flag"), *cues)
+    return all(
+        tag.is_used
+        or isinstance(tag.term, NameTerm)
+        or tag.text == "open"
+        or (tag.term in general_terms and not (tag.term == general_terms[0] and tag.is_plural))
+        for tag in sentence.tags
+    )
+
+
+def read_pipeline(draft: Draft) -> None:
+    """The pipeline is every status side by side, and as a set of deals it is the open ones."""
+    sentence = draft.sentence
+    tags = sentence.find_terms(Cue.PIPELINE)
+    if not sentence.consume_terms(Cue.PIPELINE):
+        return
+    is_shaped = sentence.find_all(AggregationTerm) or sentence.find_all(RankTerm)
+    is_set = is_shaped or sentence.find_all(FieldTerm) or sentence.has_cue(Cue.HOW_MUCH)
+    is_set = is_set or (sentence.find_subjects("deals") and tags[0].follows_word("in"))
+    if draft.group_by == "status" or not (is_set or draft.group_by or draft.has_filter("status")):
+        draft.group_by = "status"
+    elif not draft.has_filter("status"):
+        draft.add_filter(Filter(field="status", values=tuple(OPEN_STATUSES)))
+    if draft.group_by and not (is_shaped or sentence.find_all(FieldTerm)):
+        sentence.consume_terms(SubjectTerm("deals"))
+        draft.measures = [
+            Measure(subject="deals"),
+            Measure(subject="deals", aggregation=Aggregation.SUM, field="amount_requested"),
+        ]
+
+
+def read_scorecard(draft: Draft) -> None:
+    """ "How is Summit doing" and "best brokers" name no figure, so they get the usual ones."""
+    sentence = draft.sentence
+    is_specific = any(
+        isinstance(tag.term, FieldTerm | AggregationTerm) or tag.term == Cue.HOW_MUCH
+        for tag in sentence.tags
+        if not tag.is_used
+    )
+    is_specific |= bool(sentence.find_all(SubjectTerm) or draft.measures or draft.columns)
+    is_specific |= any(item.field not in ("broker", "assignee") for _, item in draft.filters)
+    if is_specific or draft.subject.name != "deals" or draft.get_inherited_query():
+        return
+    ranks = [tag.term for tag in sentence.find_all(RankTerm)]
+    is_ranked = sentence.has_cue(Cue.SORT) or any(item.basis == RankBasis.QUALITY for item in ranks)
+    is_overview = sentence.has_cue(Cue.SUMMARY) or (draft.has_filter("broker") and not ranks)
+    is_overview |= sentence.has_word("how", "numbers") and bool(draft.period) and not ranks
+    if sentence.has_cue(Cue.ME) and not sentence.has_cue(Cue.SUMMARY):
+        return
+    if is_ranked and draft.group_by:
+        draft.measures = [SCORECARD_MEASURES[-1], *SCORECARD_MEASURES[:3]]
+        draft.order = Order()
+    elif is_overview and not (
+        sentence.has_cue(Cue.LIST) and not sentence.has_cue(Cue.SUMMARY) and draft.period
+    ):
+        draft.measures = list(SCORECARD_MEASURES)

@@ -1,0 +1,166 @@
+"""Stops a question that is an order, off topic, not permitted, or not fully understood."""
+
+from tranche.assistant.catalog.definitions import Entity
+from tranche.assistant.catalog.registry import ENTITY_PERMISSIONS
+from tranche.assistant.language.refusals import CAPABILITIES, READ_ONLY, STIPULATIONS
+from tranche.assistant.language.sentence import AnyTag, Sentence
+from tranche.assistant.language.terms import (
+    AggregationTerm,
+    AmbiguousTerm,
+    Cue,
+    FieldTerm,
+    KnownName,
+    NameTerm,
+    NumberTerm,
+    PeriodTerm,
+    RefusalTerm,
+    SubjectTerm,
+    UnknownTerm,
+    ValueTerm,
+)
+from tranche.assistant.planning.draft import Draft, get_tag_field, get_tag_subject
+from tranche.assistant.planning.errors import (
+    AmbiguityError,
+    FundingAccessError,
+    RefusalError,
+    UnreadableError,
+)
+
+MAX_CHOICE_COUNT = 5
+COMMAND_VERBS = frozenset(
+    "approve decline deny reject fund send email message draft submit upload collect accept close"
+    " kill renew debit comment note assign stop put make syndicate".split()
+)
+COMMAND_LEAD = frozenset("please pls plz can could would will you go lets hey ok to".split())
+QUESTION_LEAD = frozenset("did do does what how we have has any the our".split())
+DATA_TERMS = (SubjectTerm, FieldTerm, ValueTerm, NameTerm)
+SYNDICATION_WORDS = ("collected", "collect", "earned", "owed", "paid")
+NAME_LABELS = {"assignee": "staff member"}
+
+
+def is_command(sentence: Sentence, tag: AnyTag) -> bool:
+    """Tell "decline Casa Verde" from "decline count", and "email Summit" from "email from Summit"."""
+    if tag.follows_word(*QUESTION_LEAD):
+        return False
+    if tag.term == Cue.ACTION:
+        return True
+    following = sentence.get_next(tag)
+    if tag.text not in COMMAND_VERBS and tag.text not in ("send out", "send over", "close out"):
+        return False
+    if tag.follows_word(*COMMAND_LEAD) or following.lead[:1] in [("a",), ("an",), ("the",)]:
+        return True
+    if following.lead[:1] in [("from",), ("for",), ("on",), ("with",), ("of",)]:
+        return False
+    is_object = isinstance(following.term, NameTerm | UnknownTerm | NumberTerm)
+    is_object |= following.term in (Cue.ALL, Cue.ME, Cue.SET_REFERENCE, Cue.FOCUS_REFERENCE)
+    return is_object or (tag.text in ("approve", "send", "deny") and following.term is not None)
+
+
+def reject_commands(sentence: Sentence) -> None:
+    for tag in sentence.tags:
+        is_first = tag.starts_clause or sentence.get_previous(tag).term in (Cue.AND, Cue.NOW)
+        if is_first and is_command(sentence, tag):
+            raise RefusalError(READ_ONLY)
+
+
+def reject_topics(draft: Draft) -> None:
+    sentence = draft.sentence
+    for tag in sentence.find_all(RefusalTerm):
+        merchant = draft.find_name("merchant")
+        if tag.term == STIPULATIONS and merchant:
+            continue
+        suggestions = [f"Rundown on {merchant.name}"] if merchant else []
+        raise RefusalError(tag.term.message, suggestions)
+    if not sentence.tags:
+        raise RefusalError(CAPABILITIES)
+
+
+def mentions_funding_data(sentence: Sentence) -> bool:
+    entities = {
+        entry.entity
+        for tag in sentence.tags
+        if (entry := get_tag_field(tag) or get_tag_subject(tag))
+        and entry.name not in ("fundings", "payments")
+    }
+    return not entities.isdisjoint(ENTITY_PERMISSIONS) and Entity.POSITION not in entities
+
+
+def reject_unknown_words(draft: Draft) -> None:
+    sentence = draft.sentence
+    unknown_tags = sentence.find_all(UnknownTerm)
+    if not unknown_tags:
+        return
+    # The unknown word may be a syndicator, whose name this user cannot look up.
+    if not draft.asker.can_access_funding and mentions_funding_data(sentence):
+        raise FundingAccessError
+    error = UnreadableError(" ".join(sentence.quote_tag(tag) for tag in unknown_tags[:4]))
+    if not any(isinstance(tag.term, (*DATA_TERMS, PeriodTerm)) for tag in sentence.tags):
+        error.message += f" {CAPABILITIES}"
+    raise error
+
+
+def select_candidates(sentence: Sentence, tag: AnyTag) -> list[KnownName]:
+    """Narrow the names that fit `tag` by the words around it."""
+    candidates: list[KnownName] = list(tag.term.candidates)
+    entities = {
+        entry.entity
+        for item in sentence.tags
+        if (entry := get_tag_field(item) or get_tag_subject(item))
+    }
+    neighbors = (sentence.get_previous(tag), sentence.get_next(tag))
+    kinds = [item.term.name for item in neighbors if isinstance(item.term, FieldTerm)]
+    kinds += ["merchant"] if neighbors[0].text == "merchant" else []
+    kinds += ["syndicator"] if Entity.SYNDICATION in entities else []
+    kinds += ["broker"] if tag.follows_word("from") else []
+    kinds += ["funder"] if Entity.POSITION in entities and tag.follows_word("with") else []
+    for kind in kinds:
+        if matching := [name for name in candidates if name.field == kind]:
+            return matching
+    could_be_share = sentence.find_fields("balance") or sentence.has_word(*SYNDICATION_WORDS)
+    unlikely_kinds = ("funder",) if could_be_share else ("funder", "syndicator")
+    return [name for name in candidates if name.field not in unlikely_kinds] or candidates
+
+
+def resolve_names(sentence: Sentence) -> None:
+    """Leave each name with one candidate, or ask which is meant."""
+    for tag in sentence.find_all(NameTerm):
+        candidates = select_candidates(sentence, tag)
+        if len(candidates) == 1 and tag.term.is_certain:
+            tag.term = NameTerm((candidates[0],))
+            continue
+        has_one_kind = len({name.field for name in candidates}) == 1
+        choices = [
+            sentence.rewrite_tag(
+                tag, name.name if has_one_kind else f"{get_kind_word(name)} {name.name}"
+            )
+            for name in candidates[:MAX_CHOICE_COUNT]
+        ]
+        message = f"Which “{sentence.quote_tag(tag)}” do you mean?"
+        if len(candidates) > MAX_CHOICE_COUNT:
+            message += " More names match than I can show, so you can also type more of it."
+        raise AmbiguityError(message, choices)
+
+
+def get_kind_word(name: KnownName) -> str:
+    return NAME_LABELS.get(name.field, name.field)
+
+
+def reject_ambiguous_words(sentence: Sentence) -> None:
+    for tag in sentence.find_all(AmbiguousTerm):
+        raise AmbiguityError(
+            f"“{sentence.quote_tag(tag).capitalize()}” can mean more than one thing. Which is it?",
+            [sentence.rewrite_tag(tag, words) for words in tag.term.replacements],
+        )
+
+
+def has_aggregation(sentence: Sentence) -> bool:
+    return any(
+        isinstance(tag.term, AggregationTerm) or tag.term == Cue.HOW_MUCH for tag in sentence.tags
+    )
+
+
+def screen_question(draft: Draft) -> None:
+    reject_commands(draft.sentence)
+    reject_topics(draft)
+    reject_unknown_words(draft)
+    resolve_names(draft.sentence)

@@ -1,0 +1,144 @@
+"""Words a list of rows, and lays it out."""
+
+from tranche.assistant.answers import AnswerResult, ColumnType, DisplayType, ResultColumn, ResultRow
+from tranche.assistant.catalog.definitions import DATE_TYPES, Entity, Field, FieldType
+from tranche.assistant.catalog.registry import SUBJECTS
+from tranche.assistant.execution.layout import get_row_order, get_single_value, list_column_fields
+from tranche.assistant.execution.runner import Figure, ListedRow
+from tranche.assistant.query import Measure, Query
+from tranche.assistant.wording.formats import (
+    build_cell,
+    emphasize,
+    format_value,
+    get_column_type,
+    get_display_value,
+    join_words,
+    lower_first,
+)
+from tranche.assistant.wording.interpretation import (
+    describe_rows,
+    get_measure_label,
+    get_measure_type,
+)
+
+NO_DEAL = "No linked deal"
+
+
+def format_field(field: Field, value: object) -> str:
+    return format_value(get_display_value(field, value), get_column_type(field))
+
+
+def describe_values(query: Query, row: ListedRow) -> str:
+    values = zip(list_column_fields(query), row.values, strict=True)
+    return join_words(
+        [
+            f"{lower_first(field.label)} {emphasize(format_field(field, value))}"
+            for field, value in values
+            if field.type != FieldType.FLAG
+        ]
+    )
+
+
+def describe_status_change(query: Query, row: ListedRow) -> str:
+    fields = list_column_fields(query)
+    values = dict(zip((field.name for field in fields), row.values, strict=True))
+    words = {field.name: format_field(field, values[field.name]) for field in fields}
+    reason = f" Reason: {emphasize(words['reason'])}" if values["reason"] else ""
+    return (
+        f"{words['actor']} moved {emphasize(row.merchant_name)} to {words['new_status']}"
+        f" on {words['changed_at']}.{reason}"
+    )
+
+
+def describe_leader(query: Query, rows: list[ListedRow], count: int) -> str:
+    """`rows` has one row past the limit, which shows a tie."""
+    subject = SUBJECTS[query.subject]
+    field, descending = get_row_order(query)
+    index = list_column_fields(query).index(field)
+    value = emphasize(format_field(field, rows[0].values[index]))
+    among = describe_rows(
+        query, subject, f"{count:,} {subject.singular if count == 1 else subject.plural}"
+    )
+    name = emphasize(rows[0].merchant_name or NO_DEAL)
+    if field.type in DATE_TYPES:
+        extreme = "latest" if descending else "earliest"
+        return f"The {extreme} of {among} is for {name}, {lower_first(field.label)} {value}."
+    text = f"{name} has the {'highest' if descending else 'lowest'} {lower_first(field.label)},"
+    text += f" {value}, of {among}."
+    if len(rows) > 1 and rows[1].values[index] == rows[0].values[index]:
+        text += f" {emphasize(rows[1].merchant_name or NO_DEAL)} has the same."
+    return text
+
+
+def describe_list(
+    query: Query, rows: list[ListedRow], shown_count: int, totals: dict[Measure, Figure]
+) -> str:
+    """`totals` has the row count first, and then the sums over all rows."""
+    subject = SUBJECTS[query.subject]
+    (_, count_figure), *sums = totals.items()
+    count = int(count_figure.value or 0)
+    if not rows:
+        return f"There are no {describe_rows(query, subject)}."
+    if get_single_value(query, "merchant"):
+        if subject.entity == Entity.STATUS_CHANGE:
+            return describe_status_change(query, rows[0])
+        if count == 1 and subject.entity in (Entity.DEAL, Entity.FUNDING, Entity.OFFER):
+            return f"{emphasize(rows[0].merchant_name)}: {describe_values(query, rows[0])}."
+    if query.order and query.limit and query.limit < count or (query.order and query.limit == 1):
+        return describe_leader(query, rows, count)
+    noun = f"{emphasize(f'{count:,}')} {subject.singular if count == 1 else subject.plural}"
+    sentences = [f"{describe_rows(query, subject, noun)}."]
+    sentences += [
+        f"{get_measure_label(measure)}:"
+        f" {emphasize(format_value(figure.value, get_measure_type(query, measure)))}."
+        for measure, figure in sums
+    ]
+    if shown_count < count:
+        sentences.append(f"Showing {shown_count}.")
+    return " ".join(sentences)
+
+
+def build_list_result(query: Query, rows: list[ListedRow]) -> AnswerResult:
+    subject = SUBJECTS[query.subject]
+    fields = list_column_fields(query)
+    cells = [
+        [
+            build_cell(get_display_value(field, value), get_column_type(field))
+            for field, value in zip(fields, row.values, strict=True)
+        ]
+        for row in rows
+    ]
+    indexes = [
+        index
+        for index, field in enumerate(fields)
+        if field.type != FieldType.FLAG or any(row[index] for row in cells)
+    ]
+    columns = [
+        ResultColumn(
+            label="Note" if fields[index].type == FieldType.FLAG else fields[index].label,
+            type=get_column_type(fields[index]),
+        )
+        for index in indexes
+    ]
+    cells = [[row[index] for index in indexes] for row in cells]
+    is_one_deal = get_single_value(query, "merchant") and len({row.deal_id for row in rows}) == 1
+    is_deal_row = subject.entity in (Entity.DEAL, Entity.FUNDING)
+    if is_one_deal and (query.columns or not is_deal_row):
+        display_type = DisplayType.METRIC if is_deal_row else DisplayType.TABLE
+    else:
+        # A subject line or a comment is too long for the figure's place in a deal row.
+        has_figure = columns[0].type not in (ColumnType.TEXT, ColumnType.MONTH)
+        is_table = not has_figure and subject.entity != Entity.STATUS_CHANGE
+        display_type = DisplayType.TABLE if is_table else DisplayType.DEAL_LIST
+        columns.insert(0, ResultColumn(label="Merchant", type=ColumnType.TEXT))
+        cells = [
+            [row.merchant_name or NO_DEAL, *item] for row, item in zip(rows, cells, strict=True)
+        ]
+    return AnswerResult(
+        display_type=display_type,
+        columns=columns,
+        rows=[
+            ResultRow(cells=item, deal_id=row.deal_id)
+            for row, item in zip(rows, cells, strict=True)
+        ],
+    )
