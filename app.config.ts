@@ -17,6 +17,12 @@ const config: ExpoConfig = {
   android: {
     package: 'com.tranche.app',
     allowBackup: false,
+    // react-native-blob-util declares these, and the app keeps every file in its own directories.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'DOWNLOAD_WITHOUT_NOTIFICATION',
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -32,6 +38,8 @@ const config: ExpoConfig = {
     'expo-font',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: MARK_BACKGROUND }],
     'expo-secure-store',
+    '@config-plugins/react-native-blob-util',
+    '@config-plugins/react-native-pdf',
     '@react-native-community/datetimepicker',
   ],
 };

@@ -8,8 +8,10 @@ import { clock } from '@/adapters/clock';
 import { connectivity } from '@/adapters/connectivity';
 import { createCrashReporter } from '@/adapters/crashReporter';
 import { DatePicker } from '@/adapters/DatePicker';
+import { files } from '@/adapters/files';
 import { links } from '@/adapters/links';
 import { notificationDisplay } from '@/adapters/notificationDisplay';
+import { PdfViewer } from '@/adapters/PdfViewer';
 import { privateFiles } from '@/adapters/privateFiles';
 import { createPushGateway } from '@/adapters/pushGateway';
 import { screenPrivacy } from '@/adapters/screenPrivacy';
@@ -27,8 +29,10 @@ const runtime = createRuntime(validateApiUrl(process.env.EXPO_PUBLIC_API_URL, __
   crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   createPushGateway: (environment) => createPushGateway(environment, privateFiles),
   DatePicker,
+  files,
   links,
   notificationDisplay,
+  PdfViewer,
   privateFiles,
   screenPrivacy,
   secureStorage,

@@ -15,6 +15,8 @@ const MAX_PHONE_WIDTH = 500;
 if (window.innerWidth > MAX_PHONE_WIDTH) {
   registerRootComponent(PreviewPage);
 } else {
+  // A multiline TextInput grows with its text on a phone. A textarea must be told to.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
   const device = createFakeDevice(localStorage);
   const runtime = createRuntime(API_URL, device);
   window.preview = { device, runtime };

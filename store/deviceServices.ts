@@ -64,6 +64,9 @@ export function createDeviceServices(
     }
   }
 
+  accountManager.subscribe(({ type, accountId }) => {
+    if (type !== 'added') adapters.files.deleteDownloads(accountId);
+  });
   adapters.appState.subscribe((status) => {
     if (status !== 'active') return;
     const { loadStatus } = deviceStore.getState().accounts;

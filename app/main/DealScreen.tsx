@@ -1,20 +1,44 @@
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
-import { DealHero } from '@/components/deal/DealHero';
+import { CallButton } from '@/components/deal/CallButton';
+import { DealContent } from '@/components/deal/DealContent';
+import { DealSkeleton } from '@/components/deal/DealSkeleton';
 import { useDeal } from '@/hooks/useDeal';
+import { isNotAvailableError } from '@/lib/api/errors';
+import { formatDate } from '@/lib/format/dates';
 import type { ScreenProps } from '@/lib/navigation';
 
 export function DealScreen({ navigation, route }: ScreenProps<'Deal'>) {
-  const query = useDeal(route.params.dealId);
-  const deal = query.currentData;
+  const { dealId, section = 'analysis' } = route.params;
+  const query = useDeal(dealId);
+  const deal = isNotAvailableError(query.error) ? undefined : query.currentData;
   return (
     <Screen
       savedAt={query.fulfilledTimeStamp}
-      header={<DetailHeader title={deal?.merchantName ?? 'Deal'} subtitle={deal?.brokerName} />}
+      header={
+        <DetailHeader
+          title={deal?.merchantName ?? 'Deal'}
+          subtitle={deal && `${deal.brokerName} · Received ${formatDate(deal.createdAt)}`}
+          actions={deal?.merchantPhone ? <CallButton phoneNumber={deal.merchantPhone} /> : null}
+        />
+      }
     >
-      <QueryContent query={query} subject="this deal" onGoBack={navigation.goBack}>
-        {(loadedDeal) => <DealHero deal={loadedDeal} />}
+      <QueryContent
+        query={query}
+        subject="this deal"
+        skeleton={<DealSkeleton />}
+        onGoBack={navigation.goBack}
+      >
+        {(loadedDeal) => (
+          <DealContent
+            key={dealId}
+            deal={loadedDeal}
+            section={section}
+            onSectionChange={(newSection) => navigation.setParams({ section: newSection })}
+            refetchDeal={query.refetch}
+          />
+        )}
       </QueryContent>
     </Screen>
   );

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import { AssistantHistoryScreen } from '@/app/main/AssistantHistoryScreen';
 import { DealScreen } from '@/app/main/DealScreen';
+import { DocumentScreen } from '@/app/main/DocumentScreen';
 import { LinkScreen } from '@/app/main/LinkScreen';
 import { SettingsScreen } from '@/app/main/SettingsScreen';
 import type { ScreenProps, StackParamList } from '@/lib/navigation';
@@ -22,6 +23,7 @@ export function createTabStack<Name extends keyof StackParamList>(
         <Stack.Screen name={rootName} component={RootScreen as ComponentType} />
         <Stack.Screen name="AssistantHistory" component={AssistantHistoryScreen} />
         <Stack.Screen name="Deal" component={DealScreen} />
+        <Stack.Screen name="Document" component={DocumentScreen} />
         <Stack.Screen name="Link" component={LinkScreen} options={{ animation: 'none' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

@@ -13,7 +13,7 @@ interface StateMessageProps {
   tone?: Tone;
   title: string;
   message: string;
-  action?: { label: string; onPress(): void };
+  action?: { label: string; disabled?: boolean; onPress(): void };
 }
 
 /** Fills the place of content that is empty or failed, and says what to do next. */

@@ -6,34 +6,46 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { formatMoney } from '@/lib/format/money';
 import type { Deal } from '@/services/dealsApi';
 
-import { StatusPill } from './StatusPill';
+import { AssigneeControl } from './AssigneeControl';
+import { StatusControl } from './StatusControl';
 
 export function DealHero({ deal }: { deal: Deal }) {
   const styles = useStyles();
   return (
     <View style={styles.hero}>
-      <View>
-        <AppText variant="caption" color="onHeaderMuted">
-          Requested
-        </AppText>
-        <AppText variant="display" color="onHeader" tabular>
-          {formatMoney(deal.amountRequested)}
-        </AppText>
+      <View style={styles.row}>
+        <View accessible>
+          <AppText variant="caption" color="onHeaderMuted">
+            Requested
+          </AppText>
+          <AppText
+            variant="display"
+            color="onHeader"
+            tabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {formatMoney(deal.amountRequested)}
+          </AppText>
+        </View>
+        <StatusControl deal={deal} />
       </View>
-      <StatusPill status={deal.status} />
+      <AssigneeControl deal={deal} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   hero: {
+    paddingHorizontal: PAGE_MARGIN,
+    paddingBottom: SPACING.xs,
+    backgroundColor: colors.header,
+  },
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
-    paddingHorizontal: PAGE_MARGIN,
-    paddingBottom: SPACING.md,
-    backgroundColor: colors.header,
+    columnGap: SPACING.sm,
   },
 }));

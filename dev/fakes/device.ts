@@ -7,8 +7,10 @@ import { createFakeClock } from './clock';
 import { createFakeCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
 import { createEmitter } from './emitter';
+import { createFakeFiles } from './files';
 import { createLaunchEvents } from './launchEvents';
 import { createFakeNotificationDisplay } from './notificationDisplay';
+import { PdfViewer } from './PdfViewer';
 import { createFakePushGateway } from './pushGateway';
 import { createFakeScreenPrivacy } from './screenPrivacy';
 import { createFakeStorage, type StorageBackend } from './storage';
@@ -25,8 +27,10 @@ export function createFakeDevice(storage: StorageBackend) {
     crashReporter: createFakeCrashReporter(),
     createPushGateway: createFakePushGateway,
     DatePicker,
+    files: createFakeFiles(),
     links: createLaunchEvents<string>(storage, 'launchUrl'),
     notificationDisplay: createFakeNotificationDisplay(storage),
+    PdfViewer,
     privateFiles: createFakeStorage(storage, 'files'),
     screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: createFakeStorage(storage, 'keychain'),

@@ -7,8 +7,10 @@ import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { CrashReporter } from './crashReporter';
 import type { DatePickerProps } from './datePicker';
+import type { Files } from './files';
 import type { Links } from './links';
 import type { NotificationDisplay } from './notificationDisplay';
+import type { PdfViewerProps } from './pdfViewer';
 import type { PushEnvironment, PushGateway } from './pushGateway';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { KeyValueStorage } from './storage';
@@ -23,8 +25,10 @@ export interface Adapters {
   crashReporter: CrashReporter;
   createPushGateway(environment: PushEnvironment): PushGateway;
   DatePicker: ComponentType<DatePickerProps>;
+  files: Files;
   links: Links;
   notificationDisplay: NotificationDisplay;
+  PdfViewer: ComponentType<PdfViewerProps>;
   /** App-private files, for drafts. */
   privateFiles: KeyValueStorage;
   screenPrivacy: ScreenPrivacy;

@@ -6,13 +6,14 @@ from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
 from dev.controls import accounts, funding, inbox, mail, network, workspaces
-from dev.environment import use_filesystem_broker
+from dev.environment import SERVER_DIRECTORY, use_filesystem_broker
 from dev.smtp_sink import SmtpSink
 from tranche.core.settings import Settings
 from tranche.core.task_queue import create_task_queue
 from tranche.main import create_app
 
 CONTROL_MODULES = (accounts, funding, inbox, mail, network, workspaces)
+PDFJS_DIRECTORY = SERVER_DIRECTORY.parent / "node_modules" / "pdfjs-dist"
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
@@ -27,6 +28,7 @@ def add_controls(app: FastAPI, smtp_sink: SmtpSink) -> None:
     app.add_middleware(network.NetworkModeMiddleware)
     for module in CONTROL_MODULES:
         app.include_router(module.router, prefix="/dev")
+    app.mount("/dev/pdfjs", StaticFiles(directory=PDFJS_DIRECTORY, check_dir=False))
 
 
 def add_preview(app: FastAPI, preview_directory: Path) -> None:
