@@ -22,6 +22,7 @@ from tranche.core.models import WorkspaceRecord
 
 REQUEST_ROLE = "tranche_request"
 CONNECT_TIMEOUT_SECONDS = 5
+SERVER_SETTINGS = {"jit": "off"}
 AUTHENTICATE_REQUEST = text("SELECT * FROM authenticate_request(:sign_in_id)")
 CONNECTION_ERRORS = (OSError, PostgresError, DBAPIError)
 
@@ -57,7 +58,7 @@ class RequestContext:
 
 def create_engine(database_url: str, role: str | None = None, **options: Any) -> AsyncEngine:
     # The role is a start-up parameter, so that it outlasts every commit and rollback.
-    server_settings = {"jit": "off"} | ({"role": role} if role else {})
+    server_settings = SERVER_SETTINGS | ({"role": role} if role else {})
     return create_async_engine(
         "postgresql+asyncpg://",
         connect_args={

@@ -24,23 +24,24 @@ async def get_resources(request: Request) -> Resources:
 AppResources = Annotated[Resources, Depends(get_resources)]
 
 
+# FastAPI solves a dependency's own dependencies at each use, so these two take the request.
 async def get_sign_in_id(
-    resources: AppResources,
+    request: Request,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
 ) -> UUID:
     """Verify the token's signature. `Database.begin_request` checks the sign-in itself."""
     if credentials is None:
         raise UnauthorizedError("invalid_token", "The Authorization header has no bearer token.")
-    return decode_access_token(resources.settings.secret_key, credentials.credentials).sign_in_id
+    settings = (await get_resources(request)).settings
+    return decode_access_token(settings.secret_key, credentials.credentials).sign_in_id
 
 
 SignInId = Annotated[UUID, Depends(get_sign_in_id)]
 
 
-async def open_context(
-    resources: AppResources, sign_in_id: SignInId
-) -> AsyncIterator[RequestContext]:
-    async with resources.database.begin_request(sign_in_id) as context:
+async def open_context(request: Request, sign_in_id: SignInId) -> AsyncIterator[RequestContext]:
+    database = (await get_resources(request)).database
+    async with database.begin_request(sign_in_id) as context:
         yield context
 
 

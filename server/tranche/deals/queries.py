@@ -52,7 +52,9 @@ async def list_deals(context: RequestContext, query: DealQuery) -> Page[DealRead
     filter_parameters = build_filter_parameters(query, context.user.time_zone)
     statement = select_page(frozenset(filter_parameters), has_cursor=bool(query.cursor))
     parameters = filter_parameters | build_page_parameters(query, SORT_COLUMNS)
-    result = await context.session.execute(statement, parameters)
+    # The connection returns the driver's rows, which the session would copy.
+    connection = await context.session.connection()
+    result = await connection.execute(statement, parameters)
     return build_page(result, query, DealRead, SORT_COLUMNS)
 
 
