@@ -1,9 +1,10 @@
 from email.headerregistry import Address
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from sqlalchemy import select
 
 from dev.broker_mail import BrokerMail, encode_mail
+from dev.smtp_sink import SmtpSink
 from tranche.core.clock import get_current_time
 from tranche.core.dependencies import AppResources
 from tranche.core.errors import NotFoundError
@@ -41,3 +42,10 @@ async def receive_broker_reply(resources: AppResources, body: BrokerReplyCreate)
     mail = IncomingMail(reply.workspace_id, raw, now)
     await ingest_mail(resources.database, resources.storage, mail)
     return {"threadId": str(thread.id), "senderName": thread.sender_name}
+
+
+@router.get("/sent-mail")
+async def list_sent_mail(request: Request, recipient: str) -> list[str]:
+    """List the text of each email that the SMTP sink received for `recipient`."""
+    sink: SmtpSink = request.app.state.smtp_sink
+    return [mail.message.get_content() for mail in sink.get_mail_to(recipient)]
