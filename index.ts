@@ -16,6 +16,7 @@ import { privateFiles } from '@/adapters/privateFiles';
 import { createPushGateway } from '@/adapters/pushGateway';
 import { screenPrivacy } from '@/adapters/screenPrivacy';
 import { secureStorage } from '@/adapters/secureStorage';
+import { WebView } from '@/adapters/WebView';
 import { App } from '@/app/App';
 import { validateApiUrl } from '@/lib/api/apiUrl';
 import { createRuntime } from '@/store/runtime';
@@ -36,6 +37,7 @@ const runtime = createRuntime(validateApiUrl(process.env.EXPO_PUBLIC_API_URL, __
   privateFiles,
   screenPrivacy,
   secureStorage,
+  WebView,
 });
 
 registerRootComponent(() => createElement(App, { runtime }));

@@ -2,12 +2,14 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { AssistantScreen } from '@/app/main/AssistantScreen';
 import { CasesScreen } from '@/app/main/CasesScreen';
+import { InboxScreen } from '@/app/main/InboxScreen';
 import { NotificationsScreen } from '@/app/main/NotificationsScreen';
 import { useAutomaticRefetch } from '@/hooks/useAutomaticRefetch';
 import { useLinkNavigation } from '@/hooks/useDeepLinks';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useUnreadNotificationCount } from '@/hooks/useNotifications';
 import type { TabParamList } from '@/lib/navigation';
+import { useGetInboxSummaryQuery } from '@/services/inboxApi';
 import { useGetProfileQuery } from '@/services/profileApi';
 
 import { TabBar } from './TabBar';
@@ -17,6 +19,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 const AssistantStack = createTabStack('Assistant', AssistantScreen);
 const CasesStack = createTabStack('Cases', CasesScreen);
+const InboxStack = createTabStack('Inbox', InboxScreen);
 const NotificationsStack = createTabStack('Notifications', NotificationsScreen);
 
 export function TabNavigator() {
@@ -25,6 +28,7 @@ export function TabNavigator() {
   useLiveUpdates();
   useLinkNavigation();
   const unreadNotificationCount = useUnreadNotificationCount();
+  const unreadThreadCount = useGetInboxSummaryQuery().data?.unreadCount;
   return (
     <Tabs.Navigator
       initialRouteName="CasesTab"
@@ -34,6 +38,11 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="AssistantTab" component={AssistantStack} />
       <Tabs.Screen name="CasesTab" component={CasesStack} />
+      <Tabs.Screen
+        name="InboxTab"
+        component={InboxStack}
+        options={{ tabBarBadge: unreadThreadCount }}
+      />
       <Tabs.Screen
         name="NotificationsTab"
         component={NotificationsStack}

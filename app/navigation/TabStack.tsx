@@ -6,6 +6,7 @@ import { DealScreen } from '@/app/main/DealScreen';
 import { DocumentScreen } from '@/app/main/DocumentScreen';
 import { LinkScreen } from '@/app/main/LinkScreen';
 import { SettingsScreen } from '@/app/main/SettingsScreen';
+import { ThreadScreen } from '@/app/main/ThreadScreen';
 import type { ScreenProps, StackParamList } from '@/lib/navigation';
 
 import { STACK_OPTIONS } from './stackOptions';
@@ -26,6 +27,7 @@ export function createTabStack<Name extends keyof StackParamList>(
         <Stack.Screen name="Document" component={DocumentScreen} />
         <Stack.Screen name="Link" component={LinkScreen} options={{ animation: 'none' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Thread" component={ThreadScreen} />
       </Stack.Navigator>
     );
   };

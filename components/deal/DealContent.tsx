@@ -5,6 +5,7 @@ import { CommentComposer } from '@/components/activity/CommentComposer';
 import { AnalysisSection } from '@/components/analysis/AnalysisSection';
 import { Segments } from '@/components/common/Segments';
 import { DocumentsSection } from '@/components/documents/DocumentsSection';
+import { DealThreads } from '@/components/inbox/DealThreads';
 import { OffersSection } from '@/components/offers/OffersSection';
 import { PositionsSection } from '@/components/positions/PositionsSection';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
@@ -78,6 +79,7 @@ export function DealContent({ deal, section, onSectionChange, refetchDeal }: Dea
             <DocumentsSection dealId={deal.id} query={queries.documents} />
           )}
           {section === 'offers' && <OffersSection deal={deal} query={queries.offers} />}
+          {section === 'activity' && <DealThreads dealId={deal.id} />}
           {section === 'activity' && <ActivitySection query={queries.activity} />}
         </View>
       </ScrollView>

@@ -14,6 +14,7 @@ import { PdfViewer } from './PdfViewer';
 import { createFakePushGateway } from './pushGateway';
 import { createFakeScreenPrivacy } from './screenPrivacy';
 import { createFakeStorage, type StorageBackend } from './storage';
+import { WebView } from './WebView';
 
 /** The adapters of a phone that tests and the control panel can drive. */
 export function createFakeDevice(storage: StorageBackend) {
@@ -34,6 +35,7 @@ export function createFakeDevice(storage: StorageBackend) {
     privateFiles: createFakeStorage(storage, 'files'),
     screenPrivacy: createFakeScreenPrivacy(),
     secureStorage: createFakeStorage(storage, 'keychain'),
+    WebView,
   } satisfies Adapters;
 }
 

@@ -1,6 +1,7 @@
 import type { CSSProperties } from 'react';
 
 import { AlertControls } from './AlertControls';
+import { InboxControls } from './InboxControls';
 import { LockControls } from './LockControls';
 import { NetworkControls } from './NetworkControls';
 import { PHONE_FRAME_ID } from './phoneFrame';
@@ -17,6 +18,7 @@ export function PreviewPage() {
         <NetworkControls />
         <LockControls />
         <UserControls />
+        <InboxControls />
         <AlertControls />
       </aside>
     </div>

@@ -14,6 +14,7 @@ import type { PdfViewerProps } from './pdfViewer';
 import type { PushEnvironment, PushGateway } from './pushGateway';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { KeyValueStorage } from './storage';
+import type { WebViewProps } from './webView';
 
 /** What the app needs from the phone. The entry point hands the implementations in. */
 export interface Adapters {
@@ -34,4 +35,5 @@ export interface Adapters {
   screenPrivacy: ScreenPrivacy;
   /** The keychain, for accounts and refresh tokens. Keys match `[\w.-]+`. */
   secureStorage: KeyValueStorage;
+  WebView: ComponentType<WebViewProps>;
 }
