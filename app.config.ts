@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const MARK_BACKGROUND = '#2D3E8A';
+const FACE_ID_PURPOSE = 'Tranche uses Face ID to unlock the app.';
 
 const config: ExpoConfig = {
   name: 'Tranche',
@@ -17,11 +18,14 @@ const config: ExpoConfig = {
   android: {
     package: 'com.tranche.app',
     allowBackup: false,
-    // react-native-blob-util declares these, and the app keeps every file in its own directories.
+    // Libraries and Expo's template declare these, and the app uses none. DETECT_SCREEN_CAPTURE
+    // stays, because expo-screen-capture needs it to start on Android 14.
     blockedPermissions: [
       'READ_EXTERNAL_STORAGE',
       'WRITE_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
       'DOWNLOAD_WITHOUT_NOTIFICATION',
+      'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -37,7 +41,8 @@ const config: ExpoConfig = {
     'expo-background-task',
     'expo-font',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: MARK_BACKGROUND }],
-    'expo-secure-store',
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PURPOSE }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_PURPOSE }],
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
     '@react-native-community/datetimepicker',
