@@ -7,9 +7,10 @@ from datetime import date
 from decimal import Decimal
 
 from sqlalchemy import ColumnElement, Numeric, case, cast, func, select
-from sqlalchemy.orm import aliased
 
 from tranche.funding.models import FundedDeal, Payment, PaymentStatus
+
+Today = date | ColumnElement[date]
 
 IS_ACTIVE = FundedDeal.paid_off_on.is_(None)
 IS_PAID_OFF = FundedDeal.paid_off_on.is_not(None)
@@ -20,35 +21,35 @@ PERCENT_PAID = func.trunc(
 )
 
 
-def match_in_returns(today: date) -> ColumnElement[bool]:
+def match_in_returns(today: Today) -> ColumnElement[bool]:
     return FundedDeal.in_returns_from.is_not(None) & (FundedDeal.in_returns_from <= today)
 
 
-def match_renewal_ready(today: date) -> ColumnElement[bool]:
+def match_renewal_ready(today: Today) -> ColumnElement[bool]:
     return FundedDeal.renewal_ready_from.is_not(None) & (FundedDeal.renewal_ready_from <= today)
 
 
-def build_arrears(today: date) -> ColumnElement[Decimal]:
+def build_arrears(today: Today) -> ColumnElement[Decimal]:
     """Add missed payments to `unrecovered_amount`, and subtract payments that cleared early.
 
     Both sums are short index ranges. An original payment that is pending, or that cleared and was
     due, is owed and paid in equal amounts and needs no term.
     """
-    payment = aliased(Payment)
+    ledger_row = Payment.__table__.alias().columns
     sum_original_payments = (
-        select(func.coalesce(func.sum(payment.amount), 0))
+        select(func.coalesce(func.sum(ledger_row.amount), 0))
         .where(
-            payment.workspace_id == FundedDeal.workspace_id,
-            payment.deal_id == FundedDeal.deal_id,
-            ~payment.is_extra,
+            ledger_row.workspace_id == FundedDeal.workspace_id,
+            ledger_row.deal_id == FundedDeal.deal_id,
+            ~ledger_row.is_extra,
         )
         .correlate(FundedDeal)
     )
     missed_amount = sum_original_payments.where(
-        payment.status == PaymentStatus.SCHEDULED, payment.due_date < today
+        ledger_row.status == PaymentStatus.SCHEDULED, ledger_row.due_date < today
     ).scalar_subquery()
     prepaid_amount = sum_original_payments.where(
-        payment.status == PaymentStatus.CLEARED, payment.due_date >= today
+        ledger_row.status == PaymentStatus.CLEARED, ledger_row.due_date >= today
     ).scalar_subquery()
     shortfall = FundedDeal.unrecovered_amount + missed_amount - prepaid_amount
     arrears = case(

@@ -21,6 +21,7 @@ from tranche.core.models import (
     build_enum_check,
     build_foreign_key,
 )
+from tranche.deals.models import Deal
 from tranche.offers.models import OfferStatus
 from tranche.underwriting.models import PaymentFrequency
 
@@ -145,6 +146,10 @@ class FundedDeal(WorkspaceRow):
     month_collected_amount: Mapped[Total]
     month_returned_amount: Mapped[Total]
     month_returned_count: Mapped[int]
+
+
+# A search of funded deals reads these deals and no others.
+Index("ix_deals_has_funding", Deal.workspace_id, postgresql_where=text("has_funding"))
 
 
 class Payment(WorkspaceRecord):

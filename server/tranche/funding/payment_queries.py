@@ -1,14 +1,13 @@
 """Reads payments, with their explanations and history."""
 
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, tuple_
+from sqlalchemy import ColumnElement, select, tuple_
 
 from tranche.core.database import RequestContext
 from tranche.core.errors import NotFoundError
-from tranche.core.pagination import encode_cursor, fetch_page
+from tranche.core.pagination import AnySelect, encode_cursor, fetch_page
 from tranche.funding.models import FundedDeal, Payment, PaymentChange, PaymentStatus
 from tranche.funding.return_details import describe_return
 from tranche.funding.schemas import (
@@ -65,7 +64,7 @@ async def skip_to_payment(
     """Return the number of rows to skip, and the cursor that skips them."""
     sort_key, anchor_key = tuple_(*SORT_COLUMNS), (anchor.due_date, anchor.number)
     is_descending = query.order == "desc"
-    statement: Select[*tuple[Any, ...]] = select(*SORT_COLUMNS).where(
+    statement: AnySelect = select(*SORT_COLUMNS).where(
         *conditions, sort_key > anchor_key if is_descending else sort_key < anchor_key
     )
     preceding_rows = sorted(await context.session.execute(statement), reverse=is_descending)

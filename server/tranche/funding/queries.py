@@ -1,17 +1,22 @@
 """Reads funded deals and the portfolio's totals."""
 
-from datetime import date
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, true
+from sqlalchemy import ColumnElement, Date, any_, bindparam, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from tranche.brokers.models import Broker
 from tranche.core.database import RequestContext
 from tranche.core.errors import NotFoundError
-from tranche.core.pagination import Page, SortColumn, fetch_page
+from tranche.core.pagination import (
+    AnySelect,
+    Page,
+    SortColumn,
+    build_page,
+    build_page_parameters,
+    limit_to_page,
+)
 from tranche.core.search import extract_query_terms, match_term
 from tranche.deals.models import Deal
 from tranche.funding import expressions, ledger
@@ -42,56 +47,54 @@ SORT_COLUMNS_BY_FILTER: dict[FundingFilter | None, tuple[SortColumn, ...]] = {
     FundingFilter.PAID_OFF: (FundedDeal.paid_off_on, FundedDeal.deal_id),
 }
 
+TODAY = bindparam("today", type_=Date)
+CONDITIONS_BY_FILTER = {
+    FundingFilter.ACTIVE: expressions.IS_ACTIVE,
+    FundingFilter.RETURNS: expressions.match_in_returns(TODAY),
+    FundingFilter.RENEWAL_READY: expressions.match_renewal_ready(TODAY),
+    FundingFilter.PAID_OFF: expressions.IS_PAID_OFF,
+}
 
-def select_funded_deals(today: date) -> Select[*tuple[Any, ...]]:
-    # The outer join keeps `funded_deals` as the driving table, so a page reads only its own rows.
-    return select(
-        *STORED_COLUMNS,
-        Deal.merchant_name,
-        Deal.merchant_phone,
-        expressions.PERCENT_PAID.label("percent_paid"),
-        expressions.build_arrears(today).label("arrears"),
-        expressions.match_in_returns(today).label("in_returns"),
-        expressions.match_renewal_ready(today).label("renewal_ready"),
-    ).outerjoin_from(FundedDeal, Deal)
-
-
-def match_filter(funding_filter: FundingFilter | None, today: date) -> ColumnElement[bool]:
-    match funding_filter:
-        case FundingFilter.ACTIVE:
-            return expressions.IS_ACTIVE
-        case FundingFilter.RETURNS:
-            return expressions.match_in_returns(today)
-        case FundingFilter.RENEWAL_READY:
-            return expressions.match_renewal_ready(today)
-        case FundingFilter.PAID_OFF:
-            return expressions.IS_PAID_OFF
-        case None:
-            return true()
+# The outer join keeps `funded_deals` as the driving table, so a page reads only its own rows.
+SELECT_FUNDED_DEALS: AnySelect = select(
+    *STORED_COLUMNS,
+    Deal.merchant_name,
+    Deal.merchant_phone,
+    expressions.PERCENT_PAID.label("percent_paid"),
+    expressions.build_arrears(TODAY).label("arrears"),
+    expressions.match_in_returns(TODAY).label("in_returns"),
+    expressions.match_renewal_ready(TODAY).label("renewal_ready"),
+).outerjoin_from(FundedDeal, Deal)
 
 
 async def list_funded_deals(
     context: RequestContext, query: FundedDealQuery
 ) -> Page[FundedDealRead]:
-    today = context.user.get_current_date()
-    statement = select_funded_deals(today).where(match_filter(query.funding_filter, today))
+    statement = SELECT_FUNDED_DEALS
+    if query.funding_filter:
+        statement = statement.where(CONDITIONS_BY_FILTER[query.funding_filter])
     if terms := extract_query_terms(query.search):
-        statement = statement.outerjoin_from(Deal, Broker).where(
-            *(
-                match_term(Deal.search_text, term) | match_term(Broker.search_text, term)
-                for term in terms
-            )
-        )
+        statement = statement.where(match_search(terms))
     sort_columns = SORT_COLUMNS_BY_FILTER.get(query.funding_filter, DEFAULT_SORT_COLUMNS)
-    return await fetch_page(
-        context.session, statement, query, FundedDealRead, sort_columns, descending=True
+    result = await context.session.execute(
+        limit_to_page(statement, sort_columns, descending=True, has_cursor=bool(query.cursor)),
+        {"today": context.user.get_current_date(), **build_page_parameters(query, sort_columns)},
     )
+    return build_page(result, query, FundedDealRead, sort_columns)
+
+
+def match_search(terms: list[str]) -> ColumnElement[bool]:
+    """The array makes PostgreSQL scan the funded deals' names once, and not look up each deal."""
+    deal_ids = select(Deal.id).where(
+        Deal.has_funding, *(match_term(Deal.full_search_text, term) for term in terms)
+    )
+    return FundedDeal.deal_id == any_(func.array(deal_ids.correlate(None).scalar_subquery()))
 
 
 async def get_funded_deal_detail(context: RequestContext, deal_id: UUID) -> FundedDealDetail:
     today = context.user.get_current_date()
-    statement = select_funded_deals(today).where(FundedDeal.deal_id == deal_id)
-    row = (await context.session.execute(statement)).mappings().first()
+    statement = SELECT_FUNDED_DEALS.where(FundedDeal.deal_id == deal_id)
+    row = (await context.session.execute(statement, {"today": today})).mappings().first()
     if row is None:
         raise NotFoundError("FundedDeal", f"dealId {deal_id}")
     funded_deal = await get_funded_deal(context, deal_id)
