@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import { AssistantHistoryScreen } from '@/app/main/AssistantHistoryScreen';
 import { DealScreen } from '@/app/main/DealScreen';
 import { DocumentScreen } from '@/app/main/DocumentScreen';
+import { FundedDealScreen } from '@/app/main/FundedDealScreen';
 import { LinkScreen } from '@/app/main/LinkScreen';
 import { SettingsScreen } from '@/app/main/SettingsScreen';
 import { ThreadScreen } from '@/app/main/ThreadScreen';
@@ -25,6 +26,7 @@ export function createTabStack<Name extends keyof StackParamList>(
         <Stack.Screen name="AssistantHistory" component={AssistantHistoryScreen} />
         <Stack.Screen name="Deal" component={DealScreen} />
         <Stack.Screen name="Document" component={DocumentScreen} />
+        <Stack.Screen name="FundedDeal" component={FundedDealScreen} />
         <Stack.Screen name="Link" component={LinkScreen} options={{ animation: 'none' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="Thread" component={ThreadScreen} />

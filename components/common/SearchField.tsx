@@ -18,9 +18,11 @@ interface SearchFieldProps {
   /** Called when typing pauses, so that a keystroke renders only this field. */
   onSearch(search: string): void;
   isOnHeader?: boolean;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ placeholder, search, onSearch, isOnHeader }: SearchFieldProps) {
+export function SearchField(props: SearchFieldProps) {
+  const { placeholder, search, onSearch, isOnHeader, autoFocus } = props;
   const styles = useStyles();
   const colors = useColors();
   const [text, setText] = useState(search);
@@ -52,6 +54,7 @@ export function SearchField({ placeholder, search, onSearch, isOnHeader }: Searc
         onSubmitEditing={reportSearch.flush}
         maxLength={MAX_SEARCH_LENGTH}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -15,6 +15,7 @@ interface StatusChoicesProps {
   deal: Deal;
   currentStatus: DealStatus;
   selectedStatus?: DealStatus;
+  fundedDisabledReason?: string;
   onSelect(status: DealStatus): void;
 }
 
@@ -22,13 +23,17 @@ export function StatusChoices({
   deal,
   currentStatus,
   selectedStatus,
+  fundedDisabledReason,
   onSelect,
 }: StatusChoicesProps) {
   const styles = useStyles();
   const isFundingOn = useProfile()?.workspace.fundingEnabled ?? false;
   const statuses = isFundingOn && deal.hasFunding ? FUNDED_DEAL_STATUSES : DEAL_STATUS_VALUES;
-  // While funding is on, only recording a funding sets Funded.
   const needsFunding = isFundingOn && !deal.hasFunding;
+
+  // A deal that became Funded while the module was off can still get its funding.
+  const isDisabled = (status: DealStatus) =>
+    status === 'funded' && needsFunding ? Boolean(fundedDisabledReason) : status === currentStatus;
 
   return (
     <>
@@ -39,14 +44,14 @@ export function StatusChoices({
             status={status}
             isCurrent={status === currentStatus}
             isSelected={status === selectedStatus}
-            disabled={status === 'funded' && needsFunding}
+            disabled={isDisabled(status)}
             onPress={() => onSelect(status)}
           />
         ))}
       </View>
-      {needsFunding && (
+      {!!fundedDisabledReason && (
         <AppText variant="caption" color="textCaption">
-          A deal becomes Funded when its funding is recorded.
+          {fundedDisabledReason}
         </AppText>
       )}
     </>
@@ -69,7 +74,7 @@ function StatusChoice({ status, isCurrent, isSelected, disabled, onPress }: Stat
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      disabled={disabled || isCurrent}
+      disabled={disabled}
       onPress={onPress}
       style={[styles.choice, isSelected && { borderColor: text, backgroundColor: tint }]}
     >

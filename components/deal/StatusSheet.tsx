@@ -2,10 +2,15 @@ import { Button } from '@/components/common/Button';
 import { InlineError } from '@/components/common/InlineError';
 import { Sheet } from '@/components/common/Sheet';
 import { TextField } from '@/components/common/TextField';
+import {
+  FundingConfirmation,
+  FundingConfirmationFooter,
+} from '@/components/funding/FundingConfirmation';
 import { DEAL_STATUSES } from '@/constants/dealStatuses';
+import { useFundingForm } from '@/hooks/useFundingForm';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { StatusChangeForm } from '@/hooks/useStatusChange';
-import type { Deal } from '@/services/dealsApi';
+import type { Deal, DealStatus } from '@/services/dealsApi';
 
 import { StatusChoices } from './StatusChoices';
 
@@ -13,6 +18,29 @@ const MAX_REASON_LENGTH = 1000;
 
 export function StatusSheet({ deal, form }: { deal: Deal; form: StatusChangeForm }) {
   const isOffline = useIsOffline();
+  const funding = useFundingForm(deal, form.close);
+
+  if (form.status === 'funded' && funding.offer && (funding.isRequired || funding.errorMessage)) {
+    return (
+      <Sheet
+        title="Record funding"
+        titleAction={
+          <Button variant="text" label="Other status" onPress={() => form.setStatus(undefined)} />
+        }
+        isOpen={form.isOpen}
+        onClose={form.close}
+        footer={<FundingConfirmationFooter offer={funding.offer} form={funding} />}
+      >
+        <FundingConfirmation offer={funding.offer} form={funding} />
+      </Sheet>
+    );
+  }
+
+  function selectStatus(status: DealStatus) {
+    funding.clearError();
+    form.setStatus(status);
+  }
+
   return (
     <Sheet
       title="Change status"
@@ -34,7 +62,8 @@ export function StatusSheet({ deal, form }: { deal: Deal; form: StatusChangeForm
         deal={deal}
         currentStatus={form.currentStatus}
         selectedStatus={form.status}
-        onSelect={form.setStatus}
+        fundedDisabledReason={funding.disabledReason}
+        onSelect={selectStatus}
       />
       <TextField
         multiline

@@ -1,6 +1,7 @@
 import type { CSSProperties } from 'react';
 
 import { AlertControls } from './AlertControls';
+import { FundingControls } from './FundingControls';
 import { InboxControls } from './InboxControls';
 import { LockControls } from './LockControls';
 import { NetworkControls } from './NetworkControls';
@@ -19,6 +20,7 @@ export function PreviewPage() {
         <LockControls />
         <UserControls />
         <InboxControls />
+        <FundingControls />
         <AlertControls />
       </aside>
     </div>

@@ -1,0 +1,126 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { FiguresCard } from '@/components/common/FiguresCard';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { formatDate } from '@/lib/format/dates';
+import { formatCents, formatCompactMoney, formatMoney } from '@/lib/format/money';
+import { formatFactorRate } from '@/lib/format/rates';
+import type { FundedDealDetail } from '@/services/fundingApi';
+
+import { formatBalance, getWholePercentPaid, isOverpaid } from './fundingText';
+import { StandingNotice } from './StandingNotice';
+
+/** Longer amounts do not fit three abreast on a small phone. */
+const MAX_FIGURE_LENGTH = '$999,999'.length;
+
+function formatFigure(amount: string): string {
+  const text = formatMoney(amount);
+  return text.length > MAX_FIGURE_LENGTH ? formatCompactMoney(amount) : text;
+}
+
+export function FundedDealOverview({ deal }: { deal: FundedDealDetail }) {
+  const styles = useStyles();
+  const percentPaid = getWholePercentPaid(deal);
+  return (
+    <View>
+      <View style={styles.hero}>
+        <View style={styles.balanceLine}>
+          <View accessible>
+            <AppText variant="caption" color="onHeaderMuted">
+              {isOverpaid(deal) ? 'Overpaid' : 'Balance'}
+            </AppText>
+            <AppText
+              variant="display"
+              color="onHeader"
+              tabular
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {formatBalance(deal)}
+            </AppText>
+          </View>
+          <AppText variant="bodyStrong" color="onHeader" tabular>
+            {`${percentPaid}% paid`}
+          </AppText>
+        </View>
+        <ProgressBar
+          parts={[{ percent: percentPaid, color: 'accent' }]}
+          trackColor="headerControl"
+        />
+      </View>
+      <FiguresCard
+        figures={[
+          { label: 'Funded', value: formatFigure(deal.fundedAmount) },
+          { label: 'Factor', value: formatFactorRate(deal.factorRate) },
+          { label: 'Payback', value: formatFigure(deal.paybackAmount) },
+        ]}
+      />
+      <View style={styles.outlook}>
+        {!deal.paidOffOn && <Outlook deal={deal} />}
+        <StandingNotice deal={deal} />
+      </View>
+    </View>
+  );
+}
+
+function Outlook({ deal }: { deal: FundedDealDetail }) {
+  const styles = useStyles();
+  const { arrears, nextPayment, projectedPayoffDate } = deal;
+  const hasArrears = Number(arrears) > 0;
+  const facts = [
+    { label: 'Arrears', value: hasArrears ? formatCents(arrears) : 'None', isAlert: hasArrears },
+    {
+      label: 'Next payment',
+      value: nextPayment
+        ? `${formatMoney(nextPayment.amount)} · ${formatDate(nextPayment.dueDate)}`
+        : 'None scheduled',
+    },
+    { label: 'Projected payoff', value: projectedPayoffDate && formatDate(projectedPayoffDate) },
+  ];
+  return (
+    <View style={styles.facts}>
+      {facts.map(({ label, value, isAlert }) => (
+        <View key={label} accessible>
+          <AppText variant="caption" color="textCaption">
+            {label}
+          </AppText>
+          <AppText variant="bodyStrong" tone={isAlert ? 'red' : undefined} tabular>
+            {value}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  hero: {
+    gap: SPACING.sm,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingBottom: SPACING.md,
+    backgroundColor: colors.header,
+  },
+  balanceLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  outlook: {
+    gap: SPACING.md,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
+}));
