@@ -75,7 +75,10 @@ class Database:
     """Each `begin_*` block commits when it ends and rolls back when it raises."""
 
     def __init__(self, database_url: str) -> None:
-        self.owner_engine = create_engine(database_url, pool_size=2, max_overflow=3)
+        # Sign-ins are rare, so without the ping one would meet a PostgreSQL restart hours later.
+        self.owner_engine = create_engine(
+            database_url, pool_size=2, max_overflow=3, pool_pre_ping=True
+        )
         self.request_engine = create_engine(
             database_url, REQUEST_ROLE, pool_size=10, max_overflow=0
         )

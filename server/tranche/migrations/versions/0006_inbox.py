@@ -254,6 +254,7 @@ def create_policies() -> None:
     allow_workspace_access("email_threads", "SELECT, INSERT, UPDATE")
     allow_workspace_access("thread_references", "SELECT, INSERT")
     allow_workspace_access(
-        "email_messages", "SELECT, INSERT, UPDATE (delivery_status, delivery_error, failed_addresses)"
+        "email_messages",
+        "SELECT, INSERT, UPDATE (delivery_status, delivery_error, failed_addresses)",
     )
     allow_workspace_access("email_attachments", "SELECT, INSERT, UPDATE (saved_deal_id)")
