@@ -5,6 +5,7 @@ import { CommentComposer } from '@/components/activity/CommentComposer';
 import { AnalysisSection } from '@/components/analysis/AnalysisSection';
 import { Segments } from '@/components/common/Segments';
 import { DocumentsSection } from '@/components/documents/DocumentsSection';
+import { FundingLink } from '@/components/funding/FundingLink';
 import { DealThreads } from '@/components/inbox/DealThreads';
 import { OffersSection } from '@/components/offers/OffersSection';
 import { PositionsSection } from '@/components/positions/PositionsSection';
@@ -68,6 +69,7 @@ export function DealContent({ deal, section, onSectionChange, refetchDeal }: Dea
         <View onLayout={measureSummary} style={styles.summary}>
           <DealHero deal={deal} />
           <DealFigures averages={queries.analysis.currentData?.averages} />
+          <FundingLink deal={deal} />
         </View>
         <View>
           <Segments labels={SECTION_LABELS} value={section} onChange={selectSection} />
