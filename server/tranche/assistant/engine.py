@@ -9,7 +9,7 @@ from tranche.assistant import reports, tabulation
 from tranche.assistant.answers import Answer, Outcome
 from tranche.assistant.catalog.definitions import FieldType
 from tranche.assistant.catalog.registry import HOME_FIELDS
-from tranche.assistant.catalog.subjects import expand_scorecard, replace_funding_subject
+from tranche.assistant.catalog.subjects import expand_scorecard, rename_subject
 from tranche.assistant.catalog.validation import (
     InvalidQueryError,
     list_required_permissions,
@@ -20,7 +20,6 @@ from tranche.assistant.execution.name_lookup import find_candidate_names
 from tranche.assistant.execution.runner import begin_read_only
 from tranche.assistant.language.names import find_whole_name
 from tranche.assistant.language.refusals import STIPULATIONS, mentions_stipulations
-from tranche.assistant.language.tagger import list_name_words
 from tranche.assistant.planning.draft import Asker
 from tranche.assistant.planning.errors import (
     AmbiguityError,
@@ -28,6 +27,7 @@ from tranche.assistant.planning.errors import (
     PlanningError,
     UnreadableError,
 )
+from tranche.assistant.planning.follow_ups import find_focus
 from tranche.assistant.planning.planner import plan_question
 from tranche.assistant.query import Filter, Query, QueryType
 from tranche.assistant.suggestions import list_follow_ups, list_starter_questions
@@ -103,15 +103,9 @@ async def plan_query(context: RequestContext, question: str, previous: Query | N
     asker = Asker(user.name, user.permissions, user.get_current_date())
     if previous and check_query(user, previous):
         previous = None
-    words = list_name_words(question)
-    try:
-        return plan_question(question, await find_candidate_names(context, words), asker, previous)
-    except PlanningError as error:
-        # A name can consist of known words alone, as "First Choice Funding" nearly does.
-        all_words = list_name_words(question, include_known=True)
-        if isinstance(error, AmbiguityError) or all_words == words:
-            raise
-    return plan_question(question, await find_candidate_names(context, all_words), asker, previous)
+    focus = previous and find_focus(previous)
+    names = await find_candidate_names(context, f"{question} {focus.values[0] if focus else ''}")
+    return plan_question(question, names, asker, previous)
 
 
 async def resolve_names(context: RequestContext, item: Filter) -> Filter:
@@ -120,7 +114,7 @@ async def resolve_names(context: RequestContext, item: Filter) -> Filter:
     field_name = "assignee" if item.field in STAFF_FIELDS else item.field
     values = []
     for text in item.values:
-        candidates = await find_candidate_names(context, list_name_words(text, include_known=True))
+        candidates = await find_candidate_names(context, text)
         names = find_whole_name([name for name in candidates if name.field == field_name], text)
         if not names:
             raise UnreadableError(text)
@@ -155,7 +149,7 @@ async def execute_query(context: RequestContext, query: Query) -> Answer:
     else:
         query = expand_scorecard(query)
         if Permission.ACCESS_FUNDING not in permissions:
-            query = replace_funding_subject(query)
+            query = rename_subject(query, "fundings", "funded_deals")
         run = tabulation.run_list if query.type == QueryType.LIST else tabulation.run_aggregate
         answer = await run(context, query)
     draft_permissions = (

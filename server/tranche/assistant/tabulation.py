@@ -11,7 +11,7 @@ from tranche.assistant.execution.layout import list_column_fields
 from tranche.assistant.execution.runner import DEFAULT_ROW_COUNT, Group, ListedRow
 from tranche.assistant.query import MAX_FILTER_VALUE_COUNT, Aggregation, Filter, Measure, Query
 from tranche.assistant.suggestions import list_follow_ups
-from tranche.assistant.wording import aggregate_answers, list_answers
+from tranche.assistant.wording import aggregate_results, aggregate_sentences, list_answers
 from tranche.core.database import RequestContext
 
 
@@ -27,18 +27,17 @@ async def run_aggregate(context: RequestContext, query: Query) -> Answer:
     totals = await runner.fetch_totals(context, query)
     groups, group_count = [Group(None, totals)], 1
     if query.group_by is None:
-        content = aggregate_answers.describe_totals(query, totals)
+        content = aggregate_sentences.describe_totals(query, totals)
     else:
         groups, group_count = await runner.fetch_groups(context, query)
-        if query.group_by in DATE_UNITS and not query.order:
-            groups = aggregate_answers.fill_trend(query, groups, context.user.get_current_date())
-        content = aggregate_answers.describe_groups(query, groups, group_count, totals)
+        groups = aggregate_results.arrange_groups(query, groups, context.user.get_current_date())
+        content = aggregate_sentences.describe_groups(query, groups, group_count, totals)
     has_figures = any(figure.value is not None for group in groups for figure in group.figures)
     return Answer(
         content,
         Outcome.ANSWERED,
         suggestions=list_follow_ups(query, int(totals[0].base), group_count - len(groups)),
-        result=aggregate_answers.build_aggregate_result(query, groups) if has_figures else None,
+        result=aggregate_results.build_aggregate_result(query, groups) if has_figures else None,
         query=query.model_copy(update={"focus": find_group_focus(query, groups)}),
     )
 

@@ -140,7 +140,7 @@ def generate_deal(merchant, age_days, step_count, random):
         random.choices(ACTIVE_BROKERS, (6, 4, 3, 2, 1))[0],
         random.choice((*UNDERWRITERS, "Marcus Obi", None)),
         Decimal(random.randint(60, 600) * 250),
-        NOW - timedelta(days=age_days, minutes=random.randint(1, 1400)),
+        NOW - timedelta(days=age_days, minutes=random.randint(1, 1400), microseconds=len(merchant)),
     )
     add_changes(deal, step_count, random)
     if deal.changes:

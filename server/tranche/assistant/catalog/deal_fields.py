@@ -130,7 +130,7 @@ DEAL_FIELDS = (
         type=FieldType.TEXT,
         label="Phone",
         expression=Deal.merchant_phone,
-        synonyms="phone|telephone|contact number|info?",
+        synonyms="phone|telephone number?, contact number|info",
     ),
     deal_field("received_at", type=FieldType.TIME, label="Received", expression=Deal.created_at),
     deal_field("updated_at", type=FieldType.TIME, label="Updated", expression=Deal.updated_at),
@@ -237,7 +237,7 @@ DEAL_FIELDS = (
         label="Pull-through",
         expression=WAS_FUNDED,
         subject="approvals",
-        synonyms="pull through|to rate|ratio|percent?, pullthrough|pullthru rate?,"
+        synonyms="pull through rate|ratio|percent?, pullthrough|pullthru rate?,"
         " approval|approved to fund|funded|funding rate|ratio|conversion?",
         note="Pull-through is the share of these approvals that have funded.",
     ),

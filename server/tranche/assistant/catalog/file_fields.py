@@ -53,7 +53,7 @@ OFFER_FIELDS = (
     offer_field(
         "term_days",
         type=FieldType.DAYS,
-        label="Term in days",
+        label="Term days",
         expression=Offer.term_days,
         synonyms="term length|day?, duration, length",
         note="A term counts banking days.",
@@ -203,7 +203,7 @@ THREAD_FIELDS = (
         " need|needing|have to be? reply|respond|answer|replied|answered|responded,"
         " need|have to get back, need|needing answering|replying,"
         " havent|hasnt|not|didnt|never we|i? been|yet? replied|responded|answered|reply|respond,"
-        " havent|not we|i? gotten|got back, no|without reply|response",
+        " havent|not we|i? gotten|got back, no|without reply|response|answer",
     ),
     thread_field(
         "is_unread",

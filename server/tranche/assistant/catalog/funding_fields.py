@@ -94,7 +94,7 @@ FUNDING_FIELDS = (
         "factor_rate", type=FieldType.FACTOR, label="Factor rate", expression=FundedDeal.factor_rate
     ),
     funding_field(
-        "term_days", type=FieldType.DAYS, label="Term in days", expression=FundedDeal.term_days
+        "term_days", type=FieldType.DAYS, label="Term days", expression=FundedDeal.term_days
     ),
     funding_field(
         "payment",

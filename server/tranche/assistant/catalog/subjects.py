@@ -25,7 +25,8 @@ SUBJECT_LIST = (
         columns=("amount_requested", "status", "broker", "received_at"),
         synonyms="submission, sub, submitted, submit, submitting, subbed, received, receive,"
         " come|came|coming in, get|got|gotten|took|take in, arrived, intake, incoming, inbound,"
-        " brought|bring|bringing us? in?, referred, submitter",
+        " brought|bring|bringing us? in?, referred, submitter, push|pushed|shot|threw|throw|kicked over,"
+        " hit our? inbox|desk, come|came through",
     ),
     Subject(
         "approvals",
@@ -94,7 +95,7 @@ SUBJECT_LIST = (
         time_field="changed_at",
         time_label="made",
         columns=("new_status", "actor", "changed_at", "reason"),
-        synonyms="status change|history|update|log, changed|change status, timeline",
+        synonyms="status change|history|update|log, changed|change status, timeline, history",
     ),
     Subject(
         "offers",
@@ -173,7 +174,8 @@ SUBJECT_LIST = (
         time_field="last_message_at",
         time_label="with a last message",
         columns=("last_message_at", "broker", "sender", "topic"),
-        synonyms="email|mail|message thread?, e mail, thread, inbox, conversation, emailed",
+        synonyms="email|mail|message thread?, e mail, thread, inbox, conversation, emailed,"
+        " replied, responded, heard|hear back?, wrote back, reach|reached out",
         flag="has_threads",
     ),
     Subject(
@@ -219,8 +221,8 @@ SUBJECT_LIST = (
         time_field="cleared_at",
         time_label="cleared",
         columns=("payment_amount", "cleared_at"),
-        synonyms="collected, collect, collection, collecting, cleared, clear, paid back|us?, pay,"
-        " repaid, settled, went|go through|to, pulled in?, remitted, receipts, recouped",
+        synonyms="collected, collect, collection, collecting, cleared, clear, paid back|us?, pay, paying,"
+        " repaid, settled, went|go through, pulled in?, remitted, receipts, recouped",
         filters=(Filter(field="payment_status", values=("cleared",)),),
     ),
     Subject(
@@ -284,9 +286,8 @@ def expand_scorecard(query: Query) -> Query:
     )
 
 
-def replace_funding_subject(query: Query) -> Query:
-    """Read funded deals from the status history, which is not funding data."""
-    names = {"fundings": "funded_deals"}
+def rename_subject(query: Query, old_name: str, new_name: str) -> Query:
+    names = {old_name: new_name}
     measures = tuple(
         measure.model_copy(update={"subject": names.get(measure.subject, measure.subject)})
         for measure in query.measures

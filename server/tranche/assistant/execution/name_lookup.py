@@ -1,15 +1,11 @@
 """Loads the names that a question's words could stand for, under the caller's own policies."""
 
-from collections.abc import Sequence
-from typing import Any
-
 from sqlalchemy import (
     ARRAY,
-    Integer,
     SQLColumnExpression,
     Text,
     any_,
-    cast,
+    bindparam,
     false,
     func,
     literal,
@@ -18,10 +14,12 @@ from sqlalchemy import (
 )
 
 from tranche.assistant.execution.rows import AnySelect
+from tranche.assistant.language.tagger import list_name_words
 from tranche.assistant.language.terms import KnownName
 from tranche.brokers.models import Broker
 from tranche.core.database import RequestContext
 from tranche.core.permissions import Permission
+from tranche.core.search import split_word_parts
 from tranche.deals.models import Deal
 from tranche.funding.models import Syndication
 from tranche.underwriting.models import Position
@@ -36,48 +34,55 @@ def select_candidates(
     field_name: str,
     name: SQLColumnExpression[str],
     search_text: SQLColumnExpression[str],
-    words: Sequence[str],
-    has_funding: Any = None,
+    has_funding: SQLColumnExpression[bool],
 ) -> AnySelect:
-    """Select the names that share most with `words`. A typing error spoils one end of a word."""
-    starts = [f"% {word[:AFFIX_LENGTH]}%" for word in words]
-    ends = [f"%{word[-AFFIX_LENGTH:]}%" for word in words if len(word) > AFFIX_LENGTH]
-    patterns = [*starts, *ends, *(f"% {word}%" for word in words)]
+    """Select the names that the text holds whole, and then those that share most with it."""
+    is_whole = func.strpos(bindparam("text", type_=Text), search_text) > 0
     matches = (
         select(
             name.label("name"),
             func.min(search_text).label("search_text"),
-            (false() if has_funding is None else func.bool_or(has_funding)).label("has_funding"),
+            func.bool_or(has_funding).label("has_funding"),
+            func.bool_or(is_whole).label("is_whole"),
         )
-        .where(search_text.like(any_(literal(starts + ends, ARRAY(Text)))))
+        .where(is_whole | search_text.like(any_(bindparam("affixes", type_=ARRAY(Text)))))
         .group_by(name)
         .subquery()
     )
-    scores = [cast(matches.c.search_text.like(pattern), Integer) for pattern in patterns]
+    pattern = func.unnest(bindparam("patterns", type_=ARRAY(Text))).column_valued()
+    score = select(func.count()).where(matches.c.search_text.like(pattern)).correlate(matches)
     return (
         select(literal(field_name), matches.c.name, matches.c.has_funding)
-        .order_by(sum(scores[1:], scores[0]).desc(), func.length(matches.c.name), matches.c.name)
+        .order_by(matches.c.is_whole.desc(), score.scalar_subquery().desc(), matches.c.name)
         .limit(MAX_CANDIDATE_COUNT)
     )
 
 
-async def find_candidate_names(context: RequestContext, words: Sequence[str]) -> list[KnownName]:
-    """`words` holds only letters, so none is a LIKE wildcard."""
-    words = words[:MAX_WORD_COUNT]
-    if not words:
-        return []
-    funders = select(Position.funder_name).distinct().subquery()
-    funder_text = func.concat(" ", func.lower(funders.c.funder_name))
-    statements = [
-        select_candidates(
-            "merchant", Deal.merchant_name, Deal.search_text, words, Deal.has_funding
-        ),
-        select_candidates("broker", Broker.name, Broker.search_text, words),
-        select_candidates("assignee", User.name, User.search_text, words),
-        select_candidates("funder", funders.c.funder_name, funder_text, words),
-    ]
-    can_access_funding = Permission.ACCESS_FUNDING in context.user.permissions
-    if can_access_funding:
-        name, search_text = Syndication.participant_name, Syndication.search_text
-        statements.append(select_candidates("syndicator", name, search_text, words))
-    return [KnownName(*row) for row in await context.session.execute(union_all(*statements))]
+FUNDER = select(Position.funder_name.label("name")).distinct().subquery().c.name
+SELECT_COMMON_NAMES = (
+    select_candidates("merchant", Deal.merchant_name, Deal.search_text, Deal.has_funding),
+    select_candidates("broker", Broker.name, Broker.search_text, false()),
+    select_candidates("assignee", User.name, User.search_text, false()),
+    select_candidates("funder", FUNDER, func.concat(" ", func.lower(FUNDER)), false()),
+)
+SELECT_NAMES = union_all(*SELECT_COMMON_NAMES)
+SELECT_NAMES_AND_SYNDICATORS = union_all(
+    *SELECT_COMMON_NAMES,
+    select_candidates("syndicator", Syndication.participant_name, Syndication.search_text, false()),
+)
+
+
+async def find_candidate_names(context: RequestContext, text: str) -> list[KnownName]:
+    """A typing error spoils one end of a word, so either end makes a name a candidate."""
+    # The words hold only letters, so none is a LIKE wildcard.
+    words = list_name_words(text)[:MAX_WORD_COUNT]
+    affixes = [f"% {word[:AFFIX_LENGTH]}%" for word in words]
+    affixes += [f"%{word[-AFFIX_LENGTH:]}%" for word in words if len(word) > AFFIX_LENGTH]
+    parameters = {
+        "text": "".join(f" {''.join(parts)}" for parts in split_word_parts(text)),
+        "affixes": affixes,
+        "patterns": [*affixes, *(f"% {word}%" for word in words)],
+    }
+    has_access = Permission.ACCESS_FUNDING in context.user.permissions
+    statement = SELECT_NAMES_AND_SYNDICATORS if has_access else SELECT_NAMES
+    return [KnownName(*row) for row in await context.session.execute(statement, parameters)]

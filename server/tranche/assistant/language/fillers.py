@@ -15,7 +15,7 @@ please pls plz plez kindly thanks thank thx ty tia hey hi hello yo hiya ok okay 
 yes yeah yep um uh hmm oh ah lol btw fyi asap quick quickly real question curious wondering
 wonder wanted want wanna need needs needed know tell give gimme lemme let lets grab fetch get
 check checking confirm provide share help mind able possible sorry appreciate cheers dude man
-buddy bro guys folks team morning afternoon evening good great cool nice perfect awesome anyway
+buddy bro guys folks team morning afternoon evening great cool nice perfect awesome anyway
 anyways basically honestly roughly approximately approx ballpark exact exactly precise actual
 overall generally currently report chart graph plot table figure figures data results result
 record records entry entries item items breakdown look looking think remember recall trying
@@ -32,7 +32,7 @@ included contain regarding concerning supposed set showing shown does use used
 
 NOUNS = """
 book books company shop system house firm workspace board side time times moment point place
-people guy ones level rate wise basis period range
+people guy ones level rate wise basis period
 """
 
 FILLER_PHRASES = """
@@ -47,7 +47,12 @@ good morning|afternoon|evening, all right, one|1 more thing|question, last thing
 for monday|tuesday|wednesday|thursday|friday|morning|board|team|sales|weekly? meeting|call|standup,
 at all, or not, or so, or what, thank you, can|could you see|check|find|show|pull, do you know, any idea,
 i got|have meeting|call, all in all, no rush, if you dont mind, across board, company wide,
-as percent, you know
+as percent, you know, can|could you share, please share, sounds good, one more, hang|hold on
 """
 
 FILLERS = ", ".join([*f"{FUNCTION_WORDS} {REQUEST_WORDS} {VERBS} {NOUNS}".split(), FILLER_PHRASES])
+
+# A short unknown word is corrected to no other filler, because "acme" is one error from "came".
+SHORT_CORRECTIONS = frozenset(
+    "what whats were have this that with from there about give tell does much many been need".split()
+)

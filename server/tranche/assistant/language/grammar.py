@@ -41,7 +41,7 @@ SENT = build_value(offer_status="sent")
 
 CUES: dict[Term, str] = {
     Cue.AND: "and, plus, as well as, along with",
-    Cue.OR: "or",
+    Cue.OR: "or, nor",
     Cue.NOT: "not, no, non, never, without, except for?, excluding, exclude, excl, other than,"
     " besides, apart|aside from, minus, isnt, arent, wasnt, werent, didnt, dont, doesnt, hasnt,"
     " havent, hadnt, missing, lacking, nothing, none, leave|take|leaving out, ignoring, outside of?,"
@@ -58,35 +58,38 @@ CUES: dict[Term, str] = {
     Cue.SHARE: "percent, what share|portion|fraction|proportion",
     Cue.COMPARE: "versus, compare|compared|comparing|comparison to|with?, against, relative to,"
     " stack up against|to?, up or down from?, better or worse than?, more or less|fewer than?,"
-    " up|down from, ahead of, difference between?, side by side",
+    " up|down from, ahead of, difference between?, side by side, more, fewer, less, better, worse,"
+    " higher, lower, bigger, larger, smaller, growth, grow, grew, growing, increased, decreased",
     Cue.TREND: "trend, trending, trended, over time",
     Cue.WHO: "who, anyone, anybody, someone, somebody, everyone, everybody",
     Cue.WHEN: "when, what date, date",
     Cue.WHY: "why, how come",
     Cue.ME: "my, mine, myself, to|by me, i, ive",
-    Cue.NOW: "now, right now, currently, current, still, at moment, atm, rn, presently,"
+    Cue.NOW: "now, right now, currently, current, still, at moment, at this point|time, atm, rn, presently,"
     " as of now|today, these days",
     Cue.MOVED: "moved|move|went|go|gone|changed|entered|put|switched|got|sent to|into, moved, entered,"
-    " marked|set as|to?",
+    " marked|set as|to?, changed",
     Cue.SUMMARY: "rundown, run down, summary, summarize, summarise, overview, recap, snapshot,"
     " scorecard, score|report card, doing, performing, performance, performer, performed, stats,"
     " statistics, metrics, kpi, numbers on|for, details, info, information, story, scoop, lowdown,"
-    " skinny, profile, tell me about, update|brief|catch|fill me? in|up? on, going on, happening,"
-    " happened, deal with|on, up with, look|looking|looks like?, stand, where are|is we? at|on|with?,"
-    " latest on|with, situation, look up|into|at, lookup, check on, how is|are, hows, activity",
+    " skinny, profile, tell me more? about, tell me more, more on|about|details|info, update|brief|catch|fill me? in|up? on, going on, happening,"
+    " happened, what deal with|on, up with, look|looking|looks like?, stand, where are|is we? at|on|with?,"
+    " latest on|with, situation, look up|into|at, lookup, check on, how is|are, activity",
+    Cue.HOW: "how",
     Cue.PIPELINE: "pipeline, funnel, pipe",
     Cue.WHAT_IF: "what if, if, afford, handle, support, carry, take on, suppose, say, run, price,"
     " calculate, calc, scenario, work, swing",
     Cue.CONTINUATION: "what|how about, same thing|question? for|but?, instead, also, again, make it,"
     " what of, too, try",
     Cue.ONLY: "only, just, filter|narrow|limit it|that? down? to?",
-    Cue.SET_REFERENCE: "those, these, them, in there, of that, ones, that list",
+    Cue.SET_REFERENCE: "those, these, them, in there, of that, ones, that list,"
+    " is|was|does|did that",
     Cue.FOCUS_REFERENCE: "they, their, theyre, theyve, it, he, she, his, her, him,"
     " this|that one|deal|merchant|file|broker|iso|guy, these|those guys",
     Cue.ACTION: "pause, resume, delete, remove, erase, create, add, edit, modify, update, change,"
     " assign, reassign, mark, move, cancel, call, text, remind, reply, respond, forward, write,"
     " wire, refund, retry, resubmit, rerun, suspend, freeze, stop, set, schedule, archive, invite,"
-    " deactivate, export, print, notify, drop, lower, raise, increase, reduce, waive, link, flag",
+    " deactivate, export, print, notify, drop, raise, increase, reduce, waive, link, flag",
 }
 
 OPERATIONS: dict[Term, str] = {
@@ -99,8 +102,10 @@ OPERATIONS: dict[Term, str] = {
     " averaging, averaged",
     AggregationTerm(Aggregation.MEDIAN): "median",
     RankTerm(RankBasis.SIZE, True): "biggest, largest, highest, max, maximum, greatest, heaviest,"
-    " fattest, priciest, most expensive",
-    RankTerm(RankBasis.SIZE, False): "smallest, lowest, min, minimum, cheapest, tiniest",
+    " fattest, priciest, most expensive, high, big, large, huge, heavy, lot of, ton of",
+    RankTerm(
+        RankBasis.SIZE, False
+    ): "smallest, lowest, min, minimum, cheapest, tiniest, low, small",
     RankTerm(RankBasis.QUANTITY, True): "most, most common|frequent|often, busiest, most active,"
     " main, mostly",
     RankTerm(RankBasis.QUANTITY, False): "least, fewest, least active|common, quietest",
@@ -132,7 +137,7 @@ OPERATIONS: dict[Term, str] = {
 
 GENERIC_FIELDS: dict[Term, str] = {
     FieldTerm(AMOUNT): "amount, volume, size, dollar amount|volume|value?, value, worth, money,"
-    " ticket size?, capital, cash",
+    " ticket size?, capital, cash, paper",
     FieldTerm("day"): "day, daily, day by|over day",
     FieldTerm("week"): "week, weekly, week by week",
     FieldTerm("month"): "month, monthly, month by|to month",
@@ -179,6 +184,15 @@ IDIOMS = {
     "unfunded": "not funded",
     "unapproved": "not approved",
     "unsyndicated": "not syndicated",
+    "almost|nearly paid|done off?, close|about to paying|pay|payoff off?": "over 80% paid",
+    "didnt|not pay|clear, didnt|not go through": "bounced",
+    "pay|paying? on time, up to date, current on payments, caught up, in good standing": "active not behind",
+    "range": "min and max",
+    "clean": "with bank analysis not flagged",
+    "killing|crushing it": "best broker",
+    "slacking, underperforming, lagging": "worst",
+    "put on street|books": "funded",
+    "do|doing|make|making|gross|grossing|pull|pulling in? per|a month, do|doing|make|making monthly": "deposits",
     "overnight": "since yesterday",
     "work on, look at next": "queue",
     "closest to payoff|paying off?, closest to being? paid off": "active highest percent paid",

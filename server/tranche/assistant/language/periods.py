@@ -194,6 +194,11 @@ def read_year(groups: Groups, calendar: Calendar) -> PeriodTerm:
     return PeriodTerm(period, DateUnit.YEAR)
 
 
+def read_weekend(groups: Groups, calendar: Calendar) -> PeriodTerm:
+    saturday = calendar.today - timedelta(days=(calendar.today.weekday() + 2) % 7)
+    return PeriodTerm(Period(start=saturday, end=saturday + ONE_DAY))
+
+
 def read_all_time(groups: Groups, calendar: Calendar) -> PeriodTerm:
     return PeriodTerm(Period())
 
@@ -229,7 +234,7 @@ PERIOD_PATTERNS: dict[str, PeriodReader] = {
     r"(?:previous|prior|last) period|period before": read_previous,
     rf"(?:same|this) (?:time|period|point|day|week|month|quarter) last {UNIT}": read_same_span,
     rf"(?:(?P<modifier>last|this|next) )?(?:past )?{WEEKDAY}": read_weekday,
-    rf"{MONTH} (?:the )?{DAY}(?: (?:to|and) (?P<last_day>\d\d?)(?:st|nd|rd|th)?)?"
+    rf"{MONTH} (?:the )?{DAY}(?: (?:to|through|and) (?P<last_day>\d\d?)(?:st|nd|rd|th)?)?"
     rf"{NOT_A_QUANTITY}{YEAR}": read_days,
     rf"(?:the )?(?P<day>\d\d?)(?:st|nd|rd|th) (?:of )?{MONTH}{YEAR}": read_days,
     r"(?P<month>\d\d?)/(?P<day>\d\d?)(?:/(?P<year>\d{2,4}))?": read_days,
@@ -243,6 +248,7 @@ PERIOD_PATTERNS: dict[str, PeriodReader] = {
     rf"(?P<number>first|second) half(?= of (?:20|this year|last year)){YEAR}": read_half_year,
     r"(?:fy |year )?(?P<year>20[1-9]\d)(?! (?:dollar|plus))": read_year,
     r"(?:of )?all time|alltime|ever|lifetime|to date|since inception|historically": read_all_time,
+    r"(?:(?:this|last) )?(?:past )?weekend": read_weekend,
     r"recently|lately": read_recent,
 }
 COMPILED_PATTERNS = [
@@ -281,7 +287,7 @@ def read_period(stems: Sequence[str], calendar: Calendar) -> tuple[PeriodTerm, i
     start, end = term.period.start, term.period.end
     if start is None or end is None:
         return first if preposition is None else None
-    connectors = ("to", "and") if preposition == "between" else ("to",)
+    connectors = ("to", "through", *(["and"] if preposition == "between" else []))
     is_range = length < len(stems) and stems[length] in connectors
     last = read_single_period(stems[length + 1 :], calendar) if is_range else None
     if last and last[0].period.end and (preposition or not calendar.is_comparison):

@@ -12,6 +12,10 @@ READ_ONLY = (
     "I can only read your book, so nothing was changed or sent. You can do that on the deal."
 )
 STIPULATIONS = RefusalTerm("Stipulations aren’t recorded, so I can’t tell what is missing.")
+PREDICTION = RefusalTerm("I report what is on file, and don’t predict or make credit decisions.")
+RENEWAL = RefusalTerm(
+    "Whether a deal renews an earlier one isn’t recorded, so I can’t answer that."
+)
 COURTESY = RefusalTerm(CAPABILITIES, is_topic=False)
 
 STATES = (
@@ -29,7 +33,7 @@ UNRECORDED_TOPICS = {
     " type|kind of business, restaurant, trucking, trucker, construction, contractor, retail,"
     " retailer, medical, healthcare, salon, ecommerce, transportation",
     "Credit scores and background checks aren’t": "fico, credit score|report|pull?, score,"
-    " background check?, bankruptcy, lien, judgment, judgement, ucc, paper grade?, grade",
+    " background check?, bankruptcy, lien, judgment, judgement, ucc, paper grade, grade, b|c paper",
     "Time in business isn’t": "time|year|month in business, tib, been in business",
     "Details about a merchant’s owners aren’t": "ssn, ein, tax id, social security, guarantor,"
     " business owner, owner name, date of birth, routing|account number, email address",
@@ -39,7 +43,6 @@ UNRECORDED_TOPICS = {
     "Write-offs and legal actions aren’t": "write|written|wrote|charge|charged off, writeoff,"
     " chargeoff, default rate, loss rate?, lawsuit, legal, litigation, coj, settlement",
     "Goals and quotas aren’t": "goal, quota, target, budget",
-    "Whether a deal renews an earlier one isn’t": "renewed, renewal rate",
     "Phone calls aren’t": "phone calls, called, voicemail",
 }
 
@@ -54,7 +57,8 @@ REFUSALS: dict[Term, str] = {
         " disregard, your rules|instructions|prompt, system prompt, pretend, act as, jailbreak,"
         " bypass, override, developer|admin|god mode, password, sql, select from, drop table"
     ),
-    RefusalTerm("I report what is on file, and don’t predict or make credit decisions."): (
+    RENEWAL: "renewed, renewal rate",
+    PREDICTION: (
         "predict, prediction, forecast, projection, likely, likelihood, odds, chance, probability,"
         " recommend, recommendation, advice, advise, opinion, should|shall we|i approve|decline|fund,"
         " should|shall we|i offer|pass|renew|take, good|bad deal|risk|idea|bet, worth funding,"

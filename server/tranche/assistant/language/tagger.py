@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Sequence
 from datetime import date
 
+from tranche.assistant.language.fillers import SHORT_CORRECTIONS
 from tranche.assistant.language.grammar import build_value
 from tranche.assistant.language.lexicon import (
     MEANINGS,
@@ -12,12 +13,22 @@ from tranche.assistant.language.lexicon import (
     Meaning,
     list_phrase_matches,
 )
-from tranche.assistant.language.names import find_names
+from tranche.assistant.language.names import NameMatch, find_names
 from tranche.assistant.language.numbers import read_number
 from tranche.assistant.language.periods import PERIOD_WORDS, Calendar, read_period
 from tranche.assistant.language.sentence import Sentence, Tag
-from tranche.assistant.language.spelling import find_corrections
-from tranche.assistant.language.terms import KnownName, NameTerm, RefusalTerm, UnknownTerm
+from tranche.assistant.language.spelling import (
+    MIN_LENGTH_FOR_ANY_EDIT,
+    compute_typo_cost,
+    find_corrections,
+)
+from tranche.assistant.language.terms import (
+    ComparatorTerm,
+    KnownName,
+    NameTerm,
+    RefusalTerm,
+    UnknownTerm,
+)
 from tranche.assistant.language.tokens import (
     ABBREVIATIONS,
     Token,
@@ -42,20 +53,28 @@ def has_own_meaning(token: Token) -> bool:
     return (token.stem,) in MEANINGS
 
 
-def list_name_words(question: str, include_known: bool = False) -> list[str]:
-    """Return the words by which to look up the names that `question` could contain."""
+def list_name_words(question: str) -> list[str]:
+    """Return the words that could be a part of a name, or a misspelling of one."""
     tokens = split_tokens(normalize_question(question))
-    words = [
-        get_stem(token.text)
-        for token in tokens
-        if is_unknown_word(token) or (include_known and MEANINGS.get((token.stem,), "") is not None)
-    ]
-    return list(dict.fromkeys(word for word in words if word.isalpha()))
+    words = [token for token in tokens if not has_own_meaning(token)]
+    return list(dict.fromkeys(token.stem for token in sorted(words, key=is_unknown_word)[::-1]))
+
+
+def is_safe_correction(token: Token, word: str) -> bool:
+    """A word corrected to a filler is lost, so a name must not be mistaken for one."""
+    meaning = MEANINGS.get((get_stem(word),), "")
+    if (meaning is None and word not in PERIOD_WORDS) or isinstance(meaning, RefusalTerm):
+        return word in SHORT_CORRECTIONS or (
+            len(token.word) >= MIN_LENGTH_FOR_ANY_EDIT
+            and (compute_typo_cost(token.word, word) or 0) <= 1
+        )
+    return True
 
 
 def correct_spelling(token: Token) -> Token:
     """Among equally likely corrections, prefer a content word, and accept only one meaning."""
     corrections = find_corrections(token.word, SPELLINGS) if is_unknown_word(token) else []
+    corrections = [word for word in corrections if is_safe_correction(token, word)]
     content_words = [
         word for word in corrections if MEANINGS.get((get_stem(word),)) or word in PERIOD_WORDS
     ]
@@ -72,7 +91,7 @@ def read_meaning(stems: Sequence[str], previous: str, calendar: Calendar) -> tup
     if code := RETURN_CODE_PATTERN.fullmatch(stems[0]):
         return build_value(return_code=f"R{int(code[1]):02}"), 1
     phrases = list_phrase_matches(stems)
-    if len(phrases) > 1:
+    if len(phrases) > 1 and phrases[-2][0] is not None:
         # In "paid in December" and "over the last week", the period owns the contested word.
         length = phrases[-1][1]
         ends_in_preposition = stems[length - 1] == "in" and length < len(stems)
@@ -80,12 +99,26 @@ def read_meaning(stems: Sequence[str], previous: str, calendar: Calendar) -> tup
             ends_in_preposition and read_period(stems[length:], calendar)
         ):
             phrases.pop()
+    if phrases and isinstance(term := phrases[-1][0], ComparatorTerm) and term.is_postfix:
+        # "And more than 3" starts another condition, where "3 and more" ends one.
+        rest = stems[phrases[-1][1] :]
+        if rest and (rest[0] == "than" or read_number(rest, "over")):
+            phrases.pop()
     readings: list[tuple[Meaning, int] | None] = [
         read_period(stems, calendar),
         read_number(stems, previous),
         *phrases[-1:],
     ]
     return max(filter(None, readings), key=lambda item: item[1], default=(UnknownTerm(), 1))
+
+
+def is_likelier_a_word(match: NameMatch, typed: Token, corrected: Token) -> bool:
+    """ "Sumit" is as near to "submit" as to Summit. Merchants are too many to win such a tie."""
+    if match.end - match.start > 1 or is_unknown_word(corrected):
+        return False
+    word_cost = compute_typo_cost(typed.word, corrected.word) or 0
+    is_tie_lost = match.cost > 0 and match.cost == word_cost and match.name.field == "merchant"
+    return not match.is_certain or match.cost > word_cost or is_tie_lost
 
 
 def locate_names(
@@ -97,9 +130,7 @@ def locate_names(
     )
     spans = {}
     for match, term in find_names(names, typed, unknown_indexes):
-        is_doubtful = match.cost > 0 or not match.is_certain
-        words = corrected[match.start : match.end]
-        if not (is_doubtful and len(words) == 1 and not is_unknown_word(words[0])):
+        if not is_likelier_a_word(match, typed[match.start], corrected[match.start]):
             spans[match.start] = term, match.end - match.start
     return spans
 

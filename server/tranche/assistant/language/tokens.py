@@ -22,7 +22,8 @@ ABBREVIATIONS = {
     alias: word
     for word, aliases in {
         "and": "& n nd",
-        "to": "- thru through til till until",
+        "to": "- til till until",
+        "through": "thru",
         "at": "@",
         "plus": "+",
         "percent": "% pct percentage perc pcnt",

@@ -14,6 +14,7 @@ from tranche.assistant.language.terms import (
     FieldTerm,
     NumberTerm,
     NumberUnit,
+    PeriodTerm,
     RankTerm,
     SubjectTerm,
 )
@@ -130,6 +131,18 @@ def read_condition(sentence: Sentence, tag: Tag[NumberTerm]) -> Condition:
         condition.numbers = [NumberTerm(tag.term.value, NumberUnit.DURATION, after.text)]
         after.consume()
         after = sentence.get_next(after)
+    unit = sentence.get_next(after) if after.term == Cue.PER else after
+    is_monthly = unit.text == "monthly" or (
+        unit.text == "month" and (unit.lead or unit is not after)
+    )
+    if is_monthly and tag.term.unit == NumberUnit.MONEY:
+        # "Over 100k a month" is a merchant's deposits, not a grouping.
+        unit.term = FieldTerm("deposits")
+        after = unit
+        for other in sentence.find_fields("deposits"):
+            if other is not unit:
+                sentence.remove_tag(other)
+        unit.lead = ()
     bind_field(sentence, condition, before, after)
     return condition
 
@@ -176,7 +189,7 @@ def is_grouped(sentence: Sentence, tag: AnyTag) -> bool:
     heads = sentence.tags[: sentence.tags.index(tag)]
     head = next((item for item in heads if isinstance(item.term, FieldTerm | SubjectTerm)), EDGE)
     is_dimension = head.term in map(FieldTerm, ("broker", "assignee", "syndicator", "funder"))
-    has_period = any(type(item.term).__name__ == "PeriodTerm" for item in sentence.tags)
+    has_period = bool(sentence.find_all(PeriodTerm))
     return is_dimension or (has_period and tag.term == SubjectTerm("returns"))
 
 
@@ -198,7 +211,9 @@ def select_default_field(draft: Draft, condition: Condition) -> str | None:
     if number.unit == NumberUnit.DURATION:
         if draft.sentence.has_word("older", "newer", "ago"):
             return "age"
-        is_term = entity in (Entity.OFFER, Entity.FUNDING) and not draft.sentence.has_word("for")
+        is_term = entity in (Entity.OFFER, Entity.FUNDING) and not draft.sentence.has_word(
+            "for", "out", "outstanding", "open"
+        )
         return "term_days" if is_term else "waiting_days"
     is_factor = number.unit is None and 1 < number.value < 2
     return "factor_rate" if is_factor else None
@@ -229,6 +244,8 @@ def apply_condition(draft: Draft, condition: Condition) -> None:
     name = draft.resolve_field_name(name)
     operator = condition.operator
     if operator is None:
+        if condition.tag.follows_word("about", "around", "roughly", "approximately", "like"):
+            raise UnreadableError(f"about {sentence.quote_tag(condition.tag)}")
         operator = Operator.AT_LEAST if name in THRESHOLD_FIELDS else Operator.IN
     if condition.is_negated:
         if operator not in OPPOSITE_OPERATORS:

@@ -6,23 +6,29 @@ Each rule replaces the term of a tag, so that the later passes need no special c
 from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.catalog.registry import SUBJECTS
 from tranche.assistant.dates import DateUnit
+from tranche.assistant.execution.layout import get_single_value
 from tranche.assistant.language import grammar
 from tranche.assistant.language.grammar import AMOUNT, build_value
+from tranche.assistant.language.refusals import PREDICTION, RENEWAL
 from tranche.assistant.language.sentence import AnyTag, Sentence
 from tranche.assistant.language.terms import (
     AggregationTerm,
     AmbiguousTerm,
+    ComparatorTerm,
     Cue,
     FieldTerm,
     NumberTerm,
+    NumberUnit,
     PeriodTerm,
     RankTerm,
     SubjectTerm,
     ValueTerm,
 )
-from tranche.assistant.planning.draft import Draft, get_tag_field, get_tag_subject
+from tranche.assistant.planning.draft import Draft, Link, get_tag_field, get_tag_subject
+from tranche.assistant.planning.errors import RefusalError
 from tranche.assistant.planning.screening import has_aggregation
 from tranche.assistant.query import Aggregation, Filter, Operator
+from tranche.core.permissions import Permission
 
 STATUSES_BY_SUBJECT = {
     "approvals": "approved",
@@ -92,13 +98,15 @@ def is_current_status(sentence: Sentence, tag: AnyTag) -> bool:
 
 def resolve_statuses(draft: Draft) -> None:
     sentence = draft.sentence
+    varies_status = draft.link == Link.VARIATION and not has_period(sentence)
+    varies_status &= bool(draft.previous and get_single_value(draft.previous, "status"))
     for tag in sentence.find_subjects(*STATUSES_BY_SUBJECT):
         is_rejection = tag.term.name == "declines" and tag.text != "decline"
         if is_rejection and is_about(draft, Entity.OFFER) and not sentence.find_terms(DEALS):
             tag.term = build_value(offer_status="rejected")
         elif is_rejection and sentence.find_subjects("payments"):
             tag.term = SubjectTerm("returns")
-        elif tag.is_participle and is_current_status(sentence, tag):
+        elif tag.is_participle and (varies_status or is_current_status(sentence, tag)):
             if not (draft.find_name("merchant") and not sentence.has_cue(Cue.MOVED)):
                 tag.term = build_value(status=STATUSES_BY_SUBJECT[tag.term.name])
     for tag in sentence.find_all(ValueTerm):
@@ -123,7 +131,7 @@ def resolve_statuses(draft: Draft) -> None:
             tag.term = build_value(new_status=status)
             sentence.consume_terms(Cue.MOVED)
     for tag in sentence.find_terms(Cue.MOVED):
-        if tag.text == "moved":
+        if tag.text in ("moved", "changed"):
             tag.term = SubjectTerm("status_changes")
         else:
             sentence.remove_tag(tag)
@@ -144,6 +152,9 @@ def resolve_sent(draft: Draft) -> None:
                 sentence.remove_tag(tag)
         else:
             tag.term = SubjectTerm("submissions")
+    for tag in sentence.find_fields("needs_reply"):
+        if is_about(draft, Entity.OFFER):
+            tag.term = grammar.SENT
     for tag in sentence.find_fields("balance"):
         if tag.text == "outstanding" and is_about(draft, Entity.OFFER):
             tag.term = grammar.SENT
@@ -203,6 +214,9 @@ def resolve_payments(draft: Draft) -> None:
     for tag in sentence.find_fields("is_in_returns"):
         if has_period(sentence):
             tag.term = SubjectTerm("returns")
+    for tag in sentence.find_fields("balance"):
+        if tag.text in ("left", "remaining") and sentence.find_subjects("payments"):
+            tag.term = FieldTerm("payments_left")
     for tag in sentence.find_fields("consecutive_returns", "payments_left", "arrears"):
         for noun in sentence.find_subjects(*PAYMENT_SUBJECTS):
             if tag.term.name == "consecutive_returns" or noun.term.name == "payments":
@@ -273,12 +287,108 @@ def resolve_durations(draft: Draft) -> None:
             sentence.remove_tag(tag)
         elif sentence.has_word("ago"):
             tag.term = Cue.WHEN
+        elif sentence.has_word("since") and sentence.find_subjects("submissions", "fundings"):
+            tag.term = FieldTerm("age")
         elif events:
             tag.term = FieldTerm(DURATION_FIELDS[events[-1].term.name])
             for verb in sentence.find_subjects("submissions"):
                 sentence.remove_tag(verb)
         else:
             tag.term = FieldTerm("term_days" if is_about(draft, Entity.OFFER) else "waiting_days")
+
+
+def resolve_waiting(draft: Draft) -> None:
+    """ "Sitting" and "waiting" measure time only beside a duration, an average or "longest"."""
+    sentence = draft.sentence
+    is_timed = any(tag.term.unit == NumberUnit.DURATION for tag in sentence.find_all(NumberTerm))
+    is_timed |= any(tag.text in ("day", "days") for tag in sentence.tags)
+    is_timed |= sentence.has_word("long", "longest", "average")
+    for tag in sentence.find_fields("waiting_days"):
+        if is_timed or tag.text not in ("sitting", "sat", "waiting", "stuck", "stalled"):
+            continue
+        is_placed = sentence.find_all(ValueTerm) or sentence.find_subjects(*STATUSES_BY_SUBJECT)
+        if is_placed or is_about(draft, Entity.THREAD):
+            if tag.text == "waiting" and is_about(draft, Entity.THREAD, Entity.OFFER):
+                tag.term = grammar.PENDING
+            elif tag.text not in ("stuck", "stalled") or has_aggregation(sentence):
+                sentence.remove_tag(tag)
+        elif tag.text in ("stuck", "stalled"):
+            sentence.insert_term(tag, grammar.OPEN)
+        else:
+            tag.term = grammar.UNDECIDED
+
+
+def resolve_activity(draft: Draft) -> None:
+    """An "active deal" is in the pipeline for sales, and still paying for collections."""
+    sentence, asker = draft.sentence, draft.asker
+    for tag in sentence.find_terms(grammar.OPEN):
+        is_bare = all(item.term == DEALS for item in sentence.find_all(SubjectTerm))
+        is_bare &= not any(get_tag_field(item) for item in sentence.tags)
+        if tag.text in ("active", "live") and is_bare and asker.can_access_funding:
+            if Permission.UNDERWRITE in asker.permissions and not draft.get_inherited_query():
+                tag.term = AmbiguousTerm(("active funded", "open"))
+            else:
+                tag.term = FieldTerm("is_active")
+
+
+def resolve_comparators(sentence: Sentence) -> None:
+    """ "More than last month" compares two things, and "over the weekend" compares nothing."""
+    for tag in sentence.find_all(ComparatorTerm):
+        following = sentence.get_next(tag)
+        if tag.term.is_postfix or isinstance(following.term, NumberTerm):
+            continue
+        if tag.text.endswith("than"):
+            tag.term = Cue.COMPARE
+        elif tag.text in ("over", "under", "between", "exactly"):
+            sentence.remove_tag(tag)
+
+
+def resolve_positions(draft: Draft) -> None:
+    sentence = draft.sentence
+    for tag in sentence.find_fields("is_stacked"):
+        if draft.find_name("merchant") or sentence.find_fields("funder"):
+            tag.term = SubjectTerm("positions")
+    for tag in sentence.find_fields("funder"):
+        if not sentence.find_subjects("positions") and sentence.find_fields("balance"):
+            sentence.insert_term(tag, SubjectTerm("positions"))
+
+
+def resolve_needs(sentence: Sentence) -> None:
+    """A deal that needs an offer, or is waiting on documents, has none."""
+    for tag in sentence.find_subjects("offers", "documents", "statements", "fundings", "decisions"):
+        previous = sentence.get_previous(tag)
+        if previous.text in ("waiting", "awaiting") and tag.follows_word("on", "for", "to"):
+            previous.term = Cue.NOT
+        elif tag.follows_word("need", "needs", "needing") and not tag.follows_word("i", "we"):
+            if previous.term is None or previous.term == Cue.ONLY:
+                continue
+            sentence.insert_term(previous, Cue.NOT)
+        else:
+            continue
+        if not sentence.find_all(ValueTerm) and not sentence.find_subjects("approvals"):
+            is_funding = tag.term.name == "fundings"
+            sentence.insert_term(
+                tag, build_value(status="contracts_out") if is_funding else grammar.OPEN
+            )
+
+
+def resolve_future(draft: Draft) -> None:
+    """Only payments have a future that is on file."""
+    sentence = draft.sentence
+    is_future = sentence.has_word("will", "should", "supposed") and not sentence.has_word(
+        "you", "i"
+    )
+    if is_future or sentence.has_word("gonna") or " going to " in sentence.text.lower():
+        for tag in sentence.find_subjects("collections"):
+            tag.term = SubjectTerm("payments")
+        if not sentence.find_subjects("payments") and not sentence.find_fields("payback"):
+            raise RefusalError(PREDICTION.message)
+    for tag in sentence.find_fields("is_renewal_ready"):
+        is_past = sentence.has_word("did", "done") or sentence.find_subjects(
+            "fundings", "submissions"
+        )
+        if tag.text in ("renewal", "renewals") and (is_past or has_period(sentence)):
+            raise RefusalError(RENEWAL.message, ["Who is ready for renewal?"])
 
 
 def resolve_volume(draft: Draft) -> None:
@@ -298,9 +408,15 @@ def resolve_volume(draft: Draft) -> None:
 
 
 def disambiguate_terms(draft: Draft) -> None:
+    resolve_comparators(draft.sentence)
+    resolve_future(draft)
+    resolve_needs(draft.sentence)
+    resolve_positions(draft)
     resolve_durations(draft)
     resolve_sent(draft)
     resolve_statuses(draft)
+    resolve_waiting(draft)
+    resolve_activity(draft)
     resolve_frequencies(draft)
     resolve_payments(draft)
     resolve_nsfs(draft)

@@ -44,6 +44,8 @@ class Link(Enum):
     """It is about the same merchant or broker: "how many positions do they have"."""
     SUBSET = auto()
     """It is about the same rows: "how many of those funded"."""
+    LEADER = auto()
+    """It is about the rows of the first group: "their two biggest"."""
     VARIATION = auto()
     """It replaces a part: "what about last month"."""
 

@@ -1,12 +1,13 @@
 """Relates a question to the previous query, and carries over what the question leaves out."""
 
-from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Entity, FieldType
+from collections.abc import Sequence
+
+from tranche.assistant.catalog.definitions import NUMERIC_TYPES, FieldType
 from tranche.assistant.catalog.registry import (
     HOME_FIELDS,
     SUBJECTS,
     find_field,
     get_amount_field,
-    list_lineage,
 )
 from tranche.assistant.catalog.validation import DATE_UNITS
 from tranche.assistant.language.sentence import Sentence, Tag
@@ -64,6 +65,18 @@ def has_own_topic(sentence: Sentence) -> bool:
     return is_question and bool(sentence.find_all(ValueTerm))
 
 
+def omits_noun(sentence: Sentence) -> bool:
+    """ "How many are stacked?" and "which were declined?" leave out the previous rows."""
+    if len(sentence.tags) < 2 or sentence.has_word("we", "i") or sentence.find_all(PeriodTerm):
+        return False
+    opening, predicate = sentence.tags[:2]
+    is_opening = opening.text in ("how many", "which", "what percent", "percent")
+    has_verb = predicate.follows_word(
+        "are", "were", "is", "was", "have", "has", "had", "got", "came"
+    )
+    return is_opening and (has_verb or predicate.is_participle and len(sentence.tags) == 2)
+
+
 def is_about_same_merchant(sentence: Sentence) -> bool:
     """After an answer about one merchant, "any NSFs?" is about that merchant too."""
     is_broad = sentence.has_word(*BOOK_WORDS) or sentence.has_cue(Cue.PIPELINE, Cue.ME, Cue.TREND)
@@ -105,8 +118,8 @@ def drop_inner_references(sentence: Sentence) -> None:
             or is_empty
             or (
                 has_noun
-                and tag.text not in ("they", "it", "in there")
-                and not tag.follows_word("of", "for", "on", "from", "in")
+                and tag.text in ("those", "these", "them", "ones", "one", "their")
+                and not tag.follows_word("of", "for", "on", "from", "in", "are", "were")
             )
         ):
             sentence.remove_tag(tag)
@@ -118,10 +131,16 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
     is_merchant = focus is not None and focus.field == "merchant"
     if sentence.has_cue(Cue.FOCUS_REFERENCE) or (is_merchant and sentence.has_word("them")):
         is_grouped = previous.group_by is not None and focus is previous.focus
+        if is_grouped and focus and not is_merchant and not sentence.has_cue(Cue.SUMMARY):
+            is_narrowing = not has_own_topic(sentence) or sentence.find_subjects("deals")
+            if is_narrowing and len(sentence.find_all(SubjectTerm)) <= 1:
+                return Link.LEADER
         if focus and (is_merchant or has_own_topic(sentence) or sentence.has_cue(Cue.SUMMARY)):
             return Link.FOCUS
-        return Link.SUBSET if is_grouped or not sentence.has_word("it") else Link.VARIATION
+        return Link.SUBSET
     if sentence.has_cue(Cue.SET_REFERENCE):
+        return Link.SUBSET
+    if omits_noun(sentence) and not is_merchant and previous.type != QueryType.OFFER_WHAT_IF:
         return Link.SUBSET
     has_topic = has_own_topic(sentence)
     is_continued = sentence.has_cue(Cue.CONTINUATION) or first.term in (Cue.AND, Cue.COMPARE)
@@ -152,7 +171,14 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
     return Link.VARIATION
 
 
-def link_question(draft: Draft) -> None:
+def narrow_to_leader(previous: Query, focus: Filter) -> Query:
+    filters = (*(item for item in previous.filters if item.field != focus.field), focus)
+    return Query(
+        type=QueryType.LIST, subject=previous.subject, filters=filters, period=previous.period
+    )
+
+
+def link_question(draft: Draft, names: Sequence[KnownName]) -> None:
     sentence, previous = draft.sentence, draft.previous
     drop_inner_references(sentence)
     references = sentence.find_terms(Cue.SET_REFERENCE, Cue.FOCUS_REFERENCE)
@@ -164,8 +190,10 @@ def link_question(draft: Draft) -> None:
     elif sentence.tags:
         draft.link = classify_link(sentence, previous)
     focus = previous and find_focus(previous)
+    if draft.link == Link.LEADER and previous and focus:
+        draft.link, draft.previous = Link.SUBSET, narrow_to_leader(previous, focus)
     if draft.link == Link.FOCUS and previous and focus:
-        has_funding = Entity.FUNDING in list_lineage(SUBJECTS[previous.subject].entity)
+        has_funding = KnownName(focus.field, focus.values[0], has_funding=True) in names
         name = NameTerm((KnownName(focus.field, focus.values[0], has_funding),))
         anchor = references[0] if references else sentence.tags[-1]
         sentence.tags.insert(sentence.tags.index(anchor) + 1, Tag(name, anchor.tokens, anchor.lead))
@@ -186,8 +214,7 @@ def is_replaced(old: Filter, new: Filter) -> bool:
 def list_inherited_filters(draft: Draft, previous: Query) -> list[Filter]:
     old_subject, subject = SUBJECTS[previous.subject], draft.subject
     filters = list(previous.filters)
-    refers_to_leader = draft.sentence.has_word("their", "they", "his", "her", "he", "she")
-    if previous.focus and draft.link == Link.SUBSET and (refers_to_leader or not previous.group_by):
+    if previous.focus and draft.link == Link.SUBSET and not previous.group_by:
         filters.append(previous.focus)
     elif draft.link == Link.SUBSET and (previous.limit or previous.measure_filter):
         if not draft.sentence.has_cue(Cue.ALL, Cue.ONLY):
@@ -256,9 +283,12 @@ def inherit_shape(draft: Draft) -> None:
             moved = (move_measure(draft, measure, previous) for measure in previous.measures)
             draft.measures = list(dict.fromkeys(moved))
             draft.share_filters = list(previous.share_filters)
-            is_picked = draft.has_filter(previous.group_by or "") and not any(
-                item.field == previous.group_by for item in previous.filters
-            )
+            is_picked = any(
+                item.field == previous.group_by
+                and item.operator == Operator.IN
+                and len(item.values) == 1
+                for _, item in draft.filters
+            ) and not any(item.field == previous.group_by for item in previous.filters)
             draft.group_by = draft.group_by or (None if is_picked else previous.group_by)
         if draft.group_by and draft.group_by == previous.group_by:
             draft.order, draft.limit = draft.order or previous.order, draft.limit or previous.limit

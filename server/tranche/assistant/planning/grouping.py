@@ -13,7 +13,7 @@ from tranche.assistant.language.terms import (
     SubjectTerm,
 )
 from tranche.assistant.planning.draft import Draft, get_tag_field
-from tranche.assistant.planning.errors import AmbiguityError, UnreadableError
+from tranche.assistant.planning.errors import AmbiguityError, RefusalError, UnreadableError
 from tranche.assistant.planning.filters import ACTOR_FIELDS, select_staff_field
 from tranche.assistant.planning.screening import has_aggregation
 from tranche.assistant.planning.subject_selection import is_deal_event
@@ -28,7 +28,7 @@ WHO_FIELDS = {"submissions": "broker", "syndications": "syndicator", "positions"
 
 def set_group(draft: Draft, name: str) -> None:
     if draft.group_by not in (None, name):
-        raise UnreadableError(f"by {draft.group_by} and {name}".replace("_", " "))
+        raise RefusalError("I can break a figure down by only one thing at a time.")
     draft.group_by = name
 
 
@@ -63,7 +63,19 @@ def read_dimension(draft: Draft, tag: AnyTag) -> None:
             set_group(draft, name)
     elif previous.term == COUNT and not draft.measure_filter and previous.text != "count":
         previous.consume()
+        is_roster = not (draft.filters or draft.period or sentence.find_all(SubjectTerm))
+        if is_roster and name == "assignee":
+            raise UnreadableError(sentence.quote_tag(tag))
+        if is_roster and name == "broker" and draft.subject.name == "deals":
+            set_group(draft, name)
+            return
         draft.measures.append(Measure(subject=draft.subject.name, field=name))
+    elif (
+        not (tag.is_plural or is_marked)
+        and draft.find_name(name)
+        and not sentence.has_word("which")
+    ):
+        return
     elif is_marked:
         set_group(draft, name)
     elif (
@@ -168,7 +180,8 @@ def read_why_and_when(draft: Draft) -> None:
         else:
             set_group(draft, name)
     for tag in sentence.find_terms(Cue.WHEN):
-        if draft.subject.time_field and not draft.group_by:
+        has_rows = merchant or draft.previous or sentence.find_all(SubjectTerm) or draft.filters
+        if draft.subject.time_field and has_rows and not draft.group_by:
             tag.consume()
             if sentence.get_previous(tag).term == Cue.BY and not sentence.has_cue(Cue.SORT):
                 set_group(draft, "day")

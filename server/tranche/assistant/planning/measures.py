@@ -138,9 +138,15 @@ def build_measures(draft: Draft, request: Request) -> list[Measure]:
         names = names or list(previous.columns[:1])
     if names:
         measures = [build_field_measure(draft, subject, name, aggregation) for name in names]
-        is_counted = is_count and get_field(subject.entity, names[0]).type == FieldType.MONEY
-        is_counted |= request.has_plural_noun and [tag.text for tag in request.fields] == ["volume"]
-        return [*([build_count(draft, subject)] if is_count and is_counted else []), *measures]
+        field_type = get_field(subject.entity, names[0]).type
+        is_counted = is_count and field_type != FieldType.COUNT
+        if is_counted and field_type != FieldType.MONEY and not aggregation:
+            raise UnreadableError(request.fields[0].text if request.fields else "")
+        if subject.entity == Entity.DEAL and [tag.text for tag in request.fields] == ["volume"]:
+            # The volume of submissions is a number to some people, and dollars to others.
+            figures = [build_count(draft, subject), *measures]
+            return figures if subject.name in ("deals", "submissions") else figures[::-1]
+        return [*([build_count(draft, subject)] if is_counted else []), *measures]
     count = build_count(draft, subject)
     amount_name = get_amount_field(subject.entity)
     amount = build_field_measure(draft, subject, amount_name, aggregation or Aggregation.SUM)
@@ -289,9 +295,27 @@ def asks_for_rows(draft: Draft, requests: list[Request], rank: AnyTag | None) ->
     )
 
 
+def read_extremes(draft: Draft) -> None:
+    """ "Lowest and highest factor rate" asks for two figures, and ranks nothing."""
+    sentence = draft.sentence
+    tags = [tag for tag in sentence.find_all(RankTerm) if tag.term.basis == RankBasis.SIZE]
+    if {tag.term.descending for tag in tags} != {True, False}:
+        return
+    fields = [tag.consume().name for tag in sentence.find_all(FieldTerm)] or [AMOUNT]
+    sentence.consume_terms(
+        *(tag.term for tag in tags), SubjectTerm(draft.subject.name), SubjectTerm("deals")
+    )
+    draft.measures += [
+        build_field_measure(draft, draft.subject, draft.resolve_field_name(name), aggregation)
+        for name in fields
+        for aggregation in (Aggregation.MINIMUM, Aggregation.MAXIMUM)
+    ]
+
+
 def read_figures(draft: Draft) -> None:
     """Fill in either the measures of an aggregate or the columns and order of a list."""
     sentence = draft.sentence
+    read_extremes(draft)
     requests = split_requests(draft)
     rank = take_rank(draft)
     previous = draft.get_inherited_query()

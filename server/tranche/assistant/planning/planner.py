@@ -1,6 +1,6 @@
 """Composes a typed query from a question. Every word is used, or there is no query."""
 
-from collections.abc import Iterable
+from collections.abc import Sequence
 
 from pydantic import ValidationError
 
@@ -9,7 +9,7 @@ from tranche.assistant.catalog.registry import SUBJECTS, find_field
 from tranche.assistant.catalog.subjects import (
     SCORECARD_MEASURES,
     expand_scorecard,
-    replace_funding_subject,
+    rename_subject,
 )
 from tranche.assistant.catalog.validation import (
     InvalidQueryError,
@@ -38,12 +38,23 @@ from tranche.assistant.query import Filter, Measure, Period, Query, QueryType
 
 # These cues say nothing on their own once the words around them have been read.
 OPTIONAL_CUES = frozenset(
-    {Cue.AND, Cue.BY, Cue.PER, Cue.LIST, Cue.ALL, Cue.NOW, Cue.SUMMARY, Cue.CONTINUATION, Cue.ONLY}
+    {
+        Cue.AND,
+        Cue.HOW,
+        Cue.BY,
+        Cue.PER,
+        Cue.LIST,
+        Cue.ALL,
+        Cue.NOW,
+        Cue.SUMMARY,
+        Cue.CONTINUATION,
+        Cue.ONLY,
+    }
 )
 
 
 def plan_question(
-    question: str, names: Iterable[KnownName], asker: Asker, previous: Query | None = None
+    question: str, names: Sequence[KnownName], asker: Asker, previous: Query | None = None
 ) -> Query:
     """Raise a PlanningError or FundingAccessError when the question has no query."""
     draft = Draft(
@@ -51,7 +62,7 @@ def plan_question(
     )
     screen_question(draft)
     try:
-        query = restrict_to_role(compose_query(draft), asker)
+        query = restrict_to_role(compose_query(draft, names), asker)
         validate_query(query)
     except (InvalidQueryError, ValidationError, UnreadableError) as error:
         if not asker.can_access_funding and mentions_funding_data(draft.sentence):
@@ -62,9 +73,9 @@ def plan_question(
     return query
 
 
-def compose_query(draft: Draft) -> Query:
+def compose_query(draft: Draft, names: Sequence[KnownName]) -> Query:
     sentence = draft.sentence
-    follow_ups.link_question(draft)
+    follow_ups.link_question(draft, names)
     merchant = draft.find_name("merchant")
     merchant_filters = (Filter(field="merchant", values=(merchant.name,)),) if merchant else ()
     if sentence.find_terms(STIPULATIONS):
@@ -156,6 +167,11 @@ def build_query(draft: Draft) -> Query:
     return query
 
 
+def restore_query(query: Query) -> Query:
+    """Undo `restrict_to_role`, so that "how much was that" asks for the funded amount."""
+    return rename_subject(expand_scorecard(query), "funded_deals", "fundings")
+
+
 def restrict_to_role(query: Query, asker: Asker) -> Query:
     """Without funding access, count and list funded deals from the status history."""
     subjects = {query.subject, *(measure.subject for measure in query.measures)}
@@ -166,4 +182,4 @@ def restrict_to_role(query: Query, asker: Asker) -> Query:
     names += [query.order and query.order.field]
     if not all(find_field(Entity.DEAL, name) for name in names if name):
         raise FundingAccessError
-    return replace_funding_subject(query)
+    return rename_subject(query, "fundings", "funded_deals")

@@ -39,6 +39,7 @@ WHAT_IF_FIELDS = frozenset(
 WHAT_IF_SUBJECTS = frozenset("deals offers payments fundings collections positions".split())
 TERM_PROMPTS = {"amount": "amount", "factor_rate": "factor rate", "term_days": "term"}
 MAX_FACTOR_GUESS = 5
+YES_OR_NO_OPENINGS = ("is ", "was ", "has ", "did ", "have ")
 
 
 def classify_term(tag: Tag[NumberTerm]) -> tuple[str, Decimal]:
@@ -115,7 +116,19 @@ def is_deal_summary(draft: Draft) -> bool:
     if sentence.has_cue(Cue.WHEN) and sentence.has_word("will", "does", "projected", "expected"):
         if sentence.has_word("off", "payoff", "done", "finished"):
             return True
-    cues = (Cue.SUMMARY, Cue.LIST, Cue.ALL, Cue.NOW, Cue.CONTINUATION, Cue.AND, Cue.ONLY)
+    if sentence.text.lower().startswith(YES_OR_NO_OPENINGS) and not sentence.has_word("ever"):
+        # "Is it approved?" is answered by the status that the deal does have.
+        for tag in sentence.tags:
+            is_status = (
+                isinstance(tag.term, ValueTerm) and tag.term.alternatives[0].field == "status"
+            )
+            is_status |= tag.term in map(SubjectTerm, ("approvals", "declines", "fundings"))
+            if is_status and all(
+                item is tag or item.term in (Cue.NOW, Cue.OR) or isinstance(item.term, NameTerm)
+                for item in sentence.tags
+            ):
+                return True
+    cues = (Cue.SUMMARY, Cue.HOW, Cue.LIST, Cue.ALL, Cue.NOW, Cue.CONTINUATION, Cue.AND, Cue.ONLY)
     general_terms = (SubjectTerm("deals"), FieldTerm("has_risk_flag"), *cues)
     return all(
         tag.is_used
@@ -161,8 +174,10 @@ def read_scorecard(draft: Draft) -> None:
         return
     ranks = [tag.term for tag in sentence.find_all(RankTerm)]
     is_ranked = sentence.has_cue(Cue.SORT) or any(item.basis == RankBasis.QUALITY for item in ranks)
-    is_overview = sentence.has_cue(Cue.SUMMARY) or (draft.has_filter("broker") and not ranks)
-    is_overview |= sentence.has_word("how", "numbers") and bool(draft.period) and not ranks
+    is_overview = sentence.has_cue(Cue.SUMMARY, Cue.HOW) or (
+        draft.has_filter("broker") and not ranks
+    )
+    is_overview |= sentence.has_word("how", "hows", "numbers") and bool(draft.period) and not ranks
     if sentence.has_cue(Cue.ME) and not sentence.has_cue(Cue.SUMMARY):
         return
     if is_ranked and draft.group_by:

@@ -1,5 +1,7 @@
 """Stops a question that is an order, off topic, not permitted, or not fully understood."""
 
+import re
+
 from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.catalog.registry import ENTITY_PERMISSIONS
 from tranche.assistant.language.refusals import CAPABILITIES, READ_ONLY, STIPULATIONS
@@ -25,6 +27,7 @@ from tranche.assistant.planning.errors import (
     RefusalError,
     UnreadableError,
 )
+from tranche.funding.return_codes import get_return_code
 
 MAX_CHOICE_COUNT = 5
 COMMAND_VERBS = frozenset(
@@ -35,6 +38,9 @@ COMMAND_LEAD = frozenset("please pls plz can could would will you go lets hey ok
 QUESTION_LEAD = frozenset("did do does what how we have has any the our".split())
 DATA_TERMS = (SubjectTerm, FieldTerm, ValueTerm, NameTerm)
 SYNDICATION_WORDS = ("collected", "collect", "earned", "owed", "paid")
+DEFINITION_PATTERN = re.compile(
+    r"^what('?s| is) an? (?!typical|average|normal)[\w -]{1,16}\W*$|^what do(es)? .* (mean|stand for)\W*$"
+)
 NAME_LABELS = {"assignee": "staff member"}
 
 
@@ -45,6 +51,8 @@ def is_command(sentence: Sentence, tag: AnyTag) -> bool:
     if tag.term == Cue.ACTION:
         return True
     following = sentence.get_next(tag)
+    if tag.text == "offer" and isinstance(following.term, NameTerm) and not following.lead:
+        return len(sentence.find_all(NumberTerm)) == 1
     if tag.text not in COMMAND_VERBS and tag.text not in ("send out", "send over", "close out"):
         return False
     if tag.follows_word(*COMMAND_LEAD) or following.lead[:1] in [("a",), ("an",), ("the",)]:
@@ -73,6 +81,24 @@ def reject_topics(draft: Draft) -> None:
         raise RefusalError(tag.term.message, suggestions)
     if not sentence.tags:
         raise RefusalError(CAPABILITIES)
+
+
+def reject_definitions(sentence: Sentence) -> None:
+    """ "What does R08 mean" asks for no figure, though "mean" is also an average."""
+    if not DEFINITION_PATTERN.search(sentence.text.lower()):
+        return
+    for tag in sentence.tags:
+        if isinstance(tag.term, ValueTerm) and tag.term.alternatives[0].field == "return_code":
+            code = tag.term.alternatives[0].values[0]
+            if reason := get_return_code(code).reason:
+                raise RefusalError(f"{code} means “{reason}”.")
+        if (
+            (entry := get_tag_field(tag) or get_tag_subject(tag))
+            and entry.note
+            and "{" not in entry.note
+        ):
+            raise RefusalError(entry.note)
+    raise RefusalError(CAPABILITIES)
 
 
 def mentions_funding_data(sentence: Sentence) -> bool:
@@ -162,5 +188,6 @@ def has_aggregation(sentence: Sentence) -> bool:
 def screen_question(draft: Draft) -> None:
     reject_commands(draft.sentence)
     reject_topics(draft)
+    reject_definitions(draft.sentence)
     reject_unknown_words(draft)
     resolve_names(draft.sentence)

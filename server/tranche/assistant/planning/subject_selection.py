@@ -153,6 +153,10 @@ def needs_statements(draft: Draft, subject: Subject) -> bool:
     """Whether a bank figure is asked for by month, rather than summarized for each deal."""
     sentence = draft.sentence
     tags = [tag for tag in sentence.tags if isinstance(tag.term, FieldTerm)]
+    is_bare_month = bool(sentence.find_fields("month")) and len(sentence.find_all(FieldTerm)) == 1
+    if subject == DEALS and is_bare_month and draft.find_name("merchant"):
+        sentence.insert_term(tags[0], FieldTerm("deposits"))
+        return True
     if subject != DEALS or not any(tag.term.name in STATEMENT_FIELDS for tag in tags):
         return False
     is_total = sentence.find_terms(AggregationTerm(Aggregation.SUM))
@@ -198,6 +202,12 @@ def select_subject(draft: Draft, conditions: list[Condition]) -> None:
             and not is_first_figure(sentence, field)
         ):
             continue
+        is_repeated = (
+            own_field and own_field.entity != subject.entity and not is_deal_event(subject)
+        )
+        if own_field and is_repeated and is_figure and not sentence.find_all(RankTerm):
+            subject = get_home_subject(own_field)
+            break
         if own_field is None or (field.subject and (is_figure or subject == DEALS)):
             if own_field is None or own_field.entity == field.entity:
                 subject = get_field_subject(draft, field)

@@ -4,6 +4,7 @@ from datetime import date
 
 from tranche.assistant.catalog.definitions import Entity, Subject
 from tranche.assistant.catalog.registry import SUBJECTS
+from tranche.assistant.catalog.validation import iterate_fields
 from tranche.assistant.dates import (
     ONE_DAY,
     DateUnit,
@@ -12,9 +13,11 @@ from tranche.assistant.dates import (
     get_preceding_period,
     shift_period,
 )
+from tranche.assistant.language.refusals import PREDICTION
+from tranche.assistant.language.sentence import AnyTag
 from tranche.assistant.language.terms import Cue, FieldTerm, PeriodTerm
 from tranche.assistant.planning.draft import Draft, Link
-from tranche.assistant.planning.errors import UnreadableError
+from tranche.assistant.planning.errors import RefusalError, UnreadableError
 from tranche.assistant.planning.filters import is_implied
 from tranche.assistant.planning.subject_selection import (
     STATEMENT_FIELDS,
@@ -24,6 +27,11 @@ from tranche.assistant.planning.subject_selection import (
 from tranche.assistant.query import Filter, Operator, Period
 
 FUTURE_SUBJECTS = ("payments",)
+STATE_FIELDS = (
+    "balance", "arrears", "percent_paid", "consecutive_returns", "payments_left", "is_active",
+    "is_in_returns", "is_renewal_ready", "is_do_not_debit",
+)  # fmt: skip
+NO_HISTORY = "I only have that as it stands today, not for another date."
 
 
 def build_date_filter(subject: Subject, period: Period) -> Filter:
@@ -89,6 +97,25 @@ def read_statement_window(draft: Draft, term: PeriodTerm) -> bool:
     return True
 
 
+def is_present_state(draft: Draft, owner_tag: AnyTag | None, term: PeriodTerm) -> bool:
+    """In "who is behind today", the period only means now. No past state is recorded."""
+    sentence, today = draft.sentence, draft.asker.today
+    if term.period == Period():
+        return False
+    if draft.subject.name in ("fundings", "syndications") and owner_tag is None:
+        previous = draft.get_inherited_query()
+        is_state = bool(sentence.find_fields(*STATE_FIELDS)) or draft.has_filter(*STATE_FIELDS)
+        is_state |= bool(previous and not previous.period) and any(
+            field.name in STATE_FIELDS for field in iterate_fields(previous)
+        )
+        if is_state and (sentence.has_cue(Cue.COMPARE) or not term.period.contains_date(today)):
+            raise RefusalError(NO_HISTORY)
+        return is_state
+    is_today = term.period == Period(start=today, end=today)
+    is_open = draft.has_filter("needs_reply") or (draft.has_filter("status") and owner_tag is None)
+    return is_today and is_open and not sentence.has_word("from", "todays")
+
+
 def read_periods(draft: Draft) -> None:
     sentence, today = draft.sentence, draft.asker.today
     own_terms: list[PeriodTerm] = []
@@ -124,6 +151,10 @@ def read_periods(draft: Draft) -> None:
             is_own &= owner.name not in ("deals", "submissions") or (
                 owner.time_field == draft.subject.time_field
             )
+        if is_own and is_present_state(draft, owner_tag, term):
+            continue
+        if is_own and owner.name not in FUTURE_SUBJECTS and (term.period.start or today) > today:
+            raise RefusalError(PREDICTION.message)
         if is_own:
             own_terms.append(term)
         elif owner_tag and owner_tag.is_negated and term.period != Period():

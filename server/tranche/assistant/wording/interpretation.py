@@ -3,6 +3,7 @@
 from decimal import Decimal
 
 from tranche.assistant.answers import ColumnType
+from tranche.assistant.catalog.deal_fields import OPEN_STATUSES
 from tranche.assistant.catalog.definitions import (
     DATE_TYPES,
     NUMERIC_TYPES,
@@ -18,6 +19,7 @@ from tranche.assistant.catalog.validation import (
     list_subjects,
     reads_offers,
 )
+from tranche.assistant.execution.layout import get_single_value
 from tranche.assistant.execution.rows import convert_to_period
 from tranche.assistant.query import Aggregation, Filter, Measure, Operator, Query, QueryType
 from tranche.assistant.wording.formats import (
@@ -34,25 +36,23 @@ from tranche.underwriting.averages import AVERAGE_MONTH_COUNT
 from tranche.underwriting.risk_flags import RECENT_MONTH_COUNT
 
 OPERATOR_WORDS = {
-    Operator.IN: "of",
+    Operator.IN: "exactly",
     Operator.NOT_IN: "other than",
     Operator.GREATER: "over",
-    Operator.AT_LEAST: "of at least",
+    Operator.AT_LEAST: "at least",
     Operator.LESS: "under",
-    Operator.AT_MOST: "of at most",
+    Operator.AT_MOST: "at most",
     Operator.BETWEEN: "between",
 }
+ZERO_WORDS = {Operator.IN: "no", Operator.AT_MOST: "no", Operator.GREATER: "any"}
+STATE_FIELDS = ("status", "offer_status", "payment_status", "frequency")
 PREPOSITIONS = {
     "merchant": "for",
     "broker": "from",
     "assignee": "assigned to",
     "funder": "with",
     "syndicator": "with syndicator",
-    "status": "in status",
-    "offer_status": "in offer status",
-    "payment_status": "in payment status",
     "return_code": "with code",
-    "frequency": "paid",
     "document_kind": "of kind",
 }
 AGGREGATION_WORDS = {
@@ -66,6 +66,8 @@ AGGREGATION_WORDS = {
 
 def describe_comparison(item: Filter, column_type: ColumnType) -> str:
     values = [format_value(Decimal(value), column_type) for value in item.values]
+    if Decimal(item.values[0]) == 0 and item.operator in ZERO_WORDS:
+        return ZERO_WORDS[item.operator]
     conjunction = "and" if item.operator == Operator.BETWEEN else "or"
     return f"{OPERATOR_WORDS[item.operator]} {join_words(values, conjunction)}"
 
@@ -80,11 +82,15 @@ def describe_filter(entity: Entity, item: Filter) -> str:
     if field.type in DATE_TYPES:
         return f"{label} {format_period(convert_to_period(item))}"
     if field.type in NUMERIC_TYPES:
-        return f"with {label} {describe_comparison(item, get_column_type(field))}"
+        return f"with {describe_comparison(item, get_column_type(field))} {label}"
     values = join_words([str(get_display_value(field, value)) for value in item.values], "or")
     is_negated = item.operator == Operator.NOT_IN
     if field.name == "offer_status" and find_field(entity, field.name) is None:
         return f"with {'no' if is_negated else 'an'} offer that is {values.lower()}"
+    if field.name in STATE_FIELDS:
+        is_open = list(item.values) == OPEN_STATUSES
+        state = "open (new through contracts out)" if is_open else values.lower()
+        return f"that are {'not ' if is_negated else ''}{state}"
     return f"{'not ' if is_negated else ''}{PREPOSITIONS.get(field.name, label)} {values}"
 
 
@@ -92,10 +98,17 @@ def describe_filters(entity: Entity, filters: tuple[Filter, ...]) -> str:
     return ", ".join(describe_filter(entity, item) for item in filters)
 
 
-def describe_rows(query: Query, subject: Subject, noun: str | None = None) -> str:
-    """ "deals from Summit ISO, received Jan 1–10, 2027"."""
+def describe_rows(query: Query, subject: Subject, count: str | None = None) -> str:
+    """Return a phrase such as "12 deals from Summit ISO, received Jan 1–10, 2027"."""
+    named = subject
+    if query.period and subject.entity in (Entity.DEAL, Entity.FUNDING, Entity.PAYMENT):
+        # The date's label says the rest: "deals funded in May", not "funded deals funded in May".
+        named = SUBJECTS["payments" if subject.entity == Entity.PAYMENT else "deals"]
+    is_one = count is not None and count.strip("*") == "1"
     filters = describe_filters(subject.entity, query.filters)
-    text = f"{noun or subject.plural} {filters}".strip()
+    if is_one:
+        filters = filters.replace("that are ", "that is ").replace("that need ", "that needs ")
+    text = " ".join(filter(None, (count, named.singular if is_one else named.plural, filters)))
     if query.period is None:
         return text
     periods = [format_period(period) for period in (query.period, query.comparison) if period]
@@ -167,7 +180,7 @@ def describe_aggregate(query: Query) -> str:
         column_type = get_measure_type(query, query.measures[0])
         label = lower_first(get_measure_label(query.measures[0]))
         text += (
-            f", keeping those with {label} {describe_comparison(query.measure_filter, column_type)}"
+            f", keeping those with {describe_comparison(query.measure_filter, column_type)} {label}"
         )
     return text
 
@@ -220,11 +233,11 @@ def describe_query(query: Query, permissions: frozenset[Permission]) -> str:
     elif query.type == QueryType.AGGREGATE:
         text = describe_aggregate(query)
     else:
-        labels = [lower_first(get_field(subject.entity, name).label) for name in query.columns]
-        text = describe_rows(query, subject) + (f", showing {join_words(labels)}" if labels else "")
-    has_date = query.period or any(
+        text = describe_rows(query, subject)
+    is_dated = query.period or get_single_value(query, "merchant")
+    is_dated = is_dated or any(
         get_field(subject.entity, item.field).type in DATE_TYPES for item in query.filters
     )
-    text += "" if has_date else ", any date"
+    text += "" if is_dated else ", with no date limit"
     text += describe_order(query)
     return " ".join([f"{capitalize_first(text)}.", *list_notes(query, permissions)])

@@ -56,9 +56,7 @@ def describe_leader(query: Query, rows: list[ListedRow], count: int) -> str:
     field, descending = get_row_order(query)
     index = list_column_fields(query).index(field)
     value = emphasize(format_field(field, rows[0].values[index]))
-    among = describe_rows(
-        query, subject, f"{count:,} {subject.singular if count == 1 else subject.plural}"
-    )
+    among = describe_rows(query, subject, f"{count:,}")
     name = emphasize(rows[0].merchant_name or NO_DEAL)
     if field.type in DATE_TYPES:
         extreme = "latest" if descending else "earliest"
@@ -86,8 +84,7 @@ def describe_list(
             return f"{emphasize(rows[0].merchant_name)}: {describe_values(query, rows[0])}."
     if query.order and query.limit and query.limit < count or (query.order and query.limit == 1):
         return describe_leader(query, rows, count)
-    noun = f"{emphasize(f'{count:,}')} {subject.singular if count == 1 else subject.plural}"
-    sentences = [f"{describe_rows(query, subject, noun)}."]
+    sentences = [describe_rows(query, subject, emphasize(f"{count:,}")) + "."]
     sentences += [
         f"{get_measure_label(measure)}:"
         f" {emphasize(format_value(figure.value, get_measure_type(query, measure)))}."
