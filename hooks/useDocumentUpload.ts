@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { MAX_DOCUMENT_BYTES } from '@/constants/documents';
 import type { PickedFile } from '@/lib/adapters/files';
@@ -25,21 +25,22 @@ export function useDocumentUpload(dealId: string) {
   const [selection, setSelection] = useState<{ id: string; file: PickedFile }>();
   const [kind, setKind] = useState<DocumentKind>('statement');
   const [sentByteCount, setSentByteCount] = useState(0);
+  const abortRequest = useRef<() => void>(undefined);
 
   useEffect(() => selection?.file.discard, [selection]);
 
   const upload = useAsyncAction(async () => {
     if (!selection) return;
     setSentByteCount(0);
-    await uploadDocument({ dealId, kind, ...selection, onProgress: setSentByteCount }).unwrap();
+    const request = uploadDocument({ dealId, kind, ...selection, onProgress: setSentByteCount });
+    abortRequest.current = request.abort;
+    await request.unwrap();
     selection.file.discard();
     showSuccessToast('Document added');
     setIsOpen(false);
   });
 
   async function pickFile() {
-    // The sheet can be closed during an upload, whose file must not be replaced.
-    if (upload.isPending) return setIsOpen(true);
     const file = await files.pickFile().catch(() => showErrorToast('Couldn’t open that file.'));
     if (!file) return;
     if (file.sizeBytes > MAX_DOCUMENT_BYTES) {
@@ -51,23 +52,24 @@ export function useDocumentUpload(dealId: string) {
     setIsOpen(true);
   }
 
-  const errorMessage = upload.error ? getErrorMessage(upload.error, ERROR_MESSAGES) : undefined;
+  function cancel() {
+    abortRequest.current?.();
+    setIsOpen(false);
+  }
+
   return {
     pickFile,
-    isOpen: isOpen || errorMessage !== undefined,
-    close() {
-      upload.clearError();
-      setIsOpen(false);
-    },
+    isOpen,
+    // Only Cancel ends an upload, so that a stray touch on the backdrop does not.
+    close: () => setIsOpen(upload.isPending),
+    cancel,
     file: selection?.file,
     kind,
     setKind,
     sentByteCount,
-    errorMessage,
+    errorMessage:
+      isOpen && upload.error ? getErrorMessage(upload.error, ERROR_MESSAGES) : undefined,
     isUploading: upload.isPending,
-    upload() {
-      setIsOpen(true);
-      return upload.run();
-    },
+    upload: upload.run,
   };
 }

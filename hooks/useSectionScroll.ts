@@ -1,39 +1,62 @@
-import { useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
 
+import type { DealSection } from '@/lib/navigation';
+
+/** `if_long` leaves the summary in place above a timeline that is short enough to skim. */
+type EndFollowing = 'never' | 'if_long' | 'always';
+
 /** Scrolls a page whose summary scrolls away above sections with sticky segments. */
-export function useSectionScroll(startsAtEnd: boolean) {
-  const ref = useRef<ScrollView>(null);
-  const offset = useRef(0);
-  const summaryHeight = useRef(0);
-  const isFollowingEnd = useRef(startsAtEnd);
+export function useSectionScroll(section: DealSection) {
+  const scrollRef = useRef<ScrollView>(null);
+  const metrics = useRef({ offset: 0, summaryHeight: 0, contentHeight: 0, viewHeight: 0 });
+  // A link to Activity is about its latest entry.
+  const endFollowing = useRef<EndFollowing>(section === 'activity' ? 'always' : 'never');
+  const shownSection = useRef(section);
+
+  useLayoutEffect(() => {
+    if (section === shownSection.current) return;
+    shownSection.current = section;
+    endFollowing.current = section === 'activity' ? 'if_long' : 'never';
+    const { offset, summaryHeight } = metrics.current;
+    scrollRef.current?.scrollTo({ y: Math.min(offset, summaryHeight), animated: false });
+  }, [section]);
 
   function keepEndInView() {
-    if (isFollowingEnd.current) ref.current?.scrollToEnd({ animated: false });
+    const { contentHeight, viewHeight, summaryHeight } = metrics.current;
+    const isLong = contentHeight - viewHeight > summaryHeight;
+    if (endFollowing.current === 'always' || (endFollowing.current === 'if_long' && isLong)) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
   }
 
   /** Keeps the end in view as content arrives or the keyboard opens, until the next touch. */
   function followEnd() {
-    isFollowingEnd.current = true;
+    endFollowing.current = 'always';
     keepEndInView();
   }
 
-  function showSectionStart() {
-    isFollowingEnd.current = false;
-    ref.current?.scrollTo({ y: Math.min(offset.current, summaryHeight.current), animated: false });
-  }
-
   function measureSummary({ nativeEvent }: LayoutChangeEvent) {
-    summaryHeight.current = nativeEvent.layout.height;
+    metrics.current.summaryHeight = nativeEvent.layout.height;
   }
 
   const scrollProps = {
-    scrollEventThrottle: 50,
-    onScroll: ({ nativeEvent }) => void (offset.current = nativeEvent.contentOffset.y),
-    onTouchStart: () => void (isFollowingEnd.current = false),
-    onContentSizeChange: keepEndInView,
-    onLayout: keepEndInView,
+    scrollEventThrottle: 16,
+    onScroll({ nativeEvent }) {
+      metrics.current.offset = nativeEvent.contentOffset.y;
+    },
+    onTouchStart() {
+      endFollowing.current = 'never';
+    },
+    onContentSizeChange(_width, height) {
+      metrics.current.contentHeight = height;
+      keepEndInView();
+    },
+    onLayout({ nativeEvent }) {
+      metrics.current.viewHeight = nativeEvent.layout.height;
+      keepEndInView();
+    },
   } satisfies ScrollViewProps;
 
-  return { scrollRef: ref, scrollProps, followEnd, showSectionStart, measureSummary };
+  return { scrollRef, scrollProps, followEnd, measureSummary };
 }

@@ -6,7 +6,6 @@ import { DealContent } from '@/components/deal/DealContent';
 import { DealSkeleton } from '@/components/deal/DealSkeleton';
 import { useDeal } from '@/hooks/useDeal';
 import { isNotAvailableError } from '@/lib/api/errors';
-import { formatDate } from '@/lib/format/dates';
 import type { ScreenProps } from '@/lib/navigation';
 
 export function DealScreen({ navigation, route }: ScreenProps<'Deal'>) {
@@ -19,7 +18,7 @@ export function DealScreen({ navigation, route }: ScreenProps<'Deal'>) {
       header={
         <DetailHeader
           title={deal?.merchantName ?? 'Deal'}
-          subtitle={deal && `${deal.brokerName} · Received ${formatDate(deal.createdAt)}`}
+          subtitle={deal?.brokerName}
           actions={deal?.merchantPhone ? <CallButton phoneNumber={deal.merchantPhone} /> : null}
         />
       }

@@ -50,7 +50,7 @@ export function DepositsChart({ months: allMonths }: { months: AnalysisMonth[] }
       </View>
       {months.some((month) => month.isPartial) && (
         <AppText variant="caption" color="textCaption">
-          A dashed bar is month to date, and is left out of averages.
+          Dashed: month to date, left out of averages.
         </AppText>
       )}
     </Card>

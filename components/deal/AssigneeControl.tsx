@@ -28,7 +28,7 @@ export function AssigneeControl({ deal }: { deal: Deal }) {
         <Icon name="person-circle-outline" size={24} color="onHeaderMuted" />
       )}
       <AppText variant="label" color="onHeaderMuted" numberOfLines={1} style={styles.label}>
-        {label}
+        {deal.assigneeName ?? 'Unassigned'}
       </AppText>
     </>
   );
@@ -44,7 +44,9 @@ export function AssigneeControl({ deal }: { deal: Deal }) {
           <Icon name="chevron-down" size={14} color="onHeaderMuted" />
         </Touchable>
       ) : (
-        <View style={styles.row}>{content}</View>
+        <View accessible role="group" aria-label={label} style={styles.row}>
+          {content}
+        </View>
       )}
       <Sheet title="Assign to" isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <AssigneePicker deal={deal} onDone={() => setIsOpen(false)} />
@@ -55,7 +57,6 @@ export function AssigneeControl({ deal }: { deal: Deal }) {
 
 const styles = StyleSheet.create({
   row: {
-    alignSelf: 'flex-start',
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

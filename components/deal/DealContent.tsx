@@ -41,18 +41,10 @@ export function DealContent({ deal, section, onSectionChange, refetchDeal }: Dea
   const colors = useColors();
   const canComment = usePermission('collaborate');
   const queries = useDealSections(deal.id);
-  const { scrollRef, scrollProps, followEnd, showSectionStart, measureSummary } = useSectionScroll(
-    section === 'activity',
-  );
+  const { scrollRef, scrollProps, followEnd, measureSummary } = useSectionScroll(section);
   const refresh = usePullToRefresh(() =>
     Promise.all([refetchDeal(), ...Object.values(queries).map((query) => query.refetch())]),
   );
-
-  function selectSection(newSection: DealSection) {
-    showSectionStart();
-    onSectionChange(newSection);
-    if (newSection === 'activity') followEnd();
-  }
 
   return (
     <>
@@ -72,7 +64,7 @@ export function DealContent({ deal, section, onSectionChange, refetchDeal }: Dea
           <FundingLink deal={deal} />
         </View>
         <View>
-          <Segments labels={SECTION_LABELS} value={section} onChange={selectSection} />
+          <Segments labels={SECTION_LABELS} value={section} onChange={onSectionChange} />
         </View>
         <View style={styles.section}>
           {section === 'analysis' && <AnalysisSection query={queries.analysis} />}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { formatDate } from '@/lib/format/dates';
 import { formatMoney } from '@/lib/format/money';
 import type { Deal } from '@/services/dealsApi';
 
@@ -30,7 +31,12 @@ export function DealHero({ deal }: { deal: Deal }) {
         </View>
         <StatusControl deal={deal} />
       </View>
-      <AssigneeControl deal={deal} />
+      <View style={styles.row}>
+        <AssigneeControl deal={deal} />
+        <AppText variant="caption" color="onHeaderMuted">
+          Received {formatDate(deal.createdAt)}
+        </AppText>
+      </View>
     </View>
   );
 }

@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { Touchable } from '@/components/common/Touchable';
 import { DEAL_STATUSES } from '@/constants/dealStatuses';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -26,20 +25,22 @@ export function StatusControl({ deal }: { deal: Deal }) {
       <AppText variant="bodyStrong" tone={tone}>
         {label}
       </AppText>
-      {canChangeStatus && <Icon name="chevron-down" size={16} tone={tone} />}
+      {canChangeStatus && !isOffline && <Icon name="chevron-down" size={16} tone={tone} />}
     </View>
   );
   if (!canChangeStatus) return pill;
   return (
     <>
-      <Touchable
+      {/* A Touchable dims when it is disabled, and the status must stay readable offline. */}
+      <Pressable
+        role="button"
         aria-label={`${label}. Change status`}
         disabled={isOffline}
         onPress={form.open}
-        style={styles.target}
+        style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       >
         {pill}
-      </Touchable>
+      </Pressable>
       <StatusSheet deal={deal} form={form} />
     </>
   );
@@ -47,6 +48,7 @@ export function StatusControl({ deal }: { deal: Deal }) {
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.7 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -28,19 +28,18 @@ export function UploadSheet({ upload }: { upload: ReturnType<typeof useDocumentU
       footer={
         <>
           <InlineError message={upload.errorMessage} />
-          {isUploading && (
-            <TransferProgress
-              label="Uploading"
-              byteCount={upload.sentByteCount}
-              sizeBytes={file.sizeBytes}
-            />
+          {isUploading ? (
+            <>
+              <TransferProgress
+                label="Uploading"
+                byteCount={upload.sentByteCount}
+                sizeBytes={file.sizeBytes}
+              />
+              <Button variant="secondary" label="Cancel" onPress={upload.cancel} />
+            </>
+          ) : (
+            <Button label="Upload" disabled={isOffline} onPress={upload.upload} />
           )}
-          <Button
-            label="Upload"
-            isBusy={isUploading}
-            disabled={isOffline}
-            onPress={upload.upload}
-          />
         </>
       }
     >

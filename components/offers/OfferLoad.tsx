@@ -20,7 +20,7 @@ export function OfferLoad({ offer }: { offer: OfferPreview }) {
       <AppText variant="caption" color="textCaption" tone={isOverLimit ? 'amber' : undefined}>
         {formatLoadPercent(pct, maxPct)} of deposits
         {existingPct > 0 && ', with existing positions'}
-        {isOverLimit && `. Over your ${formatPercent(maxPct, 2)} limit.`}
+        {isOverLimit && `\nOver your ${formatPercent(maxPct, 2)} limit`}
       </AppText>
     </>
   );

@@ -11,9 +11,9 @@ function toPickedFile(file: File): PickedFile {
 }
 
 /** Keeps downloads in memory. Sharing saves the file, and the picker is the browser's. */
-export function createFakeFiles() {
+export function createFakeFiles(): Files {
   const downloadUris = new Map<string, string>();
-  const files: Files = {
+  return {
     findDownload: (location) => downloadUris.get(getKey(location)),
 
     async download(location, { url, accessToken, signal, onProgress }) {
@@ -50,5 +50,4 @@ export function createFakeFiles() {
         input.click();
       }),
   };
-  return { ...files, downloadUris };
 }

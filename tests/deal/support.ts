@@ -1,0 +1,55 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderSignedInApp } from '@/tests/support/app';
+import { buildDeal, buildPage, buildSession } from '@/tests/support/records';
+
+const PAYMENT_LOAD = {
+  monthlyCost: '0.00',
+  avgMonthlyDeposits: null,
+  pct: null,
+  maxPct: '30.00',
+  isOverLimit: false,
+};
+
+export const OFFER = {
+  id: 'offer-1',
+  dealId: 'deal-1',
+  amount: '60000.00',
+  factorRate: '1.3500',
+  termDays: 150,
+  frequency: 'daily',
+  paybackAmount: '81000.00',
+  paymentCount: 150,
+  payment: '540.00',
+  lastPayment: '540.00',
+  paymentLoad: PAYMENT_LOAD,
+  existingLoadPct: null,
+  status: 'sent',
+  createdAt: '2027-01-05T15:00:00Z',
+};
+
+/** Renders the app on a section of a deal that is empty, apart from what `routes` serve. */
+export async function renderDeal(section, { routes = {}, deal = {}, permissions } = {}) {
+  const app = await renderSignedInApp(
+    {
+      'GET /deals': buildPage([buildDeal(deal)]),
+      'GET /deals/deal-1': buildDeal(deal),
+      'GET /deals/deal-1/analysis': { months: [], averages: null, riskFlags: [] },
+      'GET /deals/deal-1/positions': { ...buildPage([]), paymentLoad: PAYMENT_LOAD },
+      'GET /deals/deal-1/documents': buildPage([]),
+      'GET /deals/deal-1/offers': buildPage([]),
+      'GET /deals/deal-1/activity': buildPage([]),
+      'GET /inbox/threads': buildPage([]),
+      'GET /users': buildPage([]),
+      ...routes,
+    },
+    buildSession({ permissions }),
+  );
+  fireEvent.press(await screen.findByText('Marlowe Street Bakery'));
+  fireEvent.press(await screen.findByRole('tab', { name: section }));
+  return app;
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
