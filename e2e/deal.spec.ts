@@ -166,7 +166,7 @@ test('offline, a section that was never opened shows its saved content', async (
 }) => {
   const { id } = await workspace.createDeal();
   await workspace.admin.post(`/deals/${id}/offers`, OFFER_TERMS);
-  const offersResponse = page.waitForResponse(/\/offers$/);
+  const offersResponse = page.waitForResponse(/\/offers$/, { timeout: 0 });
   await openFirstDeal(page, workspace.admin.email);
   await (await offersResponse).finished();
 

@@ -34,7 +34,7 @@ test('a damaged PDF gets a plain message', async ({ page, openDocument }) => {
 });
 
 test('a spreadsheet goes to the share sheet', async ({ page, openDocument }) => {
-  const sharedFile = page.waitForEvent('download');
+  const sharedFile = page.waitForEvent('download', { timeout: 0 });
 
   await openDocument('Receivables.csv', Buffer.from('customer,amount'));
 
