@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -13,7 +13,6 @@ import { useDeviceSelector } from '@/hooks/useStores';
 import { selectNotifPrefs, setNotifPref } from '@/store/settingsSlice';
 
 const TYPES = Object.keys(NOTIFICATION_TYPES) as NotificationType[];
-const SYSTEM_SWITCH_NAME = Platform.OS === 'ios' ? 'Allow Notifications' : 'notifications';
 
 /** Every type is listed whatever the role, because the choices apply to all accounts. */
 export function AlertSettings() {
@@ -56,7 +55,7 @@ function PermissionHint() {
           <AppText variant="bodyStrong">Alerts are off on this phone</AppText>
           <AppText variant="caption" color="textCaption">
             {isDenied
-              ? `In your phone’s settings, choose Tranche, then Notifications, and turn on ${SYSTEM_SWITCH_NAME}.`
+              ? 'In your phone’s settings, choose Tranche, then Notifications, and allow them.'
               : 'Allow them to hear about new activity while you’re away from the app.'}
           </AppText>
         </View>

@@ -1,12 +1,11 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '@/components/common/AppText';
 import { CardSlice } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
-import { Touchable } from '@/components/common/Touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { NOTIFICATION_TYPES } from '@/constants/notificationTypes';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
@@ -57,12 +56,14 @@ export const NotificationRow = memo(function NotificationRow(props: Notification
         containerStyle={styles.behindRow}
         childrenContainerStyle={styles.surface}
       >
-        <Touchable
+        {/* Touchable would dim the text for the whole of a swipe. */}
+        <Pressable
+          role="button"
           aria-label={`${read ? '' : 'Unread. '}${title}. ${label}, ${time}`}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={clearRow}
           onPress={() => onOpen(notification)}
-          style={styles.row}
+          style={({ pressed }) => [styles.row, pressed && styles.pressedRow]}
         >
           <IconTile icon={icon} tone={tone} />
           <View style={styles.text}>
@@ -74,7 +75,7 @@ export const NotificationRow = memo(function NotificationRow(props: Notification
             </AppText>
           </View>
           {!read && <View style={styles.unreadDot} />}
-        </Touchable>
+        </Pressable>
       </Swipeable>
     </CardSlice>
   );
@@ -90,6 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
   },
+  pressedRow: { backgroundColor: colors.inputBackground },
   text: { flex: 1, gap: 2 },
   unreadDot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: colors.accent },
   clearAction: {
