@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    paddingVertical: SPACING.md,
     marginVertical: -SPACING.md,
   },
   sender: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },

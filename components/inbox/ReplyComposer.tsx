@@ -75,7 +75,7 @@ function ReplyDetails({ thread, reply }: { thread: Thread; reply: ReplyPreview }
         </AppText>
         <Icon name="chevron-down" size={14} />
         <AppText {...textProps} style={styles.note}>
-          {draft ? 'Draft saved' : 'With quote'}
+          {draft ? 'Draft saved' : 'Quoted history'}
         </AppText>
       </Touchable>
       <Sheet title="Your reply" isOpen={isOpen} onClose={() => setIsOpen(false)}>

@@ -1,6 +1,6 @@
 import type { WebViewProps } from '@/lib/adapters/webView';
 
-/** The sandbox forbids scripts, as the phone's web view does. */
+/** The document's own Content-Security-Policy forbids scripts. A sandbox would stall axe. */
 export function WebView({ label, html, height, onOpenLink }: WebViewProps) {
   function interceptLinks(frame: HTMLIFrameElement) {
     frame.contentDocument?.addEventListener('click', (event) => {
@@ -14,7 +14,6 @@ export function WebView({ label, html, height, onOpenLink }: WebViewProps) {
     <iframe
       title={label}
       srcDoc={html}
-      sandbox="allow-same-origin"
       onLoad={({ currentTarget }) => interceptLinks(currentTarget)}
       style={{ width: '100%', height, border: 0 }}
     />

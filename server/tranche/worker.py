@@ -70,6 +70,6 @@ def schedule_task(task_name: str, interval_seconds: int) -> None:
 
 
 schedule_task(deliver_mail.name, 10)
-schedule_task(deliver_replies.name, 5)
-schedule_task(poll_mailboxes.name, 5)
+schedule_task(deliver_replies.name, 10)
+schedule_task(poll_mailboxes.name, 10)
 schedule_task(delete_expired_rows.name, 3600)

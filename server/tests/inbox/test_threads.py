@@ -96,7 +96,7 @@ def test_suggestions_rank_the_subjects_merchant_above_the_brokers_other_deals(in
     workspace = inbox.workspace
     other_broker = inbox.admin.create("/brokers", name="Atlas", email="tom@atlas.example")
     workspace.create_deal(merchantName="Ridgeway Auto LLC", brokerId=other_broker["id"])
-    workspace.create_deal(merchantName="Bayview Auto", brokerId=other_broker["id"])
+    workspace.create_deal(merchantName="Ridgeway Dental", brokerId=other_broker["id"])
     workspace.create_deal(merchantName="Juniper Dental")
     message = inbox.receive(subject="Re: Ridgeway auto stips")
 

@@ -30,14 +30,16 @@ async def suggest_deals(context: RequestContext, thread_id: UUID) -> list[DealSu
     if thread.broker_id:
         statements.append(recent.where(Deal.broker_id == thread.broker_id))
     deals = {row.id: row for each in statements for row in await context.session.execute(each)}
-    deals.pop(thread.deal_id, None)
 
     subject_terms = set(build_search_text(thread.subject).split())
+    scores = {id_: score_name(deal.merchant_name, subject_terms) for id_, deal in deals.items()}
+    # Only the best match counts: "Blue Heron Landscaping" does not name "Blue Ridge Trucking".
+    best_score = max(scores.values(), default=0)
     ranks = {
-        id_: (score_name(deal.merchant_name, subject_terms), deal.broker_id == thread.broker_id)
+        id_: (0 < scores[id_] == best_score, deal.broker_id == thread.broker_id)
         for id_, deal in deals.items()
     }
-    matches = [deal for deal in deals.values() if any(ranks[deal.id])]
+    matches = [deal for deal in deals.values() if any(ranks[deal.id]) and deal.id != thread.deal_id]
     matches.sort(key=lambda deal: (ranks[deal.id], deal.updated_at), reverse=True)
     return [
         DealSuggestion.model_validate(
