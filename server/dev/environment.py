@@ -4,6 +4,7 @@ import os
 from pathlib import Path
 
 from celery import Celery
+from kombu.transport import TRANSPORT_ALIASES
 from sqlalchemy import make_url
 
 from tranche.core.settings import Settings, load_settings
@@ -42,6 +43,7 @@ def configure_environment(api_port: int = 8000) -> Settings:
 
 def use_filesystem_broker(task_queue: Celery, database_url: str) -> Celery:
     """Pass tasks through a directory, so that development needs no Redis or RabbitMQ."""
+    TRANSPORT_ALIASES["filesystem"] = "dev.filesystem_transport:AtomicTransport"
     queue_directory = get_data_directory(database_url) / "queue"
     queue_directory.mkdir(parents=True, exist_ok=True)
     task_queue.conf.update(
