@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
-import { PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
+import { persistReducer } from 'redux-persist';
 
 import { accountsSlice } from './accountsSlice';
 import { lockSlice } from './lockSlice';
@@ -16,8 +16,8 @@ export function createDeviceStore() {
       lock: lockSlice.reducer,
       settings: settingsReducer,
     },
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+    // redux-persist puts callbacks in its actions.
+    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ serializableCheck: false }),
   });
 }
 

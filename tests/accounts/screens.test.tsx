@@ -12,6 +12,7 @@ import {
   getAccounts,
   getResources,
   HARBORLINE,
+  pressButton,
   restartPhone,
   startPhone,
 } from '@/tests/support/accounts';
@@ -31,8 +32,6 @@ jest.mock('expo-crypto', () => {
 const REDIRECT_URL = 'tranche://auth/google';
 const HARBORLINE_DEALS = buildPage([buildDeal({ merchantName: 'Harborline Merchant' })]);
 const CEDAR_ROCK_DEALS = buildPage([buildDeal({ merchantName: 'Cedar Rock Merchant' })]);
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function renderPhone(sessions, routes) {
   const phone = await startPhone(sessions, routes);

@@ -6,13 +6,12 @@ import {
   CEDAR_ROCK,
   getAccounts,
   HARBORLINE,
+  pressButton,
   restartPhone,
   startPhone,
 } from '@/tests/support/accounts';
 
 const MERCHANT_NAME = 'Marlowe Street Bakery';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function startWithLockEnabled(sessions) {
   const phone = await startPhone(sessions);
@@ -48,7 +47,7 @@ test('the app switcher shows no content', async () => {
   render(<App runtime={runtime} />);
   const merchantName = await screen.findByText(MERCHANT_NAME);
 
-  act(() => device.appState.setStatus('inactive'));
+  await act(async () => device.appState.setStatus('inactive'));
 
   expect(merchantName).not.toBeVisible();
   expect(device.screenPrivacy.isEnabled()).toBe(true);
@@ -106,9 +105,9 @@ test('the toggle becomes available on returning from enrollment', async () => {
   const { device } = await renderSettings({ isEnrolled: false });
   await screen.findByText(/Set up Face ID/);
 
-  act(() => device.appState.setStatus('background'));
+  await act(async () => device.appState.setStatus('background'));
   device.biometrics.configure({ isEnrolled: true });
-  act(() => device.appState.setStatus('active'));
+  await act(async () => device.appState.setStatus('active'));
 
   expect(await screen.findByRole('switch', { name: /On opening/ })).toBeEnabled();
 });

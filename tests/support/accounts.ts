@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { selectAccounts, selectCurrentAccount } from '@/store/accountsSlice';
 import { getAccountId } from '@/store/savedAccounts';
@@ -13,6 +14,12 @@ export const HARBORLINE_ID = getAccountId(HARBORLINE);
 export const CEDAR_ROCK_ID = getAccountId(CEDAR_ROCK);
 
 export const buildRefusal = (code) => new Reply(401, { code, detail: '' });
+
+/** Also waits for the keychain and store updates that the press starts. */
+export async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 export function createDeferred() {
   let resolve;
