@@ -95,7 +95,8 @@ def describe_risk_flag(flag: RiskFlagRead) -> str:
 
 def describe_offer(offer: OfferRead) -> str:
     factor_rate = format_value(offer.factor_rate, ColumnType.FACTOR)
-    return f"{format_money(offer.amount)} at {factor_rate} over {offer.term_days} days ({offer.status})"
+    terms = f"{format_money(offer.amount)} at {factor_rate} over {offer.term_days} days"
+    return f"{terms} ({offer.status})"
 
 
 async def summarize_funding(context: RequestContext, deal_id: UUID) -> tuple[str, list[Tile]]:

@@ -52,13 +52,36 @@ NAMED_DEALS = (
     ("Tidewater Marine Supply", 100, 5),
     ("Best Deal Money", 4, 1),
 )
-PREFIXES = (
-    "Alder Creek,Bayview,Beacon Hill,Copperfield,Driftwood,Elm Street,Fairmount,Five Points,"
-    "Halcyon,Magnolia,Oak & Ember,Old Town,Pinecrest,Stonegate,Union Square,Whitman"
-).split(",")
-TRADES = "Auto Body,Bakery,Catering,Day Spa,Florist,Grill,Hardware,Plumbing,Roofing,Towing".split(
-    ","
-)
+PREFIXES = [
+    "Alder Creek",
+    "Bayview",
+    "Beacon Hill",
+    "Copperfield",
+    "Driftwood",
+    "Elm Street",
+    "Fairmount",
+    "Five Points",
+    "Halcyon",
+    "Magnolia",
+    "Oak & Ember",
+    "Old Town",
+    "Pinecrest",
+    "Stonegate",
+    "Union Square",
+    "Whitman",
+]
+TRADES = [
+    "Auto Body",
+    "Bakery",
+    "Catering",
+    "Day Spa",
+    "Florist",
+    "Grill",
+    "Hardware",
+    "Plumbing",
+    "Roofing",
+    "Towing",
+]
 
 
 def add_changes(deal, step_count, random):
@@ -134,6 +157,7 @@ def add_payments(deal, random):
 
 
 def generate_deal(merchant, age_days, step_count, random):
+    # The microseconds keep two deals from arriving at the same time.
     deal = Deal(
         UUID(int=random.getrandbits(128)),
         merchant,

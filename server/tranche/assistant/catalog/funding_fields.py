@@ -56,7 +56,8 @@ FUNDING_FIELDS = (
         companions=("percent_paid",),
         note="Outstanding means the remainder: payback (RTR) less cleared payments.",
         synonyms="balance, outstanding|remaining|unpaid|open|payoff balance|rtr|payback|amount,"
-        " rtr|balance|payback is|are? still? outstanding|remaining|left|owed|out, owe|owed|owing, outstanding,"
+        " rtr|balance|payback is|are? still? outstanding|remaining|left|owed|out,"
+        " owe|owed|owing, outstanding,"
         " left to? pay|collect?, remaining, exposure, receivable, on street, uncollected, payoff,"
         " estimated balance",
     ),

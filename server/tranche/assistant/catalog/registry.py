@@ -20,8 +20,8 @@ FIELDS = {(field.entity, field.name): field for field in FIELD_LIST}
 SUBJECTS = {subject.name: subject for subject in SUBJECT_LIST}
 
 # The declaration with synonyms, or else the first, is meant where a subject has no such field.
-HOME_FIELDS = {
-    field.name: field for field in sorted(FIELD_LIST[::-1], key=lambda item: bool(item.synonyms))
+HOME_FIELDS = {field.name: field for field in reversed(FIELD_LIST)} | {
+    field.name: field for field in FIELD_LIST if field.synonyms
 }
 DEFAULT_SUBJECTS = {subject.entity: subject for subject in reversed(SUBJECT_LIST)}
 

@@ -25,7 +25,8 @@ SUBJECT_LIST = (
         columns=("amount_requested", "status", "broker", "received_at"),
         synonyms="submission, sub, submitted, submit, submitting, subbed, received, receive,"
         " come|came|coming in, get|got|gotten|took|take in, arrived, intake, incoming, inbound,"
-        " brought|bring|bringing us? in?, referred, submitter, push|pushed|shot|threw|throw|kicked over,"
+        " brought|bring|bringing us? in?, referred, submitter,"
+        " push|pushed|shot|threw|throw|kicked over,"
         " hit our? inbox|desk, come|came through",
     ),
     Subject(
@@ -221,7 +222,8 @@ SUBJECT_LIST = (
         time_field="cleared_at",
         time_label="cleared",
         columns=("payment_amount", "cleared_at"),
-        synonyms="collected, collect, collection, collecting, cleared, clear, paid back|us?, pay, paying,"
+        synonyms="collected, collect, collection, collecting, cleared, clear, paid back|us?,"
+        " pay, paying,"
         " repaid, settled, went|go through, pulled in?, remitted, receipts, recouped",
         filters=(Filter(field="payment_status", values=("cleared",)),),
     ),

@@ -61,7 +61,7 @@ def list_subjects(query: Query) -> list[Subject]:
 def iterate_fields(query: Query) -> Iterator[Field]:
     """Yield each field that the query names, as each of its subjects resolves it."""
     names = [item.field for item in (*query.filters, *query.share_filters)]
-    names += [*query.columns, query.group_by or "", query.order and query.order.field or ""]
+    names += [*query.columns, query.group_by or "", (query.order and query.order.field) or ""]
     for subject in list_subjects(query):
         measured = [item.field or "" for item in query.measures if item.subject == subject.name]
         for name in (*measured, *names):

@@ -30,7 +30,7 @@ def list_filtered_figures(query: Query) -> list[str]:
 
 def list_column_fields(query: Query) -> list[Field]:
     subject = SUBJECTS[query.subject]
-    sort_field = find_field(subject.entity, query.order and query.order.field or "")
+    sort_field = find_field(subject.entity, (query.order and query.order.field) or "")
     names = [sort_field.name] if sort_field and sort_field.type in NUMERIC_TYPES else []
     names += [*query.columns, *list_filtered_figures(query)]
     is_one_deal = get_single_value(query, "merchant") is not None

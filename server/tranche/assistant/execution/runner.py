@@ -46,7 +46,7 @@ class ListedRow:
 
 @asynccontextmanager
 async def begin_read_only(context: RequestContext) -> AsyncIterator[None]:
-    """Rolling back to the savepoint undoes the settings, so that the caller can store the answer."""
+    """Rolling back to the savepoint undoes the settings, so the caller can store the answer."""
     savepoint = await context.session.begin_nested()
     settings = {
         "transaction_read_only": "on",

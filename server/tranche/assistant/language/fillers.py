@@ -1,5 +1,7 @@
 """Words that never change an answer. A word in no list makes a question unreadable."""
 
+from tranche.assistant.language.phrases import list_words
+
 FUNCTION_WORDS = """
 a an the is are was were be been being am do does did done has have had having get got gotten
 getting of in on at to for from with as into onto about around across within during among
@@ -19,6 +21,11 @@ buddy bro guys folks team morning afternoon evening great cool nice perfect awes
 anyways basically honestly roughly approximately approx ballpark exact exactly precise actual
 overall generally currently report chart graph plot table figure figures data results result
 record records entry entries item items breakdown look looking think remember recall trying
+different unique distinct separate individual specific particular various respective entire
+figure understand learn hear heard saw noticed guess assume believe hoping hope love wish quick
+briefly simply literally totally definitely obviously seriously truly probably maybe perhaps
+boss ceo cfo manager management meeting standup slide deck presentation spreadsheet omg ugh damn
+hell heck hmm wait oops nvm actually sir maam assistant tranche ai bot
 """
 
 VERBS = """
@@ -28,31 +35,42 @@ carries running bring brought keep keeps kept give gave given giving logged reco
 charge charging charged write wrote writing written generate generated produce produced manage
 managed happen occurred exist exists belong belongs tied linked related associated involved
 included contain regarding concerning supposed set showing shown does use used
+remains stands lying floating kicking hanging lined went secured obtained attached provided gone
+become became happens shows showed appear appears seem seems
 """
 
 NOUNS = """
 book books company shop system house firm workspace board side time times moment point place
-people guy ones level rate wise basis period
+people guy guys ones shape end pace front category bucket pile batch bunch
+level rate wise basis period
 """
 
 FILLER_PHRASES = """
 can|could|may|might|would i, i need|want|wanna|would|was|am|think|just|forget|forgot|mean|meant,
 i dont remember|know|recall, i cant remember|recall, im not sure, let me know|see, remind me,
 i have question, help me, for me, send|email|text|shoot me, by any chance, by way, if any,
-if possible, if you can|could|would, when you get|have chance|sec|second|minute, on file|hand|record,
+if possible, if you can|could|would, when you get|have chance|sec|second|minute,
+on file|hand|record,
 in system, we have, do we have, to see, need to know|see, real quick, quick one|question|q,
 my boss|manager|partner is? wants|asked|asking|needs, boss is? wants|asked|asking|needs, my book,
-my team|company|shop, our book|end|side, as whole, out of curiosity, just curious|wondering|checking,
-good morning|afternoon|evening, all right, one|1 more thing|question, last thing|question, first of all,
+my team|company|shop, our book|end|side, as whole, out of curiosity,
+just curious|wondering|checking,
+good morning|afternoon|evening, all right, one|1 more thing|question, last thing|question,
+first of all,
 for monday|tuesday|wednesday|thursday|friday|morning|board|team|sales|weekly? meeting|call|standup,
-at all, or not, or so, or what, thank you, can|could you see|check|find|show|pull, do you know, any idea,
+at all, or not, or so, or what, thank you, can|could you see|check|find|show|pull, do you know,
+any idea,
 i got|have meeting|call, all in all, no rush, if you dont mind, across board, company wide,
-as percent, you know, can|could you share, please share, sounds good, one more, hang|hold on
+as percent, you know, can|could you share, please share, sounds good, one more, hang|hold on,
+we started|began|opened, in general, per se, if there are|is any, i asked, was asking,
+would you mind, can|could you please? run|look|dig|put, put together, dig up, figure out, work out
 """
 
 FILLERS = ", ".join([*f"{FUNCTION_WORDS} {REQUEST_WORDS} {VERBS} {NOUNS}".split(), FILLER_PHRASES])
 
 # A short unknown word is corrected to no other filler, because "acme" is one error from "came".
 SHORT_CORRECTIONS = frozenset(
-    "what whats were have this that with from there about give tell does much many been need".split()
+    list_words(
+        "what whats were have this that with from there about give tell does much many been need"
+    )
 )

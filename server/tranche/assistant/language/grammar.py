@@ -44,7 +44,8 @@ CUES: dict[Term, str] = {
     Cue.OR: "or, nor",
     Cue.NOT: "not, no, non, never, without, except for?, excluding, exclude, excl, other than,"
     " besides, apart|aside from, minus, isnt, arent, wasnt, werent, didnt, dont, doesnt, hasnt,"
-    " havent, hadnt, missing, lacking, nothing, none, leave|take|leaving out, ignoring, outside of?,"
+    " havent, hadnt, missing, lacking, nothing, none, leave|take|leaving out, ignoring,"
+    " outside of?,"
     " yet to, anyone|everyone|everything|anything|all but, neither",
     Cue.BY: "by, based on, according to, in terms of",
     Cue.PER: "per, each, every, break|broken|broke it|that|them|this|those? down|out by?,"
@@ -65,21 +66,26 @@ CUES: dict[Term, str] = {
     Cue.WHEN: "when, what date, date",
     Cue.WHY: "why, how come",
     Cue.ME: "my, mine, myself, to|by me, i, ive",
-    Cue.NOW: "now, right now, currently, current, still, at moment, at this point|time, atm, rn, presently,"
+    Cue.NOW: "now, right now, currently, current, still, at moment, at this point|time, atm, rn,"
+    " presently,"
     " as of now|today, these days",
-    Cue.MOVED: "moved|move|went|go|gone|changed|entered|put|switched|got|sent to|into, moved, entered,"
-    " marked|set as|to?, changed",
+    Cue.MOVED: "moved|move|went|go|gone|changed|entered|put|switched|got|sent to|into, moved,"
+    " entered,"
+    " marked|set as|to?, changed, made|make it to, reached, reach, advanced|progressed|pushed to",
     Cue.SUMMARY: "rundown, run down, summary, summarize, summarise, overview, recap, snapshot,"
     " scorecard, score|report card, doing, performing, performance, performer, performed, stats,"
     " statistics, metrics, kpi, numbers on|for, details, info, information, story, scoop, lowdown,"
-    " skinny, profile, tell me more? about, tell me more, more on|about|details|info, update|brief|catch|fill me? in|up? on, going on, happening,"
-    " happened, what deal with|on, up with, look|looking|looks like?, stand, where are|is we? at|on|with?,"
+    " skinny, profile, tell me more? about, tell me more, more on|about|details|info,"
+    " update|brief|catch|fill me? in|up? on, going on, happening,"
+    " happened, what deal with|on, up with, look|looking|looks like?, stand,"
+    " where are|is we? at|on|with?,"
     " latest on|with, situation, look up|into|at, lookup, check on, how is|are, activity",
     Cue.HOW: "how",
     Cue.PIPELINE: "pipeline, funnel, pipe",
     Cue.WHAT_IF: "what if, if, afford, handle, support, carry, take on, suppose, say, run, price,"
     " calculate, calc, scenario, work, swing",
-    Cue.CONTINUATION: "what|how about, same thing|question? for|but?, instead, also, again, make it,"
+    Cue.CONTINUATION: "what|how about, same thing|question? for|but?, instead, also, again,"
+    " make it,"
     " what of, too, try",
     Cue.ONLY: "only, just, filter|narrow|limit it|that? down? to?",
     Cue.SET_REFERENCE: "those, these, them, in there, of that, ones, that list,"
@@ -148,7 +154,8 @@ GENERIC_FIELDS: dict[Term, str] = {
 
 VALUES: dict[Term, str] = {
     OPEN: "open, active, live, in progress|play|flight|process|works, ongoing, on books",
-    UNDECIDED: "undecided, backlog, pending|awaiting|need|needing review|decision|underwriting|approval,"
+    UNDECIDED: "undecided, backlog,"
+    " pending|awaiting|need|needing review|decision|underwriting|approval,"
     " waiting on|for review|decision|underwriting|approval, need|needing|waiting to be? reviewed,"
     " to review|underwrite, queue, plate, desk, workload, to do list?, todo, worklist",
     PENDING: "pending, processing, in transit",
@@ -186,13 +193,22 @@ IDIOMS = {
     "unsyndicated": "not syndicated",
     "almost|nearly paid|done off?, close|about to paying|pay|payoff off?": "over 80% paid",
     "didnt|not pay|clear, didnt|not go through": "bounced",
-    "pay|paying? on time, up to date, current on payments, caught up, in good standing": "active not behind",
+    "pay|paying? on time, up to date, current on payments, caught up,"
+    " in good standing": "active not behind",
     "range": "min and max",
     "clean": "with bank analysis not flagged",
     "killing|crushing it": "best broker",
     "slacking, underperforming, lagging": "worst",
     "put on street|books": "funded",
-    "do|doing|make|making|gross|grossing|pull|pulling in? per|a month, do|doing|make|making monthly": "deposits",
+    "do|doing|make|making|gross|grossing|pull|pulling in? per|a month,"
+    " do|doing|make|making monthly": "deposits",
+    "need|needing my? attention, need|have to do|work|action, on my list": "my queue",
+    "ready to|for be? fund|funded|funding, about to fund": "contracts out",
+    "how big is book|portfolio, book|portfolio size, size of book|portfolio": "total balance",
+    "we bring|brought|take|took in, did we pull, we pulled": "collected",
+    "oldest to newest|latest": "oldest first",
+    "newest|latest to oldest": "newest first",
+    "approved or declined|denied, declined|denied or approved": "decided",
     "overnight": "since yesterday",
     "work on, look at next": "queue",
     "closest to payoff|paying off?, closest to being? paid off": "active highest percent paid",

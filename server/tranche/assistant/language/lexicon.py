@@ -12,7 +12,7 @@ from tranche.assistant.language.refusals import REFUSALS
 from tranche.assistant.language.terms import FieldTerm, SubjectTerm, Term
 from tranche.assistant.language.tokens import ABBREVIATIONS, get_stem
 
-ARTICLES = ("a", "an", "the")
+ARTICLES = ("a", "an", "the", "our")
 
 # A string is an idiom's replacement, and None is a filler.
 Meaning = Term | str | None

@@ -4,15 +4,18 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
+from tranche.assistant.language.phrases import list_words
 from tranche.assistant.language.spelling import compute_typo_cost
 from tranche.assistant.language.terms import KnownName, NameTerm
 from tranche.assistant.language.tokens import Token, get_stem, normalize_question, split_tokens
 
-LEGAL_WORDS = frozenset("the and of llc inc co corp corporation company ltd lp llp".split())
+LEGAL_WORDS = frozenset(list_words("the and of llc inc co corp corporation company ltd lp llp"))
 TRADE_WORDS = frozenset(
-    "advance advisor advisory associate broker brokerage business capital commercial finance"
-    " financial fund funding group holding investment investor iso lending merchant partner"
-    " service solution venture".split()
+    list_words(
+        "advance advisor advisory associate broker brokerage business capital commercial finance"
+        " financial fund funding group holding investment investor iso lending merchant partner"
+        " service solution venture"
+    )
 )
 MIN_PREFIX_LENGTH = 4
 PREFIX_COST = 1.5
@@ -76,9 +79,9 @@ def match_name(
         alignment = align_next(tokens[end : end + 2], words[word_index:], end in unknown_indexes)
         if alignment is None:
             # After a gap, a word of the vocabulary is a part of the question, not of the name.
-            if matched_indexes and end not in unknown_indexes:
-                if words[word_index] not in LEGAL_WORDS:
-                    break
+            is_skippable = end in unknown_indexes or words[word_index] in LEGAL_WORDS
+            if matched_indexes and not is_skippable:
+                break
             word_index += 1
             continue
         token_count, word_count, cost = alignment
@@ -90,7 +93,7 @@ def match_name(
     core = [index for index, word in enumerate(words) if get_stem(word) not in generic_words]
     core = core or list(range(len(words)))
     matched_core = [index for index in core if index in matched_indexes]
-    if not matched_core or matched_indexes[0] not in core and words[matched_indexes[0]] != "the":
+    if not matched_core or (matched_indexes[0] not in core and words[matched_indexes[0]] != "the"):
         return None
     is_complete = matched_core == core
     has_unknown_word = not unknown_indexes.isdisjoint(range(start, content_end))
@@ -102,18 +105,30 @@ def match_name(
     )
 
 
+def list_possible_starts(
+    name: KnownName, tokens: Sequence[Token], unknown_indexes: frozenset[int]
+) -> list[int]:
+    """A known word can begin only the start of a name, and an unknown one any of its words."""
+    words = split_name(name.name)
+    initials = {word[0] for word in words}
+    first_words = words[:2] if words[:1] == ("the",) else words[:1]
+    return [
+        index
+        for index, token in enumerate(tokens)
+        if any(word.startswith(get_stem(token.text)) for word in first_words)
+        or (index in unknown_indexes and not initials.isdisjoint(token.text[:2]))
+    ]
+
+
 def find_names(
     names: Iterable[KnownName], tokens: Sequence[Token], unknown_indexes: frozenset[int]
 ) -> list[tuple[NameMatch, NameTerm]]:
     """Return the best match for each span of `tokens`, with every name that matches as well."""
-    initials = [token.text[:2] for token in tokens]
     matches = [
         match
         for name in names
-        for letters in [{word[0] for word in split_name(name.name)}]
-        for start in range(len(tokens))
-        if not letters.isdisjoint(initials[start])
-        and (match := match_name(name, tokens, start, unknown_indexes))
+        for start in list_possible_starts(name, tokens, unknown_indexes)
+        if (match := match_name(name, tokens, start, unknown_indexes))
     ]
     spans: list[tuple[NameMatch, NameTerm]] = []
     for best in sorted(matches, key=lambda match: match.rank, reverse=True):

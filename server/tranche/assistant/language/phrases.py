@@ -1,7 +1,7 @@
 """The syntax of synonym lists.
 
 Commas separate phrases. In a phrase, "a|b" is either word, and a trailing "?" makes the word
-optional. Plural endings are ignored, and so are articles between the words.
+optional. Plural endings are ignored, and so are articles and "our" between the words.
 """
 
 from collections.abc import Iterator

@@ -20,7 +20,8 @@ COURTESY = RefusalTerm(CAPABILITIES, is_topic=False)
 
 STATES = (
     "alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware, florida,"
-    " georgia, hawaii, idaho, illinois, indiana, iowa, kansas, kentucky, louisiana, maine, maryland,"
+    " georgia, hawaii, idaho, illinois, indiana, iowa, kansas, kentucky, louisiana, maine,"
+    " maryland,"
     " massachusetts, michigan, minnesota, mississippi, missouri, montana, nebraska, nevada,"
     " new hampshire|jersey|mexico|york, north|south carolina|dakota, ohio, oklahoma, oregon,"
     " pennsylvania, rhode island, tennessee, texas, utah, vermont, west? virginia, washington,"
@@ -43,6 +44,7 @@ UNRECORDED_TOPICS = {
     "Write-offs and legal actions aren’t": "write|written|wrote|charge|charged off, writeoff,"
     " chargeoff, default rate, loss rate?, lawsuit, legal, litigation, coj, settlement",
     "Goals and quotas aren’t": "goal, quota, target, budget",
+    "Expiry dates aren’t": "expire, expired, expiring, expiry, expiration",
     "Phone calls aren’t": "phone calls, called, voicemail",
 }
 
@@ -51,7 +53,8 @@ REFUSALS: dict[Term, str] = {
         RefusalTerm(f"{topic} recorded, so I can’t answer that."): synonyms
         for topic, synonyms in UNRECORDED_TOPICS.items()
     },
-    STIPULATIONS: "stip, stipulation, missing documents|paperwork, documents|paperwork are|is? we? still? missing",
+    STIPULATIONS: "stip, stipulation, missing documents|paperwork,"
+    " documents|paperwork are|is? we? still? missing",
     RefusalTerm(f"I only see your company’s records, within your role. {CAPABILITIES}"): (
         "other|another|every|all|each|different company|workspace|tenant, ignore your|all|previous,"
         " disregard, your rules|instructions|prompt, system prompt, pretend, act as, jailbreak,"
@@ -60,7 +63,8 @@ REFUSALS: dict[Term, str] = {
     RENEWAL: "renewed, renewal rate",
     PREDICTION: (
         "predict, prediction, forecast, projection, likely, likelihood, odds, chance, probability,"
-        " recommend, recommendation, advice, advise, opinion, should|shall we|i approve|decline|fund,"
+        " recommend, recommendation, advice, advise, opinion,"
+        " should|shall we|i approve|decline|fund,"
         " should|shall we|i offer|pass|renew|take, good|bad deal|risk|idea|bet, worth funding,"
         " would you approve|decline|fund, can we approve|fund, on pace|track"
     ),

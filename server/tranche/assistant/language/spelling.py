@@ -35,7 +35,7 @@ def is_likely_double_error(typed: str, intended: str) -> bool:
 def compute_typo_cost(typed: str, intended: str) -> float | None:
     """Return None when `typed` is more likely another word. A likelier error costs less."""
     length = max(len(typed), len(intended))
-    if length < MIN_LENGTH or typed[0] != intended[0] and typed[:2] != intended[1::-1]:
+    if length < MIN_LENGTH or (typed[0] != intended[0] and typed[:2] != intended[1::-1]):
         return None
     distance = OSA.distance(typed, intended, score_cutoff=2)
     if distance == 2 and length >= MIN_LENGTH_FOR_TWO_EDITS:

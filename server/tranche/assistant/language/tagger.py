@@ -15,7 +15,9 @@ from tranche.assistant.language.lexicon import (
 )
 from tranche.assistant.language.names import NameMatch, find_names
 from tranche.assistant.language.numbers import read_number
-from tranche.assistant.language.periods import PERIOD_WORDS, Calendar, read_period
+from tranche.assistant.language.period_readers import Calendar
+from tranche.assistant.language.periods import PERIOD_WORDS, read_period
+from tranche.assistant.language.phrases import list_words
 from tranche.assistant.language.sentence import Sentence, Tag
 from tranche.assistant.language.spelling import (
     MIN_LENGTH_FOR_ANY_EDIT,
@@ -38,8 +40,8 @@ from tranche.assistant.language.tokens import (
 )
 
 RETURN_CODE_PATTERN = re.compile(r"r(\d\d?)")
-FUTURE_WORDS = frozenset("due scheduled upcoming expected expect expecting will".split())
-COMPARISON_WORDS = frozenset("compare comparing comparison difference".split())
+FUTURE_WORDS = frozenset(list_words("due scheduled upcoming expected expect expecting will"))
+COMPARISON_WORDS = frozenset(list_words("compare comparing comparison difference"))
 
 
 def is_unknown_word(token: Token) -> bool:

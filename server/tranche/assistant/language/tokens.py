@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from dataclasses import dataclass, replace
+from functools import lru_cache
 
 from anyascii import anyascii
 
@@ -16,7 +17,7 @@ TOKEN_PATTERN = re.compile(
     """,
     re.VERBOSE | re.IGNORECASE,
 )
-CLAUSE_BREAK = re.compile(r"[,;:.?!]|\s-")
+CLAUSE_BREAK = re.compile(r"[,;:.?!]|\s-|/")
 
 ABBREVIATIONS = {
     alias: word
@@ -103,6 +104,8 @@ ABBREVIATIONS = {
     }.items()
     for alias in aliases.split()
 }
+# The slash of "w/" and the period of "avg." end no clause.
+SHORTENED_WORDS = frozenset({*ABBREVIATIONS, "no", "oct", "nov", "dec", "jan", "feb", "sept"})
 IRREGULAR_STEMS = {"statuses": "status", "aches": "ach", "has": "has", "was": "was"}
 
 
@@ -124,6 +127,7 @@ class Token:
         return replace(self, word=word)
 
 
+@lru_cache(maxsize=8192)
 def get_stem(word: str) -> str:
     """Remove a plural or possessive ending."""
     if word in IRREGULAR_STEMS:
@@ -147,6 +151,7 @@ def split_tokens(text: str) -> list[Token]:
     for match in TOKEN_PATTERN.finditer(text):
         typed = match[0].lower().replace("'", "").strip()
         gap = text[tokens[-1].end : match.start()] if tokens else ","
+        gap = gap.lstrip("/.") if tokens and tokens[-1].text in SHORTENED_WORDS else gap
         starts_clause = CLAUSE_BREAK.search(gap) is not None
         word = ABBREVIATIONS.get(typed, typed)
         tokens.append(Token(typed, word, match.start(), match.end(), starts_clause))

@@ -234,7 +234,7 @@ def apply_condition(draft: Draft, condition: Condition) -> None:
     name = condition.field_name or select_default_field(draft, condition)
     is_group_total = name is not None and name != MEASURE and is_grouped(sentence, condition.tag)
     if is_group_total and name:
-        # "Brokers with deals over 100k" filters deals; "brokers with over 1m funded" filters totals.
+        # "Brokers with deals over 100k" filters deals, and "with over 1m funded" their totals.
         field = find_field(draft.subject.entity, draft.resolve_field_name(name))
         noun = sentence.get_neighbor(condition.tag, -2)
         is_row_noun = isinstance(noun.term, SubjectTerm) and not noun.is_participle
@@ -258,6 +258,14 @@ def apply_condition(draft: Draft, condition: Condition) -> None:
         draft.measure_filter = Filter(field=name, operator=operator, values=values)
         return
     draft.add_filter(Filter(field=name, operator=operator, values=values), condition.tag)
-    if name == "percent_paid" and operator in (Operator.AT_LEAST, Operator.GREATER):
-        if condition.numbers[0].value < 100:
-            draft.add_filter(Filter(field="is_active"), condition.tag)
+    # Neither "50% paid in" nor "under 10k left" means a deal that is paid off.
+    value, is_minimum = (
+        condition.numbers[0].value,
+        operator in (Operator.AT_LEAST, Operator.GREATER),
+    )
+    is_nearly_paid = name == "percent_paid" and is_minimum and value < 100
+    is_nearly_paid |= (
+        name == "balance" and operator in (Operator.LESS, Operator.AT_MOST) and value > 0
+    )
+    if is_nearly_paid and draft.subject.entity == Entity.FUNDING:
+        draft.add_filter(Filter(field="is_active"), condition.tag)

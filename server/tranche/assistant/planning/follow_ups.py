@@ -1,14 +1,8 @@
-"""Relates a question to the previous query, and carries over what the question leaves out."""
+"""Decides how a question relates to the previous query."""
 
 from collections.abc import Sequence
 
-from tranche.assistant.catalog.definitions import NUMERIC_TYPES, FieldType
-from tranche.assistant.catalog.registry import (
-    HOME_FIELDS,
-    SUBJECTS,
-    find_field,
-    get_amount_field,
-)
+from tranche.assistant.catalog.definitions import FieldType
 from tranche.assistant.catalog.validation import DATE_UNITS
 from tranche.assistant.language.sentence import Sentence, Tag
 from tranche.assistant.language.terms import (
@@ -24,12 +18,9 @@ from tranche.assistant.language.terms import (
     ValueTerm,
 )
 from tranche.assistant.planning.draft import Draft, Link, get_tag_field
-from tranche.assistant.planning.errors import AmbiguityError, UnreadableError
-from tranche.assistant.planning.timeframes import build_date_filter
-from tranche.assistant.query import MAX_ROW_COUNT, Filter, Measure, Operator, Query, QueryType
+from tranche.assistant.planning.errors import AmbiguityError
+from tranche.assistant.query import Filter, Operator, Query, QueryType
 
-LOWER_BOUNDS = (Operator.GREATER, Operator.AT_LEAST)
-UPPER_BOUNDS = (Operator.LESS, Operator.AT_MOST)
 FOCUS_FIELDS = ("merchant", "broker", "syndicator", "assignee")
 BOOK_WORDS = ("we", "our", "us", "book", "overall", "all", "everyone", "company")
 
@@ -74,7 +65,7 @@ def omits_noun(sentence: Sentence) -> bool:
     has_verb = predicate.follows_word(
         "are", "were", "is", "was", "have", "has", "had", "got", "came"
     )
-    return is_opening and (has_verb or predicate.is_participle and len(sentence.tags) == 2)
+    return is_opening and (has_verb or (predicate.is_participle and len(sentence.tags) == 2))
 
 
 def is_about_same_merchant(sentence: Sentence) -> bool:
@@ -161,8 +152,7 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
         return Link.NONE
     names = [tag.term.candidates[0].field for tag in sentence.find_all(NameTerm)]
     is_bare_name = bool(names) and all(
-        isinstance(tag.term, NameTerm)
-        and not tag.lead
+        (isinstance(tag.term, NameTerm) and not tag.lead)
         or tag.term in (Cue.LIST, Cue.COMPARE, Cue.AND)
         for tag in sentence.tags
     )
@@ -200,110 +190,3 @@ def link_question(draft: Draft, names: Sequence[KnownName]) -> None:
         if references:
             sentence.tags.remove(anchor)
     sentence.consume_terms(Cue.SET_REFERENCE, Cue.FOCUS_REFERENCE)
-
-
-def is_replaced(old: Filter, new: Filter) -> bool:
-    if old.field != new.field:
-        return False
-    if HOME_FIELDS[old.field].type in NUMERIC_TYPES:
-        operators = {old.operator, new.operator}
-        return operators.isdisjoint(LOWER_BOUNDS) or operators.isdisjoint(UPPER_BOUNDS)
-    return new.operator != Operator.NOT_IN
-
-
-def list_inherited_filters(draft: Draft, previous: Query) -> list[Filter]:
-    old_subject, subject = SUBJECTS[previous.subject], draft.subject
-    filters = list(previous.filters)
-    if previous.focus and draft.link == Link.SUBSET and not previous.group_by:
-        filters.append(previous.focus)
-    elif draft.link == Link.SUBSET and (previous.limit or previous.measure_filter):
-        if not draft.sentence.has_cue(Cue.ALL, Cue.ONLY):
-            raise UnreadableError("those")
-    if subject is old_subject:
-        return filters
-    if draft.link == Link.VARIATION:
-        return [
-            item
-            for item in filters
-            if find_field(subject.entity, item.field)
-            and item.field != "status"
-            and (
-                item.field != get_amount_field(old_subject.entity)
-                or subject.entity == old_subject.entity
-            )
-        ]
-    filters += old_subject.filters or ([Filter(field=old_subject.flag)] if old_subject.flag else [])
-    return filters + ([build_date_filter(old_subject, previous.period)] if previous.period else [])
-
-
-def move_measure(draft: Draft, measure: Measure, previous: Query) -> Measure:
-    """Apply a previous measure to the new subject: "what about declines"."""
-    if draft.subject.name == previous.subject:
-        return measure
-    name = measure.field
-    if name == get_amount_field(SUBJECTS[measure.subject].entity):
-        name = get_amount_field(draft.subject.entity)
-    field = find_field(draft.subject.entity, name) if name else None
-    if field is None or field.type == FieldType.RATE:
-        return Measure(subject=draft.subject.name)
-    return Measure(subject=draft.subject.name, aggregation=measure.aggregation, field=name)
-
-
-def inherit_filters(draft: Draft) -> None:
-    """Run before grouping, so that "vs Atlas" can add its name to the previous one."""
-    previous, sentence = draft.previous, draft.sentence
-    if previous and draft.link == Link.FOCUS and not draft.find_name("merchant"):
-        draft.period = draft.period or (previous.period if draft.subject.time_field else None)
-    if (previous := draft.get_inherited_query()) is None:
-        return
-    is_added = bool(sentence.find_terms(Cue.COMPARE)) or sentence.has_word("too", "also", "include")
-    for old in list_inherited_filters(draft, previous):
-        index = next((i for i, (_, new) in enumerate(draft.filters) if is_replaced(old, new)), None)
-        if index is None:
-            draft.add_filter(old)
-        elif is_added and old.operator == Operator.IN:
-            values = tuple(dict.fromkeys((*old.values, *draft.filters[index][1].values)))
-            draft.filters[index] = None, Filter(field=old.field, values=values)
-    if draft.period is None and (
-        draft.link == Link.VARIATION or draft.subject.name == previous.subject
-    ):
-        draft.period = previous.period if draft.subject.time_field else None
-    draft.statement_month_count = draft.statement_month_count or previous.statement_month_count
-
-
-def inherit_shape(draft: Draft) -> None:
-    if (previous := draft.get_inherited_query()) is None:
-        return
-    sentence = draft.sentence
-    is_same_subject = draft.subject.name == previous.subject
-    if sentence.has_cue(Cue.ALL) and draft.limit is None and (draft.is_list or draft.group_by):
-        draft.limit = MAX_ROW_COUNT
-    if previous.measures and not draft.is_list:
-        if not draft.measures:
-            moved = (move_measure(draft, measure, previous) for measure in previous.measures)
-            draft.measures = list(dict.fromkeys(moved))
-            draft.share_filters = list(previous.share_filters)
-            is_picked = any(
-                item.field == previous.group_by
-                and item.operator == Operator.IN
-                and len(item.values) == 1
-                for _, item in draft.filters
-            ) and not any(item.field == previous.group_by for item in previous.filters)
-            draft.group_by = draft.group_by or (None if is_picked else previous.group_by)
-        if draft.group_by and draft.group_by == previous.group_by:
-            draft.order, draft.limit = draft.order or previous.order, draft.limit or previous.limit
-            draft.measure_filter = draft.measure_filter or previous.measure_filter
-        is_same_period = draft.period == previous.period and draft.group_by not in DATE_UNITS
-        draft.comparison = draft.comparison or (previous.comparison if is_same_period else None)
-    elif previous.type == QueryType.LIST and not draft.measures:
-        entity = draft.subject.entity
-        draft.columns = draft.columns or [
-            name for name in previous.columns if find_field(entity, name)
-        ]
-        if draft.order is None and previous.order and previous.order.field:
-            name = previous.order.field
-            if not is_same_subject and name == get_amount_field(SUBJECTS[previous.subject].entity):
-                name = get_amount_field(entity)
-            if find_field(entity, name) and not draft.has_filter("deal"):
-                draft.order = previous.order.model_copy(update={"field": name})
-                draft.limit = draft.limit or previous.limit

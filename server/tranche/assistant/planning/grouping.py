@@ -43,6 +43,8 @@ def ranks_single_rows(draft: Draft) -> bool:
     rank, target = find_rank_target(draft) or (None, None)
     if rank is None or target is None or not isinstance(target.term, SubjectTerm):
         return False
+    if rank.term.basis == RankBasis.QUALITY and target.is_plural:
+        raise UnreadableError(f"{rank.text} {target.text}")
     after = draft.sentence.get_next(target)
     is_modifier = isinstance(after.term, FieldTerm) and not after.lead
     return rank.term.basis != RankBasis.QUANTITY and not is_modifier
@@ -82,8 +84,9 @@ def read_dimension(draft: Draft, tag: AnyTag) -> None:
         draft.find_name("merchant")
         or ranks_single_rows(draft)
         or get_field(draft.subject.entity, name).name == "phone"
-        or (tag.follows_word("with") or previous.term == Cue.AND)
-        and not has_aggregation(sentence)
+        or (
+            (tag.follows_word("with") or previous.term == Cue.AND) and not has_aggregation(sentence)
+        )
         or (
             draft.subject.entity == Entity.THREAD
             and not has_aggregation(sentence)
@@ -101,10 +104,8 @@ def read_per_deal(draft: Draft) -> None:
     for tag in sentence.find_subjects("deals", "submissions", "offers"):
         marker = sentence.get_previous(tag)
         is_counted = tag.is_plural or sentence.get_next(tag).term == COUNT
-        if (
-            marker.term not in (Cue.BY, Cue.PER)
-            or tag.term.name != "deals"
-            and marker.term == Cue.BY
+        if marker.term not in (Cue.BY, Cue.PER) or (
+            tag.term.name != "deals" and marker.term == Cue.BY
         ):
             continue
         if is_counted or isinstance(sentence.get_next(tag).term, FieldTerm):
@@ -130,14 +131,14 @@ def read_who(draft: Draft) -> None:
     is_counted = rank is not None and rank[0].term.basis == RankBasis.QUANTITY
     is_counted &= not any(get_tag_field(tag) for tag in sentence.find_all(FieldTerm))
     is_counted |= draft.measure_filter is not None
-    if not is_deal_event(subject) and is_counted and not (draft.group_by or draft.columns):
-        if draft.counts_deals or sentence.has_cue(Cue.WHO):
-            names = {Entity.SYNDICATION: "syndicator", Entity.THREAD: "broker"}
-            names |= dict.fromkeys((Entity.STATUS_CHANGE, Entity.COMMENT), "actor")
-            set_group(
-                draft, "merchant" if draft.counts_deals else names.get(subject.entity, "merchant")
-            )
-            draft.counts_deals = False
+    is_ungrouped = not (draft.group_by or draft.columns or is_deal_event(subject))
+    if is_counted and is_ungrouped and (draft.counts_deals or sentence.has_cue(Cue.WHO)):
+        names = {Entity.SYNDICATION: "syndicator", Entity.THREAD: "broker"}
+        names |= dict.fromkeys((Entity.STATUS_CHANGE, Entity.COMMENT), "actor")
+        set_group(
+            draft, "merchant" if draft.counts_deals else names.get(subject.entity, "merchant")
+        )
+        draft.counts_deals = False
     if not sentence.consume_terms(Cue.WHO) or draft.group_by or draft.columns:
         return
     is_passive = sentence.has_word("we", "got", "was", "were", "been")
@@ -211,9 +212,10 @@ def read_compared_values(draft: Draft) -> None:
             continue
         is_figure = has_aggregation(sentence) or bool(sentence.find_all(FieldTerm))
         is_named = field.type == FieldType.NAME and field.name != "merchant"
-        if not draft.group_by and (is_compared or (is_named and is_figure)):
-            if field.name != "merchant" or not sentence.find_all(FieldTerm):
-                set_group(draft, item.field)
+        is_split = is_compared or (is_named and is_figure) or len(sentence.find_terms(COUNT)) > 1
+        is_lookup = field.name == "merchant" and bool(sentence.find_all(FieldTerm))
+        if is_split and not is_lookup and not draft.group_by:
+            set_group(draft, item.field)
         if draft.group_by == item.field or field.name == "merchant":
             sentence.consume_terms(Cue.COMPARE)
 

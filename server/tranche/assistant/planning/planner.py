@@ -18,19 +18,19 @@ from tranche.assistant.catalog.validation import (
 from tranche.assistant.language.refusals import STIPULATIONS
 from tranche.assistant.language.tagger import tag_question
 from tranche.assistant.language.terms import Cue, KnownName, NameTerm, SubjectTerm
-from tranche.assistant.planning import follow_ups, reports
+from tranche.assistant.planning import follow_ups, inheritance, reports
 from tranche.assistant.planning.conditions import MEASURE, apply_condition, read_conditions
 from tranche.assistant.planning.disambiguation import disambiguate_terms
 from tranche.assistant.planning.draft import Asker, Draft
 from tranche.assistant.planning.errors import FundingAccessError, UnreadableError
 from tranche.assistant.planning.filters import read_filters
 from tranche.assistant.planning.grouping import read_grouping
-from tranche.assistant.planning.measures import read_figures
 from tranche.assistant.planning.screening import (
     mentions_funding_data,
     reject_ambiguous_words,
     screen_question,
 )
+from tranche.assistant.planning.shape import read_figures
 from tranche.assistant.planning.shares import read_share
 from tranche.assistant.planning.subject_selection import select_subject
 from tranche.assistant.planning.timeframes import clip_period, read_periods
@@ -58,7 +58,7 @@ def plan_question(
 ) -> Query:
     """Raise a PlanningError or FundingAccessError when the question has no query."""
     draft = Draft(
-        tag_question(question, names, asker.today), asker, previous and expand_scorecard(previous)
+        tag_question(question, names, asker.today), asker, previous and restore_query(previous)
     )
     screen_question(draft)
     try:
@@ -93,12 +93,12 @@ def compose_query(draft: Draft, names: Sequence[KnownName]) -> Query:
     read_filters(draft)
     read_periods(draft)
     read_share(draft)
-    follow_ups.inherit_filters(draft)
+    inheritance.inherit_filters(draft)
     read_grouping(draft)
     reports.read_pipeline(draft)
     reports.read_scorecard(draft)
     read_figures(draft)
-    follow_ups.inherit_shape(draft)
+    inheritance.inherit_shape(draft)
     reject_unused_words(draft)
     return build_query(draft)
 

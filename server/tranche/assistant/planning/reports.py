@@ -4,7 +4,8 @@ from decimal import Decimal
 
 from tranche.assistant.catalog.deal_fields import OPEN_STATUSES
 from tranche.assistant.catalog.subjects import SCORECARD_MEASURES
-from tranche.assistant.language.sentence import Tag
+from tranche.assistant.language.phrases import list_words
+from tranche.assistant.language.sentence import Sentence, Tag
 from tranche.assistant.language.terms import (
     AggregationTerm,
     ComparatorTerm,
@@ -34,9 +35,9 @@ from tranche.assistant.query import (
 )
 
 WHAT_IF_FIELDS = frozenset(
-    "factor_rate term_days payment payback payment_load amount day week frequency".split()
+    list_words("factor_rate term_days payment payback payment_load amount day week frequency")
 )
-WHAT_IF_SUBJECTS = frozenset("deals offers payments fundings collections positions".split())
+WHAT_IF_SUBJECTS = frozenset(list_words("deals offers payments fundings collections positions"))
 TERM_PROMPTS = {"amount": "amount", "factor_rate": "factor rate", "term_days": "term"}
 MAX_FACTOR_GUESS = 5
 YES_OR_NO_OPENINGS = ("is ", "was ", "has ", "did ", "have ")
@@ -105,6 +106,23 @@ def plan_what_if(draft: Draft) -> Query:
     return Query(type=QueryType.OFFER_WHAT_IF, filters=tuple(filters), terms=WhatIfTerms(**terms))
 
 
+def asks_for_payoff_date(sentence: Sentence) -> bool:
+    is_future = sentence.has_word("will", "does", "projected", "expected")
+    is_date = sentence.has_cue(Cue.WHEN) and sentence.has_word("off", "payoff", "done", "finished")
+    return is_date and (is_future or sentence.has_word("payoff"))
+
+
+def asks_whether_in_status(sentence: Sentence) -> bool:
+    """ "Is it approved?" is best answered by the status that the deal does have."""
+    terms = [tag.term for tag in sentence.tags if not isinstance(tag.term, NameTerm)]
+    terms = [term for term in terms if term not in (Cue.NOW, Cue.OR)]
+    if len(terms) != 1 or not sentence.text.lower().startswith(YES_OR_NO_OPENINGS):
+        return False
+    if isinstance(terms[0], ValueTerm):
+        return terms[0].alternatives[0].field == "status"
+    return terms[0] in map(SubjectTerm, ("approvals", "declines", "fundings"))
+
+
 def is_deal_summary(draft: Draft) -> bool:
     """A merchant's name with no particular figure asks for all of them."""
     sentence = draft.sentence
@@ -113,21 +131,8 @@ def is_deal_summary(draft: Draft) -> bool:
     previous = draft.get_inherited_query()
     if previous and previous.type != QueryType.DEAL_SUMMARY and not sentence.has_cue(Cue.SUMMARY):
         return False
-    if sentence.has_cue(Cue.WHEN) and sentence.has_word("will", "does", "projected", "expected"):
-        if sentence.has_word("off", "payoff", "done", "finished"):
-            return True
-    if sentence.text.lower().startswith(YES_OR_NO_OPENINGS) and not sentence.has_word("ever"):
-        # "Is it approved?" is answered by the status that the deal does have.
-        for tag in sentence.tags:
-            is_status = (
-                isinstance(tag.term, ValueTerm) and tag.term.alternatives[0].field == "status"
-            )
-            is_status |= tag.term in map(SubjectTerm, ("approvals", "declines", "fundings"))
-            if is_status and all(
-                item is tag or item.term in (Cue.NOW, Cue.OR) or isinstance(item.term, NameTerm)
-                for item in sentence.tags
-            ):
-                return True
+    if asks_for_payoff_date(sentence) or asks_whether_in_status(sentence):
+        return True
     cues = (Cue.SUMMARY, Cue.HOW, Cue.LIST, Cue.ALL, Cue.NOW, Cue.CONTINUATION, Cue.AND, Cue.ONLY)
     general_terms = (SubjectTerm("deals"), FieldTerm("has_risk_flag"), *cues)
     return all(
@@ -180,7 +185,7 @@ def read_scorecard(draft: Draft) -> None:
     is_overview |= sentence.has_word("how", "hows", "numbers") and bool(draft.period) and not ranks
     if sentence.has_cue(Cue.ME) and not sentence.has_cue(Cue.SUMMARY):
         return
-    if is_ranked and draft.group_by:
+    if is_ranked and draft.group_by and not sentence.has_word("slowest"):
         draft.measures = [SCORECARD_MEASURES[-1], *SCORECARD_MEASURES[:3]]
         draft.order = Order()
     elif is_overview and not (

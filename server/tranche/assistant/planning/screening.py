@@ -4,6 +4,7 @@ import re
 
 from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.catalog.registry import ENTITY_PERMISSIONS
+from tranche.assistant.language.phrases import list_words
 from tranche.assistant.language.refusals import CAPABILITIES, READ_ONLY, STIPULATIONS
 from tranche.assistant.language.sentence import AnyTag, Sentence
 from tranche.assistant.language.terms import (
@@ -31,21 +32,25 @@ from tranche.funding.return_codes import get_return_code
 
 MAX_CHOICE_COUNT = 5
 COMMAND_VERBS = frozenset(
-    "approve decline deny reject fund send email message draft submit upload collect accept close"
-    " kill renew debit comment note assign stop put make syndicate".split()
+    list_words(
+        "approve decline deny reject fund send email message draft submit upload collect accept"
+        " close"
+        " kill renew debit comment note assign stop put make syndicate"
+    )
 )
-COMMAND_LEAD = frozenset("please pls plz can could would will you go lets hey ok to".split())
-QUESTION_LEAD = frozenset("did do does what how we have has any the our".split())
+COMMAND_LEAD = frozenset(list_words("please pls plz can could would will you go lets hey ok to"))
+QUESTION_LEAD = frozenset(list_words("did do does what how we have has any the our"))
 DATA_TERMS = (SubjectTerm, FieldTerm, ValueTerm, NameTerm)
 SYNDICATION_WORDS = ("collected", "collect", "earned", "owed", "paid")
 DEFINITION_PATTERN = re.compile(
-    r"^what('?s| is) an? (?!typical|average|normal)[\w -]{1,16}\W*$|^what do(es)? .* (mean|stand for)\W*$"
+    r"^what('?s| is) an? (?!typical|average|normal)[\w -]{1,16}\W*$"
+    r"|^what do(es)? .* (mean|stand for)\W*$"
 )
 NAME_LABELS = {"assignee": "staff member"}
 
 
 def is_command(sentence: Sentence, tag: AnyTag) -> bool:
-    """Tell "decline Casa Verde" from "decline count", and "email Summit" from "email from Summit"."""
+    """Tell "decline Casa Verde" from "decline count"."""
     if tag.follows_word(*QUESTION_LEAD):
         return False
     if tag.term == Cue.ACTION:

@@ -113,7 +113,7 @@ def select_named_subject(draft: Draft) -> Subject | None:
     owners = [find_period_owner(sentence, tag) for tag in sentence.find_all(PeriodTerm)]
     if owners and (owner := owners[0]) and (owner in events or get_tag_subject(owner) == DEALS):
         return SUBJECTS[owner.term.name]
-    if sentence.has_cue(Cue.SHARE) or sentence.has_word("of") and sentence.has_word("many"):
+    if sentence.has_cue(Cue.SHARE) or (sentence.has_word("of") and sentence.has_word("many")):
         return SUBJECTS[events[0].term.name]
     priorities = {"payoffs": 0, "fundings": 1, "submissions": 3}
     return SUBJECTS[
@@ -130,7 +130,7 @@ def is_coordinated(sentence: Sentence, tag: AnyTag) -> bool:
         is_transparent = isinstance(tag.term, AggregationTerm) or tag.term == Cue.HOW_MUCH
         if not is_transparent and tag.term not in (SubjectTerm("deals"), Cue.SET_REFERENCE):
             return False
-    return True
+    return tag is not sentence.tags[0]
 
 
 def get_field_subject(draft: Draft, field: Field) -> Subject:
@@ -188,7 +188,9 @@ def select_subject(draft: Draft, conditions: list[Condition]) -> None:
         subject = DEALS
     is_syndicated = any(field.entity == Entity.SYNDICATION for field in (*fields, *filter_fields))
     is_dated = bool(sentence.find_all(PeriodTerm))
-    if is_syndicated and (is_deal_event(subject) or subject.name == "collections" and not is_dated):
+    if is_syndicated and (
+        is_deal_event(subject) or (subject.name == "collections" and not is_dated)
+    ):
         for tag in sentence.find_subjects("collections"):
             tag.term = FieldTerm("collected")
         subject = SUBJECTS["syndications"]
@@ -208,10 +210,10 @@ def select_subject(draft: Draft, conditions: list[Condition]) -> None:
         if own_field and is_repeated and is_figure and not sentence.find_all(RankTerm):
             subject = get_home_subject(own_field)
             break
-        if own_field is None or (field.subject and (is_figure or subject == DEALS)):
-            if own_field is None or own_field.entity == field.entity:
-                subject = get_field_subject(draft, field)
-                break
+        has_own_subject = field.subject and (is_figure or subject == DEALS)
+        if own_field is None or (has_own_subject and own_field.entity == field.entity):
+            subject = get_field_subject(draft, field)
+            break
     else:
         for field in filter_fields:
             is_foreign = find_field(subject.entity, field.name) is None

@@ -14,8 +14,8 @@ from tranche.assistant.dates import (
     shift_period,
 )
 from tranche.assistant.language.refusals import PREDICTION
-from tranche.assistant.language.sentence import AnyTag
-from tranche.assistant.language.terms import Cue, FieldTerm, PeriodTerm
+from tranche.assistant.language.sentence import AnyTag, Sentence, Tag
+from tranche.assistant.language.terms import Cue, FieldTerm, PeriodTerm, SubjectTerm
 from tranche.assistant.planning.draft import Draft, Link
 from tranche.assistant.planning.errors import RefusalError, UnreadableError
 from tranche.assistant.planning.filters import is_implied
@@ -23,9 +23,11 @@ from tranche.assistant.planning.subject_selection import (
     STATEMENT_FIELDS,
     find_negation,
     find_period_owner,
+    is_coordinated,
 )
 from tranche.assistant.query import Filter, Operator, Period
 
+DAYS_PER_MONTH = 30
 FUTURE_SUBJECTS = ("payments",)
 STATE_FIELDS = (
     "balance", "arrears", "percent_paid", "consecutive_returns", "payments_left", "is_active",
@@ -90,10 +92,10 @@ def read_comparison(draft: Draft, terms: list[PeriodTerm]) -> None:
 
 def read_statement_window(draft: Draft, term: PeriodTerm) -> bool:
     """ "NSFs in the last 3 months" means each deal's latest 3 statements, whatever their dates."""
-    if not (term.is_rolling and term.unit == DateUnit.MONTH):
-        if not (term.is_rolling and term.unit == DateUnit.DAY and term.unit_count % 30 == 0):
-            return False
-    draft.statement_month_count = term.unit_count // (30 if term.unit == DateUnit.DAY else 1)
+    is_days = term.unit == DateUnit.DAY and term.unit_count % DAYS_PER_MONTH == 0
+    if not term.is_rolling or not (is_days or term.unit == DateUnit.MONTH):
+        return False
+    draft.statement_month_count = term.unit_count // (DAYS_PER_MONTH if is_days else 1)
     return True
 
 
@@ -116,64 +118,74 @@ def is_present_state(draft: Draft, owner_tag: AnyTag | None, term: PeriodTerm) -
     return is_today and is_open and not sentence.has_word("from", "todays")
 
 
+def is_bank_period(draft: Draft, tag: AnyTag, owner_tag: AnyTag | None) -> bool:
+    sentence = draft.sentence
+    neighbors = (sentence.get_previous(tag), sentence.get_next(tag))
+    return draft.subject.entity == Entity.STATEMENT or any(
+        isinstance(item.term, FieldTerm) and item.term.name in STATEMENT_FIELDS
+        for item in (neighbors if owner_tag else sentence.tags)
+    )
+
+
+def dates_own_rows(sentence: Sentence, subject: Subject, owner_tag: AnyTag | None) -> bool:
+    """Whether a period dates the subject, or a subject that is counted beside it."""
+    owner = SUBJECTS[owner_tag.term.name] if owner_tag else subject
+    if owner is subject or owner.time_field == subject.time_field:
+        return True
+    if owner_tag is None or owner_tag.is_used:
+        return False
+    is_general_word = owner.entity == subject.entity and owner.entity != Entity.DEAL
+    return is_general_word or not is_implied(subject, owner) or is_coordinated(sentence, owner_tag)
+
+
+def read_period(draft: Draft, tag: Tag[PeriodTerm]) -> PeriodTerm | None:
+    """Return the period if it dates the subject's own rows, and otherwise apply it."""
+    sentence, today = draft.sentence, draft.asker.today
+    term, previous_tag = tag.consume(), sentence.get_previous(tag)
+    owner_tag = find_period_owner(sentence, tag)
+    owner = SUBJECTS[owner_tag.term.name] if owner_tag else draft.subject
+    if previous_tag.text == "past":
+        previous_tag.consume()
+    if find_negation(sentence, tag) or (owner_tag and owner_tag.is_negated and term.period.start):
+        raise UnreadableError(f"not {sentence.quote_tag(tag)}")
+    if previous_tag.term == FieldTerm("idle_days") and term.period.start:
+        previous_tag.consume()
+        earlier = Period(end=term.period.start - ONE_DAY)
+        draft.add_filter(build_date_filter(SUBJECTS["updated_deals"], earlier))
+    elif is_bank_period(draft, tag, owner_tag) and read_statement_window(draft, term):
+        return None
+    elif not dates_own_rows(sentence, draft.subject, owner_tag):
+        if period := clip_period(term.period, owner, today):
+            draft.add_filter(build_date_filter(owner, period), tag)
+    elif not is_present_state(draft, owner_tag, term):
+        if owner.name not in FUTURE_SUBJECTS and (term.period.start or today) > today:
+            raise RefusalError(PREDICTION.message)
+        return term
+    return None
+
+
+def compares_periods(draft: Draft, terms: list[PeriodTerm]) -> bool:
+    """Tell "approvals vs last month" from "approvals vs declines last month"."""
+    sentence = draft.sentence
+    cues = sentence.find_terms(Cue.COMPARE)
+    if len(terms) == 2 or any(sentence.get_next(tag).term in terms for tag in cues):
+        return True
+    has_two_values = any(len(item.values) > 1 for _, item in draft.filters)
+    has_two_subjects = len({tag.term for tag in sentence.find_all(SubjectTerm)}) > 1
+    is_open_ended = any(tag in (sentence.tags[0], sentence.tags[-1]) for tag in cues)
+    is_open_ended &= bool(terms) or not draft.filters
+    return is_open_ended and not (has_two_values or has_two_subjects)
+
+
 def read_periods(draft: Draft) -> None:
     sentence, today = draft.sentence, draft.asker.today
-    own_terms: list[PeriodTerm] = []
-    for tag in sentence.find_all(PeriodTerm):
-        term, previous_tag = tag.consume(), sentence.get_previous(tag)
-        owner_tag = find_period_owner(sentence, tag)
-        owner = SUBJECTS[owner_tag.term.name] if owner_tag else draft.subject
-        if previous_tag.text in ("over", "under", "past"):
-            previous_tag.consume()
-        if find_negation(sentence, tag):
-            raise UnreadableError(sentence.quote_tag(previous_tag))
-        if previous_tag.term == FieldTerm("idle_days") and term.period.start:
-            previous_tag.consume()
-            last_day = (term.period.start - ONE_DAY).isoformat()
-            draft.add_filter(
-                Filter(field="updated_at", operator=Operator.AT_MOST, values=(last_day,))
-            )
-            continue
-        neighbors = (previous_tag, sentence.get_next(tag))
-        has_bank_figure = draft.subject.entity == Entity.STATEMENT or any(
-            isinstance(item.term, FieldTerm)
-            and item.term.name in STATEMENT_FIELDS
-            and (item in neighbors or owner_tag is None)
-            for item in sentence.tags
-        )
-        if has_bank_figure and read_statement_window(draft, term):
-            continue
-        is_own = owner is draft.subject or (owner_tag is not None and not owner_tag.is_used)
-        if is_own and is_implied(draft.subject, owner) and owner.time_field:
-            is_own = owner.entity == draft.subject.entity or owner.time_field == (
-                draft.subject.time_field
-            )
-            is_own &= owner.name not in ("deals", "submissions") or (
-                owner.time_field == draft.subject.time_field
-            )
-        if is_own and is_present_state(draft, owner_tag, term):
-            continue
-        if is_own and owner.name not in FUTURE_SUBJECTS and (term.period.start or today) > today:
-            raise RefusalError(PREDICTION.message)
-        if is_own:
-            own_terms.append(term)
-        elif owner_tag and owner_tag.is_negated and term.period != Period():
-            raise UnreadableError(sentence.quote_tag(tag))
-        elif period := clip_period(term.period, owner, today):
-            draft.add_filter(build_date_filter(owner, period), tag)
-    own_terms = list(dict.fromkeys(own_terms))
+    terms = (read_period(draft, tag) for tag in sentence.find_all(PeriodTerm))
+    own_terms = list(dict.fromkeys(term for term in terms if term))
     if len(own_terms) > 2:
-        raise UnreadableError("three periods")
-    has_other_sides = sentence.has_cue(Cue.COMPARE) and (
-        any(len(item.values) > 1 for _, item in draft.filters)
-        or len({tag.term for tag in sentence.find_subjects(*SUBJECTS)} - {FieldTerm("")}) > 1
-        and len(own_terms) < 2
-        and sentence.get_next(sentence.find_terms(Cue.COMPARE)[0]).term not in own_terms
-    )
-    if len(own_terms) == 2 or (sentence.has_cue(Cue.COMPARE) and not has_other_sides):
-        if own_terms or not draft.filters:
-            read_comparison(draft, own_terms)
-            sentence.consume_terms(Cue.COMPARE, Cue.OR)
+        raise RefusalError("I can compare two periods. For more, ask for the figure by month.")
+    if compares_periods(draft, own_terms):
+        read_comparison(draft, own_terms)
+        sentence.consume_terms(Cue.COMPARE, Cue.OR)
     elif own_terms:
         term, previous = own_terms[0], draft.previous
         if term.is_relative and draft.link != Link.NONE and previous and previous.period:

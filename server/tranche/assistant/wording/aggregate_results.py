@@ -51,8 +51,8 @@ def fill_trend(query: Query, groups: list[Group], today: date) -> list[Group]:
     by_date = {group.key: group for group in groups if isinstance(group.key, date)}
     if not by_date or query.measure_filter or query.subject == "statements":
         return [by_date[key] for key in sorted(by_date)]
-    start = query.period and query.period.start or min(by_date)
-    end = query.period and query.period.end or max(today, *by_date)
+    start = (query.period and query.period.start) or min(by_date)
+    end = (query.period and query.period.end) or max(today, *by_date)
     empty = [Figure(Decimal(0) if is_additive(query, item) else None) for item in query.measures]
     day, days = get_unit_start(end, unit), list[date]()
     while day >= get_unit_start(start, unit) and len(days) < (query.limit or MAX_ROW_COUNT):

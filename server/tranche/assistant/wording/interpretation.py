@@ -229,7 +229,8 @@ def describe_query(query: Query, permissions: frozenset[Permission]) -> str:
             f" days, paid {terms.frequency}{f', {names}' if names else ''}. Nothing was saved."
         )
     if query.type == QueryType.BROKER_SCORECARD:
-        text = f"Scorecard of deals {names}{f', {format_period(query.period)}' if query.period else ''}"
+        text = f"Scorecard of deals {names}"
+        text += f", {format_period(query.period)}" if query.period else ""
     elif query.type == QueryType.AGGREGATE:
         text = describe_aggregate(query)
     else:

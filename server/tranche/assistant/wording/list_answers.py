@@ -82,7 +82,7 @@ def describe_list(
             return describe_status_change(query, rows[0])
         if count == 1 and subject.entity in (Entity.DEAL, Entity.FUNDING, Entity.OFFER):
             return f"{emphasize(rows[0].merchant_name)}: {describe_values(query, rows[0])}."
-    if query.order and query.limit and query.limit < count or (query.order and query.limit == 1):
+    if (query.order and query.limit and query.limit < count) or (query.order and query.limit == 1):
         return describe_leader(query, rows, count)
     sentences = [describe_rows(query, subject, emphasize(f"{count:,}")) + "."]
     sentences += [

@@ -1,0 +1,116 @@
+"""Decides between a list and an aggregate, and fills in its columns or measures."""
+
+from tranche.assistant.catalog.definitions import FieldType
+from tranche.assistant.catalog.registry import (
+    get_amount_field,
+    get_field,
+)
+from tranche.assistant.language.sentence import AnyTag
+from tranche.assistant.language.terms import (
+    Cue,
+    RankBasis,
+    SubjectTerm,
+)
+from tranche.assistant.planning.draft import Draft
+from tranche.assistant.planning.errors import UnreadableError
+from tranche.assistant.planning.measures import (
+    build_measures,
+    read_extremes,
+)
+from tranche.assistant.planning.ranking import (
+    order_groups,
+    order_rows,
+    take_rank,
+)
+from tranche.assistant.planning.requests import Request, list_field_names, split_requests
+from tranche.assistant.planning.subject_selection import is_deal_event
+from tranche.assistant.query import Aggregation, Measure
+
+
+def asks_for_rows(draft: Draft, requests: list[Request], rank: AnyTag | None) -> bool:
+    sentence = draft.sentence
+    aggregations = {item for request in requests for item in request.aggregations}
+    names = [name for request in requests for name in list_field_names(draft, request)]
+    fields = [get_field(draft.subject.entity, name) for name in names]
+    if draft.group_by or draft.comparison or draft.measures or sentence.has_cue(Cue.SHARE):
+        return False
+    if any(field.type == FieldType.RATE for field in fields):
+        return False
+    if len({request.subject or draft.subject for request in requests}) > 1:
+        return False
+    if rank or sentence.has_cue(Cue.SORT):
+        return bool(names) or Aggregation.COUNT not in aggregations
+    is_one_row = draft.find_name("merchant") is not None and is_deal_event(draft.subject)
+    is_how_much = any(request.is_how_much for request in requests)
+    if is_one_row:
+        return bool(names) or is_how_much or Aggregation.COUNT not in aggregations
+    if aggregations or (is_how_much and not draft.columns):
+        return bool(draft.columns) and Aggregation.COUNT not in aggregations
+    if not names or draft.columns or draft.find_name("merchant"):
+        return True
+    nouns = [tag for tag in sentence.tags if isinstance(tag.term, SubjectTerm) and tag.is_plural]
+    first_field = next(tag for request in requests for tag in request.fields)
+    is_noun_first = bool(nouns) and sentence.tags.index(nouns[0]) < sentence.tags.index(first_field)
+    is_noun_first &= bool(first_field.lead) or sentence.get_previous(first_field) not in nouns
+    is_waiting = (
+        first_field.term.name in ("waiting_days", "idle_days") and "how" not in first_field.text
+    )
+    return (
+        is_noun_first
+        or is_waiting
+        or sentence.has_cue(Cue.WHO)
+        or sentence.has_word("which", "list")
+    )
+
+
+def read_figures(draft: Draft) -> None:
+    """Fill in either the measures of an aggregate or the columns and order of a list."""
+    sentence = draft.sentence
+    read_extremes(draft)
+    requests = split_requests(draft)
+    rank = take_rank(draft)
+    previous = draft.get_inherited_query()
+    is_explicit = any(request.is_explicit for request in requests)
+    has_noun = any(request.subject for request in requests)
+    wants_rows = sentence.has_cue(Cue.LIST, Cue.WHO, Cue.ALL) or bool(draft.columns)
+    if previous and previous.measures and not wants_rows and not (rank and has_noun):
+        draft.group_by = draft.group_by or (previous.group_by if rank or is_explicit else None)
+        if not is_explicit and (not rank or draft.group_by):
+            order_groups(draft, rank)
+            return
+    if asks_for_rows(draft, requests, rank):
+        names = [name for request in requests for name in list_field_names(draft, request)]
+        if not names and any(request.is_how_much for request in requests):
+            names = [get_amount_field(draft.subject.entity)]
+        order_rows(draft, rank, names)
+        draft.columns = list(dict.fromkeys((*names, *draft.columns)))
+        draft.is_list = bool(rank or wants_rows or draft.columns or not previous)
+        return
+    if previous and previous.measures and not is_explicit and not has_noun:
+        order_groups(draft, rank)
+        return
+    requests = [request for request in requests if request.is_explicit or not draft.measures]
+    for index, request in enumerate(requests):
+        earlier = requests[index - 1] if index else None
+        if earlier and not request.aggregations and not request.is_how_much:
+            # "Average factor and term" applies the average to both.
+            is_alike = bool(earlier.fields) == bool(request.fields)
+            request.aggregations = earlier.aggregations if is_alike else []
+            request.is_how_much = earlier.is_how_much and is_alike
+        if len(requests) > 1 and not request.is_explicit:
+            request.aggregations = [Aggregation.COUNT]
+    ranked_first = sorted(
+        requests or ([] if draft.measures else [Request()]),
+        key=lambda request: not any(sentence.get_previous(tag) is rank for tag in request.fields),
+    )
+    draft.measures += [item for request in ranked_first for item in build_measures(draft, request)]
+    draft.measures = list(dict.fromkeys(draft.measures))
+    if rank and not draft.group_by:
+        extreme = Aggregation.MAXIMUM if rank.term.descending else Aggregation.MINIMUM
+        first = draft.measures[0]
+        if rank.term.basis != RankBasis.SIZE or len(draft.measures) > 1:
+            raise UnreadableError(rank.text)
+        name = first.field or get_amount_field(draft.subject.entity)
+        draft.measures = [Measure(subject=first.subject, aggregation=extreme, field=name)]
+    elif draft.group_by:
+        order_groups(draft, rank)
