@@ -63,6 +63,10 @@ export const assistantApi = api.injectEndpoints({
 type ApiState = { api: ReturnType<typeof api.reducer> };
 type CacheUpdate = ThunkAction<void, ApiState, unknown, UnknownAction>;
 
+function buildSinglePage(items: AiMessage[]) {
+  return { pages: [{ items, nextCursor: null }], pageParams: [null] };
+}
+
 /** Shows a new exchange at once, and keeps it if the refetch that follows fails. */
 export function cacheExchange(question: Question, answer: AiMessage): CacheUpdate {
   const questionMessage: AiMessage = {
@@ -89,7 +93,7 @@ export function cacheExchange(question: Question, answer: AiMessage): CacheUpdat
         }),
       );
     } else {
-      const value = { pages: [{ items, nextCursor: null }], pageParams: [null] };
+      const value = buildSinglePage(items);
       dispatch(
         util.upsertQueryEntries([{ endpointName: 'listAiMessages', arg: queryArguments, value }]),
       );
@@ -106,9 +110,7 @@ export function evictThread(aiThreadId: string): CacheUpdate {
         for (const page of pages) page.items = page.items.filter(({ id }) => id !== aiThreadId);
       }),
     );
-    dispatch(
-      updateQueryData('listAiMessages', { aiThreadId }, () => ({ pages: [], pageParams: [] })),
-    );
+    dispatch(updateQueryData('listAiMessages', { aiThreadId }, () => buildSinglePage([])));
   };
 }
 

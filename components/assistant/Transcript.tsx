@@ -39,6 +39,7 @@ export function Transcript({ entries, header }: TranscriptProps) {
   return (
     <ScrollView
       ref={scrollView}
+      testID="transcript"
       tabIndex={0}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

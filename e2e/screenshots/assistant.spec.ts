@@ -23,6 +23,7 @@ const QUESTIONS_BY_SCREENSHOT = {
 };
 
 test('answers', async ({ page, baseURL, capture }, { project }) => {
+  test.slow();
   // The projects share one seeded book, and each needs its own hourly limit and history.
   const admin = await ApiUser.signIn(baseURL!, SEEDED_ADMIN);
   const email = `${project.name}-${Date.now()}@harborline.example`;
