@@ -49,7 +49,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             style={styles.tab}
           >
             <Icon name={isFocused ? focusedIcon : icon} size={24} color={color} />
-            <AppText variant="tab" color={color} allowFontScaling={false} numberOfLines={1}>
+            <AppText variant="tab" color={color} allowFontScaling={false} style={styles.label}>
               {label}
             </AppText>
             <CountBadge count={unreadCount} style={styles.badge} />
@@ -69,5 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   tab: { flex: 1, minWidth: 56, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  // "Notifications" is slightly wider than a fifth of the smallest phone.
+  label: { width: 70, textAlign: 'center' },
   badge: { top: 3, left: '55%' },
 }));
