@@ -17,8 +17,8 @@ const BASELINE = 120;
 const HEIGHT = 142;
 const MAX_BAR_WIDTH = 44;
 const MIN_BAR_HEIGHT = 2;
-/** The room that "$122K" and "Dec" need. */
-const VALUE_LABEL_WIDTH = 40;
+/** The room that a label needs for each character, and for the whole of "Dec". */
+const CHARACTER_WIDTH = 7.6;
 const MONTH_LABEL_WIDTH = 26;
 
 function describeMonth({ month, deposits, isPartial }: AnalysisMonth) {
@@ -66,20 +66,22 @@ function Bars({ months, width }: { months: AnalysisMonth[]; width: number }) {
   const heights = months.map(({ deposits }) =>
     Math.max(MIN_BAR_HEIGHT, (Number(deposits) / maxDeposits) * (BASELINE - PLOT_TOP)),
   );
+  const valueLabels = months.map(({ deposits }) => formatCompactMoney(deposits, 0));
+  const valueLabelWidth = Math.max(...valueLabels.map(({ length }) => length)) * CHARACTER_WIDTH;
   // Narrow bars share the room for labels, counted from the latest complete month.
   const hasLabel = (index: number, labelWidth: number) =>
     (latestIndex - index) % Math.ceil(labelWidth / slotWidth) === 0;
 
   /** A label that is wider than its slot goes above its neighbours too. */
   function getValueLabelY(index: number) {
-    const reach = slotWidth < VALUE_LABEL_WIDTH ? 1 : 0;
+    const reach = slotWidth < valueLabelWidth ? 1 : 0;
     return BASELINE - Math.max(...heights.slice(Math.max(0, index - reach), index + reach + 1)) - 6;
   }
 
   return (
     <Svg width={width} height={HEIGHT}>
       <Line x1={0} x2={width} y1={BASELINE} y2={BASELINE} stroke={colors.border} />
-      {months.map(({ month, deposits, isPartial }, index) => {
+      {months.map(({ month, isPartial }, index) => {
         const center = slotWidth * (index + 0.5);
         const height = heights[index]!;
         const isLatest = index === latestIndex;
@@ -90,7 +92,7 @@ function Bars({ months, width }: { months: AnalysisMonth[]; width: number }) {
           fontFamily: isLatest ? FONTS.semiBold : FONTS.regular,
           fill: isLatest ? colors.textBody : colors.textCaption,
         } as const;
-        const labelInset = VALUE_LABEL_WIDTH / 2;
+        const labelInset = valueLabelWidth / 2;
         return (
           <G key={month}>
             <Rect
@@ -103,13 +105,13 @@ function Bars({ months, width }: { months: AnalysisMonth[]; width: number }) {
               stroke={isPartial ? colors.textCaption : 'none'}
               strokeDasharray="3 3"
             />
-            {hasLabel(index, VALUE_LABEL_WIDTH) && (
+            {hasLabel(index, valueLabelWidth) && (
               <Text
                 x={Math.min(Math.max(center, labelInset), width - labelInset)}
                 y={getValueLabelY(index)}
                 {...labelProps}
               >
-                {formatCompactMoney(deposits, 0)}
+                {valueLabels[index]}
               </Text>
             )}
             {hasLabel(index, MONTH_LABEL_WIDTH) && (

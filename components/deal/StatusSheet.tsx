@@ -1,3 +1,6 @@
+import { useEffect, useRef } from 'react';
+import type { TextInput } from 'react-native';
+
 import { Button } from '@/components/common/Button';
 import { InlineError } from '@/components/common/InlineError';
 import { Sheet } from '@/components/common/Sheet';
@@ -19,6 +22,12 @@ const MAX_REASON_LENGTH = 1000;
 export function StatusSheet({ deal, form }: { deal: Deal; form: StatusChangeForm }) {
   const isOffline = useIsOffline();
   const funding = useFundingForm(deal, form.close);
+  const reasonRef = useRef<TextInput>(null);
+
+  // On a small screen the field is below the choices, and the focus scrolls it into view.
+  useEffect(() => {
+    if (form.reasonError) reasonRef.current?.focus();
+  }, [form.reasonError]);
 
   if (form.status === 'funded' && funding.offer && (funding.isRequired || funding.errorMessage)) {
     return (
@@ -66,6 +75,7 @@ export function StatusSheet({ deal, form }: { deal: Deal; form: StatusChangeForm
         onSelect={selectStatus}
       />
       <TextField
+        ref={reasonRef}
         multiline
         label={form.needsReason ? 'Reason' : 'Reason (optional)'}
         placeholder="Your team sees this in Activity"
