@@ -118,15 +118,15 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
         label="Use my password"
         onPress={() => continueWithEmail(openPasswordScreen)}
       />
+      <InlineError
+        message={googleSignIn.error ? getSignInErrorMessage(googleSignIn.error) : undefined}
+      />
       <Button
         variant="secondary"
         icon="logo-google"
         label="Continue with Google"
         isBusy={googleSignIn.isPending}
         onPress={() => continueWithGoogle(trimmedEmail)}
-      />
-      <InlineError
-        message={googleSignIn.error ? getSignInErrorMessage(googleSignIn.error) : undefined}
       />
     </AuthLayout>
   );
