@@ -24,12 +24,19 @@ def find_group_focus(query: Query, groups: list[Group]) -> Filter | None:
 
 
 async def run_aggregate(context: RequestContext, query: Query) -> Answer:
-    totals = await runner.fetch_totals(context, query)
-    groups, group_count = [Group(None, totals)], 1
     if query.group_by is None:
+        totals = await runner.fetch_totals(context, query)
+        groups, group_count = [Group(None, totals)], 1
         content = aggregate_sentences.describe_totals(query, totals)
     else:
         groups, group_count = await runner.fetch_groups(context, query)
+        is_complete = 0 < group_count == len(groups) and not query.measure_filter
+        if is_complete and all(
+            aggregate_results.is_additive(query, item) for item in query.measures
+        ):
+            totals = runner.add_groups(groups)
+        else:
+            totals = await runner.fetch_totals(context, query)
         groups = aggregate_results.arrange_groups(query, groups, context.user.get_current_date())
         content = aggregate_sentences.describe_groups(query, groups, group_count, totals)
     has_figures = any(figure.value is not None for group in groups for figure in group.figures)

@@ -201,7 +201,7 @@ THREAD_FIELDS = (
         " waiting on|for reply|response|answer, waiting on|for us|me, unanswered, unreplied,"
         " waiting to hear back|from, waiting on|for us|me to reply|respond|answer,"
         " need|needing|have to be? reply|respond|answer|replied|answered|responded,"
-        " need|have to get back, need|needing answering|replying,"
+        " who do? i|we need|have to get back, need|needing answering|replying,"
         " havent|hasnt|not|didnt|never we|i? been|yet? replied|responded|answered|reply|respond,"
         " havent|not we|i? gotten|got back, no|without reply|response|answer",
     ),

@@ -13,10 +13,12 @@ from tranche.assistant.query import Aggregation
 from tranche.funding import expressions
 from tranche.funding.models import FundedDeal, Payment, PaymentStatus, Syndication
 from tranche.funding.return_codes import RETURN_CODES
+from tranche.funding.shares import FULL_SHARE_PCT
 
 RETURN_CODE_CHOICES = {
     code: Choice(f"{code} {definition.reason}") for code, definition in RETURN_CODES.items()
 }
+Share = aliased(Syndication, name="share")
 Debit = aliased(Payment, name="debit")
 
 
@@ -40,7 +42,6 @@ FUNDING_FIELDS = (
         "funded_amount",
         label="Funded amount",
         expression=FundedDeal.funded_amount,
-        synonyms="principal",
     ),
     funding_total(
         "payback",
@@ -90,6 +91,14 @@ FUNDING_FIELDS = (
         companions=("balance", "is_renewal_ready"),
         synonyms="percent paid|collected|repaid|complete in|off|down|back?, paid in|down percent?,"
         " far along",
+    ),
+    funding_field(
+        "company_share",
+        type=FieldType.PERCENT,
+        label="Company’s share",
+        expression=FULL_SHARE_PCT
+        - select_for_deal(Share, func.coalesce(func.sum(Share.share_pct), 0)).scalar_subquery(),
+        synonyms="what? is? our|house share|piece|stake|portion",
     ),
     funding_field(
         "factor_rate", type=FieldType.FACTOR, label="Factor rate", expression=FundedDeal.factor_rate

@@ -199,7 +199,8 @@ SUBJECT_LIST = (
         time_field="paid_off_on",
         time_label="paid off",
         columns=("funded_amount", "paid_off_on", "broker"),
-        synonyms="paid off, paid in full, pif, fully paid|repaid off?, finished|done paying",
+        synonyms="paid|pay|paying off, paid in full, pif, fully paid|repaid off?,"
+        " finished|done paying",
         filters=(Filter(field="is_active", values=("false",)),),
     ),
     Subject(

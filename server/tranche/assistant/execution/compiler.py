@@ -93,7 +93,7 @@ def build_aggregate(measure: Measure, scope: Scope) -> Any:
 
 
 def build_figures(query: Query, measure: Measure, scope: Scope) -> list[ColumnElement[Any]]:
-    """Return the value, and the part and base from which a percentage or an average comes."""
+    """Return a value and its row count, or the part and base of a percentage."""
     entity = SUBJECTS[measure.subject].entity
     field = get_field(entity, measure.field) if measure.field else None
     if field and field.type == FieldType.RATE:
@@ -107,8 +107,7 @@ def build_figures(query: Query, measure: Measure, scope: Scope) -> list[ColumnEl
             func.count(field.build_expression(scope)) if field and is_average else func.count()
         )
         return [build_aggregate(measure, scope), null(), row_count]
-    part = func.coalesce(base.filter(condition), 0)
-    return [cast(part, Numeric()) * 100 / func.nullif(base, 0), part, base]
+    return [null(), func.coalesce(base.filter(condition), 0), base]
 
 
 def build_group_key(subject: Subject, group_by: str, scope: Scope) -> ColumnElement[Any]:
@@ -156,9 +155,10 @@ def compile_aggregate(
     rows = union_all(*branches, *(select_idle_brokers(query, scope) if group_by else [])).subquery()
     figures: list[ColumnElement[Any]] = []
     for index, item in enumerate(series):
-        value, part, base = (
+        stated, part, base = (
             func.max(rows.c[name]).filter(rows.c.series == index) for name in FIGURES
         )
+        value = func.coalesce(stated, part * 100 / func.nullif(base, 0))
         is_total = item.measure.aggregation in (Aggregation.COUNT, Aggregation.SUM)
         is_total &= not query.share_filters
         figures += [func.coalesce(value, 0) if is_total else value, part, func.coalesce(base, 0)]

@@ -28,6 +28,7 @@ from tranche.workspaces.models import User
 MAX_WORD_COUNT = 8
 MAX_CANDIDATE_COUNT = 60
 AFFIX_LENGTH = 3
+AFFIXES = bindparam("affixes", type_=ARRAY(Text))
 
 
 def select_candidates(
@@ -45,7 +46,7 @@ def select_candidates(
             func.bool_or(has_funding).label("has_funding"),
             func.bool_or(is_whole).label("is_whole"),
         )
-        .where(is_whole | search_text.like(any_(bindparam("affixes", type_=ARRAY(Text)))))
+        .where(is_whole | search_text.like(any_(AFFIXES)))
         .group_by(name)
         .subquery()
     )
@@ -58,7 +59,15 @@ def select_candidates(
     )
 
 
-FUNDER = select(Position.funder_name.label("name")).distinct().subquery().c.name
+# Materializing keeps the patterns from being tested against each position.
+FUNDER = (
+    select(Position.funder_name)
+    .where(func.cardinality(AFFIXES) > 0)
+    .distinct()
+    .cte()
+    .prefix_with("MATERIALIZED")
+    .c.funder_name
+)
 SELECT_COMMON_NAMES = (
     select_candidates("merchant", Deal.merchant_name, Deal.search_text, Deal.has_funding),
     select_candidates("broker", Broker.name, Broker.search_text, false()),

@@ -75,6 +75,17 @@ def read_group(row: Sequence[Any]) -> Group:
     return Group(row[0], [Figure(*row[offset : offset + len(FIGURES)]) for offset in offsets])
 
 
+def add_groups(groups: list[Group]) -> list[Figure]:
+    """Total counts and sums, which spares a second scan of the rows."""
+    return [
+        Figure(
+            sum((item.value or 0 for item in column), Decimal(0)),
+            base=sum((item.base for item in column), Decimal(0)),
+        )
+        for column in zip(*(group.figures for group in groups), strict=True)
+    ]
+
+
 async def fetch_totals(context: RequestContext, query: Query) -> list[Figure]:
     statement = compile_aggregate(query, build_scope(context, query), None, 1)
     return read_group((await context.session.execute(statement)).one()).figures

@@ -34,7 +34,7 @@ sitting seen saw seeing end ended ending wind wound hit land landed hold holding
 carries running bring brought keep keeps kept give gave given giving logged recorded listed
 charge charging charged write wrote writing written generate generated produce produced manage
 managed happen occurred exist exists belong belongs tied linked related associated involved
-included contain regarding concerning supposed set showing shown does use used
+included contain regarding concerning supposed set showing shown does use used process processed
 remains stands lying floating kicking hanging lined went secured obtained attached provided gone
 become became happens shows showed appear appears seem seems
 """
@@ -63,7 +63,10 @@ any idea,
 i got|have meeting|call, all in all, no rush, if you dont mind, across board, company wide,
 as percent, you know, can|could you share, please share, sounds good, one more, hang|hold on,
 we started|began|opened, in general, per se, if there are|is any, i asked, was asking,
-would you mind, can|could you please? run|look|dig|put, put together, dig up, figure out, work out
+would you mind, can|could you please? run|look|dig|put, put together, dig up, figure out, work out,
+on call|phone|line with, asking|asked about|if|whether|when|why, wants to know, just called,
+before|for|after meeting|call,
+need|have to get back to?
 """
 
 FILLERS = ", ".join([*f"{FUNCTION_WORDS} {REQUEST_WORDS} {VERBS} {NOUNS}".split(), FILLER_PHRASES])

@@ -46,7 +46,7 @@ CUES: dict[Term, str] = {
     " besides, apart|aside from, minus, isnt, arent, wasnt, werent, didnt, dont, doesnt, hasnt,"
     " havent, hadnt, missing, lacking, nothing, none, leave|take|leaving out, ignoring,"
     " outside of?,"
-    " yet to, anyone|everyone|everything|anything|all but, neither",
+    " yet to, not counting|including, anyone|everyone|everything|anything|all but, neither",
     Cue.BY: "by, based on, according to, in terms of",
     Cue.PER: "per, each, every, break|broken|broke it|that|them|this|those? down|out by?,"
     " breakdown|breakout by|of?, split by?, group|grouped by, distribution, mix",
@@ -153,7 +153,7 @@ GENERIC_FIELDS: dict[Term, str] = {
 }
 
 VALUES: dict[Term, str] = {
-    OPEN: "open, active, live, in progress|play|flight|process|works, ongoing, on books",
+    OPEN: "open, active, live, in progress|play|flight|process|works, ongoing, on books|board",
     UNDECIDED: "undecided, backlog,"
     " pending|awaiting|need|needing review|decision|underwriting|approval,"
     " waiting on|for review|decision|underwriting|approval, need|needing|waiting to be? reviewed,"
@@ -171,7 +171,7 @@ VALUES: dict[Term, str] = {
     build_value(return_code="R05 R07 R10 R29"): "unauthorized, not authorized, unauth",
     build_value(return_code="R07"): "revoked authorization?, authorization revoked",
     AmbiguousTerm(("in arrears", "in returns")): "in? default, defaulted, defaulting,"
-    " non performing, nonperforming, in trouble",
+    " non performing, nonperforming, in trouble, in collections status?",
     AmbiguousTerm(("fund", "move to closed")): "close",
 }
 
@@ -209,6 +209,12 @@ IDIOMS = {
     "oldest to newest|latest": "oldest first",
     "newest|latest to oldest": "newest first",
     "approved or declined|denied, declined|denied or approved": "decided",
+    "time|day spent? in review|underwriting|uw": "days in status in review",
+    "havent|not been? looked at, nobody has? looked at": "unreviewed",
+    "deals did|have we do|write|done|written, deals we did|wrote": "deals funded",
+    "how much business? did|have we do|write|done|written": "how much funded",
+    "volume did|have we do|write|done|written": "volume funded",
+    "we working on?, were working on": "open",
     "overnight": "since yesterday",
     "work on, look at next": "queue",
     "closest to payoff|paying off?, closest to being? paid off": "active highest percent paid",

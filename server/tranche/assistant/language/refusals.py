@@ -45,6 +45,7 @@ UNRECORDED_TOPICS = {
     " chargeoff, default rate, loss rate?, lawsuit, legal, litigation, coj, settlement",
     "Goals and quotas aren’t": "goal, quota, target, budget",
     "Expiry dates aren’t": "expire, expired, expiring, expiry, expiration",
+    "The split of payments into principal and fees isn’t": "principal",
     "Phone calls aren’t": "phone calls, called, voicemail",
 }
 

@@ -9,15 +9,17 @@ from tranche.assistant.language.grammar import AMOUNT, build_value
 from tranche.assistant.language.refusals import PREDICTION, RENEWAL
 from tranche.assistant.language.sentence import Sentence
 from tranche.assistant.language.terms import (
+    AggregationTerm,
     ComparatorTerm,
     Cue,
     FieldTerm,
     NumberTerm,
+    RankTerm,
     SubjectTerm,
     ValueTerm,
 )
 from tranche.assistant.planning.draft import Draft, get_tag_field
-from tranche.assistant.planning.errors import RefusalError
+from tranche.assistant.planning.errors import RefusalError, UnreadableError
 from tranche.assistant.planning.payment_words import (
     resolve_frequencies,
     resolve_nsfs,
@@ -31,7 +33,9 @@ from tranche.assistant.planning.status_words import (
     resolve_waiting,
 )
 from tranche.assistant.planning.topics import has_period, is_about
+from tranche.assistant.query import Aggregation
 
+SPEED_WORDS = ("fastest", "quickest", "slowest")
 DURATION_FIELDS = {
     "approvals": "days_to_approval",
     "decisions": "days_to_decision",
@@ -42,6 +46,12 @@ DURATION_FIELDS = {
 
 def resolve_durations(draft: Draft) -> None:
     sentence = draft.sentence
+    speeds = [tag for tag in sentence.find_all(RankTerm) if tag.text in SPEED_WORDS]
+    if speeds and all(
+        tag.term.name in ("broker", "assignee") for tag in sentence.find_all(FieldTerm)
+    ):
+        is_named = sentence.find_subjects(*DURATION_FIELDS)
+        sentence.insert_term(speeds[0], FieldTerm("duration" if is_named else "days_to_decision"))
     for tag in sentence.find_fields("duration"):
         events = sentence.find_subjects(*DURATION_FIELDS)
         fields = [field for item in sentence.tags if (field := get_tag_field(item))]
@@ -57,6 +67,13 @@ def resolve_durations(draft: Draft) -> None:
                 sentence.remove_tag(verb)
         else:
             tag.term = FieldTerm("term_days" if is_about(draft, Entity.OFFER) else "waiting_days")
+
+
+def resolve_numbers(sentence: Sentence) -> None:
+    """ "Today's numbers" asks for an overview, where "number of deals" asks for a count."""
+    for tag in sentence.find_terms(AggregationTerm(Aggregation.COUNT)):
+        if tag.text == "numbers":
+            tag.term = Cue.SUMMARY
 
 
 def resolve_comparators(sentence: Sentence) -> None:
@@ -76,6 +93,11 @@ def resolve_positions(draft: Draft) -> None:
     for tag in sentence.find_fields("is_stacked"):
         if draft.find_name("merchant") or sentence.find_fields("funder"):
             tag.term = SubjectTerm("positions")
+    merchant = draft.find_name("merchant")
+    for tag in sentence.find_subjects("fundings"):
+        is_advance = tag.tokens[0].stem in ("advance", "mca", "loan")
+        if merchant and is_advance and not merchant.has_funding:
+            tag.term = SubjectTerm("positions")
     for tag in sentence.find_fields("funder"):
         if not sentence.find_subjects("positions") and sentence.find_fields("balance"):
             sentence.insert_term(tag, SubjectTerm("positions"))
@@ -92,6 +114,9 @@ def resolve_future(draft: Draft) -> None:
             tag.term = SubjectTerm("payments")
         if not sentence.find_subjects("payments") and not sentence.find_fields("payback"):
             raise RefusalError(PREDICTION.message)
+    is_projection = any(tag.text in ("pay off", "paying off") for tag in sentence.tags)
+    if is_projection and not sentence.has_word("did", "has", "have"):
+        raise RefusalError("I have a projected payoff date only in the rundown on one deal.")
     for tag in sentence.find_fields("is_renewal_ready"):
         is_past = sentence.has_word("did", "done") or sentence.find_subjects(
             "fundings", "submissions"
@@ -128,6 +153,21 @@ def resolve_documents(draft: Draft) -> None:
                 sentence.insert_term(tag, Cue.ME)
 
 
+def resolve_rates(draft: Draft) -> None:
+    """ "Rate" alone is the factor rate, but "collection rate" is a ratio that the catalog lacks."""
+    sentence = draft.sentence
+    for tag in sentence.find_fields("factor_rate"):
+        previous = sentence.get_previous(tag)
+        is_compound = (
+            isinstance(previous.term, SubjectTerm | ValueTerm | FieldTerm) and not tag.lead
+        )
+        if tag.text == "rate" and is_compound and not (tag.starts_clause or previous.is_plural):
+            raise UnreadableError(f"{previous.text} rate")
+    if draft.find_name("merchant") and draft.find_name("syndicator"):
+        for tag in sentence.find_terms(Cue.SHARE, FieldTerm("assignee")):
+            tag.term = FieldTerm("share")
+
+
 def resolve_volume(draft: Draft) -> None:
     """On its own, "volume" is funded dollars, which not every role may read."""
     sentence = draft.sentence
@@ -145,9 +185,11 @@ def resolve_volume(draft: Draft) -> None:
 
 
 def disambiguate_terms(draft: Draft) -> None:
+    resolve_numbers(draft.sentence)
     resolve_comparators(draft.sentence)
     resolve_future(draft)
     resolve_needs(draft.sentence)
+    resolve_rates(draft)
     resolve_positions(draft)
     resolve_arrivals(draft)
     resolve_documents(draft)

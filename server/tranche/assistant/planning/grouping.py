@@ -23,7 +23,20 @@ COUNT = AggregationTerm(Aggregation.COUNT)
 AVERAGE = AggregationTerm(Aggregation.AVERAGE)
 MAX_DAILY_TREND_DAYS = 31
 MAX_WEEKLY_TREND_DAYS = 92
-WHO_FIELDS = {"submissions": "broker", "syndications": "syndicator", "positions": "funder"}
+SENDER_WORDS = (
+    "sent",
+    "send",
+    "sends",
+    "sending",
+    "submitted",
+    "submits",
+    "submitting",
+    "brought",
+    "brings",
+    "referred",
+    "subs",
+    "submissions",
+)
 
 
 def set_group(draft: Draft, name: str) -> None:
@@ -142,7 +155,7 @@ def read_who(draft: Draft) -> None:
     if not sentence.consume_terms(Cue.WHO) or draft.group_by or draft.columns:
         return
     is_passive = sentence.has_word("we", "got", "was", "were", "been")
-    name = WHO_FIELDS.get(subject.name) if subject.name == "submissions" else None
+    name = "broker" if sentence.has_word(*SENDER_WORDS) and is_deal_event(subject) else None
     name = name or (None if is_passive else ACTOR_FIELDS.get(subject.name))
     if draft.find_name("merchant"):
         has_field = bool(sentence.find_all(FieldTerm)) or subject.name != "deals"

@@ -11,6 +11,7 @@ from tranche.assistant.language.terms import (
     Cue,
     FieldTerm,
     NumberTerm,
+    NumberUnit,
     PeriodTerm,
     RankTerm,
     SubjectTerm,
@@ -82,13 +83,9 @@ def resolve_payments(draft: Draft) -> None:
             if tag.term.name == "consecutive_returns" or noun.term.name == "payments":
                 sentence.remove_tag(noun)
     for tag in sentence.find_subjects("collections", "payoffs"):
-        previous = sentence.get_previous(tag)
-        is_percent = isinstance(previous.term, NumberTerm) and previous.text.endswith(
-            ("percent", "half", "halfway")
-        )
-        if is_percent or sentence.get_next(tag).text.endswith(("percent", "half")):
+        if any(item.term.unit == NumberUnit.PERCENT for item in sentence.find_all(NumberTerm)):
             tag.term = FieldTerm("percent_paid")
-        elif sentence.get_next(tag).term != Cue.ACTION and sentence.has_cue(Cue.SHARE):
+        elif sentence.has_cue(Cue.SHARE):
             if draft.find_name("merchant"):
                 sentence.consume_terms(Cue.SHARE)
                 tag.term = FieldTerm("percent_paid")

@@ -51,6 +51,7 @@ OPTIONAL_CUES = frozenset(
         Cue.ONLY,
     }
 )
+INDIRECT_QUESTION_WORDS = ("wondering", "know", "see", "check", "curious", "confirm", "me")
 
 
 def plan_question(
@@ -109,6 +110,7 @@ def reject_unused_words(draft: Draft) -> None:
         sentence.consume_terms(Cue.COMPARE, Cue.OR)
     for tag in sentence.tags:
         is_optional = tag.term in OPTIONAL_CUES or tag.text in ("run", "work", "say", "calculate")
+        is_optional |= tag.text == "if" and tag.follows_word(*INDIRECT_QUESTION_WORDS)
         if not tag.is_used and not is_optional:
             raise UnreadableError(sentence.quote_tag(tag))
     names_data = any(not isinstance(tag.term, Cue) for tag in sentence.tags)

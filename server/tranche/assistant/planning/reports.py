@@ -126,7 +126,10 @@ def asks_whether_in_status(sentence: Sentence) -> bool:
 def is_deal_summary(draft: Draft) -> bool:
     """A merchant's name with no particular figure asks for all of them."""
     sentence = draft.sentence
-    if len(sentence.find_all(NameTerm)) != 1 or not draft.find_name("merchant"):
+    names = [tag.term.candidates[0].field for tag in sentence.find_all(NameTerm)]
+    # In "Summit is asking about Tony's Pizza", the broker is only who wants to know.
+    is_relayed = names == ["broker", "merchant"] and sentence.has_word("asking", "asked", "wants")
+    if (len(names) != 1 and not is_relayed) or not draft.find_name("merchant"):
         return False
     previous = draft.get_inherited_query()
     if previous and previous.type != QueryType.DEAL_SUMMARY and not sentence.has_cue(Cue.SUMMARY):

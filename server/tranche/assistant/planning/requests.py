@@ -55,7 +55,11 @@ def split_requests(draft: Draft) -> list[Request]:
             subject = SUBJECTS[tag.consume().name]
             request.has_plural_noun |= tag.is_plural and subject.name != "collections"
             request.has_deals_only = subject.name == "deals" and request.subject is None
+            neighbors = (draft.sentence.get_previous(tag), draft.sentence.get_next(tag))
             is_own_figure = subject.name == "submissions" and len(requests) > 2
+            is_own_figure |= subject.name == "fundings" and Cue.COMPARE in (
+                item.term for item in neighbors
+            )
             if not is_implied(draft.subject, subject) or (is_own_figure and not request.subject):
                 request.subject = subject
             request.subject = request.subject or draft.subject

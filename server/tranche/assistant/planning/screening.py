@@ -82,6 +82,11 @@ def reject_topics(draft: Draft) -> None:
         merchant = draft.find_name("merchant")
         if tag.term == STIPULATIONS and merchant:
             continue
+        is_after_name = isinstance(sentence.get_previous(tag).term, NameTerm)
+        if tag.text == "called" and is_after_name and sentence.get_next(tag).term is not None:
+            # "Lakeside called, what do they owe" only introduces the merchant.
+            sentence.remove_tag(tag)
+            continue
         suggestions = [f"Rundown on {merchant.name}"] if merchant else []
         raise RefusalError(tag.term.message, suggestions)
     if not sentence.tags:

@@ -14,6 +14,7 @@ from tranche.assistant.language.terms import (
 from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.measures import (
+    MONEY_SUBJECTS,
     build_measures,
     read_extremes,
 )
@@ -97,7 +98,8 @@ def read_figures(draft: Draft) -> None:
             is_alike = bool(earlier.fields) == bool(request.fields)
             request.aggregations = earlier.aggregations if is_alike else []
             request.is_how_much = earlier.is_how_much and is_alike
-        if len(requests) > 1 and not request.is_explicit:
+        is_money = all(item.subject and item.subject.name in MONEY_SUBJECTS for item in requests)
+        if len(requests) > 1 and not request.is_explicit and not is_money:
             request.aggregations = [Aggregation.COUNT]
     ranked_first = sorted(
         requests or ([] if draft.measures else [Request()]),

@@ -55,4 +55,7 @@ def read_share(draft: Draft) -> None:
     if not parts:
         raise UnreadableError(sentence.quote_tag(cues[0]))
     draft.share_filters = [item for _, item in parts]
+    if draft.subject.name == "offers" and parts[0][1].values in (("accepted",), ("rejected",)):
+        sentence.consume_terms(SubjectTerm("offers"))
+        draft.subject = SUBJECTS["issued_offers"]
     draft.filters = [entry for entry in draft.filters if entry not in parts]

@@ -68,7 +68,7 @@ def is_current_status(sentence: Sentence, tag: AnyTag) -> bool:
     if tag.text == "funded":
         return False
     is_adjective = tag.text == "approved" and following.term == DEALS and not following.lead
-    return is_adjective or tag.follows_word("are", "is") or sentence.has_cue(Cue.NOW)
+    return is_adjective or tag.follows_word("are", "is", "whats") or sentence.has_cue(Cue.NOW)
 
 
 def resolve_statuses(draft: Draft) -> None:

@@ -6,7 +6,7 @@ from tranche.assistant.answers import ColumnType
 from tranche.assistant.catalog.deal_fields import OPEN_STATUSES
 from tranche.assistant.catalog.registry import SUBJECTS
 from tranche.assistant.catalog.validation import DATE_UNITS
-from tranche.assistant.execution.runner import Figure, Group
+from tranche.assistant.execution.runner import Figure, Group, add_groups
 from tranche.assistant.query import MAX_ROW_COUNT, Aggregation, Filter, Measure, Query
 from tranche.assistant.wording.aggregate_results import get_key_value, is_additive
 from tranche.assistant.wording.formats import (
@@ -130,10 +130,7 @@ def describe_trend(query: Query, groups: list[Group], totals: list[Figure]) -> s
 
 def describe_pipeline(query: Query, groups: list[Group], totals: list[Figure]) -> str:
     open_groups = [group for group in groups if group.key in OPEN_STATUSES]
-    open_totals = [
-        Figure(sum((group.figures[index].value or 0 for group in open_groups), Decimal(0)))
-        for index in range(len(totals))
-    ]
+    open_totals = add_groups(open_groups) or [Figure(Decimal(0)) for _ in totals]
     figures = [
         describe_figure(query, *pair) for pair in zip(query.measures, open_totals, strict=True)
     ]
