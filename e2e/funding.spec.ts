@@ -24,6 +24,12 @@ async function openFundedDeal(page: Page, email: string) {
   await expect(getVisibleText(page, 'Balance')).toBeVisible();
 }
 
+async function openStatusSheet(page: Page, email: string) {
+  await signIn(page, email);
+  await openDeal(page, MERCHANT);
+  await page.getByRole('button', { name: /Change status/ }).tap();
+}
+
 function readStoredCache(page: Page) {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
@@ -61,15 +67,43 @@ test('losing access removes the tab and the cached funding data', async ({ page,
 
 test('choosing Funded confirms the offer and records the funding', async ({ page, workspace }) => {
   const { deal } = await createDealWithAcceptedOffer(workspace, MERCHANT);
-  await signIn(page, workspace.admin.email);
-  await openDeal(page, MERCHANT);
+  await openStatusSheet(page, workspace.admin.email);
 
-  await page.getByRole('button', { name: /Change status/ }).tap();
   await page.getByRole('radio', { name: 'Funded' }).tap();
   await tapButton(page, 'Record $50,000 funding');
 
   await expect(page.getByRole('button', { name: /\$70,000.00 left/ })).toBeVisible();
   expect((await workspace.admin.get(`/funded-deals/${deal.id}`)).fundedAt).toBe(getPastDate(0));
+});
+
+test('Funded is disabled and says why without an accepted offer', async ({ page, workspace }) => {
+  await workspace.createDeal({ merchantName: MERCHANT });
+
+  await openStatusSheet(page, workspace.admin.email);
+
+  await expect(page.getByRole('radio', { name: 'Funded' })).toBeDisabled();
+  await expect(page.getByText(/^Funded needs an accepted offer/)).toBeVisible();
+});
+
+test('Funded is disabled and says why for an underwriter', async ({ page, workspace }) => {
+  await createDealWithAcceptedOffer(workspace, MERCHANT);
+  const underwriter = await workspace.createUser('underwriter', 'Marcus Obi');
+
+  await openStatusSheet(page, underwriter.email);
+
+  await expect(page.getByRole('radio', { name: 'Funded' })).toBeDisabled();
+  await expect(page.getByText(/^Only funding staff and admins/)).toBeVisible();
+});
+
+test('the control route returns a payment and notifies the user', async ({ workspace }) => {
+  const funding = await fundDeal(workspace, MERCHANT, getPastDate(7), SHORT_TERMS);
+  await funding.updatePayment(0, { status: 'pending' });
+  const collector = await workspace.createUser('funding', 'Nina Castillo');
+
+  await collector.post('/dev/payment-returns', { email: collector.email });
+
+  const { items } = await collector.get('/notifications');
+  expect(items).toMatchObject([{ type: 'ach_return', targetId: funding.paymentIds[0] }]);
 });
 
 test('a payment result from the web updates the open ledger', async ({ page, workspace }) => {

@@ -9,13 +9,8 @@ import { useFundedDealSections } from '@/hooks/useFundedDealSections';
 import { useOpenDealScreen } from '@/hooks/useOpenDealScreen';
 import { isNotAvailableError } from '@/lib/api/errors';
 import { formatDate } from '@/lib/format/dates';
-import { formatCents } from '@/lib/format/money';
 import type { ScreenProps } from '@/lib/navigation';
-import { type FundedDeal, useGetFundedDealQuery } from '@/services/fundingApi';
-
-function describeTerms({ fundedAt, paymentAmount, frequency }: FundedDeal): string {
-  return `${formatCents(paymentAmount)} ${frequency} · Funded ${formatDate(fundedAt)}`;
-}
+import { useGetFundedDealQuery } from '@/services/fundingApi';
 
 export function FundedDealScreen({ navigation, route }: ScreenProps<'FundedDeal'>) {
   const { dealId, paymentId } = route.params;
@@ -29,7 +24,7 @@ export function FundedDealScreen({ navigation, route }: ScreenProps<'FundedDeal'
       header={
         <DetailHeader
           title={deal?.merchantName ?? 'Funded deal'}
-          subtitle={deal && describeTerms(deal)}
+          subtitle={deal && `Funded ${formatDate(deal.fundedAt)}`}
           actions={
             deal && (
               <>

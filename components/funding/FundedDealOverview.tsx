@@ -22,6 +22,15 @@ function formatFigure(amount: string): string {
   return text.length > MAX_FIGURE_LENGTH ? formatCompactMoney(amount) : text;
 }
 
+/** The regular amount is beside the balance, so only another amount is named. */
+function describeNextPayment({ nextPayment, paymentAmount }: FundedDealDetail): string {
+  if (!nextPayment) return 'None scheduled';
+  const date = formatDate(nextPayment.dueDate);
+  return nextPayment.amount === paymentAmount
+    ? date
+    : `${formatCents(nextPayment.amount)} · ${date}`;
+}
+
 export function FundedDealOverview({ deal }: { deal: FundedDealDetail }) {
   const styles = useStyles();
   const percentPaid = getWholePercentPaid(deal);
@@ -42,9 +51,14 @@ export function FundedDealOverview({ deal }: { deal: FundedDealDetail }) {
               {formatBalance(deal)}
             </AppText>
           </View>
-          <AppText variant="bodyStrong" color="onHeader" tabular>
-            {`${percentPaid}% paid`}
-          </AppText>
+          <View accessible style={styles.progress}>
+            <AppText variant="caption" color="onHeaderMuted" tabular>
+              {`${formatCents(deal.paymentAmount)} ${deal.frequency}`}
+            </AppText>
+            <AppText variant="bodyStrong" color="onHeader" tabular>
+              {`${percentPaid}% paid`}
+            </AppText>
+          </View>
         </View>
         <ProgressBar
           parts={[{ percent: percentPaid, color: 'accent' }]}
@@ -68,16 +82,11 @@ export function FundedDealOverview({ deal }: { deal: FundedDealDetail }) {
 
 function Outlook({ deal }: { deal: FundedDealDetail }) {
   const styles = useStyles();
-  const { arrears, nextPayment, projectedPayoffDate } = deal;
+  const { arrears, projectedPayoffDate } = deal;
   const hasArrears = Number(arrears) > 0;
   const facts = [
     { label: 'Arrears', value: hasArrears ? formatCents(arrears) : 'None', isAlert: hasArrears },
-    {
-      label: 'Next payment',
-      value: nextPayment
-        ? `${formatMoney(nextPayment.amount)} · ${formatDate(nextPayment.dueDate)}`
-        : 'None scheduled',
-    },
+    { label: 'Next payment', value: describeNextPayment(deal) },
     { label: 'Projected payoff', value: projectedPayoffDate && formatDate(projectedPayoffDate) },
   ];
   return (
@@ -110,6 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  progress: { alignItems: 'flex-end', gap: 2, marginLeft: 'auto' },
   outlook: {
     gap: SPACING.md,
     paddingHorizontal: PAGE_MARGIN,
