@@ -9,6 +9,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from tests.support.pages import read_all_pages
 from tests.support.workspaces import WorkspaceFixture, get_error
 from tranche.core.search import build_search_text, extract_query_terms
 from tranche.deals.models import DealStatus
@@ -20,15 +21,6 @@ WORDS = ["Mar", "Market", "Marlowe", "Ma", "A", "Bakery", "Baker's", "Tex-Mex", 
 
 def list_names(workspace, **params):
     return [deal["merchantName"] for deal in workspace.admin.list_items("/deals", **params)]
-
-
-def read_all_pages(client, **params):
-    page = client.read("/deals", **params)
-    items = page["items"]
-    while page["nextCursor"]:
-        page = client.read("/deals", **params, cursor=page["nextCursor"])
-        items += page["items"]
-    return items
 
 
 @pytest.fixture(scope="module")
@@ -185,7 +177,7 @@ def test_widest_date_range_of_an_empty_workspace_is_empty(workspace):
 def test_pages_hold_each_deal_once_when_update_times_tie(workspace):
     ids = [workspace.create_deal(createdAt="2024-01-15T12:00Z")["id"] for _ in range(5)]
 
-    deals = read_all_pages(workspace.admin, limit=2)
+    deals = read_all_pages(workspace.admin, "/deals", limit=2)
 
     assert [deal["id"] for deal in deals] == sorted(ids, reverse=True)
 
@@ -254,7 +246,7 @@ def varied_workspace(api_url, database_url, owner_connection):
                 max(created_at, FIRST_DAY + timedelta(days=generator.randrange(0, 150, 10))),
             ],
         )
-    workspace.deals = read_all_pages(workspace.admin, limit=100)
+    workspace.deals = read_all_pages(workspace.admin, "/deals", limit=100)
     assert len(workspace.deals) == 400
     return workspace
 
@@ -292,6 +284,6 @@ def test_pages_equal_a_plain_filter_over_every_deal(varied_workspace, data):
     names = data.draw(st.lists(st.sampled_from(list(values_by_filter)), min_size=1, max_size=4))
     filters = {name: data.draw(values_by_filter[name]) for name in names}
 
-    deals = read_all_pages(varied_workspace.admin, **filters)
+    deals = read_all_pages(varied_workspace.admin, "/deals", **filters)
 
     assert deals == [deal for deal in varied_workspace.deals if matches_filters(deal, filters)]

@@ -1,7 +1,7 @@
 """Keyset pagination. A cursor holds the sort values of a page's last row."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import date, datetime
 from decimal import Decimal
 from functools import cache
@@ -9,7 +9,7 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Result, Row, Select, bindparam, tuple_
+from sqlalchemy import ColumnElement, Row, Select, any_, bindparam, func, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -66,7 +66,7 @@ def decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> tuple[Any,
 def limit_to_page(
     statement: AnySelect, sort_columns: Sequence[SortColumn], *, descending: bool, has_cursor: bool
 ) -> AnySelect:
-    """Sort and limit `statement`, so that it can be reused. Bind `build_page_parameters`."""
+    """Sort and limit `statement`, so that it can be reused. `run_page` runs it."""
     if has_cursor:
         sort_key = tuple_(*sort_columns)
         last_key = tuple_(
@@ -75,6 +75,11 @@ def limit_to_page(
         statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
     ordering = [column.desc() if descending else column.asc() for column in sort_columns]
     return statement.order_by(*ordering).limit(bindparam("row_limit"))
+
+
+def match_page_ids(id_column: SortColumn, page_ids: AnySelect) -> ColumnElement[bool]:
+    """Look up the rows of `page_ids` by key. With IN, the planner may scan the list instead."""
+    return id_column == any_(func.array(page_ids.scalar_subquery()))
 
 
 def build_page_parameters(query: PageQuery, sort_columns: Sequence[SortColumn]) -> dict[str, Any]:
@@ -87,17 +92,23 @@ def build_page_parameters(query: PageQuery, sort_columns: Sequence[SortColumn]) 
     return parameters
 
 
-def build_page(
-    result: Result[*tuple[Any, ...]],
+async def run_page(
+    session: AsyncSession,
+    statement: AnySelect,
+    parameters: Mapping[str, Any],
     query: PageQuery,
     item_model: type[ItemT],
     sort_columns: Sequence[SortColumn],
 ) -> Page[ItemT]:
-    """Convert the result of a statement that ran with `build_page_parameters`."""
+    """Run a statement that uses `limit_to_page`. `parameters` binds its other parameters."""
+    parameters = {**parameters, **build_page_parameters(query, sort_columns)}
+    await session.flush()
+    # The connection returns the driver's rows, which the session would copy.
+    result = await (await session.connection()).execute(statement, parameters)
     column_names, rows = list(result.keys()), result.all()
     page_rows = rows[: query.limit]
     next_cursor = encode_cursor(page_rows[-1], sort_columns) if len(rows) > query.limit else None
-    # Pydantic validates a dict several times as fast as a Row.
+    # Pydantic validates a dict faster than a Row.
     items = [dict(zip(column_names, row, strict=True)) for row in page_rows]
     page_model = Page[item_model]  # type: ignore[valid-type]
     return page_model.model_validate({"items": items, "next_cursor": next_cursor})
@@ -116,5 +127,4 @@ async def fetch_page(
     statement = limit_to_page(
         statement, sort_columns, descending=descending, has_cursor=bool(query.cursor)
     )
-    result = await session.execute(statement, build_page_parameters(query, sort_columns))
-    return build_page(result, query, item_model, sort_columns)
+    return await run_page(session, statement, {}, query, item_model, sort_columns)

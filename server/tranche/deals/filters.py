@@ -9,6 +9,7 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     DateTime,
+    Subquery,
     Text,
     any_,
     bindparam,
@@ -18,14 +19,13 @@ from sqlalchemy import (
     text,
     true,
 )
-from sqlalchemy.orm import InstrumentedAttribute, aliased
-from sqlalchemy.sql.selectable import TableValuedAlias
+from sqlalchemy.orm import aliased
 
 from tranche.core.clock import get_start_of_day
 from tranche.core.pagination import AnySelect, limit_to_page
 from tranche.core.search import extract_query_terms
 from tranche.core.search_index import build_search_parameters, match_entries
-from tranche.deals.models import Deal, DealSearchEntry
+from tranche.deals.models import Deal, DealSearchEntry, DealStatus
 from tranche.deals.schemas import DealQuery
 
 Source = type[Deal] | type[DealSearchEntry]
@@ -36,7 +36,7 @@ CREATED_END = bindparam("created_end", type_=DateTime(timezone=True))
 
 
 def build_filter_parameters(query: DealQuery, time_zone: ZoneInfo) -> dict[str, Any]:
-    """Return a parameter for each filter that `query` uses, and no others."""
+    """Return a parameter for each filter that applies, and no others."""
     parameters: dict[str, Any] = {}
     if terms := extract_query_terms(query.search):
         parameters |= build_search_parameters(terms)
@@ -50,6 +50,8 @@ def build_filter_parameters(query: DealQuery, time_zone: ZoneInfo) -> dict[str, 
         parameters["created_start"] = get_start_of_day(query.created_from, time_zone)
     if query.created_to:
         parameters["created_end"] = get_start_of_day(query.created_to + timedelta(1), time_zone)
+        # The index of months needs a status too.
+        parameters.setdefault("statuses", list(DealStatus))
     return parameters
 
 
@@ -61,14 +63,16 @@ def select_page_ids(parameter_names: frozenset[str], *, has_cursor: bool) -> Any
         return statement.where(match_entries(DealSearchEntry, record_text))
 
     deal = aliased(Deal)
-    if parameter_names & {"broker_id", "assignee_id"} or not parameter_names:
+    if parameter_names & {"broker_id", "assignee_id"} or "statuses" not in parameter_names:
         return select_ids(deal, parameter_names, has_cursor)
-    if "statuses" in parameter_names:
-        statement = select_ids(deal, parameter_names - {"statuses"}, has_cursor)
-        statuses = func.unnest(STATUSES).table_valued("value").render_derived()
-        return merge_pages(statement, deal, deal.status, statuses)
-    statement = select_ids(deal, parameter_names, has_cursor)
-    return merge_pages(statement, deal, deal.created_month, list_months(parameter_names))
+
+    # An index is in the order of Cases only within one status and month. So this reads a page
+    # for each of them, and keeps the first page of their union.
+    page_ids = select_ids(deal, parameter_names - {"statuses"}, has_cursor)
+    partitions = select(func.unnest(STATUSES).column_valued().label("status"))
+    if "created_end" in parameter_names:
+        partitions = partitions.add_columns(list_months(parameter_names).label("created_month"))
+    return merge_pages(page_ids, deal, partitions.subquery())
 
 
 def select_ids(source: Source, parameter_names: frozenset[str], has_cursor: bool) -> AnySelect:
@@ -88,31 +92,24 @@ def select_ids(source: Source, parameter_names: frozenset[str], has_cursor: bool
     return limit_to_page(statement, sort_columns, descending=True, has_cursor=has_cursor)
 
 
-def merge_pages(
-    page_ids: AnySelect, deal: Source, column: InstrumentedAttribute[Any], values: TableValuedAlias
-) -> AnySelect:
-    """Read a page for each of the `values` of `column`, and keep the first page of their union.
-
-    An index is in the order of Cases only within one value of its filter column.
-    """
-    pages = page_ids.add_columns(deal.updated_at).where(column == values.c.value).lateral()
-    statement = select(pages.c.id).join_from(values, pages, true())
+def merge_pages(page_ids: AnySelect, deal: Source, partitions: Subquery) -> AnySelect:
+    """Each column of `partitions` has the name of a column of `deal`."""
+    in_partition = (getattr(deal, name) == value for name, value in partitions.c.items())
+    pages = page_ids.add_columns(deal.updated_at).where(*in_partition).lateral()
+    statement = select(pages.c.id).join_from(partitions, pages, true())
     sort_columns = (pages.c.updated_at, pages.c.id)
     return limit_to_page(statement, sort_columns, descending=True, has_cursor=False)
 
 
-def list_months(parameter_names: frozenset[str]) -> TableValuedAlias:
-    """List the values of `created_month` in the filter's range, from the first deal to the last."""
-    first: ColumnElement[Any] = select(func.min(aliased(Deal).created_month)).scalar_subquery()
-    last: ColumnElement[Any] = select(func.max(aliased(Deal).created_month)).scalar_subquery()
+def list_months(parameter_names: frozenset[str]) -> ColumnElement[Any]:
+    """Yield a row for each month of the filter's range between the first and last deal."""
+    month = aliased(Deal).created_month
+    first: ColumnElement[Any] = select(func.min(month)).scalar_subquery()
     if "created_start" in parameter_names:
         first = func.greatest(first, truncate_to_month(CREATED_START))
-    if "created_end" in parameter_names:
-        last = func.least(last, truncate_to_month(CREATED_END))
-    series = func.generate_series(
-        cast(first, DateTime), cast(last, DateTime), text("interval '1 month'")
-    )
-    return series.table_valued("value").render_derived()
+    last = func.least(select(func.max(month)).scalar_subquery(), truncate_to_month(CREATED_END))
+    interval = text("interval '1 month'")
+    return cast(func.generate_series(cast(first, DateTime), cast(last, DateTime), interval), Date)
 
 
 def truncate_to_month(time: ColumnElement[Any]) -> ColumnElement[Any]:

@@ -53,7 +53,15 @@ class Deal(WorkspaceRecord):
         build_filter_index("status"),
         build_filter_index("broker_id"),
         build_filter_index("assignee_id"),
-        build_filter_index("created_month"),
+        Index(
+            "ix_deals_by_month",
+            "workspace_id",
+            "created_month",
+            "status",
+            "updated_at",
+            "id",
+            "created_at",
+        ),
         Index(None, "workspace_id", "created_at"),
     )
 

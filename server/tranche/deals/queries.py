@@ -6,12 +6,12 @@ Building a statement takes longer than PostgreSQL takes to run it, so each one i
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, func, select
+from sqlalchemy import bindparam, select
 
 from tranche.brokers.models import Broker
 from tranche.core.database import RequestContext
 from tranche.core.errors import NotFoundError
-from tranche.core.pagination import AnySelect, Page, build_page, build_page_parameters
+from tranche.core.pagination import AnySelect, Page, match_page_ids, run_page
 from tranche.deals.filters import build_filter_parameters, select_page_ids
 from tranche.deals.models import Deal
 from tranche.deals.schemas import DealQuery, DealRead
@@ -49,18 +49,13 @@ async def get_deal(context: RequestContext, deal_id: UUID) -> DealRead:
 
 
 async def list_deals(context: RequestContext, query: DealQuery) -> Page[DealRead]:
-    filter_parameters = build_filter_parameters(query, context.user.time_zone)
-    statement = select_page(frozenset(filter_parameters), has_cursor=bool(query.cursor))
-    parameters = filter_parameters | build_page_parameters(query, SORT_COLUMNS)
-    # The connection returns the driver's rows, which the session would copy.
-    connection = await context.session.connection()
-    result = await connection.execute(statement, parameters)
-    return build_page(result, query, DealRead, SORT_COLUMNS)
+    parameters = build_filter_parameters(query, context.user.time_zone)
+    statement = select_page(frozenset(parameters), has_cursor=bool(query.cursor))
+    return await run_page(context.session, statement, parameters, query, DealRead, SORT_COLUMNS)
 
 
 @cache
 def select_page(parameter_names: frozenset[str], *, has_cursor: bool) -> AnySelect:
     page_ids = select_page_ids(parameter_names, has_cursor=has_cursor)
-    return SELECT_DEALS.where(Deal.id == any_(func.array(page_ids.scalar_subquery()))).order_by(
-        *(column.desc() for column in SORT_COLUMNS)
-    )
+    ordering = (column.desc() for column in SORT_COLUMNS)
+    return SELECT_DEALS.where(match_page_ids(Deal.id, page_ids)).order_by(*ordering)

@@ -8,12 +8,13 @@ from decimal import Decimal
 
 from sqlalchemy import ColumnElement, Numeric, case, cast, func, select
 
-from tranche.funding.models import FundedDeal, Payment, PaymentStatus
+from tranche.funding.models import FundedDeal, FundedDealSearchEntry, Payment, PaymentStatus
+
+Source = type[FundedDeal] | type[FundedDealSearchEntry]
 
 Today = date | ColumnElement[date]
 
 IS_ACTIVE = FundedDeal.paid_off_on.is_(None)
-IS_PAID_OFF = FundedDeal.paid_off_on.is_not(None)
 
 # Truncated, so that 100 means paid off.
 PERCENT_PAID = func.trunc(
@@ -21,12 +22,12 @@ PERCENT_PAID = func.trunc(
 )
 
 
-def match_in_returns(today: Today) -> ColumnElement[bool]:
-    return FundedDeal.in_returns_from.is_not(None) & (FundedDeal.in_returns_from <= today)
+def match_in_returns(today: Today, source: Source = FundedDeal) -> ColumnElement[bool]:
+    return source.in_returns_from.is_not(None) & (source.in_returns_from <= today)
 
 
-def match_renewal_ready(today: Today) -> ColumnElement[bool]:
-    return FundedDeal.renewal_ready_from.is_not(None) & (FundedDeal.renewal_ready_from <= today)
+def match_renewal_ready(today: Today, source: Source = FundedDeal) -> ColumnElement[bool]:
+    return source.renewal_ready_from.is_not(None) & (source.renewal_ready_from <= today)
 
 
 def build_arrears(today: Today) -> ColumnElement[Decimal]:

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     CheckConstraint,
+    FetchedValue,
     ForeignKeyConstraint,
     Index,
     Numeric,
@@ -21,7 +22,7 @@ from tranche.core.models import (
     build_enum_check,
     build_foreign_key,
 )
-from tranche.deals.models import Deal
+from tranche.core.search_index import SearchEntry, build_entry_key
 from tranche.offers.models import OfferStatus
 from tranche.underwriting.models import PaymentFrequency
 
@@ -124,6 +125,8 @@ class FundedDeal(WorkspaceRow):
     funded_at: Mapped[date]
     actor_id: Mapped[UUID]
     created_at: Mapped[datetime]
+    search_text: Mapped[str] = mapped_column(server_default=FetchedValue(), deferred=True)
+    """The deal's `full_search_text`. Triggers keep it current."""
 
     collected_amount: Mapped[Total]
     balance: Mapped[Total]
@@ -148,8 +151,28 @@ class FundedDeal(WorkspaceRow):
     month_returned_count: Mapped[int]
 
 
-# A search of funded deals reads these deals and no others.
-Index("ix_deals_has_funding", Deal.workspace_id, postgresql_where=text("has_funding"))
+class FundedDealSearchEntry(SearchEntry):
+    __tablename__ = "funded_deal_search_entries"
+    __table_args__ = (
+        build_entry_key(
+            ("funded_at", "deal_id"),
+            (
+                "paid_off_on",
+                "in_returns_from",
+                "renewal_ready_from",
+                "do_not_debit",
+                "consecutive_returns",
+            ),
+        ),
+    )
+
+    funded_at: Mapped[date]
+    deal_id: Mapped[UUID]
+    paid_off_on: Mapped[date | None]
+    in_returns_from: Mapped[date | None]
+    renewal_ready_from: Mapped[date | None]
+    do_not_debit: Mapped[bool]
+    consecutive_returns: Mapped[int]
 
 
 class Payment(WorkspaceRecord):

@@ -1,10 +1,11 @@
 """Reads funded deals and the portfolio's totals."""
 
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, any_, bindparam, func, select
+from sqlalchemy import ColumnElement, Date, bindparam, func, select, true
 from sqlalchemy.orm import InstrumentedAttribute
 
 from tranche.core.database import RequestContext
@@ -13,14 +14,15 @@ from tranche.core.pagination import (
     AnySelect,
     Page,
     SortColumn,
-    build_page,
-    build_page_parameters,
     limit_to_page,
+    match_page_ids,
+    run_page,
 )
-from tranche.core.search import extract_query_terms, match_term
+from tranche.core.search import extract_query_terms
+from tranche.core.search_index import build_search_parameters, match_entries
 from tranche.deals.models import Deal
 from tranche.funding import expressions, ledger
-from tranche.funding.models import FundedDeal
+from tranche.funding.models import FundedDeal, FundedDealSearchEntry
 from tranche.funding.return_codes import get_return_code
 from tranche.funding.schemas import (
     FundedDealDetail,
@@ -36,24 +38,7 @@ STORED_COLUMNS = [
     column for column in FundedDeal.__table__.columns if column.key in FundedDealRead.model_fields
 ]
 
-# All descending. Each order has a partial index in `models`.
-DEFAULT_SORT_COLUMNS = (FundedDeal.funded_at, FundedDeal.deal_id)
-SORT_COLUMNS_BY_FILTER: dict[FundingFilter | None, tuple[SortColumn, ...]] = {
-    FundingFilter.RETURNS: (
-        FundedDeal.do_not_debit,
-        FundedDeal.consecutive_returns,
-        FundedDeal.deal_id,
-    ),
-    FundingFilter.PAID_OFF: (FundedDeal.paid_off_on, FundedDeal.deal_id),
-}
-
 TODAY = bindparam("today", type_=Date)
-CONDITIONS_BY_FILTER = {
-    FundingFilter.ACTIVE: expressions.IS_ACTIVE,
-    FundingFilter.RETURNS: expressions.match_in_returns(TODAY),
-    FundingFilter.RENEWAL_READY: expressions.match_renewal_ready(TODAY),
-    FundingFilter.PAID_OFF: expressions.IS_PAID_OFF,
-}
 
 # The outer join keeps `funded_deals` as the driving table, so a page reads only its own rows.
 SELECT_FUNDED_DEALS: AnySelect = select(
@@ -67,28 +52,67 @@ SELECT_FUNDED_DEALS: AnySelect = select(
 ).outerjoin_from(FundedDeal, Deal)
 
 
+def match_filter(
+    source: expressions.Source, funding_filter: FundingFilter | None
+) -> ColumnElement[bool]:
+    match funding_filter:
+        case FundingFilter.ACTIVE:
+            return source.paid_off_on.is_(None)
+        case FundingFilter.RETURNS:
+            return expressions.match_in_returns(TODAY, source)
+        case FundingFilter.RENEWAL_READY:
+            return expressions.match_renewal_ready(TODAY, source)
+        case FundingFilter.PAID_OFF:
+            return source.paid_off_on.is_not(None)
+        case None:
+            return true()
+
+
+def get_sort_columns(
+    source: expressions.Source, funding_filter: FundingFilter | None
+) -> tuple[SortColumn, ...]:
+    """All descending. Each order has a partial index in `models`."""
+    match funding_filter:
+        case FundingFilter.RETURNS:
+            return source.do_not_debit, source.consecutive_returns, source.deal_id
+        case FundingFilter.PAID_OFF:
+            return source.paid_off_on, source.deal_id
+        case _:
+            return source.funded_at, source.deal_id
+
+
+@cache
+def select_page(
+    funding_filter: FundingFilter | None, *, has_search: bool, has_cursor: bool
+) -> AnySelect:
+    def select_rows(statement: AnySelect, source: expressions.Source) -> AnySelect:
+        statement = statement.where(match_filter(source, funding_filter))
+        sort_columns = get_sort_columns(source, funding_filter)
+        return limit_to_page(statement, sort_columns, descending=True, has_cursor=has_cursor)
+
+    if not has_search:
+        return select_rows(SELECT_FUNDED_DEALS, FundedDeal)
+    entry = FundedDealSearchEntry
+    record_text = select(FundedDeal.search_text).where(FundedDeal.deal_id == entry.deal_id)
+    page_ids = select_rows(select(entry.deal_id).where(match_entries(entry, record_text)), entry)
+    return SELECT_FUNDED_DEALS.where(match_page_ids(FundedDeal.deal_id, page_ids)).order_by(
+        *(column.desc() for column in get_sort_columns(FundedDeal, funding_filter))
+    )
+
+
 async def list_funded_deals(
     context: RequestContext, query: FundedDealQuery
 ) -> Page[FundedDealRead]:
-    statement = SELECT_FUNDED_DEALS
-    if query.funding_filter:
-        statement = statement.where(CONDITIONS_BY_FILTER[query.funding_filter])
-    if terms := extract_query_terms(query.search):
-        statement = statement.where(match_search(terms))
-    sort_columns = SORT_COLUMNS_BY_FILTER.get(query.funding_filter, DEFAULT_SORT_COLUMNS)
-    result = await context.session.execute(
-        limit_to_page(statement, sort_columns, descending=True, has_cursor=bool(query.cursor)),
-        {"today": context.user.get_current_date(), **build_page_parameters(query, sort_columns)},
+    terms = extract_query_terms(query.search)
+    statement = select_page(
+        query.funding_filter, has_search=bool(terms), has_cursor=bool(query.cursor)
     )
-    return build_page(result, query, FundedDealRead, sort_columns)
-
-
-def match_search(terms: list[str]) -> ColumnElement[bool]:
-    """The array makes PostgreSQL scan the funded deals' names once, and not look up each deal."""
-    deal_ids = select(Deal.id).where(
-        Deal.has_funding, *(match_term(Deal.full_search_text, term) for term in terms)
+    sort_columns = get_sort_columns(FundedDeal, query.funding_filter)
+    parameters = build_search_parameters(terms) if terms else {}
+    parameters["today"] = context.user.get_current_date()
+    return await run_page(
+        context.session, statement, parameters, query, FundedDealRead, sort_columns
     )
-    return FundedDeal.deal_id == any_(func.array(deal_ids.correlate(None).scalar_subquery()))
 
 
 async def get_funded_deal_detail(context: RequestContext, deal_id: UUID) -> FundedDealDetail:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKeyConstraint, Index, Text, UniqueConstraint
+from sqlalchemy import ARRAY, BigInteger, ForeignKeyConstraint, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tranche.core.models import (
@@ -89,6 +89,12 @@ class EmailThread(WorkspaceRecord):
         Index(None, "workspace_id", "deal_id", "unread", "last_at", "id"),
         Index(None, "workspace_id", "broker_id", "last_at", "id"),
         Index(None, "workspace_id", "last_at", "id"),
+        Index(
+            "ix_email_threads_search",
+            text("list_search_keys(workspace_id, search_text)"),
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+        ),
     )
 
     deal_id: Mapped[UUID | None]

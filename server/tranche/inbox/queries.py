@@ -1,16 +1,19 @@
 """Reads threads and messages."""
 
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, any_, exists, func, select
 
 from tranche.brokers.models import Broker
 from tranche.core.database import RequestContext
 from tranche.core.errors import NotFoundError
-from tranche.core.pagination import Page, fetch_page
-from tranche.core.search import extract_query_terms, match_term
+from tranche.core.pagination import AnySelect, Page, fetch_page, run_page
+from tranche.core.search import extract_query_terms
 from tranche.core.settings import Settings
 from tranche.deals.models import Deal
+from tranche.inbox import search
 from tranche.inbox.models import EmailAttachment, EmailMessage, EmailThread, Mailbox, MailServer
 from tranche.inbox.replies import find_answerable_message, preview_reply
 from tranche.inbox.schemas import (
@@ -25,6 +28,7 @@ from tranche.inbox.schemas import (
 from tranche.workspaces.models import User
 
 MAX_COUNT = 100
+BY_TIME = (EmailThread.last_at, EmailThread.id)
 
 SELECT_THREADS = (
     select(
@@ -42,18 +46,31 @@ SELECT_THREADS = (
 
 async def list_threads(context: RequestContext, query: ThreadQuery) -> Page[ThreadRead]:
     """Unread first, then newest first. Search results are only newest first."""
-    statement = SELECT_THREADS
-    if query.deal_id:
-        statement = statement.where(EmailThread.deal_id == query.deal_id)
-    if query.needs_reply is not None:
-        statement = statement.where(EmailThread.needs_reply == query.needs_reply)
-    terms = extract_query_terms(query.search)
-    statement = statement.where(*(match_term(EmailThread.search_text, term) for term in terms))
-    by_time = (EmailThread.last_at, EmailThread.id)
-    sort_columns = by_time if terms else (EmailThread.unread, *by_time)
+    filters = query.model_dump(include={"deal_id", "needs_reply"}, exclude_none=True)
+    if terms := extract_query_terms(query.search):
+        return await search_threads(context, query, terms, filters)
+    statement = SELECT_THREADS.where(
+        *(getattr(EmailThread, name) == value for name, value in filters.items())
+    )
+    sort_columns = (EmailThread.unread, *BY_TIME)
     return await fetch_page(
         context.session, statement, query, ThreadRead, sort_columns, descending=True
     )
+
+
+async def search_threads(
+    context: RequestContext, query: ThreadQuery, terms: list[str], filters: dict[str, Any]
+) -> Page[ThreadRead]:
+    statement = select_search_page(frozenset(filters), has_cursor=bool(query.cursor))
+    parameters = filters | search.build_parameters(terms)
+    return await run_page(context.session, statement, parameters, query, ThreadRead, BY_TIME)
+
+
+@cache
+def select_search_page(filter_names: frozenset[str], *, has_cursor: bool) -> AnySelect:
+    page_ids = search.build_page_ids(filter_names, has_cursor=has_cursor)
+    ordering = (column.desc() for column in BY_TIME)
+    return SELECT_THREADS.where(EmailThread.id == any_(page_ids)).order_by(*ordering)
 
 
 async def get_thread(context: RequestContext, settings: Settings, thread_id: UUID) -> ThreadDetail:

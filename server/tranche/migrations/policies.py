@@ -26,6 +26,10 @@ def allow_workspace_access(
         f"CREATE POLICY workspace ON {table} USING ({workspace_column} = {CURRENT_WORKSPACE_ID})"
     )
     op.execute(f"GRANT {privileges} ON {table} TO {REQUEST_ROLE}")
+    # The planner cannot see which workspace the policy names, and would plan for an average one.
+    # This makes it plan for one that fills the table. See REQUEST_SETTINGS in core/database.py.
+    if workspace_column != "id":
+        op.execute(f"ALTER TABLE {table} ALTER {workspace_column} SET (n_distinct = 1)")
 
 
 def restrict_access(table: str, condition: str, command: str = "ALL") -> None:

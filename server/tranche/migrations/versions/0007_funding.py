@@ -141,9 +141,6 @@ def create_funded_deals() -> None:
         ["workspace_id", "funded_at", "deal_id"],
         unique=False,
     )
-    op.create_index(
-        "ix_deals_has_funding", "deals", ["workspace_id"], postgresql_where=sa.text("has_funding")
-    )
 
 
 def create_payments() -> None:
