@@ -45,10 +45,13 @@ export async function startRuntime(server, storage = createMemoryStorage()) {
   cleanups.push(() => {
     runtime.sockets.stop();
     runtime.reachability.stop();
-    // Resetting a store cancels the timers of its cache.
-    getResources.mock.results.forEach(({ value }) =>
-      value.store.dispatch(api.util.resetApiState()),
-    );
+    getResources.mock.results.forEach(({ value: { persistor, store } }) => {
+      // A throttled write would otherwise land in the next test's AsyncStorage.
+      persistor.pause();
+      void persistor.flush();
+      // Resetting a store cancels the timers of its cache.
+      store.dispatch(api.util.resetApiState());
+    });
   });
   await new Promise((resolve) =>
     runtime.deviceStore.subscribe(() => {
