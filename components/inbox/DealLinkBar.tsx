@@ -105,7 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     marginHorizontal: PAGE_MARGIN,
     marginTop: 10,
-    marginBottom: 2,
+    marginBottom: 6,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.border,

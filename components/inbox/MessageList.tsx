@@ -51,5 +51,5 @@ export function MessageList({ messages, dealId, header, onRefresh }: MessageList
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10, paddingHorizontal: PAGE_MARGIN, paddingVertical: 10 },
+  content: { gap: 10, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.xs, paddingBottom: 10 },
 });

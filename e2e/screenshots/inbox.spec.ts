@@ -53,6 +53,7 @@ test('a linked thread', async ({ page, capture }) => {
   await tapButton(page, 'Back');
 
   await page.getByRole('button', { name: /^Month-to-date statement/ }).tap();
+  await expect(getVisibleText(page, 'Page 1 of 1')).toBeVisible();
   await capture('thread-attachment');
   await tapButton(page, 'Back');
 

@@ -111,3 +111,9 @@ def test_a_plain_alternative_that_is_a_stub_gives_way_to_the_html():
     content = "The merchant signed this morning and wants the wire today."
 
     assert parse_html(f"<p>{content}</p>", "View as HTML").new_text == content
+
+
+def test_html_that_is_too_deeply_nested_for_a_tree_keeps_all_its_text():
+    parsed = parse_html("<div><font>Line" * 400 + "<script>run()</script><p>Last line")
+
+    assert parsed.new_text == "Line\n" * 400 + "Last line"

@@ -2,7 +2,7 @@
 
 import re
 from copy import deepcopy
-from html import unescape
+from html.parser import HTMLParser
 
 import lxml.html
 import nh3
@@ -45,11 +45,18 @@ SANITIZER = nh3.Cleaner(
 )
 
 
-def parse_html(html: str) -> HtmlElement:
-    """Return the visible content. `html` may be several documents, one after another."""
+def parse_html(html: str) -> HtmlElement | None:
+    """Return the visible content, or None if `html` is too long or too deeply nested.
+
+    `html` may be several documents, one after another.
+    """
+    if len(html) > MAX_HTML_LENGTH:
+        return None
     content = XML_CONTROL_CHARACTERS.sub("", DOCUMENT_TAG.sub("", html))
     parser = lxml.html.HTMLParser(remove_comments=True, remove_pis=True)
     root = lxml.html.document_fromstring(f"<html><body>{content}", parser=parser)[0]
+    if parser.error_log.filter_from_fatals():
+        return None
     for element in list(root.iterdescendants()):
         style = element.get("style", "")
         if element.tag in INVISIBLE_TAGS or HIDDEN_STYLE.search(style):
@@ -97,11 +104,36 @@ def convert_tree_to_text(root: HtmlElement) -> str:
     return extract_text(root)
 
 
+class FlatTextParser(HTMLParser):
+    """Builds no tree, so its time does not depend on how deeply the tags nest."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        self.chunks: list[str] = []
+        self.is_visible = True
+
+    def handle_starttag(self, tag: str, attrs: object) -> None:
+        self.is_visible = tag not in ("script", "style", "title")
+        if tag in ("p", "div", "br", "tr", "td", "li"):
+            self.chunks.append("\n")
+
+    def handle_endtag(self, tag: str) -> None:
+        self.is_visible = True
+
+    def handle_data(self, data: str) -> None:
+        if self.is_visible:
+            self.chunks.append(data.replace("\n", " "))
+
+
 def convert_html_to_text(html: str) -> str:
-    if len(html) > MAX_HTML_LENGTH:
-        html = nh3.clean(html.replace("><", "> <"), tags=set(), clean_content_tags=INVISIBLE_TAGS)
-        return " ".join(unescape(html).split())
-    return convert_tree_to_text(parse_html(html))
+    root = parse_html(html)
+    if root is not None:
+        return convert_tree_to_text(root)
+    parser = FlatTextParser()
+    parser.feed(html)
+    parser.close()
+    lines = (" ".join(line.split()) for line in "".join(parser.chunks).split("\n"))
+    return "\n".join(filter(None, lines))
 
 
 def count_letters(text: str | None) -> int:

@@ -91,9 +91,9 @@ def split_text(text: str, is_forward: bool) -> SplitText:
 
 def build_display(html: str, text: str, is_forward: bool) -> tuple[SplitText, str | None]:
     """Return the text to display, and the sanitized HTML of its new part if that has formatting."""
-    if not 0 < len(html) <= html_body.MAX_HTML_LENGTH:
+    root = html_body.parse_html(html) if html else None
+    if root is None:
         return split_text(text, is_forward), None
-    root = html_body.parse_html(html)
     html_text = html_body.convert_tree_to_text(root)
     split = split_text(html_text, is_forward)
     is_cut = split.quoted_text is None or html_body.keep_leading_text(root, split.new_text)
