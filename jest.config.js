@@ -10,6 +10,8 @@ const TRANSPILED_PACKAGES = [
   'react-redux',
   '@sentry',
   '@native-html',
+  'stringify-entities',
+  'character-entities',
 ];
 
 const createProject = (platform) => ({
