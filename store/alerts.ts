@@ -4,8 +4,8 @@ import type { NotificationSelection } from '@/lib/api/socketEvents';
 import { getId } from '@/lib/records';
 
 import type { AccountManager } from './accountManager';
-import { selectUsableAccounts } from './accountsSlice';
 import type { AccountSockets } from './accountSockets';
+import { selectUsableAccounts } from './accountsSlice';
 import type { DeviceStore } from './deviceStore';
 import { selectNotifPrefs } from './settingsSlice';
 
