@@ -10,7 +10,7 @@ from tests.support.chats import UNREADABLE_QUESTION, Chat, get_cells
 from tests.support.model_server import run_model_server
 from tests.support.polling import wait_until
 from tests.support.servers import run_api_server
-from tests.support.workspaces import WorkspaceFixture, get_error, get_json
+from tests.support.workspaces import WorkspaceFixture, get_error
 from tranche.assistant import language_model
 
 DEAL_COUNT_QUERY = {"type": "aggregate", "subject": "deals", "measures": [{"subject": "deals"}]}
@@ -84,14 +84,14 @@ def test_confirmation_runs_the_query_that_was_shown(chat, model_server):
     assert (get_cells(answer), answer["interpretation"]) == ([["1"]], proposal["interpretation"])
 
 
-def test_confirmation_is_checked_against_the_current_role(workspace, chat, model_server):
+def test_funding_proposal_cannot_be_confirmed_after_funding_access_is_lost(workspace, chat, model_server):
     model_server.set_query(PAYMENT_COUNT_QUERY)
     proposal = chat.ask(UNREADABLE_QUESTION)
     workspace.admin.update(f"/users/{chat.client.user['id']}", role="sales")
 
     response = chat.post("Yes", confirmedAnswerId=proposal["id"])
 
-    assert get_json(response, 201)["outcome"] == "not_permitted"
+    assert get_error(response) == (422, "unknown_answer")
 
 
 def test_only_a_proposal_can_be_confirmed(chat):
