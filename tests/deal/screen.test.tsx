@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { DISCONNECT, Reply } from '@/tests/support/fakeServer';
+import { Reply } from '@/tests/support/fakeServer';
 import { buildPage } from '@/tests/support/records';
 
 import { OFFER, pressButton, renderDeal } from './support';
@@ -34,7 +34,7 @@ describe.each([
   });
 
   test('says so when the server is unreachable and nothing is saved', async () => {
-    await renderDeal(section, { routes: { [route]: DISCONNECT, 'GET /health': DISCONNECT } });
+    await renderDeal(section, { isReachable: false });
 
     expect(await screen.findByText('No connection')).toBeVisible();
   });

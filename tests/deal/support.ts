@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderSignedInApp } from '@/tests/support/app';
+import { DISCONNECT } from '@/tests/support/fakeServer';
 import { buildDeal, buildPage, buildSession } from '@/tests/support/records';
 
 const PAYMENT_LOAD = {
@@ -29,7 +30,10 @@ export const OFFER = {
 };
 
 /** Renders the app on a section of a deal that is empty, apart from what `routes` serve. */
-export async function renderDeal(section, { routes = {}, deal = {}, permissions } = {}) {
+export async function renderDeal(
+  section,
+  { routes = {}, deal = {}, permissions, isReachable = true } = {},
+) {
   const app = await renderSignedInApp(
     {
       'GET /deals': buildPage([buildDeal(deal)]),
@@ -45,7 +49,11 @@ export async function renderDeal(section, { routes = {}, deal = {}, permissions 
     },
     buildSession({ permissions }),
   );
-  fireEvent.press(await screen.findByText('Marlowe Street Bakery'));
+  const row = await screen.findByText('Marlowe Street Bakery');
+  if (!isReachable) {
+    for (const route of Object.keys(app.server.routes)) app.server.routes[route] = DISCONNECT;
+  }
+  fireEvent.press(row);
   fireEvent.press(await screen.findByRole('tab', { name: section }));
   return app;
 }
