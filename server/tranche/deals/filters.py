@@ -33,6 +33,9 @@ Source = type[Deal] | type[DealSearchEntry]
 STATUSES = bindparam("statuses", type_=ARRAY(Text))
 CREATED_START = bindparam("created_start", type_=DateTime(timezone=True))
 CREATED_END = bindparam("created_end", type_=DateTime(timezone=True))
+MATCH_SEARCH_ENTRIES = match_entries(
+    DealSearchEntry, select(Deal.full_search_text).where(Deal.id == DealSearchEntry.id)
+)
 
 
 def build_filter_parameters(query: DealQuery, time_zone: ZoneInfo) -> dict[str, Any]:
@@ -58,9 +61,8 @@ def build_filter_parameters(query: DealQuery, time_zone: ZoneInfo) -> dict[str, 
 def select_page_ids(parameter_names: frozenset[str], *, has_cursor: bool) -> AnySelect:
     """Choose the index by the filters in use, the most selective first."""
     if "search_patterns" in parameter_names:
-        record_text = select(Deal.full_search_text).where(Deal.id == DealSearchEntry.id)
         statement = select_ids(DealSearchEntry, parameter_names, has_cursor)
-        return statement.where(match_entries(DealSearchEntry, record_text))
+        return statement.where(MATCH_SEARCH_ENTRIES)
 
     deal = aliased(Deal)
     if parameter_names & {"broker_id", "assignee_id"} or "statuses" not in parameter_names:

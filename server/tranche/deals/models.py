@@ -63,6 +63,10 @@ class Deal(WorkspaceRecord):
             "created_at",
         ),
         Index(None, "workspace_id", "created_at"),
+        Index(None, "workspace_id", "approved_at"),
+        Index(None, "workspace_id", "declined_at"),
+        # A hash index has no limit on the length of a value.
+        Index(None, "search_text", postgresql_using="hash"),
     )
 
     merchant_name: Mapped[str]

@@ -4,12 +4,12 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, exists, func, select
+from sqlalchemy import ColumnElement, exists, func, select
 
 from tranche.brokers.models import Broker
 from tranche.core.database import RequestContext
 from tranche.core.errors import NotFoundError
-from tranche.core.pagination import AnySelect, Page, fetch_page, run_page
+from tranche.core.pagination import AnySelect, Page, fetch_page, match_page_ids, run_page
 from tranche.core.search import extract_query_terms
 from tranche.core.settings import Settings
 from tranche.deals.models import Deal
@@ -68,9 +68,9 @@ async def search_threads(
 
 @cache
 def select_search_page(filter_names: frozenset[str], *, has_cursor: bool) -> AnySelect:
-    page_ids = search.build_page_ids(filter_names, has_cursor=has_cursor)
+    page_ids = search.select_page_ids(filter_names, has_cursor=has_cursor)
     ordering = (column.desc() for column in BY_TIME)
-    return SELECT_THREADS.where(EmailThread.id == any_(page_ids)).order_by(*ordering)
+    return SELECT_THREADS.where(match_page_ids(EmailThread.id, page_ids)).order_by(*ordering)
 
 
 async def get_thread(context: RequestContext, settings: Settings, thread_id: UUID) -> ThreadDetail:

@@ -12,7 +12,6 @@ from typing import Any
 from sqlalchemy import (
     ARRAY,
     Boolean,
-    ColumnElement,
     DateTime,
     FromClause,
     Text,
@@ -49,8 +48,8 @@ def build_parameters(terms: Sequence[str]) -> dict[str, Any]:
     }
 
 
-def build_page_ids(filter_names: frozenset[str], *, has_cursor: bool) -> ColumnElement[Any]:
-    """Build an array. Each of `filter_names` is a column and the parameter that it must equal."""
+def select_page_ids(filter_names: frozenset[str], *, has_cursor: bool) -> AnySelect:
+    """Each of `filter_names` is a column and the parameter that it must equal."""
 
     def select_ids(source: FromClause) -> AnySelect:
         conditions = (source.c[name] == bindparam(name) for name in filter_names)
@@ -69,7 +68,8 @@ def build_page_ids(filter_names: frozenset[str], *, has_cursor: bool) -> ColumnE
         func.count() == bindparam("row_limit")
     )
     indexed_page = func.array(select_ids(INDEXED_MATCHES).scalar_subquery())
-    return func.coalesce(full_recent_page.scalar_subquery(), indexed_page)
+    # COALESCE evaluates its second argument only when the first is NULL.
+    return select(func.unnest(func.coalesce(full_recent_page.scalar_subquery(), indexed_page)))
 
 
 def limit_by_time(statement: AnySelect, source: FromClause, has_cursor: bool) -> AnySelect:

@@ -1,7 +1,12 @@
 """Loads the names that a question's words could stand for, under the caller's own policies."""
 
+from functools import cache
+from typing import Any, Literal
+
 from sqlalchemy import (
     ARRAY,
+    ColumnElement,
+    CompoundSelect,
     SQLColumnExpression,
     Text,
     any_,
@@ -10,6 +15,7 @@ from sqlalchemy import (
     func,
     literal,
     select,
+    true,
     union_all,
 )
 
@@ -19,15 +25,21 @@ from tranche.assistant.language.terms import KnownName
 from tranche.brokers.models import Broker
 from tranche.core.database import RequestContext
 from tranche.core.permissions import Permission
-from tranche.core.search import split_word_parts
-from tranche.deals.models import Deal
+from tranche.core.pagination import match_page_ids
+from tranche.core.search import build_search_text, split_word_parts
+from tranche.core.search_index import build_search_parameters
+from tranche.deals.filters import MATCH_SEARCH_ENTRIES
+from tranche.deals.models import Deal, DealSearchEntry
 from tranche.funding.models import Syndication
 from tranche.underwriting.models import Position
 from tranche.workspaces.models import User
 
+Scope = Literal["whole", "every_word", "all"]
+
 MAX_WORD_COUNT = 8
 MAX_CANDIDATE_COUNT = 60
 AFFIX_LENGTH = 3
+MAX_INDEXED_TEXT_LENGTH = 200
 AFFIXES = bindparam("affixes", type_=ARRAY(Text))
 
 
@@ -36,6 +48,7 @@ def select_candidates(
     name: SQLColumnExpression[str],
     search_text: SQLColumnExpression[str],
     has_funding: SQLColumnExpression[bool],
+    *conditions: ColumnElement[bool],
 ) -> AnySelect:
     """Select the names that the text holds whole, and then those that share most with it."""
     is_whole = func.strpos(bindparam("text", type_=Text), search_text) > 0
@@ -46,7 +59,7 @@ def select_candidates(
             func.bool_or(has_funding).label("has_funding"),
             func.bool_or(is_whole).label("is_whole"),
         )
-        .where(is_whole | search_text.like(any_(AFFIXES)))
+        .where(is_whole | search_text.like(any_(AFFIXES)), *conditions)
         .group_by(name)
         .subquery()
     )
@@ -68,17 +81,42 @@ FUNDER = (
     .prefix_with("MATERIALIZED")
     .c.funder_name
 )
-SELECT_COMMON_NAMES = (
-    select_candidates("merchant", Deal.merchant_name, Deal.search_text, Deal.has_funding),
-    select_candidates("broker", Broker.name, Broker.search_text, false()),
-    select_candidates("assignee", User.name, User.search_text, false()),
-    select_candidates("funder", FUNDER, func.concat(" ", func.lower(FUNDER)), false()),
-)
-SELECT_NAMES = union_all(*SELECT_COMMON_NAMES)
-SELECT_NAMES_AND_SYNDICATORS = union_all(
-    *SELECT_COMMON_NAMES,
-    select_candidates("syndicator", Syndication.participant_name, Syndication.search_text, false()),
-)
+
+
+IN_PHRASES = Deal.search_text == any_(bindparam("phrases", type_=ARRAY(Text)))
+SELECT_IDS_WITH_EVERY_WORD = select(DealSearchEntry.id).where(MATCH_SEARCH_ENTRIES)
+# The merchants that a lookup considers. Indexes find the first two sets.
+CONDITIONS_BY_SCOPE: dict[Scope, ColumnElement[bool]] = {
+    "whole": IN_PHRASES,
+    "every_word": IN_PHRASES | match_page_ids(Deal.id, SELECT_IDS_WITH_EVERY_WORD),
+    "all": true(),
+}
+
+
+@cache
+def select_names(scope: Scope, *, has_funding_access: bool) -> CompoundSelect[*tuple[Any, ...]]:
+    statements = [
+        select_candidates(
+            "merchant",
+            Deal.merchant_name,
+            Deal.search_text,
+            Deal.has_funding,
+            CONDITIONS_BY_SCOPE[scope],
+        ),
+        select_candidates("broker", Broker.name, Broker.search_text, false()),
+        select_candidates("assignee", User.name, User.search_text, false()),
+        select_candidates("funder", FUNDER, func.concat(" ", func.lower(FUNDER)), false()),
+    ]
+    if has_funding_access:
+        name, search_text = Syndication.participant_name, Syndication.search_text
+        statements.append(select_candidates("syndicator", name, search_text, false()))
+    return union_all(*statements)
+
+
+def list_phrases(text: str) -> list[str]:
+    """List each part of `text` that a `search_text` can equal: those that start with a space."""
+    starts = [index for index, character in enumerate(text) if character == " "]
+    return ["", *(text[start:end] for start in starts for end in range(start + 2, len(text) + 1))]
 
 
 async def find_candidate_names(context: RequestContext, text: str) -> list[KnownName]:
@@ -87,11 +125,32 @@ async def find_candidate_names(context: RequestContext, text: str) -> list[Known
     words = list_name_words(text)[:MAX_WORD_COUNT]
     affixes = [f"% {word[:AFFIX_LENGTH]}%" for word in words]
     affixes += [f"%{word[-AFFIX_LENGTH:]}%" for word in words if len(word) > AFFIX_LENGTH]
-    parameters = {
-        "text": "".join(f" {''.join(parts)}" for parts in split_word_parts(text)),
+    plain_text = "".join(f" {''.join(parts)}" for parts in split_word_parts(text))
+    parameters: dict[str, Any] = {
+        "text": plain_text,
         "affixes": affixes,
         "patterns": [*affixes, *(f"% {word}%" for word in words)],
     }
+    if len(plain_text) <= MAX_INDEXED_TEXT_LENGTH:
+        index_parameters = parameters | {"phrases": list_phrases(plain_text)}
+        if not words:
+            return await load_names(context, "whole", index_parameters)
+        index_parameters |= build_search_parameters(words)
+        names = await load_names(context, "every_word", index_parameters)
+        # When one name accounts for every word, no word is misspelled.
+        if any(has_every_word(name, words) for name in names):
+            return names
+    return await load_names(context, "all", parameters)
+
+
+def has_every_word(name: KnownName, words: list[str]) -> bool:
+    search_text = build_search_text(name.name)
+    return all(f" {word}" in search_text for word in words)
+
+
+async def load_names(
+    context: RequestContext, scope: Scope, parameters: dict[str, Any]
+) -> list[KnownName]:
     has_access = Permission.ACCESS_FUNDING in context.user.permissions
-    statement = SELECT_NAMES_AND_SYNDICATORS if has_access else SELECT_NAMES
+    statement = select_names(scope, has_funding_access=has_access)
     return [KnownName(*row) for row in await context.session.execute(statement, parameters)]

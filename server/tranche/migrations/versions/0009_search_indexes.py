@@ -22,6 +22,7 @@ down_revision = "0008"
 
 def upgrade() -> None:
     create_deal_filter_indexes()
+    create_assistant_indexes()
     create_prefix_function()
     create_deal_search()
     create_funded_deal_search()
@@ -50,6 +51,15 @@ def create_deal_filter_indexes() -> None:
         "ix_deals_by_month",
         "deals",
         ["workspace_id", "created_month", "status", "updated_at", "id", "created_at"],
+    )
+
+
+def create_assistant_indexes() -> None:
+    for column in ("approved_at", "declined_at"):
+        op.create_index(f"ix_deals_workspace_id_{column}", "deals", ["workspace_id", column])
+    op.create_index("ix_deals_search_text", "deals", ["search_text"], postgresql_using="hash")
+    op.create_index(
+        "ix_positions_workspace_id_funder_name", "positions", ["workspace_id", "funder_name"]
     )
 
 
