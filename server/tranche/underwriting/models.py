@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Numeric, UniqueConstraint
+from sqlalchemy import CheckConstraint, Index, Numeric, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tranche.core.models import (
@@ -52,6 +52,7 @@ class Position(WorkspaceRecord):
         CheckConstraint("payment > 0", name="payment"),
         CheckConstraint("est_balance >= 0", name="est_balance"),
         UniqueConstraint("workspace_id", "deal_id", "ordinal"),
+        Index(None, "workspace_id", "funder_name"),
     )
 
     deal_id: Mapped[UUID]

@@ -24,8 +24,8 @@ from tranche.assistant.language.tagger import list_name_words
 from tranche.assistant.language.terms import KnownName
 from tranche.brokers.models import Broker
 from tranche.core.database import RequestContext
-from tranche.core.permissions import Permission
 from tranche.core.pagination import match_page_ids
+from tranche.core.permissions import Permission
 from tranche.core.search import build_search_text, split_word_parts
 from tranche.core.search_index import build_search_parameters
 from tranche.deals.filters import MATCH_SEARCH_ENTRIES

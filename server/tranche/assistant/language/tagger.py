@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterable, Sequence
 from datetime import date
+from itertools import pairwise
 
 from tranche.assistant.language.fillers import SHORT_CORRECTIONS
 from tranche.assistant.language.grammar import build_value
@@ -58,7 +59,14 @@ def has_own_meaning(token: Token) -> bool:
 def list_name_words(question: str) -> list[str]:
     """Return the words that could be a part of a name, or a misspelling of one."""
     tokens = split_tokens(normalize_question(question))
-    words = [token for token in tokens if not has_own_meaning(token)]
+    # "How many" opens a great share of questions, which then need no search for a name.
+    words = [
+        token
+        for previous, token in pairwise([None, *tokens])
+        if token
+        and not has_own_meaning(token)
+        and not (previous and previous.word == "how" and token.word in ("many", "much"))
+    ]
     return list(dict.fromkeys(token.stem for token in sorted(words, key=is_unknown_word)[::-1]))
 
 
