@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { toApiError } from '@/lib/api/errors';
@@ -12,6 +13,7 @@ import {
   useCreateAiThreadMutation,
   useListAiMessagesInfiniteQuery,
 } from '@/services/assistantApi';
+import { moveUnsentText } from '@/store/draftsSlice';
 
 import { useCountdown } from './useCountdown';
 import { useQueryDisplay } from './useQueryDisplay';
@@ -58,7 +60,17 @@ export function useConversation({ aiThreadId, isNew, onStarted }: ConversationOp
       const answer = await askQuestion({ aiThreadId, question }).unwrap();
       dispatch(cacheExchange(question, answer));
       // The user may have opened another thread in the meantime.
-      if (isNew && isMounted.current) onStarted();
+      if (isNew && isMounted.current) {
+        dispatch(
+          moveUnsentText({
+            from: 'question:new',
+            to: `question:${aiThreadId}`,
+            sentText: question.content,
+            id: randomUUID(),
+          }),
+        );
+        onStarted();
+      }
     } catch (caughtError) {
       const { code, retryAfterSeconds } = toApiError(caughtError);
       if (code === 'question_limit') limitCountdown.restart(retryAfterSeconds ?? 0);

@@ -3,8 +3,6 @@ import type { ViewToken } from 'react-native';
 
 import { keepRowOrder } from '@/lib/rowOrder';
 
-const KEEP_FIRST_VISIBLE_ROW = { minIndexForVisible: 0 };
-
 /**
  * Stops live changes from moving a list. While it is touched or scrolled past its first row, its
  * rows update in place, and new or reordered rows wait. Spread `stableListProps` on the FlatList.
@@ -47,8 +45,6 @@ export function useStableRows<Row>(latestRows: Row[], getKey: (row: Row) => stri
       onTouchStart: () => setTouchedRows(rows),
       onTouchEnd,
       onTouchCancel: onTouchEnd,
-      // Makes up for a row that is removed or resized above the visible ones.
-      maintainVisibleContentPosition: isAtTop ? undefined : KEEP_FIRST_VISIBLE_ROW,
     },
   };
 }

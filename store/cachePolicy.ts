@@ -2,7 +2,11 @@
 
 import { type InfiniteData, QueryStatus } from '@reduxjs/toolkit/query';
 
-import { MAX_CACHE_BYTES, MAX_CACHED_RECORD_COUNT } from '@/constants/limits';
+import {
+  MAX_CACHE_BYTES,
+  MAX_CACHED_FILTER_COUNT,
+  MAX_CACHED_RECORD_COUNT,
+} from '@/constants/limits';
 import { isNotAvailableError } from '@/lib/api/errors';
 import type { api } from '@/services/api';
 
@@ -34,11 +38,16 @@ function selectRetainedEntries(queries: QueryEntries): [string, QueryEntry][] {
   };
   const listEntries: [string, QueryEntry][] = [];
   const recordEntries: [string, QueryEntry][] = [];
+  let filterCount = 0;
   for (const [cacheKey, entry] of candidates) {
     const queryArguments = getArguments(entry);
     const idName = RECORD_ID_NAMES.find((name) => queryArguments[name]);
     if (!idName) {
-      listEntries.push([cacheKey, entry]);
+      const isFiltered =
+        entry.endpointName === 'listDeals' && Object.values(queryArguments).some(Boolean);
+      if (isFiltered) filterCount += 1;
+      if (!isFiltered || filterCount <= MAX_CACHED_FILTER_COUNT)
+        listEntries.push([cacheKey, entry]);
       continue;
     }
     const ids = recordIds[idName];

@@ -11,15 +11,14 @@ import { EmptyInbox } from '@/components/inbox/EmptyInbox';
 import { InboxSkeleton } from '@/components/inbox/InboxSkeleton';
 import { ThreadListItem } from '@/components/inbox/ThreadListItem';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { formatBadgeCount } from '@/lib/format/text';
 import type { ScreenProps } from '@/lib/navigation';
 import { getId } from '@/lib/records';
 import { useGetInboxSummaryQuery, useListThreadsInfiniteQuery } from '@/services/inboxApi';
 
-const MAX_SHOWN_COUNT = 99;
-
 function formatNeedsReplyLabel(count = 0) {
   if (count === 0) return 'Needs reply';
-  return `Needs reply · ${count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}`;
+  return `Needs reply · ${formatBadgeCount(count)}`;
 }
 
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { HeaderButton } from '@/components/common/HeaderButton';
@@ -19,6 +20,9 @@ export function CaseFilterButton({ filters, onApply }: CaseFilterButtonProps) {
   const [isChoosingBroker, setIsChoosingBroker] = useState(false);
   const [pendingFilters, setPendingFilters] = useState(filters);
   const activeCount = countActiveFilters(filters);
+
+  // Closing the broker step only returns to the filters.
+  useFocusEffect(useCallback(() => () => setIsOpen(false), []));
 
   function openSheet() {
     setPendingFilters(filters);

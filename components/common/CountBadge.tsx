@@ -2,10 +2,9 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { formatBadgeCount } from '@/lib/format/text';
 
 import { AppText } from './AppText';
-
-const MAX_SHOWN_COUNT = 99;
 
 export function CountBadge({ count, style }: { count: number; style?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
@@ -13,7 +12,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
   return (
     <View aria-hidden style={[styles.badge, style]}>
       <AppText variant="tab" color="onHeader" allowFontScaling={false} numberOfLines={1}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </AppText>
     </View>
   );

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useAdapters } from '@/hooks/useRuntime';
 import { useColors } from '@/hooks/useTheme';
@@ -8,6 +8,9 @@ import { formatDate, formatIsoDate } from '@/lib/format/dates';
 
 import { AppText } from './AppText';
 import { ListRow } from './ListRow';
+
+/** iOS shows a calendar that reports each change, a turn of its month wheel included. */
+const IS_PICKER_INLINE = Platform.OS === 'ios';
 
 /** Dates are `YYYY-MM-DD`. */
 interface DateFieldProps {
@@ -23,12 +26,19 @@ export function DateField({ label, value, minimum, maximum, onChange }: DateFiel
   const { DatePicker } = useAdapters();
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
-  const initialDate = value ?? maximum;
+  const initialDate = value ?? maximum ?? formatIsoDate(new Date());
+
+  function togglePicker() {
+    // The calendar reports no tap on the day that it already shows as selected.
+    if (IS_PICKER_INLINE && !value) onChange(initialDate);
+    setIsOpen(!isOpen);
+  }
+
   return (
     <View>
       <ListRow
         title={label}
-        onPress={() => setIsOpen(!isOpen)}
+        onPress={togglePicker}
         trailing={
           <AppText variant="label" color="primary">
             {value ? formatDate(value) : 'Choose'}
@@ -38,13 +48,13 @@ export function DateField({ label, value, minimum, maximum, onChange }: DateFiel
       {isOpen && (
         <DatePicker
           label={label}
-          value={initialDate ? parseISO(initialDate) : new Date()}
+          value={parseISO(initialDate)}
           minimumDate={minimum ? parseISO(minimum) : undefined}
           maximumDate={maximum ? parseISO(maximum) : undefined}
           accentColor={colors.primary}
           onDismiss={() => setIsOpen(false)}
           onSelect={(date) => {
-            setIsOpen(false);
+            setIsOpen(IS_PICKER_INLINE);
             onChange(formatIsoDate(date));
           }}
         />

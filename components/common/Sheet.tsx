@@ -1,7 +1,8 @@
-import { type ReactNode, useContext, useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -25,6 +26,8 @@ interface SheetProps {
   titleAction?: ReactNode;
   /** For children that scroll by themselves, such as a PagedList. The sheet takes full height. */
   hasList?: boolean;
+  /** Scrolls to the last child, an input, when the keyboard shrinks the sheet. */
+  endsWithInput?: boolean;
   /** Stays in view under the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -44,6 +47,12 @@ export function Sheet(props: SheetProps) {
     const timer = setTimeout(() => setIsMounted(false), SLIDE.duration);
     return () => clearTimeout(timer);
   }, [props.isOpen]);
+
+  // A modal stays above every screen, also the one that a tapped alert opens.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    if (props.isOpen) return navigation?.addListener('blur', props.onClose);
+  }, [navigation, props.isOpen, props.onClose]);
 
   if (!isMounted) return null;
   return (
@@ -71,6 +80,13 @@ function SheetPanel(props: SheetProps) {
   useEffect(() => {
     offset.set(withTiming(isOpen ? 0 : height, SLIDE));
   }, [height, isOpen, offset]);
+
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const scrollRef = useRef<ScrollView>(null);
+  function revealInput() {
+    if (props.endsWithInput && isKeyboardVisible)
+      scrollRef.current?.scrollToEnd({ animated: false });
+  }
 
   const drag = Gesture.Pan()
     .activeOffsetY(8)
@@ -104,7 +120,7 @@ function SheetPanel(props: SheetProps) {
           ]}
         >
           <GestureDetector gesture={drag}>
-            <View collapsable={false}>
+            <View collapsable={false} style={styles.dragArea}>
               <View style={styles.handle} />
               {!hideTitle && (
                 <View style={styles.titleRow}>
@@ -119,7 +135,12 @@ function SheetPanel(props: SheetProps) {
           {hasList ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              ref={scrollRef}
+              onLayout={revealInput}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}
@@ -139,6 +160,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
   },
+  dragArea: { minHeight: MIN_TOUCH_SIZE },
   handle: {
     alignSelf: 'center',
     width: 36,

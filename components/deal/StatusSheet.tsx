@@ -53,6 +53,7 @@ export function StatusSheet({ deal, form }: { deal: Deal; form: StatusChangeForm
   return (
     <Sheet
       title="Change status"
+      endsWithInput
       isOpen={form.isOpen}
       onClose={form.close}
       footer={

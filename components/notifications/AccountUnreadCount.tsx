@@ -4,9 +4,9 @@ import { Provider } from 'react-redux';
 import { Pill } from '@/components/common/Pill';
 import { useRuntime } from '@/hooks/useRuntime';
 import { createBatcher } from '@/lib/batcher';
+import { formatBadgeCount } from '@/lib/format/text';
 import { useGetNotificationSummaryQuery } from '@/services/notificationsApi';
 
-const MAX_SHOWN_COUNT = 99;
 const COUNT_EVENTS = ['notification:new', 'notification:read', 'notification:cleared'] as const;
 
 /** The unread notifications of a saved account, read through that account's own store. */
@@ -33,10 +33,5 @@ function UnreadPill({ accountId }: { accountId: string }) {
 
   const count = currentData?.unreadCount;
   if (!count) return null;
-  return (
-    <Pill
-      label={`${count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count} unread`}
-      tone="orange"
-    />
-  );
+  return <Pill label={`${formatBadgeCount(count)} unread`} tone="orange" />;
 }

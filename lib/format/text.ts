@@ -19,3 +19,8 @@ export function formatDuration(seconds: number): string {
     ? formatCount(seconds, 'second')
     : formatCount(Math.ceil(seconds / 60), 'minute');
 }
+
+/** The server stops counting at 100. */
+export function formatBadgeCount(count: number): string {
+  return count > 99 ? '99+' : String(count);
+}

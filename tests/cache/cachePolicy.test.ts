@@ -59,3 +59,16 @@ test('large records give way to the lists within 1 MB', () => {
   expect(Buffer.byteLength(JSON.stringify(JSON.stringify(stored)))).toBeLessThan(1_000_000);
   expect(Object.keys(stored)).toEqual(expect.arrayContaining(['list', 'deal-29']));
 });
+
+test('only the five latest filters of Cases are stored, beside the whole list', () => {
+  const buildList = (params, startedTimeStamp) =>
+    buildEntry(params, { endpointName: 'listDeals', startedTimeStamp });
+  const filteredLists = [1, 2, 3, 4, 5, 6].map((n) => [n, buildList({ brokerId: `b-${n}` }, n)]);
+
+  const stored = selectStoredEntries({
+    ...Object.fromEntries(filteredLists),
+    all: buildList({}, 0),
+  });
+
+  expect(Object.keys(stored)).toEqual(['2', '3', '4', '5', '6', 'all']);
+});
