@@ -1,7 +1,8 @@
 """Describes the catalog to a language model. The description holds no records."""
 
 from tranche.assistant.catalog.definitions import Entity, Field, FieldType
-from tranche.assistant.catalog.registry import FIELD_LIST, SUBJECT_LIST, is_permitted
+from tranche.assistant.catalog.registry import FIELD_LIST, is_permitted
+from tranche.assistant.catalog.subjects import SUBJECT_LIST
 from tranche.core.permissions import Permission
 
 RULES = """\

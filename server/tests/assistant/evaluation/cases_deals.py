@@ -79,6 +79,26 @@ OCTOBER_SUBMISSIONS = count_by_broker(select_in(DEALS, OCTOBER))
 
 CASES = [
     *build_cases(
+        Figures(
+            compute_percent(
+                len([deal for deal in select_in(DEALS, OCTOBER) if deal.approval]),
+                len(select_in(DEALS, OCTOBER)),
+            )
+        ),
+        "what % of october's subs got approved",
+        "how many subs last month >> what percent got approved",
+    ),
+    *build_cases(
+        Figures(sum_amounts(IN_REVIEW)),
+        "deals in review >> total requested",
+        "how much money is sitting in review",
+    ),
+    *build_cases(
+        Figures(len(select_in(FUNDED, OCTOBER, "funding"))),
+        "how many deals did we do last month",
+        role="viewer",
+    ),
+    *build_cases(
         Figures(len(WEEK_APPROVALS)),
         "how many approvals this week",
         "How many deals have we approved so far this week?",

@@ -207,7 +207,10 @@ CASES = [
         Rows(BEHIND), "who's behind", "which accounts are past due", "anyone in arrears today"
     ),
     *build_cases(
-        Figures(sum(deal.arrears for deal in BEHIND)), "total arrears", "how much is past due"
+        Figures(sum(deal.arrears for deal in BEHIND)),
+        "total arrears",
+        "who's behind >> by how much",
+        "how much is past due",
     ),
     *build_cases(
         Rows([deal for deal in BEHIND if deal.arrears > 5000]), "who is more than 5k behind"

@@ -70,7 +70,8 @@ def iterate_fields(query: Query) -> Iterator[Field]:
 
 
 def list_entities(query: Query) -> set[Entity]:
-    return {item.entity for item in (*list_subjects(query), *iterate_fields(query))}
+    subject_entities = {subject.entity for subject in list_subjects(query)}
+    return subject_entities | {field.entity for field in iterate_fields(query)}
 
 
 def reads_offers(query: Query) -> bool:

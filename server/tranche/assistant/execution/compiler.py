@@ -40,6 +40,12 @@ from tranche.assistant.query import Aggregation, Measure, Period, Query
 from tranche.brokers.models import Broker
 from tranche.deals.models import Deal
 
+SQL_FUNCTIONS: dict[Aggregation, Any] = {
+    Aggregation.SUM: func.sum,
+    Aggregation.AVERAGE: func.avg,
+    Aggregation.MINIMUM: func.min,
+    Aggregation.MAXIMUM: func.max,
+}
 FIGURES = ("value", "part", "base")
 
 
@@ -88,8 +94,7 @@ def build_aggregate(measure: Measure, scope: Scope) -> Any:
         return func.count(value.distinct())
     if measure.aggregation == Aggregation.MEDIAN:
         return func.percentile_cont(0.5).within_group(value)
-    functions = {"sum": func.sum, "average": func.avg, "minimum": func.min, "maximum": func.max}
-    return functions[measure.aggregation](value)
+    return SQL_FUNCTIONS[measure.aggregation](value)
 
 
 def build_figures(query: Query, measure: Measure, scope: Scope) -> list[ColumnElement[Any]]:

@@ -164,7 +164,7 @@ def match_filters(
 
 def match_statement_months(query: Query, scope: Scope) -> list[ColumnElement[bool]]:
     """A month to date is left out of a total, unless the period has no other month."""
-    start = query.period and query.period.start
+    start = query.period.start if query.period else None
     is_current = start is not None and start >= scope.today.replace(day=1)
     is_kept = is_current or (query.type == QueryType.LIST and not query.order)
     conditions = [] if is_kept else [~BankAnalysis.is_partial]

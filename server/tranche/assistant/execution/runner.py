@@ -79,7 +79,7 @@ def add_groups(groups: list[Group]) -> list[Figure]:
     """Total counts and sums, which spares a second scan of the rows."""
     return [
         Figure(
-            sum((item.value or 0 for item in column), Decimal(0)),
+            sum((item.value or Decimal(0) for item in column), Decimal(0)),
             base=sum((item.base for item in column), Decimal(0)),
         )
         for column in zip(*(group.figures for group in groups), strict=True)

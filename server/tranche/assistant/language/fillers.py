@@ -19,7 +19,7 @@ wonder wanted want wanna need needs needed know tell give gimme lemme let lets g
 check checking confirm provide share help mind able possible sorry appreciate cheers dude man
 buddy bro guys folks team morning afternoon evening great cool nice perfect awesome anyway
 anyways basically honestly roughly approximately approx ballpark exact exactly precise actual
-overall generally currently report chart graph plot table figure figures data results result
+generally currently report chart graph plot table figure figures data results result
 record records entry entries item items breakdown look looking think remember recall trying
 different unique distinct separate individual specific particular various respective entire
 figure understand learn hear heard saw noticed guess assume believe hoping hope love wish quick
@@ -60,7 +60,7 @@ first of all,
 for monday|tuesday|wednesday|thursday|friday|morning|board|team|sales|weekly? meeting|call|standup,
 at all, or not, or so, or what, thank you, can|could you see|check|find|show|pull, do you know,
 any idea,
-i got|have meeting|call, all in all, no rush, if you dont mind, across board, company wide,
+i got|have meeting|call, all in all, no rush, if you dont mind,  
 as percent, you know, can|could you share, please share, sounds good, one more, hang|hold on,
 we started|began|opened, in general, per se, if there are|is any, i asked, was asking,
 would you mind, can|could you please? run|look|dig|put, put together, dig up, figure out, work out,

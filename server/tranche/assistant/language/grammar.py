@@ -62,7 +62,8 @@ CUES: dict[Term, str] = {
     " up|down from, ahead of, difference between?, side by side, more, fewer, less, better, worse,"
     " higher, lower, bigger, larger, smaller, growth, grow, grew, growing, increased, decreased",
     Cue.TREND: "trend, trending, trended, over time",
-    Cue.WHO: "who, anyone, anybody, someone, somebody, everyone, everybody",
+    Cue.WHO: "who, anyone, anybody, someone, somebody",
+    Cue.EVERYONE: "everyone, everybody, overall, company wide, across board",
     Cue.WHEN: "when, what date, date",
     Cue.WHY: "why, how come",
     Cue.ME: "my, mine, myself, to|by me, i, ive",

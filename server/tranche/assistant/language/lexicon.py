@@ -2,7 +2,8 @@
 
 from collections.abc import Iterator, Sequence
 
-from tranche.assistant.catalog.registry import FIELD_LIST, SUBJECT_LIST
+from tranche.assistant.catalog.registry import FIELD_LIST
+from tranche.assistant.catalog.subjects import SUBJECT_LIST
 from tranche.assistant.language import grammar
 from tranche.assistant.language.fillers import FILLERS
 from tranche.assistant.language.numbers import NUMBER_WORDS

@@ -1,7 +1,7 @@
 """A question as a sequence of meanings, each of which the planner must use."""
 
 from dataclasses import dataclass, field
-from typing import Any, Generic, TypeVar
+from typing import Any, Generic, TypeVar, cast
 
 from tranche.assistant.language.terms import Cue, FieldTerm, SubjectTerm, Term
 from tranche.assistant.language.tokens import Token
@@ -31,6 +31,9 @@ class Tag(Generic[TermT]):
     def is_participle(self) -> bool:
         return self.tokens[0].word.endswith("ed")
 
+    def replace_term(self, term: Term) -> None:
+        cast("Tag[Term]", self).term = term
+
     def follows_word(self, *words: str) -> bool:
         return any(word in words for word in self.lead)
 
@@ -53,6 +56,10 @@ class Sentence:
     def find_all(self, term_type: type[TermT]) -> list[Tag[TermT]]:
         """Return the unused tags of one type."""
         return [tag for tag in self.tags if isinstance(tag.term, term_type) and not tag.is_used]
+
+    def has_type(self, *term_types: type) -> bool:
+        """Whether an unused tag has one of `term_types`."""
+        return any(isinstance(tag.term, term_types) and not tag.is_used for tag in self.tags)
 
     def find_terms(self, *terms: Term) -> list[AnyTag]:
         return [tag for tag in self.tags if tag.term in terms and not tag.is_used]

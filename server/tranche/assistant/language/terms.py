@@ -102,6 +102,7 @@ class Cue(Enum):
     DESCENDING = auto()
     LIST = auto()
     ALL = auto()
+    EVERYONE = auto()
     HOW = auto()
     HOW_MUCH = auto()
     SHARE = auto()

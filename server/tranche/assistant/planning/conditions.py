@@ -22,8 +22,14 @@ from tranche.assistant.planning.draft import Draft, get_tag_field, get_tag_subje
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.query import MAX_ROW_COUNT, Filter, Operator
 
-DAYS_PER_UNIT = {"hour": Decimal(1) / 24, "day": 1, "week": 7, "month": 30, "year": 365}
-BANKING_DAYS_PER_UNIT = {"day": 1, "week": 5, "month": 21, "year": 252}
+DAYS_PER_UNIT: dict[str, Decimal | int] = {
+    "hour": Decimal(1) / 24,
+    "day": 1,
+    "week": 7,
+    "month": 30,
+    "year": 365,
+}
+BANKING_DAYS_PER_UNIT: dict[str, Decimal | int] = {"day": 1, "week": 5, "month": 21, "year": 252}
 OPPOSITE_OPERATORS = {
     Operator.GREATER: Operator.AT_MOST,
     Operator.AT_LEAST: Operator.LESS,
@@ -82,7 +88,7 @@ def read_limits(draft: Draft) -> None:
         is_ranked = isinstance(previous.term, RankTerm) and not tag.lead
         is_ranked |= isinstance(following.term, RankTerm) and not following.lead
         is_listed = previous.term in (Cue.LIST, Cue.ALL, None) and following.is_plural
-        is_listed &= bool(sentence.find_all(RankTerm)) or following.term == SubjectTerm("deals")
+        is_listed &= sentence.has_type(RankTerm) or following.term == SubjectTerm("deals")
         if (is_ranked or is_listed) and not isinstance(previous.term, ComparatorTerm):
             draft.limit = min(int(value), MAX_ROW_COUNT)
             if is_time_group:
@@ -121,7 +127,7 @@ def read_condition(sentence: Sentence, tag: Tag[NumberTerm]) -> Condition:
         before.consume()
         before = sentence.get_previous(before)
     if after.text == "plus":
-        after.term = ComparatorTerm(Operator.AT_LEAST, is_postfix=True)
+        after.replace_term(ComparatorTerm(Operator.AT_LEAST, is_postfix=True))
     for candidate in (after, sentence.get_next(after)):
         if isinstance(candidate.term, ComparatorTerm) and candidate.term.is_postfix:
             condition.operator = candidate.consume().operator
@@ -137,7 +143,7 @@ def read_condition(sentence: Sentence, tag: Tag[NumberTerm]) -> Condition:
     )
     if is_monthly and tag.term.unit == NumberUnit.MONEY:
         # "Over 100k a month" is a merchant's deposits, not a grouping.
-        unit.term = FieldTerm("deposits")
+        unit.replace_term(FieldTerm("deposits"))
         after = unit
         for other in sentence.find_fields("deposits"):
             if other is not unit:
@@ -189,7 +195,7 @@ def is_grouped(sentence: Sentence, tag: AnyTag) -> bool:
     heads = sentence.tags[: sentence.tags.index(tag)]
     head = next((item for item in heads if isinstance(item.term, FieldTerm | SubjectTerm)), EDGE)
     is_dimension = head.term in map(FieldTerm, ("broker", "assignee", "syndicator", "funder"))
-    has_period = bool(sentence.find_all(PeriodTerm))
+    has_period = sentence.has_type(PeriodTerm)
     return is_dimension or (has_period and tag.term == SubjectTerm("returns"))
 
 

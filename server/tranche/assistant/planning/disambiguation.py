@@ -58,22 +58,24 @@ def resolve_durations(draft: Draft) -> None:
         if any(field.label.startswith(("Days", "Term", "Negative")) for field in fields):
             sentence.remove_tag(tag)
         elif sentence.has_word("ago"):
-            tag.term = Cue.WHEN
+            tag.replace_term(Cue.WHEN)
         elif sentence.has_word("since") and sentence.find_subjects("submissions", "fundings"):
-            tag.term = FieldTerm("age")
+            tag.replace_term(FieldTerm("age"))
         elif events:
-            tag.term = FieldTerm(DURATION_FIELDS[events[-1].term.name])
+            tag.replace_term(FieldTerm(DURATION_FIELDS[events[-1].term.name]))
             for verb in sentence.find_subjects("submissions"):
                 sentence.remove_tag(verb)
         else:
-            tag.term = FieldTerm("term_days" if is_about(draft, Entity.OFFER) else "waiting_days")
+            tag.replace_term(
+                FieldTerm("term_days" if is_about(draft, Entity.OFFER) else "waiting_days")
+            )
 
 
 def resolve_numbers(sentence: Sentence) -> None:
     """ "Today's numbers" asks for an overview, where "number of deals" asks for a count."""
     for tag in sentence.find_terms(AggregationTerm(Aggregation.COUNT)):
         if tag.text == "numbers":
-            tag.term = Cue.SUMMARY
+            tag.replace_term(Cue.SUMMARY)
 
 
 def resolve_comparators(sentence: Sentence) -> None:
@@ -83,7 +85,7 @@ def resolve_comparators(sentence: Sentence) -> None:
         if tag.term.is_postfix or isinstance(following.term, NumberTerm):
             continue
         if tag.text.endswith("than"):
-            tag.term = Cue.COMPARE
+            tag.replace_term(Cue.COMPARE)
         elif tag.text in ("over", "under", "between", "exactly"):
             sentence.remove_tag(tag)
 
@@ -92,12 +94,12 @@ def resolve_positions(draft: Draft) -> None:
     sentence = draft.sentence
     for tag in sentence.find_fields("is_stacked"):
         if draft.find_name("merchant") or sentence.find_fields("funder"):
-            tag.term = SubjectTerm("positions")
+            tag.replace_term(SubjectTerm("positions"))
     merchant = draft.find_name("merchant")
     for tag in sentence.find_subjects("fundings"):
         is_advance = tag.tokens[0].stem in ("advance", "mca", "loan")
         if merchant and is_advance and not merchant.has_funding:
-            tag.term = SubjectTerm("positions")
+            tag.replace_term(SubjectTerm("positions"))
     for tag in sentence.find_fields("funder"):
         if not sentence.find_subjects("positions") and sentence.find_fields("balance"):
             sentence.insert_term(tag, SubjectTerm("positions"))
@@ -111,7 +113,7 @@ def resolve_future(draft: Draft) -> None:
     )
     if is_future or sentence.has_word("gonna") or " going to " in sentence.text.lower():
         for tag in sentence.find_subjects("collections"):
-            tag.term = SubjectTerm("payments")
+            tag.replace_term(SubjectTerm("payments"))
         if not sentence.find_subjects("payments") and not sentence.find_fields("payback"):
             raise RefusalError(PREDICTION.message)
     is_projection = any(tag.text in ("pay off", "paying off") for tag in sentence.tags)
@@ -139,16 +141,16 @@ def resolve_documents(draft: Draft) -> None:
     sentence, merchant = draft.sentence, draft.find_name("merchant")
     for tag in sentence.find_terms(build_value(document_kind="contract")):
         if not merchant and not is_about(draft, Entity.DOCUMENT):
-            tag.term = build_value(status="contracts_out")
+            tag.replace_term(build_value(status="contracts_out"))
     for tag in sentence.find_fields("term_days"):
         if tag.text == "terms" and merchant:
             for name in ("payment", "factor_rate", AMOUNT):
                 sentence.insert_term(tag, FieldTerm(name))
     for tag in sentence.find_fields("needs_reply"):
-        is_mail = is_about(draft, Entity.THREAD) or sentence.find_fields("broker")
-        is_mail = is_mail or sentence.has_cue(Cue.WHO) or draft.find_name("broker")
+        is_mail = is_about(draft, Entity.THREAD) or sentence.has_cue(Cue.WHO)
+        is_mail |= bool(sentence.find_fields("broker") or draft.find_name("broker"))
         if tag.text.endswith((" me", " us")) and not is_mail:
-            tag.term = grammar.UNDECIDED
+            tag.replace_term(grammar.UNDECIDED)
             if tag.text.endswith("me"):
                 sentence.insert_term(tag, Cue.ME)
 
@@ -165,7 +167,7 @@ def resolve_rates(draft: Draft) -> None:
             raise UnreadableError(f"{previous.text} rate")
     if draft.find_name("merchant") and draft.find_name("syndicator"):
         for tag in sentence.find_terms(Cue.SHARE, FieldTerm("assignee")):
-            tag.term = FieldTerm("share")
+            tag.replace_term(FieldTerm("share"))
 
 
 def resolve_volume(draft: Draft) -> None:
@@ -173,7 +175,7 @@ def resolve_volume(draft: Draft) -> None:
     sentence = draft.sentence
     if (
         sentence.find_all(SubjectTerm)
-        or sentence.find_all(ValueTerm)
+        or sentence.has_type(ValueTerm)
         or draft.get_inherited_query()
     ):
         return

@@ -4,8 +4,9 @@ from dataclasses import dataclass, field
 from datetime import date
 from enum import Enum, auto
 
-from tranche.assistant.catalog.definitions import Entity, Field, Subject
-from tranche.assistant.catalog.registry import HOME_FIELDS, SUBJECTS, get_amount_field
+from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Entity, Field, Subject
+from tranche.assistant.catalog.registry import HOME_FIELDS, SUBJECTS, find_field, get_amount_field
+from tranche.assistant.execution.layout import list_column_fields
 from tranche.assistant.language.grammar import AMOUNT
 from tranche.assistant.language.sentence import AnyTag, Sentence
 from tranche.assistant.language.terms import FieldTerm, KnownName, NameTerm, SubjectTerm
@@ -91,6 +92,20 @@ class Draft:
             if isinstance(tag.term, NameTerm) and tag.term.candidates[0].field == field_name:
                 return tag.term.candidates[0]
         return None
+
+    def find_previous_figure(self) -> Field | None:
+        """Return the figure that led the previous answer, which "total?" and "top 5" continue."""
+        if (previous := self.get_inherited_query()) is None:
+            return None
+        names = [measure.field for measure in previous.measures if measure.field]
+        if not previous.measures:
+            names = [item.name for item in list_column_fields(previous)[:1]]
+        fields = (find_field(self.subject.entity, name) for name in names)
+        is_same_subject = previous.subject == self.subject.name
+        return next(
+            (item for item in fields if is_same_subject and item and item.type in NUMERIC_TYPES),
+            None,
+        )
 
     def get_inherited_query(self) -> Query | None:
         return self.previous if self.link in (Link.SUBSET, Link.VARIATION) else None

@@ -2,7 +2,8 @@
 
 from collections.abc import Sequence
 
-from tranche.assistant.catalog.definitions import FieldType
+from tranche.assistant.catalog.definitions import Entity, FieldType
+from tranche.assistant.catalog.registry import SUBJECTS
 from tranche.assistant.catalog.validation import DATE_UNITS
 from tranche.assistant.language.sentence import Sentence, Tag
 from tranche.assistant.language.terms import (
@@ -22,6 +23,7 @@ from tranche.assistant.planning.errors import AmbiguityError
 from tranche.assistant.query import Filter, Operator, Query, QueryType
 
 FOCUS_FIELDS = ("merchant", "broker", "syndicator", "assignee")
+PLURAL_PRONOUNS = ("those", "these", "them", "ones", "one", "their")
 BOOK_WORDS = ("we", "our", "us", "book", "overall", "all", "everyone", "company")
 
 
@@ -38,7 +40,7 @@ def find_focus(previous: Query) -> Filter | None:
 
 def has_own_topic(sentence: Sentence) -> bool:
     """Whether the question names something to list or measure, and not only to narrow by."""
-    if sentence.has_cue(Cue.PIPELINE, Cue.WHO) or sentence.has_word("queue", "plate", "desk"):
+    if sentence.has_cue(Cue.PIPELINE) or sentence.has_word("queue", "plate", "desk"):
         return True
     for tag in sentence.tags:
         previous = sentence.get_previous(tag)
@@ -48,17 +50,18 @@ def has_own_topic(sentence: Sentence) -> bool:
         if isinstance(tag.term, FieldTerm) and not is_after_marker:
             is_general = tag.term.name in (*DATE_UNITS, "amount")
             is_qualifier = tag.follows_word("with") and tag is sentence.tags[0]
-            is_qualifier |= bool(sentence.find_all(NumberTerm)) and not sentence.has_word("which")
+            is_qualifier |= sentence.has_type(NumberTerm) and not sentence.has_word("which")
             is_label = isinstance(sentence.get_next(tag).term, NameTerm)
             if not (is_general or is_qualifier or is_label):
                 return True
     is_question = sentence.has_word("what", "whats", "anything", "many", "much")
-    return is_question and bool(sentence.find_all(ValueTerm))
+    is_question |= sentence.has_cue(Cue.WHO)
+    return is_question and sentence.has_type(ValueTerm)
 
 
 def omits_noun(sentence: Sentence) -> bool:
     """ "How many are stacked?" and "which were declined?" leave out the previous rows."""
-    if len(sentence.tags) < 2 or sentence.has_word("we", "i") or sentence.find_all(PeriodTerm):
+    if len(sentence.tags) < 2 or sentence.has_word("we", "i") or sentence.has_type(PeriodTerm):
         return False
     opening, predicate = sentence.tags[:2]
     is_opening = opening.text in ("how many", "which", "what percent", "percent")
@@ -68,11 +71,25 @@ def omits_noun(sentence: Sentence) -> bool:
     return is_opening and (has_verb or (predicate.is_participle and len(sentence.tags) == 2))
 
 
+def asks_about_same_deals(sentence: Sentence, previous: Query) -> bool:
+    """After a question about some deals, "total requested" and "any stacked?" stay with them."""
+    if SUBJECTS[previous.subject].entity != Entity.DEAL or sentence.has_word(*BOOK_WORDS):
+        return False
+    if sentence.has_type(SubjectTerm, PeriodTerm, NameTerm, ValueTerm):
+        return False
+    fields = [(tag, field) for tag in sentence.tags if (field := get_tag_field(tag))]
+    return bool(fields) and all(
+        field.name in ("amount_requested", "reason")
+        or (tag.follows_word("any") and field.entity == Entity.DEAL)
+        for tag, field in fields
+    )
+
+
 def is_about_same_merchant(sentence: Sentence) -> bool:
     """After an answer about one merchant, "any NSFs?" is about that merchant too."""
     is_broad = sentence.has_word(*BOOK_WORDS) or sentence.has_cue(Cue.PIPELINE, Cue.ME, Cue.TREND)
-    is_broad |= bool(sentence.find_all(NameTerm) or sentence.find_all(NumberTerm))
-    is_broad |= bool(sentence.find_all(PeriodTerm) or sentence.find_all(ValueTerm))
+    is_broad |= sentence.has_type(NameTerm, NumberTerm)
+    is_broad |= sentence.has_type(PeriodTerm, ValueTerm)
     is_broad |= any(tag.is_plural for tag in sentence.find_subjects("deals", "submissions"))
     is_broad |= any(tag.is_plural for tag in sentence.find_subjects("approvals", "declines"))
     is_broad |= any(tag.is_plural for tag in sentence.find_fields("broker", "assignee"))
@@ -92,7 +109,7 @@ def drop_inner_references(sentence: Sentence) -> None:
     """In "Tony's Pizza, what do they owe", the pronoun refers to the question's own words."""
     for tag in sentence.find_terms(Cue.SET_REFERENCE, Cue.FOCUS_REFERENCE):
         earlier = sentence.tags[: sentence.tags.index(tag)]
-        has_name = tag.term == Cue.FOCUS_REFERENCE and bool(sentence.find_all(NameTerm))
+        has_name = tag.term == Cue.FOCUS_REFERENCE and sentence.has_type(NameTerm)
         has_noun = any(
             isinstance(item.term, NameTerm)
             or (isinstance(item.term, SubjectTerm) and item.is_plural)
@@ -103,16 +120,9 @@ def drop_inner_references(sentence: Sentence) -> None:
         )
         is_owner = tag.text == "their" and any(isinstance(item.term, FieldTerm) for item in earlier)
         is_empty = tag.text == "it" and sentence.has_word("take", "takes", "took")
-        if (
-            has_name
-            or is_owner
-            or is_empty
-            or (
-                has_noun
-                and tag.text in ("those", "these", "them", "ones", "one", "their")
-                and not tag.follows_word("of", "for", "on", "from", "in", "are", "were")
-            )
-        ):
+        is_partitive = tag.follows_word("of", "for", "on", "from", "in", "are", "were")
+        is_repetition = has_noun and tag.text in PLURAL_PRONOUNS and not is_partitive
+        if has_name or is_owner or is_empty or is_repetition:
             sentence.remove_tag(tag)
 
 
@@ -133,6 +143,8 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
         return Link.SUBSET
     if omits_noun(sentence) and not is_merchant and previous.type != QueryType.OFFER_WHAT_IF:
         return Link.SUBSET
+    if not is_merchant and asks_about_same_deals(sentence, previous):
+        return Link.SUBSET
     has_topic = has_own_topic(sentence)
     is_continued = sentence.has_cue(Cue.CONTINUATION) or first.term in (Cue.AND, Cue.COMPARE)
     is_continued &= not (first.term == Cue.COMPARE and has_topic)
@@ -141,7 +153,7 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
     if (
         first.term == Cue.ONLY
         and sentence.get_next(first).term != Cue.LIST
-        and not sentence.find_all(AggregationTerm)
+        and not sentence.has_type(AggregationTerm)
     ):
         return Link.SUBSET
     if sentence.tags[-1].term == Cue.ONLY and len(sentence.tags) <= 3:
@@ -156,7 +168,14 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
         or tag.term in (Cue.LIST, Cue.COMPARE, Cue.AND)
         for tag in sentence.tags
     )
-    if is_bare_name or "merchant" in names:
+    is_bare_status = (
+        isinstance(first.term, ValueTerm)
+        and not first.lead
+        and first.term.alternatives[0].field == "status"
+    )
+    if is_bare_status and previous.subject not in ("deals", "submissions"):
+        return Link.NONE
+    if (is_bare_name and names != ["assignee"]) or "merchant" in names:
         return Link.NONE
     return Link.VARIATION
 

@@ -72,13 +72,13 @@ def read_dimension(draft: Draft, tag: AnyTag) -> None:
     if name in DATE_UNITS:
         if tag.text == "day" and sentence.has_word("what") and draft.find_name("merchant"):
             tag.term, tag.is_used = Cue.WHEN, False
-        elif tag.is_plural and not is_marked and not sentence.find_all(RankTerm):
+        elif tag.is_plural and not is_marked and not sentence.has_type(RankTerm):
             raise UnreadableError(sentence.quote_tag(tag))
         else:
             set_group(draft, name)
     elif previous.term == COUNT and not draft.measure_filter and previous.text != "count":
         previous.consume()
-        is_roster = not (draft.filters or draft.period or sentence.find_all(SubjectTerm))
+        is_roster = not (draft.filters or draft.period or sentence.has_type(SubjectTerm))
         if is_roster and name == "assignee":
             raise UnreadableError(sentence.quote_tag(tag))
         if is_roster and name == "broker" and draft.subject.name == "deals":
@@ -103,7 +103,7 @@ def read_dimension(draft: Draft, tag: AnyTag) -> None:
         or (
             draft.subject.entity == Entity.THREAD
             and not has_aggregation(sentence)
-            and not sentence.find_all(RankTerm)
+            and not sentence.has_type(RankTerm)
         )
     ):
         draft.columns.append(name)
@@ -128,9 +128,9 @@ def read_per_deal(draft: Draft) -> None:
         draft.counts_deals = False
         if not sentence.find_terms(AVERAGE) or tag.text == "merchant":
             set_group(draft, "merchant")
-        elif draft.subject.count_field and not sentence.find_all(FieldTerm):
+        elif draft.subject.count_field and not sentence.has_type(FieldTerm):
             for noun in sentence.find_subjects(draft.subject.name):
-                noun.term = FieldTerm(draft.subject.count_field)
+                noun.replace_term(FieldTerm(draft.subject.count_field))
             sentence.consume_terms(COUNT)
             draft.subject = SUBJECTS["fundings" if draft.subject.name == "returns" else "deals"]
     for tag in sentence.find_subjects("positions"):
@@ -158,7 +158,7 @@ def read_who(draft: Draft) -> None:
     name = "broker" if sentence.has_word(*SENDER_WORDS) and is_deal_event(subject) else None
     name = name or (None if is_passive else ACTOR_FIELDS.get(subject.name))
     if draft.find_name("merchant"):
-        has_field = bool(sentence.find_all(FieldTerm)) or subject.name != "deals"
+        has_field = sentence.has_type(FieldTerm) or subject.name != "deals"
         draft.columns += [name] if name else [] if has_field else ["assignee", "broker"]
     elif name and ranks_single_rows(draft):
         draft.columns.append(name)
@@ -194,7 +194,7 @@ def read_why_and_when(draft: Draft) -> None:
         else:
             set_group(draft, name)
     for tag in sentence.find_terms(Cue.WHEN):
-        has_rows = merchant or draft.previous or sentence.find_all(SubjectTerm) or draft.filters
+        has_rows = merchant or draft.previous or sentence.has_type(SubjectTerm) or draft.filters
         if draft.subject.time_field and has_rows and not draft.group_by:
             tag.consume()
             if sentence.get_previous(tag).term == Cue.BY and not sentence.has_cue(Cue.SORT):
@@ -223,10 +223,10 @@ def read_compared_values(draft: Draft) -> None:
         field = find_field(draft.subject.entity, item.field)
         if field is None or len(item.values) < 2 or item.operator != Operator.IN:
             continue
-        is_figure = has_aggregation(sentence) or bool(sentence.find_all(FieldTerm))
+        is_figure = has_aggregation(sentence) or sentence.has_type(FieldTerm)
         is_named = field.type == FieldType.NAME and field.name != "merchant"
         is_split = is_compared or (is_named and is_figure) or len(sentence.find_terms(COUNT)) > 1
-        is_lookup = field.name == "merchant" and bool(sentence.find_all(FieldTerm))
+        is_lookup = field.name == "merchant" and sentence.has_type(FieldTerm)
         if is_split and not is_lookup and not draft.group_by:
             set_group(draft, item.field)
         if draft.group_by == item.field or field.name == "merchant":

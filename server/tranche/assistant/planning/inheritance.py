@@ -32,6 +32,8 @@ def is_replaced(old: Filter, new: Filter) -> bool:
 def list_inherited_filters(draft: Draft, previous: Query) -> list[Filter]:
     old_subject, subject = SUBJECTS[previous.subject], draft.subject
     filters = list(previous.filters)
+    if draft.sentence.has_cue(Cue.EVERYONE):
+        filters = [item for item in filters if HOME_FIELDS[item.field].type != FieldType.NAME]
     # "Only the accepted ones" repeats the search; "their total" is about the rows that it showed.
     is_about_shown = draft.link == Link.SUBSET and not draft.sentence.has_cue(Cue.ALL, Cue.ONLY)
     if is_about_shown and previous.focus and not previous.group_by:
@@ -103,7 +105,7 @@ def inherit_shape(draft: Draft) -> None:
         if not draft.measures:
             moved = (move_measure(draft, measure, previous) for measure in previous.measures)
             draft.measures = list(dict.fromkeys(moved))
-            draft.share_filters = list(previous.share_filters)
+            draft.share_filters = draft.share_filters or list(previous.share_filters)
             is_picked = any(
                 item.field == previous.group_by
                 and item.operator == Operator.IN

@@ -63,17 +63,19 @@ def build_measures(draft: Draft, request: Request) -> list[Measure]:
         aggregations.remove(Aggregation.AVERAGE)
     is_count = Aggregation.COUNT in aggregations
     others = [item for item in aggregations if item != Aggregation.COUNT]
-    aggregation = next((item for item in others if item != Aggregation.SUM), None)
-    aggregation = aggregation or (Aggregation.SUM if others else None)
+    # In "average total", the total belongs to the field's name.
+    aggregation: Aggregation | None = min(
+        others, key=lambda item: item == Aggregation.SUM, default=None
+    )
     names = list_field_names(draft, request)
     if not names and draft.measure_filter and draft.measure_filter.field != MEASURE:
         names = [draft.measure_filter.field]
-    previous = draft.get_inherited_query()
-    if not names and not is_count and not request.subject and previous and aggregation:
-        names = [
-            item.field for item in previous.measures[:1] if item.field and item.field != "deal"
-        ]
-        names = names or list(previous.columns[:1])
+    is_bare = not (names or is_count or request.subject) and bool(
+        aggregation or request.is_how_much
+    )
+    if is_bare and (figure := draft.find_previous_figure()):
+        is_money = figure.type == FieldType.MONEY
+        names = [figure.name] if is_money or aggregation not in (None, Aggregation.SUM) else []
     if names:
         measures = [build_field_measure(draft, subject, name, aggregation) for name in names]
         field_type = get_field(subject.entity, names[0]).type

@@ -55,13 +55,13 @@ def resolve_frequencies(draft: Draft) -> None:
             SUBJECTS["offers"],
             SUBJECTS["positions"],
         ):
-            tag.term = frequency
+            tag.replace_term(frequency)
             if not has_terms and not is_about(draft, Entity.FUNDING):
                 sentence.insert_term(tag, SubjectTerm("fundings"))
         elif is_about(draft, Entity.POSITION) or (merchant and not has_terms and not is_funded):
-            tag.term = FieldTerm("daily_payment")
+            tag.replace_term(FieldTerm("daily_payment"))
         else:
-            tag.term = FieldTerm("payment")
+            tag.replace_term(FieldTerm("payment"))
             if not merchant:
                 sentence.insert_term(tag, frequency)
             if not has_terms and not is_about(draft, Entity.FUNDING):
@@ -74,26 +74,26 @@ def resolve_payments(draft: Draft) -> None:
     sentence = draft.sentence
     for tag in sentence.find_fields("is_in_returns"):
         if has_period(sentence):
-            tag.term = SubjectTerm("returns")
+            tag.replace_term(SubjectTerm("returns"))
     for tag in sentence.find_fields("balance"):
         if tag.text in ("left", "remaining") and sentence.find_subjects("payments"):
-            tag.term = FieldTerm("payments_left")
+            tag.replace_term(FieldTerm("payments_left"))
     for tag in sentence.find_fields("consecutive_returns", "payments_left", "arrears"):
         for noun in sentence.find_subjects(*PAYMENT_SUBJECTS):
             if tag.term.name == "consecutive_returns" or noun.term.name == "payments":
                 sentence.remove_tag(noun)
     for tag in sentence.find_subjects("collections", "payoffs"):
         if any(item.term.unit == NumberUnit.PERCENT for item in sentence.find_all(NumberTerm)):
-            tag.term = FieldTerm("percent_paid")
+            tag.replace_term(FieldTerm("percent_paid"))
         elif sentence.has_cue(Cue.SHARE):
             if draft.find_name("merchant"):
                 sentence.consume_terms(Cue.SHARE)
-                tag.term = FieldTerm("percent_paid")
+                tag.replace_term(FieldTerm("percent_paid"))
         elif tag.term.name == "payoffs" and sentence.has_cue(Cue.HOW_MUCH):
             if draft.find_name("merchant"):
-                tag.term = SubjectTerm("collections")
+                tag.replace_term(SubjectTerm("collections"))
         elif is_about(draft, Entity.POSITION):
-            tag.term = FieldTerm("daily_payment")
+            tag.replace_term(FieldTerm("daily_payment"))
     is_received = sentence.has_word("made", "make") or sentence.find_subjects("submissions")
     for tag in sentence.find_subjects("payments"):
         previous = sentence.get_previous(tag)
@@ -102,22 +102,22 @@ def resolve_payments(draft: Draft) -> None:
         is_regular &= not isinstance(previous.term, RankTerm | ValueTerm)
         is_regular &= not sentence.find_fields("status") and not sentence.has_cue(Cue.WHEN)
         if is_about(draft, Entity.OFFER, Entity.POSITION) and not has_period(sentence):
-            tag.term = FieldTerm("payment")
+            tag.replace_term(FieldTerm("payment"))
         elif is_received or previous.text in ("last", "latest", "recent", "most recent"):
             if not sentence.find_subjects("returns"):
-                tag.term = SubjectTerm("collections")
+                tag.replace_term(SubjectTerm("collections"))
             for verb in sentence.find_subjects("submissions"):
                 sentence.remove_tag(verb)
         elif is_regular and (draft.find_name("merchant") or is_about(draft, Entity.FUNDING)):
-            tag.term = FieldTerm("payment")
+            tag.replace_term(FieldTerm("payment"))
         elif previous.text == "next":
             sentence.insert_term(tag, grammar.UPCOMING)
     if sentence.find_terms(grammar.UPCOMING, grammar.SCHEDULED):
         for tag in sentence.find_subjects("collections", "submissions"):
-            tag.term = SubjectTerm("payments")
+            tag.replace_term(SubjectTerm("payments"))
     if sentence.has_word("money", "cash") and not sentence.find_terms(DEALS):
         for tag in sentence.find_subjects("submissions"):
-            tag.term = SubjectTerm("collections")
+            tag.replace_term(SubjectTerm("collections"))
 
 
 def resolve_nsfs(draft: Draft) -> None:
@@ -126,10 +126,10 @@ def resolve_nsfs(draft: Draft) -> None:
     periods = sentence.find_all(PeriodTerm)
     has_both_meanings = draft.asker.can_access_funding and not draft.find_name("merchant")
     for tag in sentence.find_fields("nsf_count"):
-        is_dated = bool(periods) and not sentence.find_all(SubjectTerm)
-        is_dated &= not sentence.find_all(NumberTerm)
+        is_dated = bool(periods) and not sentence.has_type(SubjectTerm)
+        is_dated &= not sentence.has_type(NumberTerm)
         is_short = is_dated and periods[0].term.unit in (DateUnit.DAY, DateUnit.WEEK)
         if is_about(draft, Entity.PAYMENT) or (is_short and periods[0].term.unit_count < 28):
-            tag.term = grammar.INSUFFICIENT_FUNDS
+            tag.replace_term(grammar.INSUFFICIENT_FUNDS)
         elif is_dated and has_both_meanings and not periods[0].term.is_rolling:
-            tag.term = AmbiguousTerm(("NSF returns", "bank statement NSFs"))
+            tag.replace_term(AmbiguousTerm(("NSF returns", "bank statement NSFs")))

@@ -41,6 +41,7 @@ OPTIONAL_CUES = frozenset(
     {
         Cue.AND,
         Cue.HOW,
+        Cue.EVERYONE,
         Cue.BY,
         Cue.PER,
         Cue.LIST,
@@ -113,14 +114,9 @@ def reject_unused_words(draft: Draft) -> None:
         is_optional |= tag.text == "if" and tag.follows_word(*INDIRECT_QUESTION_WORDS)
         if not tag.is_used and not is_optional:
             raise UnreadableError(sentence.quote_tag(tag))
-    names_data = any(not isinstance(tag.term, Cue) for tag in sentence.tags)
-    has_topic = draft.filters or draft.measures or draft.columns or draft.order
-    has_topic = has_topic or any(
-        isinstance(tag.term, SubjectTerm | NameTerm) for tag in sentence.tags
-    )
-    if not draft.get_inherited_query() and not (
-        has_topic and (names_data or draft.measures or draft.filters)
-    ):
+    has_topic = any((draft.filters, draft.measures, draft.columns))
+    has_topic |= any(isinstance(tag.term, SubjectTerm | NameTerm) for tag in sentence.tags)
+    if not has_topic and not draft.get_inherited_query():
         raise UnreadableError
 
 
@@ -181,7 +177,7 @@ def restrict_to_role(query: Query, asker: Asker) -> Query:
         return query
     names = [measure.field for measure in query.measures if measure.subject == "fundings"]
     names += [*(item.field for item in query.filters), *query.columns]
-    names += [query.order and query.order.field]
+    names += [query.order.field] if query.order else []
     if not all(find_field(Entity.DEAL, name) for name in names if name):
         raise FundingAccessError
     return rename_subject(query, "fundings", "funded_deals")

@@ -3,7 +3,6 @@
 from tranche.assistant.catalog.definitions import Entity, FieldType, Subject
 from tranche.assistant.catalog.registry import (
     SUBJECTS,
-    find_field,
     get_amount_field,
     get_field,
 )
@@ -62,17 +61,8 @@ def order_groups(draft: Draft, rank: AnyTag | None) -> None:
 def order_rows(draft: Draft, rank: AnyTag | None, names: list[str]) -> None:
     sentence, subject = draft.sentence, draft.subject
     descending = get_stated_direction(draft)
-    previous = draft.get_inherited_query()
-    inherited = [item.field for item in previous.measures if item.field] if previous else []
-    inherited += (
-        [previous.order.field] if previous and previous.order and previous.order.field else []
-    )
-    inherited = [
-        name
-        for name in inherited
-        if (field := find_field(subject.entity, name))
-        and field.type in (FieldType.MONEY, FieldType.COUNT, FieldType.FACTOR, FieldType.PERCENT)
-    ]
+    figure = draft.find_previous_figure()
+    inherited = [figure.name] if figure and figure.type != FieldType.DAYS else []
     if rank is None:
         if descending is not None or (names and sentence.has_cue(Cue.BY)):
             name = (names or draft.columns or inherited or [get_amount_field(subject.entity)])[-1]

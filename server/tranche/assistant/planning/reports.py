@@ -4,6 +4,7 @@ from decimal import Decimal
 
 from tranche.assistant.catalog.deal_fields import OPEN_STATUSES
 from tranche.assistant.catalog.subjects import SCORECARD_MEASURES
+from tranche.assistant.language.grammar import SENT
 from tranche.assistant.language.phrases import list_words
 from tranche.assistant.language.sentence import Sentence, Tag
 from tranche.assistant.language.terms import (
@@ -64,13 +65,15 @@ def is_what_if(draft: Draft) -> bool:
             return False
         if isinstance(tag.term, PeriodTerm | RankTerm) or tag.term == Cue.NOT:
             return False
+        if isinstance(tag.term, ValueTerm) and tag.term != SENT:
+            return False
         if isinstance(tag.term, ComparatorTerm) and tag.text != "over":
             return False
     is_search = any(tag.is_plural for tag in sentence.find_subjects("deals", "offers"))
     if is_search or sentence.has_cue(Cue.WHO):
         return False
     if previous and previous.terms:
-        is_new_topic = bool(sentence.find_all(SubjectTerm) or sentence.find_all(ValueTerm))
+        is_new_topic = sentence.has_type(SubjectTerm, ValueTerm)
         is_varied = sentence.has_word("daily", "weekly") or sentence.has_cue(Cue.CONTINUATION)
         if numbers or (is_varied and not is_new_topic):
             return True
@@ -98,7 +101,7 @@ def plan_what_if(draft: Draft) -> Query:
     if terms["term_days"] != int(terms["term_days"]):
         terms["term_days"] = round(terms["term_days"])
     merchant = draft.find_name("merchant")
-    if not merchant and sentence.find_all(NameTerm):
+    if not merchant and sentence.has_type(NameTerm):
         raise UnreadableError(sentence.quote_tag(sentence.find_all(NameTerm)[0]))
     focus = previous and find_focus(previous)
     filters = [Filter(field="merchant", values=(merchant.name,))] if merchant else []
@@ -136,7 +139,17 @@ def is_deal_summary(draft: Draft) -> bool:
         return False
     if asks_for_payoff_date(sentence) or asks_whether_in_status(sentence):
         return True
-    cues = (Cue.SUMMARY, Cue.HOW, Cue.LIST, Cue.ALL, Cue.NOW, Cue.CONTINUATION, Cue.AND, Cue.ONLY)
+    cues = (
+        Cue.SUMMARY,
+        Cue.EVERYONE,
+        Cue.HOW,
+        Cue.LIST,
+        Cue.ALL,
+        Cue.NOW,
+        Cue.CONTINUATION,
+        Cue.AND,
+        Cue.ONLY,
+    )
     general_terms = (SubjectTerm("deals"), FieldTerm("has_risk_flag"), *cues)
     return all(
         tag.is_used
@@ -153,14 +166,14 @@ def read_pipeline(draft: Draft) -> None:
     tags = sentence.find_terms(Cue.PIPELINE)
     if not sentence.consume_terms(Cue.PIPELINE):
         return
-    is_shaped = sentence.find_all(AggregationTerm) or sentence.find_all(RankTerm)
-    is_set = is_shaped or sentence.find_all(FieldTerm) or sentence.has_cue(Cue.HOW_MUCH)
+    is_shaped = sentence.has_type(AggregationTerm, RankTerm)
+    is_set = is_shaped or sentence.has_type(FieldTerm) or sentence.has_cue(Cue.HOW_MUCH)
     is_set = is_set or (sentence.find_subjects("deals") and tags[0].follows_word("in"))
     if draft.group_by == "status" or not (is_set or draft.group_by or draft.has_filter("status")):
         draft.group_by = "status"
     elif not draft.has_filter("status"):
         draft.add_filter(Filter(field="status", values=tuple(OPEN_STATUSES)))
-    if draft.group_by and not (is_shaped or sentence.find_all(FieldTerm)):
+    if draft.group_by and not (is_shaped or sentence.has_type(FieldTerm)):
         sentence.consume_terms(SubjectTerm("deals"))
         draft.measures = [
             Measure(subject="deals"),

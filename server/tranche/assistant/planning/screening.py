@@ -162,7 +162,7 @@ def resolve_names(sentence: Sentence) -> None:
     for tag in sentence.find_all(NameTerm):
         candidates = select_candidates(sentence, tag)
         if len(candidates) == 1 and tag.term.is_certain:
-            tag.term = NameTerm((candidates[0],))
+            tag.replace_term(NameTerm((candidates[0],)))
             continue
         has_one_kind = len({name.field for name in candidates}) == 1
         choices = [

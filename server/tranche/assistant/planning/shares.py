@@ -3,7 +3,7 @@
 from tranche.assistant.catalog.registry import SUBJECTS
 from tranche.assistant.language.sentence import AnyTag
 from tranche.assistant.language.terms import Cue, FieldTerm, NameTerm, SubjectTerm
-from tranche.assistant.planning.draft import Draft
+from tranche.assistant.planning.draft import Draft, Link
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.query import Filter
 
@@ -26,7 +26,7 @@ def read_share(draft: Draft) -> None:
     cues = sentence.find_terms(Cue.SHARE)
     if not sentence.consume_terms(Cue.SHARE):
         return
-    noun = find_base_noun(draft)
+    noun = find_base_noun(draft) or (cues[0] if draft.link == Link.SUBSET else None)
     if noun is None:
         raise UnreadableError(sentence.quote_tag(cues[0]))
     noun_index = sentence.tags.index(noun)

@@ -79,15 +79,15 @@ def resolve_statuses(draft: Draft) -> None:
     for tag in sentence.find_subjects(*STATUSES_BY_SUBJECT):
         is_rejection = tag.term.name == "declines" and tag.text != "decline"
         if is_rejection and is_about(draft, Entity.OFFER) and not sentence.find_terms(DEALS):
-            tag.term = build_value(offer_status="rejected")
+            tag.replace_term(build_value(offer_status="rejected"))
         elif is_rejection and sentence.find_subjects("payments"):
-            tag.term = SubjectTerm("returns")
+            tag.replace_term(SubjectTerm("returns"))
         elif (
             can_be_status
             and tag.is_participle
             and (varies_status or is_current_status(sentence, tag))
         ):
-            tag.term = build_value(status=STATUSES_BY_SUBJECT[tag.term.name])
+            tag.replace_term(build_value(status=STATUSES_BY_SUBJECT[tag.term.name]))
     for tag in sentence.find_all(ValueTerm):
         status, following = get_status(tag), sentence.get_next(tag)
         is_dated = has_period(sentence) and not sentence.find_subjects("submissions")
@@ -97,21 +97,21 @@ def resolve_statuses(draft: Draft) -> None:
             and not sentence.has_cue(Cue.NOW)
         ):
             if (subject := get_tag_subject(following)) and subject.entity == Entity.THREAD:
-                tag.term = FieldTerm("is_unread")
+                tag.replace_term(FieldTerm("is_unread"))
             elif subject and subject.entity != Entity.DEAL:
                 sentence.remove_tag(tag)
             elif has_period(sentence):
-                tag.term = SubjectTerm("submissions")
+                tag.replace_term(SubjectTerm("submissions"))
         elif status and (
             is_destination(sentence, tag)
             or (status in ("closed", "contracts_out") and is_dated)
             or sentence.has_cue(Cue.WHEN)
         ):
-            tag.term = build_value(new_status=status)
+            tag.replace_term(build_value(new_status=status))
             sentence.consume_terms(Cue.MOVED)
     for tag in sentence.find_terms(Cue.MOVED):
         if tag.text in ("moved", "changed"):
-            tag.term = SubjectTerm("status_changes")
+            tag.replace_term(SubjectTerm("status_changes"))
         else:
             sentence.remove_tag(tag)
 
@@ -123,23 +123,23 @@ def resolve_sent(draft: Draft) -> None:
         if is_about(draft, Entity.OFFER):
             is_verb = tag.follows_word("we", "weve", "did", "were", "been") or has_period(sentence)
             if is_verb and not sentence.has_cue(Cue.NOW, Cue.COMPARE):
-                tag.term = NOT_DRAFT
-        elif tag.text == "out" and has_aggregation(sentence) and not sentence.find_all(SubjectTerm):
-            tag.term = FieldTerm("balance")
+                tag.replace_term(NOT_DRAFT)
+        elif tag.text == "out" and has_aggregation(sentence) and not sentence.has_type(SubjectTerm):
+            tag.replace_term(FieldTerm("balance"))
         elif tag.text == "out" or is_about(draft, Entity.THREAD, Entity.DOCUMENT):
             if not tag.follows_word("we"):
                 sentence.remove_tag(tag)
         else:
-            tag.term = SubjectTerm("submissions")
+            tag.replace_term(SubjectTerm("submissions"))
     for tag in sentence.find_fields("needs_reply"):
         if is_about(draft, Entity.OFFER):
-            tag.term = grammar.SENT
+            tag.replace_term(grammar.SENT)
     is_bank = draft.find_name("merchant") and not is_about(draft, Entity.POSITION)
     for tag in sentence.find_fields("balance"):
         if tag.text == "outstanding" and is_about(draft, Entity.OFFER):
-            tag.term = grammar.SENT
+            tag.replace_term(grammar.SENT)
         elif tag.text == "balance" and sentence.get_previous(tag).term == AVERAGE and is_bank:
-            tag.term = FieldTerm("daily_balance")
+            tag.replace_term(FieldTerm("daily_balance"))
 
 
 def resolve_waiting(draft: Draft) -> None:
@@ -154,13 +154,13 @@ def resolve_waiting(draft: Draft) -> None:
         is_placed = sentence.find_all(ValueTerm) or sentence.find_subjects(*STATUSES_BY_SUBJECT)
         if is_placed or is_about(draft, Entity.THREAD):
             if tag.text == "waiting" and is_about(draft, Entity.THREAD, Entity.OFFER):
-                tag.term = grammar.PENDING
+                tag.replace_term(grammar.PENDING)
             elif tag.text not in ("stuck", "stalled") or has_aggregation(sentence):
                 sentence.remove_tag(tag)
         elif tag.text in ("stuck", "stalled"):
             sentence.insert_term(tag, grammar.OPEN)
         else:
-            tag.term = grammar.UNDECIDED
+            tag.replace_term(grammar.UNDECIDED)
 
 
 def resolve_activity(draft: Draft) -> None:
@@ -171,9 +171,9 @@ def resolve_activity(draft: Draft) -> None:
         is_bare &= not any(get_tag_field(item) for item in sentence.tags)
         if tag.text in ("active", "live") and is_bare and asker.can_access_funding:
             if Permission.UNDERWRITE in asker.permissions and not draft.get_inherited_query():
-                tag.term = AmbiguousTerm(("active funded", "open"))
+                tag.replace_term(AmbiguousTerm(("active funded", "open")))
             else:
-                tag.term = FieldTerm("is_active")
+                tag.replace_term(FieldTerm("is_active"))
 
 
 def resolve_needs(sentence: Sentence) -> None:
@@ -181,14 +181,14 @@ def resolve_needs(sentence: Sentence) -> None:
     for tag in sentence.find_subjects("offers", "documents", "statements", "fundings", "decisions"):
         previous = sentence.get_previous(tag)
         if previous.text in ("waiting", "awaiting") and tag.follows_word("on", "for", "to"):
-            previous.term = Cue.NOT
+            previous.replace_term(Cue.NOT)
         elif tag.follows_word("need", "needs", "needing") and not tag.follows_word("i", "we"):
             if previous.term is None or previous.term == Cue.ONLY:
                 continue
             sentence.insert_term(previous, Cue.NOT)
         else:
             continue
-        if not sentence.find_all(ValueTerm) and not sentence.find_subjects("approvals"):
+        if not sentence.has_type(ValueTerm) and not sentence.find_subjects("approvals"):
             is_funding = tag.term.name == "fundings"
             sentence.insert_term(
                 tag, build_value(status="contracts_out") if is_funding else grammar.OPEN

@@ -187,12 +187,12 @@ def select_subject(draft: Draft, conditions: list[Condition]) -> None:
         sentence.consume_terms(SubjectTerm("statements"))
         subject = DEALS
     is_syndicated = any(field.entity == Entity.SYNDICATION for field in (*fields, *filter_fields))
-    is_dated = bool(sentence.find_all(PeriodTerm))
+    is_dated = sentence.has_type(PeriodTerm)
     if is_syndicated and (
         is_deal_event(subject) or (subject.name == "collections" and not is_dated)
     ):
         for tag in sentence.find_subjects("collections"):
-            tag.term = FieldTerm("collected")
+            tag.replace_term(FieldTerm("collected"))
         subject = SUBJECTS["syndications"]
     for field in fields:
         name = draft.resolve_field_name(field.name, subject)
@@ -207,7 +207,7 @@ def select_subject(draft: Draft, conditions: list[Condition]) -> None:
         is_repeated = (
             own_field and own_field.entity != subject.entity and not is_deal_event(subject)
         )
-        if own_field and is_repeated and is_figure and not sentence.find_all(RankTerm):
+        if own_field and is_repeated and is_figure and not sentence.has_type(RankTerm):
             subject = get_home_subject(own_field)
             break
         has_own_subject = field.subject and (is_figure or subject == DEALS)

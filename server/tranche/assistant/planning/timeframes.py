@@ -104,16 +104,17 @@ def is_present_state(draft: Draft, owner_tag: AnyTag | None, term: PeriodTerm) -
     sentence, today = draft.sentence, draft.asker.today
     if term.period == Period():
         return False
+    is_today = term.period == Period(start=today, end=today)
     if draft.subject.name in ("fundings", "syndications") and owner_tag is None:
         previous = draft.get_inherited_query()
         is_state = bool(sentence.find_fields(*STATE_FIELDS)) or draft.has_filter(*STATE_FIELDS)
-        is_state |= bool(previous and not previous.period) and any(
-            field.name in STATE_FIELDS for field in iterate_fields(previous)
-        )
-        if is_state and (sentence.has_cue(Cue.COMPARE) or not term.period.contains_date(today)):
+        if previous and not previous.period:
+            is_state |= any(field.name in STATE_FIELDS for field in iterate_fields(previous))
+        # What is "owed this week" could be the payments due, so a balance is only for today.
+        is_now = is_today if sentence.find_fields("balance") else term.period.contains_date(today)
+        if is_state and (sentence.has_cue(Cue.COMPARE) or not is_now):
             raise RefusalError(NO_HISTORY)
         return is_state
-    is_today = term.period == Period(start=today, end=today)
     is_open = draft.has_filter("needs_reply") or (draft.has_filter("status") and owner_tag is None)
     return is_today and is_open and not sentence.has_word("from", "todays")
 

@@ -23,4 +23,4 @@ def is_about(draft: Draft, *entities: Entity) -> bool:
 
 
 def has_period(sentence: Sentence) -> bool:
-    return bool(sentence.find_all(PeriodTerm))
+    return sentence.has_type(PeriodTerm)

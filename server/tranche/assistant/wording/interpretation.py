@@ -200,7 +200,7 @@ def describe_order(query: Query) -> str:
 
 def list_notes(query: Query, permissions: frozenset[Permission]) -> list[str]:
     subjects = list_subjects(query)
-    notes = [item.note for item in (*iterate_fields(query), *subjects) if item.note]
+    notes = [field.note for field in iterate_fields(query)] + [item.note for item in subjects]
     if any(subject.entity == Entity.STATEMENT for subject in subjects):
         if query.statement_month_count:
             notes.append(f"Each deal’s latest {query.statement_month_count} complete statements.")
@@ -213,7 +213,7 @@ def list_notes(query: Query, permissions: frozenset[Permission]) -> list[str]:
         "average_month_count": query.statement_month_count or AVERAGE_MONTH_COUNT,
         "recent_month_count": query.statement_month_count or RECENT_MONTH_COUNT,
     }
-    return [note.format(**month_counts) for note in dict.fromkeys(notes)]
+    return [note.format(**month_counts) for note in dict.fromkeys(notes) if note]
 
 
 def describe_query(query: Query, permissions: frozenset[Permission]) -> str:
@@ -235,7 +235,7 @@ def describe_query(query: Query, permissions: frozenset[Permission]) -> str:
         text = describe_aggregate(query)
     else:
         text = describe_rows(query, subject)
-    is_dated = query.period or get_single_value(query, "merchant")
+    is_dated = bool(query.period or get_single_value(query, "merchant"))
     is_dated = is_dated or any(
         get_field(subject.entity, item.field).type in DATE_TYPES for item in query.filters
     )
