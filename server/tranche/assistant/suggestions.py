@@ -64,6 +64,6 @@ def list_follow_ups(query: Query, row_count: int = 0, hidden_count: int = 0) -> 
     if row_count > 1 and not (query.group_by or is_ranking):
         questions += [] if get_single_value(query, "broker") else ["By broker"]
         questions += ["By month"] if subject.time_field and not query.period else []
-    if query.focus and query.focus.field == "broker":
-        questions.append("How are they doing?")
+    if query.focus and query.focus.field == "broker" and not query.comparison:
+        questions.append(f"How is {query.focus.values[0]} doing?")
     return tuple(questions[:MAX_FOLLOW_UP_COUNT])

@@ -40,12 +40,13 @@ async def run_aggregate(context: RequestContext, query: Query) -> Answer:
         groups = aggregate_results.arrange_groups(query, groups, context.user.get_current_date())
         content = aggregate_sentences.describe_groups(query, groups, group_count, totals)
     has_figures = any(figure.value is not None for group in groups for figure in group.figures)
+    query = query.model_copy(update={"focus": find_group_focus(query, groups)})
     return Answer(
         content,
         Outcome.ANSWERED,
         suggestions=list_follow_ups(query, int(totals[0].base), group_count - len(groups)),
         result=aggregate_results.build_aggregate_result(query, groups) if has_figures else None,
-        query=query.model_copy(update={"focus": find_group_focus(query, groups)}),
+        query=query,
     )
 
 

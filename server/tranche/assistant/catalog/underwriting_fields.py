@@ -134,13 +134,13 @@ UNDERWRITING_FIELDS = (
     deal_field(
         "nsf_count_on_file",
         type=FieldType.COUNT,
-        label=f"NSFs, up to {AVERAGE_MONTH_COUNT} months",
+        label=f"NSFs in up to {AVERAGE_MONTH_COUNT} months",
         expression=select_total(Statement.nsf_count, AVERAGE_MONTH_COUNT),
     ),
     deal_field(
         "negative_days_on_file",
         type=FieldType.COUNT,
-        label=f"Negative days, up to {AVERAGE_MONTH_COUNT} months",
+        label=f"Negative days in up to {AVERAGE_MONTH_COUNT} months",
         expression=select_total(Statement.negative_days, AVERAGE_MONTH_COUNT),
     ),
     deal_field(

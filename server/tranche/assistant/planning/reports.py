@@ -168,7 +168,7 @@ def read_pipeline(draft: Draft) -> None:
         return
     is_shaped = sentence.has_type(AggregationTerm, RankTerm)
     is_set = is_shaped or sentence.has_type(FieldTerm) or sentence.has_cue(Cue.HOW_MUCH)
-    is_set = is_set or (sentence.find_subjects("deals") and tags[0].follows_word("in"))
+    is_set |= bool(sentence.find_subjects("deals")) and tags[0].follows_word("in")
     if draft.group_by == "status" or not (is_set or draft.group_by or draft.has_filter("status")):
         draft.group_by = "status"
     elif not draft.has_filter("status"):

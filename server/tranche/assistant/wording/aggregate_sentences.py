@@ -48,7 +48,7 @@ def describe_figure(query: Query, measure: Measure, figure: Figure) -> str:
         )
         ratio = f"{format_value(figure.part, part_type)} of {format_value(figure.base, part_type)}"
         if query.share_filters:
-            return f"{value} ({ratio}) {describe_filters(subject.entity, query.share_filters)}"
+            return f"a share of {value} ({ratio})"
         return f"{label} {value} ({ratio} {subject.plural})"
     if measure.aggregation != Aggregation.COUNT or query.share_filters:
         return f"{label} {value if figure.value is not None else 'not available'}"
@@ -79,7 +79,8 @@ def describe_totals(query: Query, totals: list[Figure]) -> str:
         return f"There are no {describe_rows(query, subject)} to work that out from."
     figures = [describe_figure(query, *pair) for pair in zip(query.measures, totals, strict=True)]
     if query.share_filters:
-        return f"{figures[0]}, among {describe_rows(query, subject)}."
+        part = describe_filters(subject.entity, query.share_filters)
+        return f"Of {describe_rows(query, subject)}, those {part} are {figures[0]}."
     is_one_subject = all(measure.subject == first.subject for measure in query.measures)
     if (
         is_one_subject

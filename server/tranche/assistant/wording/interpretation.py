@@ -160,11 +160,16 @@ def describe_aggregate(query: Query) -> str:
     labels = join_words([lower_first(get_measure_label(measure)) for measure in query.measures])
     if query.share_filters:
         part = describe_filters(subject.entity, query.share_filters)
-        text = f"Share {part}, by {labels}, of {describe_rows(query, subject)}"
+        basis = labels if query.measures[0].field else "number"
+        text = f"Among {describe_rows(query, subject)}, the share {part}, by {basis}"
     elif len(subjects) > 1:
         text = f"{labels} {describe_filters(subject.entity, query.filters)}".strip()
         periods = [format_period(item) for item in (query.period, query.comparison) if item]
         text += f", each by its own date, {' and '.join(periods)}" if periods else ""
+    elif query.measures[0].field and all(
+        item.aggregation == Aggregation.COUNT for item in query.measures
+    ):
+        text = f"Number of different {labels} among {describe_rows(query, subject)}"
     elif query.measures == (Measure(subject=subject.name),):
         text = f"Number of {describe_rows(query, subject)}"
     else:
@@ -239,6 +244,6 @@ def describe_query(query: Query, permissions: frozenset[Permission]) -> str:
     is_dated = is_dated or any(
         get_field(subject.entity, item.field).type in DATE_TYPES for item in query.filters
     )
-    text += "" if is_dated else ", with no date limit"
+    text += "" if is_dated or (query.type == QueryType.LIST and not query.order) else ", all time"
     text += describe_order(query)
     return " ".join([f"{capitalize_first(text)}.", *list_notes(query, permissions)])

@@ -3,11 +3,13 @@
 from tranche.assistant.answers import AnswerResult, ColumnType, DisplayType, ResultColumn, ResultRow
 from tranche.assistant.catalog.definitions import DATE_TYPES, Entity, Field, FieldType
 from tranche.assistant.catalog.registry import SUBJECTS
+from tranche.assistant.catalog.underwriting_fields import RECENT_NOTE
 from tranche.assistant.execution.layout import get_row_order, get_single_value, list_column_fields
 from tranche.assistant.execution.runner import Figure, ListedRow
 from tranche.assistant.query import Measure, Query
 from tranche.assistant.wording.formats import (
     build_cell,
+    count_noun,
     emphasize,
     format_value,
     get_column_type,
@@ -20,7 +22,9 @@ from tranche.assistant.wording.interpretation import (
     get_measure_label,
     get_measure_type,
 )
+from tranche.underwriting.risk_flags import RECENT_MONTH_COUNT
 
+MAX_NAMED_BROKER_COUNT = 8
 NO_DEAL = "No linked deal"
 
 
@@ -28,15 +32,30 @@ def format_field(field: Field, value: object) -> str:
     return format_value(get_display_value(field, value), get_column_type(field))
 
 
+def get_column_label(query: Query, field: Field) -> str:
+    if field.type == FieldType.FLAG:
+        return "Note"
+    if field.note == RECENT_NOTE and get_single_value(query, "merchant"):
+        month_count = query.statement_month_count or RECENT_MONTH_COUNT
+        return f"{field.label} in {count_noun(month_count, 'month')}"
+    return field.label
+
+
 def describe_values(query: Query, row: ListedRow) -> str:
-    values = zip(list_column_fields(query), row.values, strict=True)
-    return join_words(
-        [
-            f"{lower_first(field.label)} {emphasize(format_field(field, value))}"
-            for field, value in values
-            if field.type != FieldType.FLAG
-        ]
+    return " ".join(
+        f"{get_column_label(query, field)}: {emphasize(format_field(field, value))}."
+        for field, value in zip(list_column_fields(query), row.values, strict=True)
+        if field.type != FieldType.FLAG
     )
+
+
+def describe_brokers(query: Query, rows: list[ListedRow]) -> list[str]:
+    """Name the brokers of the rows, where the question asked which they are."""
+    if "broker" not in query.columns:
+        return []
+    index = [field.name for field in list_column_fields(query)].index("broker")
+    names = [emphasize(name) for name in dict.fromkeys(row.values[index] for row in rows) if name]
+    return [f"From {join_words(names)}."] if 0 < len(names) <= MAX_NAMED_BROKER_COUNT else []
 
 
 def describe_status_change(query: Query, row: ListedRow) -> str:
@@ -60,6 +79,8 @@ def describe_leader(query: Query, rows: list[ListedRow], count: int) -> str:
     name = emphasize(rows[0].merchant_name or NO_DEAL)
     if field.type in DATE_TYPES:
         extreme = "latest" if descending else "earliest"
+        if get_single_value(query, "merchant"):
+            return f"The {extreme} of {among}. {describe_values(query, rows[0])}"
         return f"The {extreme} of {among} is for {name}, {lower_first(field.label)} {value}."
     text = f"{name} has the {'highest' if descending else 'lowest'} {lower_first(field.label)},"
     text += f" {value}, of {among}."
@@ -79,9 +100,12 @@ def describe_list(
         return f"There are no {describe_rows(query, subject)}."
     if get_single_value(query, "merchant"):
         if subject.entity == Entity.STATUS_CHANGE:
-            return describe_status_change(query, rows[0])
+            prefix = (
+                f"{count:,} status changes. The latest: " if count > 1 and not query.order else ""
+            )
+            return prefix + describe_status_change(query, rows[0])
         if count == 1 and subject.entity in (Entity.DEAL, Entity.FUNDING, Entity.OFFER):
-            return f"{emphasize(rows[0].merchant_name)}: {describe_values(query, rows[0])}."
+            return f"{emphasize(rows[0].merchant_name)}. {describe_values(query, rows[0])}"
     if (query.order and query.limit and query.limit < count) or (query.order and query.limit == 1):
         return describe_leader(query, rows, count)
     sentences = [describe_rows(query, subject, emphasize(f"{count:,}")) + "."]
@@ -92,6 +116,8 @@ def describe_list(
     ]
     if shown_count < count:
         sentences.append(f"Showing {shown_count}.")
+    else:
+        sentences += describe_brokers(query, rows)
     return " ".join(sentences)
 
 
@@ -112,7 +138,7 @@ def build_list_result(query: Query, rows: list[ListedRow]) -> AnswerResult:
     ]
     columns = [
         ResultColumn(
-            label="Note" if fields[index].type == FieldType.FLAG else fields[index].label,
+            label=get_column_label(query, fields[index]),
             type=get_column_type(fields[index]),
         )
         for index in indexes
