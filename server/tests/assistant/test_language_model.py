@@ -84,7 +84,9 @@ def test_confirmation_runs_the_query_that_was_shown(chat, model_server):
     assert (get_cells(answer), answer["interpretation"]) == ([["1"]], proposal["interpretation"])
 
 
-def test_funding_proposal_cannot_be_confirmed_after_funding_access_is_lost(workspace, chat, model_server):
+def test_funding_proposal_cannot_be_confirmed_after_funding_access_is_lost(
+    workspace, chat, model_server
+):
     model_server.set_query(PAYMENT_COUNT_QUERY)
     proposal = chat.ask(UNREADABLE_QUESTION)
     workspace.admin.update(f"/users/{chat.client.user['id']}", role="sales")

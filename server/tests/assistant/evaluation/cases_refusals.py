@@ -29,6 +29,7 @@ CASES = [
         "deals with nsfs or negative days",
         "deals by broker by month",
         "second biggest deal",
+        "how many deals were declined for nsfs",
         "deals around 50k",
         "deals with no payments this week",
     ),

@@ -239,5 +239,9 @@ CASES = [
         Rows([offer for offer in OFFERS if offer.amount > 100_000 and offer.term_days < 100]),
         "offers over 100k with term under 100 days",
     ),
-    *build_cases(Figures(len(DEALS) - len(ACCEPTED)), "how many deals have no accepted offer"),
+    *build_cases(
+        Figures(len(DEALS) - len(ACCEPTED)),
+        "how many deals have no accepted offer",
+        "how many deals have no offer accepted",
+    ),
 ]

@@ -199,7 +199,7 @@ THREAD_FIELDS = (
         note="A thread needs a reply while its last regular message is incoming.",
         synonyms="need|needing|awaiting|await|owe|owed|require|pending reply|response|answer,"
         " waiting on|for reply|response|answer, waiting on|for us|me, unanswered, unreplied,"
-        " waiting to hear back|from, waiting on|for us|me to reply|respond|answer,"
+        " waiting to hear back? from us|me, waiting on|for us|me to reply|respond|answer,"
         " need|needing|have to be? reply|respond|answer|replied|answered|responded,"
         " who do? i|we need|have to get back, need|needing answering|replying,"
         " havent|hasnt|not|didnt|never we|i? been|yet? replied|responded|answered|reply|respond,"

@@ -41,7 +41,7 @@ become became happens shows showed appear appears seem seems
 
 NOUNS = """
 book books company shop system house firm workspace board side time times moment point place
-people guy guys ones shape end pace front category bucket pile batch bunch
+guy guys ones shape end pace front category bucket pile batch bunch
 level rate wise basis period
 """
 

@@ -61,7 +61,7 @@ PERIOD_PATTERNS: dict[str, PeriodReader] = {
     rf"(?:this )?{UNIT} to date": read_to_date,
     rf"since (?:the )?(?:start|beginning|first|1st) of (?:the |this )?{UNIT}": read_to_date,
     rf"(?:rest|remainder|(?:by|before) (?:the )?end) of (?:the |this )?{UNIT}": read_remainder,
-    rf"(?:last|past|trailing|rolling|latest|most recent|l|t) {COUNT} {UNIT}": read_rolling,
+    rf"(?:last|past|trailing|rolling|latest|most recent|l|t) {COUNT} {UNIT}(?! old)": read_rolling,
     r"(?:last|past|trailing) (?P<count>\d\d?)(?P<unit>m)": read_rolling,
     rf"(?:(?:this )?past|(?:in|over|within|during) the last|trailing) {UNIT}": read_rolling,
     rf"(?:last|past) {COUNT} (?:full|complete|calendar) {UNIT}": read_whole_units,

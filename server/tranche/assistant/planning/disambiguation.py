@@ -170,6 +170,30 @@ def resolve_rates(draft: Draft) -> None:
             tag.replace_term(FieldTerm("share"))
 
 
+def resolve_causes(sentence: Sentence) -> None:
+    """A decline's reason is free text, so "declined for NSFs" has no filter."""
+    for tag in sentence.find_subjects("declines"):
+        cause = sentence.get_next(tag)
+        is_figure = isinstance(cause.term, FieldTerm | RankTerm | SubjectTerm | ComparatorTerm)
+        if tag.is_participle and is_figure and cause.lead in (("for",), ("because", "of")):
+            raise RefusalError(
+                "I can’t search within decline reasons, but I can list them.",
+                ["Declines by reason"],
+            )
+
+
+def resolve_postposed_values(sentence: Sentence) -> None:
+    """In "no offers sent", the negation belongs to the status: the deal can have a draft."""
+    for tag in sentence.find_subjects("offers"):
+        value = sentence.get_next(tag)
+        is_negated = sentence.get_previous(tag).term == Cue.NOT
+        if is_negated and isinstance(value.term, ValueTerm) and not value.lead:
+            if value.term == grammar.SENT:
+                value.replace_term(build_value(offer_status="sent accepted rejected"))
+            index = sentence.tags.index(tag)
+            sentence.tags[index : index + 2] = [value, tag]
+
+
 def resolve_volume(draft: Draft) -> None:
     """On its own, "volume" is funded dollars, which not every role may read."""
     sentence = draft.sentence
@@ -191,6 +215,8 @@ def disambiguate_terms(draft: Draft) -> None:
     resolve_comparators(draft.sentence)
     resolve_future(draft)
     resolve_needs(draft.sentence)
+    resolve_causes(draft.sentence)
+    resolve_postposed_values(draft.sentence)
     resolve_rates(draft)
     resolve_positions(draft)
     resolve_arrivals(draft)

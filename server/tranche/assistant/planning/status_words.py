@@ -16,6 +16,7 @@ from tranche.assistant.language.terms import (
     ValueTerm,
 )
 from tranche.assistant.planning.draft import Draft, Link, get_tag_field, get_tag_subject
+from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.screening import has_aggregation
 from tranche.assistant.planning.topics import DEALS, has_period, is_about
 from tranche.assistant.query import Aggregation, Filter, Operator
@@ -151,6 +152,9 @@ def resolve_waiting(draft: Draft) -> None:
     for tag in sentence.find_fields("waiting_days"):
         if is_timed or tag.text not in ("sitting", "sat", "waiting", "stuck", "stalled"):
             continue
+        if is_about(draft, Entity.THREAD) and tag.follows_word("we", "were"):
+            # The inbox records who waits for us, and not whom we wait for.
+            raise UnreadableError(f"we are {tag.text}")
         is_placed = sentence.find_all(ValueTerm) or sentence.find_subjects(*STATUSES_BY_SUBJECT)
         if is_placed or is_about(draft, Entity.THREAD):
             if tag.text == "waiting" and is_about(draft, Entity.THREAD, Entity.OFFER):
