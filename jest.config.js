@@ -28,4 +28,5 @@ const createProject = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+// With an empty cache, the first test of a run transpiles most of React Native.
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 300_000 };

@@ -35,8 +35,8 @@ export class Reachability {
       },
       (error: unknown) => {
         const { code, status } = toApiError(error);
-        if (code === 'offline') this.setOffline(true);
-        if (code === 'timeout' || status === 503) void this.probe();
+        // One failing route does not mean offline: each return to online would refetch it at once.
+        if (code === 'offline' || code === 'timeout' || status === 503) void this.probe();
         throw error;
       },
     );

@@ -22,8 +22,6 @@ jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
-// An ES module that only @native-html/render's domNodeToHTMLString needs, which the app never calls.
-jest.mock('stringify-entities', () => ({}));
 
 configure({ asyncUtilTimeout: 20_000 });
 

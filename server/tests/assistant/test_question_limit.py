@@ -26,7 +26,7 @@ def record_questions(workspace, owner_connection):
             "INSERT INTO rate_limit_events (id, key, expires_at)"
             " SELECT gen_random_uuid(), %s, now() + make_interval(mins => 60 - %s)"
             " FROM generate_series(1, %s)",
-            [f"question_limit:{workspace.admin.user['id']}", minutes_ago, count],
+            [f"question_limit:{workspace.id}:{workspace.admin.user['id']}", minutes_ago, count],
         )
 
     return record
@@ -115,7 +115,7 @@ def test_request_connection_reads_only_its_own_users_questions(workspace, chat, 
     with connect_as(workspace.admin) as connection:
         keys = connection.execute("SELECT key FROM rate_limit_events").fetchall()
 
-    assert keys == [(f"question_limit:{workspace.admin.user['id']}",)]
+    assert keys == [(f"question_limit:{workspace.id}:{workspace.admin.user['id']}",)]
 
 
 def test_request_connection_cannot_delete_counted_questions(workspace, connect_as):

@@ -211,3 +211,9 @@ def test_page_around_a_payment_near_the_top_skips_nothing(funding):
     )
 
     assert (page["skippedCount"], len(page["items"])) == (0, 10)
+
+
+def test_result_dated_before_the_funding_is_refused(funding):
+    response = patch_payment(funding, 0, status="cleared", effectiveDate="2017-01-09")
+
+    assert get_error(response) == (422, "before_funding")

@@ -24,17 +24,24 @@ def create_test_database():
             drop_database(admin_url)
 
 
+def create_request_role(cluster):
+    """The first migration does this too, but parallel test processes would race in it."""
+    with cluster.transaction():
+        cluster.execute("SELECT pg_advisory_xact_lock(1)")
+        if not cluster.execute("SELECT FROM pg_roles WHERE rolname = 'tranche_request'").rowcount:
+            cluster.execute("CREATE ROLE tranche_request")
+        if not cluster.execute("SELECT pg_has_role('tranche_request', 'USAGE')").fetchone()[0]:
+            cluster.execute("GRANT tranche_request TO CURRENT_USER")
+
+
 @contextmanager
 def create_owner(cluster, admin_url):
+    create_request_role(cluster)
     if cluster.info.parameter_status("is_superuser") == "off":
         yield admin_url
         return
     url = make_url(admin_url)
     password = secrets.token_hex(8)
-    with cluster.transaction():
-        cluster.execute("SELECT pg_advisory_xact_lock(1)")
-        if not cluster.execute("SELECT FROM pg_roles WHERE rolname = 'tranche_request'").rowcount:
-            cluster.execute("CREATE ROLE tranche_request")
     cluster.execute(
         f"CREATE ROLE {url.database} LOGIN PASSWORD '{password}' IN ROLE tranche_request"
     )

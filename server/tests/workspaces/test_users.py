@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from uuid import uuid4
 
 import pytest
 
@@ -62,3 +63,12 @@ def test_two_admins_cannot_both_demote_themselves_at_once(workspace):
 
     with ThreadPoolExecutor(2) as pool:
         assert sorted(pool.map(demote_self, admins)) == [200, 409]
+
+
+def test_same_id_with_another_password_is_a_conflict(workspace):
+    user = {"id": str(uuid4()), "email": f"new@{workspace.domain}", "name": "New", "role": "sales"}
+    workspace.admin.create("/users", **user, password="first password")
+
+    response = workspace.admin.post("/users", json={**user, "password": "second password"})
+
+    assert get_error(response) == (409, "id_conflict")

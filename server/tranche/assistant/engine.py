@@ -187,4 +187,8 @@ def explain_error(user: CurrentUser, error: PlanningError) -> Answer:
         Outcome.CLARIFICATION if is_ambiguous else Outcome.REFUSED,
         suggestions=error.suggestions or list_examples(user),
         is_unreadable=isinstance(error, UnreadableError),
+        # The choices can name syndicators.
+        used_permissions=user.permissions & {Permission.ACCESS_FUNDING}
+        if is_ambiguous
+        else frozenset(),
     )

@@ -73,7 +73,7 @@ async def ask_question(
     """Respond with the stored answer, which also streams to the user's sockets."""
     async with resources.database.begin_request(sign_in_id) as context:
         thread = await context.get_record(AiThread, thread_id, lock=True)
-        if await IdempotencyGuard(context, request.url.path, response).claim_id(body):
+        if await IdempotencyGuard(context, request, response).claim_id(body):
             await service.store_question(context, thread, body)
         elif stored_answer := await service.find_answer(context, body.id):
             return stored_answer

@@ -30,8 +30,9 @@ CONFIRMATION_REQUEST = "I’m not sure I read that right. Is this what you meant
 async def store_question(context: RequestContext, thread: AiThread, body: QuestionCreate) -> None:
     """Count the question against QUESTION_LIMIT and add it to the locked `thread`."""
     user = context.user
-    await enforce_limit(context.session, QUESTION_LIMIT, str(user.id))
-    record_event(context.session, QUESTION_LIMIT, str(user.id))
+    subject = f"{user.workspace_id}:{user.id}"
+    await enforce_limit(context.session, QUESTION_LIMIT, subject)
+    record_event(context.session, QUESTION_LIMIT, subject)
     thread.title = thread.title or build_title(body.content)
     thread.updated_at = get_current_time()
     context.session.add(

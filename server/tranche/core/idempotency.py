@@ -1,19 +1,20 @@
 """Makes a create with a client-generated id safe to repeat."""
 
-import hashlib
 from dataclasses import dataclass
 from http import HTTPStatus
 from typing import Annotated, Any
 
 from fastapi import Depends, Request, Response
+from pydantic import SecretStr
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped
 
 from tranche.core.database import RequestContext
-from tranche.core.dependencies import Context
+from tranche.core.dependencies import Context, get_resources
 from tranche.core.errors import ConflictError
 from tranche.core.models import WorkspaceRecord
 from tranche.core.schemas import CreateModel
+from tranche.core.tokens import compute_keyed_hash
 
 
 class CreateRequest(WorkspaceRecord):
@@ -25,7 +26,7 @@ class CreateRequest(WorkspaceRecord):
 @dataclass(frozen=True)
 class IdempotencyGuard:
     context: RequestContext
-    path: str
+    request: Request
     response: Response
 
     async def claim_id(self, body: CreateModel) -> bool:
@@ -36,8 +37,12 @@ class IdempotencyGuard:
         if "id" not in body.model_fields_set:
             return True
         user = self.context.user
-        request_text = f"{user.id} {self.path} {body.model_dump_json(exclude_defaults=True)}"
-        request_hash = hashlib.sha256(request_text.encode()).digest()
+        # The dump masks a password, and the key keeps the stored hash from revealing it.
+        secrets = [value.get_secret_value() for _, value in body if isinstance(value, SecretStr)]
+        content = body.model_dump_json(exclude_defaults=True)
+        request_text = f"{user.id} {self.request.url.path} {content} {secrets}"
+        settings = (await get_resources(self.request)).settings
+        request_hash = compute_keyed_hash(settings.secret_key, "create-request", request_text)
         inserted_id = await self.context.session.scalar(
             insert(CreateRequest)
             .values(workspace_id=user.workspace_id, id=body.id, request_hash=request_hash)
@@ -56,7 +61,7 @@ class IdempotencyGuard:
 async def get_idempotency_guard(
     context: Context, request: Request, response: Response
 ) -> IdempotencyGuard:
-    return IdempotencyGuard(context, request.url.path, response)
+    return IdempotencyGuard(context, request, response)
 
 
 Idempotency = Annotated[IdempotencyGuard, Depends(get_idempotency_guard, scope="function")]

@@ -38,6 +38,11 @@ async def create_deal(context: RequestContext, body: DealCreate) -> Deal:
 
 
 async def update_deal(context: RequestContext, deal_id: UUID, body: DealUpdate) -> Deal:
+    # A broker's rename locks the broker and then its deals, so this takes the same order.
+    broker_id = body.broker_id or (await context.get_record(Deal, deal_id)).broker_id
+    await context.session.execute(
+        select(Broker.id).where(Broker.id == broker_id).with_for_update(read=True)
+    )
     deal = await context.get_record(Deal, deal_id, lock=True)
     changes = {
         name: value for name, value in body.get_changes().items() if value != getattr(deal, name)

@@ -62,7 +62,7 @@ async def upload_document(
     try:
         async with resources.database.begin_request(sign_in_id) as context:
             context.user.require_permission(Permission.MANAGE_DEALS)
-            if await IdempotencyGuard(context, request.url.path, response).claim_id(body):
+            if await IdempotencyGuard(context, request, response).claim_id(body):
                 await service.add_document(context, deal_id, body, storage_path)
             document = await context.get_record(Document, body.id)
     except ApiError:

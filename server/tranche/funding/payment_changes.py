@@ -35,7 +35,7 @@ async def update_payment(context: RequestContext, payment_id: UUID, body: Paymen
         raise ConflictError(
             "invalid_transition", f"A {payment.status} payment cannot become {body.status}."
         )
-    check_effective_date(context, payment, body)
+    check_effective_date(context, funded_deal, payment, body)
     context.session.add(apply_change(context, payment, body))
     await finish_change(context, funded_deal, payment)
 
@@ -62,7 +62,7 @@ async def create_extra_payment(context: RequestContext, deal_id: UUID, body: Pay
         due_date=body.due_date,
         amount=body.amount,
     )
-    check_effective_date(context, payment, body)
+    check_effective_date(context, funded_deal, payment, body)
     change = apply_change(context, payment, body)
     context.session.add(payment)
     await context.session.flush()
@@ -109,7 +109,9 @@ def check_repeat(context: RequestContext, payment: Payment, body: PaymentUpdate)
             )
 
 
-def check_effective_date(context: RequestContext, payment: Payment, body: PaymentUpdate) -> None:
+def check_effective_date(
+    context: RequestContext, funded_deal: FundedDeal, payment: Payment, body: PaymentUpdate
+) -> None:
     if body.effective_date is None:
         return
     today = context.user.get_current_date()
@@ -119,6 +121,10 @@ def check_effective_date(context: RequestContext, payment: Payment, body: Paymen
         cleared_date = ledger.get_result_date(payment, context.user.time_zone)
         if body.effective_date < cleared_date:
             raise ConflictError("out_of_order", f"The payment cleared later, on {cleared_date}.")
+    if body.effective_date < funded_deal.funded_at:
+        raise InvalidFieldError(
+            "effectiveDate", "before_funding", f"Expected {funded_deal.funded_at} or later"
+        )
 
 
 def apply_change(context: RequestContext, payment: Payment, body: PaymentUpdate) -> PaymentChange:

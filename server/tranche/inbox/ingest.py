@@ -13,6 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tranche.brokers.models import Broker
 from tranche.core.database import Database
+from tranche.core.schemas import collapse_whitespace
 from tranche.core.storage import store_file
 from tranche.inbox import threads
 from tranche.inbox.models import (
@@ -125,7 +126,10 @@ async def find_duplicate_id(session: AsyncSession, message: EmailMessage) -> UUI
     if duplicate_id or message.kind is not MessageKind.REGULAR:
         return duplicate_id
     namesake = await find_message(session, message.internet_message_id)
-    return namesake.id if namesake and namesake.direction is Direction.OUT else None
+    if namesake is None or namesake.direction is not Direction.OUT:
+        return None
+    is_copy = collapse_whitespace(namesake.body) in collapse_whitespace(message.body)
+    return namesake.id if is_copy else None
 
 
 async def find_message(session: AsyncSession, internet_id: str | None) -> EmailMessage | None:

@@ -1,6 +1,7 @@
 """Argon2 password hashes, computed in a thread so that the event loop keeps serving."""
 
-from anyio import to_thread
+import asyncio
+
 from passlib.context import CryptContext
 from pydantic import SecretStr
 from sqlalchemy.dialects.postgresql import insert
@@ -15,7 +16,7 @@ crypt_context = CryptContext(
 
 
 async def store_password(session: AsyncSession, user: User, password: SecretStr) -> None:
-    password_hash = await to_thread.run_sync(crypt_context.hash, password.get_secret_value())
+    password_hash = await asyncio.to_thread(crypt_context.hash, password.get_secret_value())
     await session.execute(
         insert(Password)
         .values(workspace_id=user.workspace_id, user_id=user.id, password_hash=password_hash)
@@ -25,6 +26,6 @@ async def store_password(session: AsyncSession, user: User, password: SecretStr)
 
 async def verify_password(session: AsyncSession, user: User, password: SecretStr) -> bool:
     stored = await session.get(Password, (user.workspace_id, user.id))
-    return stored is not None and await to_thread.run_sync(
+    return stored is not None and await asyncio.to_thread(
         crypt_context.verify, password.get_secret_value(), stored.password_hash
     )

@@ -8,6 +8,7 @@ from tranche.migrations.policies import (
     CAN_ACCESS_FUNDING,
     CAN_UNDERWRITE,
     CURRENT_USER_ID,
+    CURRENT_WORKSPACE_ID,
     REQUEST_ROLE,
     allow_workspace_access,
     restrict_access,
@@ -109,6 +110,6 @@ def create_policies() -> None:
     # A request can count and add its own user's questions. It cannot remove one.
     op.execute(
         "CREATE POLICY own_questions ON rate_limit_events"
-        f" USING (key = 'question_limit:' || {CURRENT_USER_ID}::text)"
+        f" USING (key = 'question_limit:' || {CURRENT_WORKSPACE_ID} || ':' || {CURRENT_USER_ID})"
     )
     op.execute(f"GRANT SELECT, INSERT ON rate_limit_events TO {REQUEST_ROLE}")
