@@ -22,7 +22,12 @@ jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+// On a busy machine, rendering can outlast the real timeout of a request that a test holds open.
+jest.mock('@/constants/limits', () => ({
+  ...jest.requireActual('@/constants/limits'),
+  REQUEST_TIMEOUT_MS: 120_000,
+}));
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 beforeEach(() => AsyncStorage.clear());

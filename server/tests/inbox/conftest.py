@@ -42,13 +42,13 @@ def dns_records(monkeypatch):
 
 @pytest.fixture
 def inbox(workspace, owner_connection):
-    """A workspace with a mailbox address and a known broker. It leaves no work for the worker."""
+    """A workspace with a mailbox address and a known broker. Earlier tests' jobs are dropped."""
+    owner_connection.execute("DELETE FROM outbox_messages WHERE is_reply")
+    owner_connection.execute("UPDATE mailboxes SET next_poll_at = NULL")
     inbox = InboxFixture(workspace)
     inbox.save_mailbox()
     assert workspace.broker
-    yield inbox
-    owner_connection.execute("DELETE FROM outbox_messages WHERE is_reply")
-    owner_connection.execute("UPDATE mailboxes SET next_poll_at = NULL")
+    return inbox
 
 
 @pytest.fixture
