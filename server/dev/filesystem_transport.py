@@ -14,10 +14,11 @@ from kombu.utils.json import dumps
 
 
 class AtomicChannel(filesystem.Channel):
-    def _put(self, queue: str, message: Any, **_: Any) -> None:
+    # kombu's two base classes give the second parameter different names.
+    def _put(self, queue: str, payload: Any, **_: Any) -> None:  # type: ignore[override]
         path = Path(self.data_folder_out, f"{time.time_ns()}_{uuid4()}.{queue}.msg")
         partial_path = path.with_suffix(".partial")
-        partial_path.write_text(dumps(message), encoding="utf-8")
+        partial_path.write_text(dumps(payload), encoding="utf-8")
         partial_path.rename(path)
 
 
