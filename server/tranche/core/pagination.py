@@ -9,7 +9,7 @@ from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, StringConstraints, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, any_, bindparam, func, tuple_
+from sqlalchemy import ColumnElement, Integer, Row, Select, any_, bindparam, func, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -74,7 +74,7 @@ def limit_to_page(
         )
         statement = statement.where(sort_key < last_key if descending else sort_key > last_key)
     ordering = [column.desc() if descending else column.asc() for column in sort_columns]
-    return statement.order_by(*ordering).limit(bindparam("row_limit"))
+    return statement.order_by(*ordering).limit(bindparam("row_limit", type_=Integer))
 
 
 def match_page_ids(id_column: SortColumn, page_ids: AnySelect) -> ColumnElement[bool]:

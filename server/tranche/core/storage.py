@@ -13,7 +13,9 @@ from obstore.store import LocalStore, ObjectStore, S3Store
 from tranche.core.errors import NotFoundError, ServiceUnavailableError
 
 DOWNLOAD_CHUNK_BYTES = 256 * 1024
-UPLOAD_CONCURRENCY = 2
+LOCAL_UPLOAD_CHUNK_BYTES = 1024 * 1024
+# S3 refuses a smaller part.
+S3_UPLOAD_CHUNK_BYTES = 5 * 1024 * 1024
 DOWNLOAD_RESPONSES: dict[int | str, dict[str, Any]] = {
     200: {"content": {"*/*": {"schema": {"type": "string", "format": "binary"}}}}
 }
@@ -40,8 +42,10 @@ def translate_storage_errors() -> Iterator[None]:
 
 async def store_file(storage: ObjectStore, storage_path: str, content: bytes | IO[bytes]) -> None:
     """A file object is sent in chunks, so memory use does not grow with its size."""
+    is_local = isinstance(storage, LocalStore)
+    chunk_size = LOCAL_UPLOAD_CHUNK_BYTES if is_local else S3_UPLOAD_CHUNK_BYTES
     with translate_storage_errors():
-        await storage.put_async(storage_path, content, max_concurrency=UPLOAD_CONCURRENCY)
+        await storage.put_async(storage_path, content, chunk_size=chunk_size, max_concurrency=1)
 
 
 async def delete_file(storage: ObjectStore, storage_path: str) -> None:
