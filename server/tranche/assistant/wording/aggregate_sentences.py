@@ -124,7 +124,8 @@ def describe_trend(query: Query, groups: list[Group], totals: list[Figure]) -> s
     elif len(query.measures) == 1 < len(values) and is_additive(query, first) and totals[0].value:
         mean = format_figure(query, first, totals[0].value / len(groups))
         sentences.append(
-            f"That averages {mean} a {query.group_by} over {len(groups)} {query.group_by}s."
+            f"That averages {mean} a {query.group_by} over {len(groups)} {query.group_by}s,"
+            f" counting any partial {query.group_by} as one."
         )
     return " ".join(sentences)
 
