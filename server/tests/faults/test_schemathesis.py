@@ -21,6 +21,7 @@ CHECKS = [
     response_schema_conformance,
 ]
 
+schemathesis.serializer.alias("message/rfc822", "application/octet-stream")
 schema = schemathesis.openapi.from_path(OPENAPI_PATH)
 
 
