@@ -33,7 +33,7 @@ export const CaseRow = memo(
             <AppText variant="caption" color="textCaption" numberOfLines={1} style={styles.broker}>
               {deal.brokerName}
             </AppText>
-            <AppText variant="caption" color="textCaption">
+            <AppText variant="caption" color="textCaption" style={styles.time}>
               {`\u00A0· ${formatElapsedTime(deal.updatedAt)}`}
             </AppText>
           </View>
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
   merchant: { flexGrow: 1, flexBasis: '50%' },
   detailLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   details: { flexGrow: 1, flexBasis: '50%', flexDirection: 'row', minWidth: 0 },
+  time: { flexShrink: 0 },
   broker: { flexShrink: 1 },
 });

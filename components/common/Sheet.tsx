@@ -114,8 +114,7 @@ function SheetPanel(props: SheetProps) {
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
-            hasList && styles.fill,
-            { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+            { flexGrow: hasList ? 1 : 0, paddingBottom: Math.max(insets.bottom, SPACING.lg) },
             slideStyle,
           ]}
         >
