@@ -1,9 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { getErrorMessage, toApiError } from '@/lib/api/errors';
-import { formatMoney } from '@/lib/format/money';
-import { formatFactorRate } from '@/lib/format/rates';
 import { playLightHaptic } from '@/lib/haptics';
 import {
   getRefusedFieldErrors,
@@ -16,6 +13,7 @@ import type { Deal } from '@/services/dealsApi';
 import { type Offer, useCreateOfferMutation, useUpdateOfferMutation } from '@/services/offersApi';
 
 import { useAsyncAction } from './useAsyncAction';
+import { useOfferDraft } from './useOfferDraft';
 import { useOfferPreview } from './useOfferPreview';
 
 const ERROR_MESSAGES = {
@@ -23,25 +21,13 @@ const ERROR_MESSAGES = {
   offer_funded: 'This offer was funded, so it can’t change.',
 };
 
-const formatAmountField = (amount: string) => formatMoney(amount).replace('$', '');
-
-function getInitialFields(deal: Deal, offer?: Offer): OfferFields {
-  return {
-    amount: formatAmountField(offer?.amount ?? deal.amountRequested),
-    factorRate: offer ? formatFactorRate(offer.factorRate) : '',
-    termDays: offer ? String(offer.termDays) : '',
-    frequency: offer?.frequency ?? 'daily',
-  };
-}
-
-/** The state of the sheet that creates an offer or edits `offer`. Closing it keeps the input. */
+/** The state of the sheet that creates an offer or edits `offer`. */
 export function useOfferForm(deal: Deal, offer?: Offer) {
   const [createOffer] = useCreateOfferMutation();
   const [updateOffer] = useUpdateOfferMutation();
   const [isOpen, setIsOpen] = useState(false);
-  const [newOfferId, setNewOfferId] = useState(() => randomUUID());
-  const [fields, setFields] = useState(() => getInitialFields(deal, offer));
-  const [isDirty, setIsDirty] = useState(false);
+  const draft = useOfferDraft(deal, offer);
+  const { fields } = draft;
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const localErrors = validateOfferFields(fields);
   const isValid = Object.keys(localErrors).length === 0;
@@ -53,28 +39,26 @@ export function useOfferForm(deal: Deal, offer?: Offer) {
     const body = { dealId: deal.id, ...toOfferTerms(fields) };
     try {
       if (offer) await updateOffer({ ...body, offerId: offer.id }).unwrap();
-      else await createOffer({ ...body, id: newOfferId, status: 'draft' }).unwrap();
+      else await createOffer({ ...body, id: draft.id, status: 'draft' }).unwrap();
     } catch (error) {
-      if (toApiError(error).code === 'id_conflict') setNewOfferId(randomUUID());
+      if (toApiError(error).code === 'id_conflict') draft.renewId();
       throw error;
     }
     playLightHaptic();
     showSuccessToast('Draft saved');
-    setNewOfferId(randomUUID());
-    setIsDirty(false);
     setIsOpen(false);
+    setHasSubmitted(false);
+    draft.discard();
   });
 
   function open() {
-    if (!isDirty) setFields(getInitialFields(deal, offer));
     setHasSubmitted(false);
     save.clearError();
     setIsOpen(true);
   }
 
   function changeFields(changes: Partial<OfferFields>) {
-    setFields({ ...fields, ...changes });
-    setIsDirty(true);
+    draft.changeFields(changes);
     save.clearError();
   }
 
@@ -92,6 +76,8 @@ export function useOfferForm(deal: Deal, offer?: Offer) {
     close: () => setIsOpen(false),
     fields,
     changeFields,
+    hasUnsavedTerms: draft.exists,
+    discardTerms: draft.discard,
     getFieldError,
     preview: preview.preview,
     isPreviewStale: preview.isStale,

@@ -13,6 +13,7 @@ import {
 } from '@/services/dealsApi';
 
 import { useAsyncAction } from './useAsyncAction';
+import { useDraft } from './useDraft';
 import { useProfile } from './useProfile';
 
 /** `id_conflict` means that the user's own earlier try was stored before it timed out. */
@@ -24,7 +25,7 @@ const ERROR_MESSAGES = {
 
 const createAttempt = (expectedStatus: DealStatus) => ({ id: randomUUID(), expectedStatus });
 
-/** The state of the status sheet. It outlives the sheet, so closing it loses no typed reason. */
+/** The state of the status sheet. The reason is a draft, so leaving the deal keeps it. */
 export function useStatusChange(deal: Deal) {
   const userId = useProfile()?.user.id;
   const [changeStatus] = useChangeStatusMutation();
@@ -33,7 +34,8 @@ export function useStatusChange(deal: Deal) {
   // `deal.status` follows live updates. The attempt keeps the status that the user decided on.
   const [attempt, setAttempt] = useState(() => createAttempt(deal.status));
   const [status, setStatus] = useState<DealStatus>();
-  const [reason, setReason] = useState('');
+  const { draft, setText: setReason } = useDraft(`reason:${deal.id}`);
+  const reason = draft?.text ?? '';
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [conflictMessage, setConflictMessage] = useState<string>();
   const needsReason = status === 'declined';

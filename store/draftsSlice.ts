@@ -1,14 +1,28 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { OfferFields } from '@/lib/offerForm';
+
 /** Unsent text. `id` is sent with it, so that a retry after a timeout creates nothing twice. */
 export interface Draft {
   id: string;
   text: string;
 }
 
-export type DraftKey = `${'comment' | 'reply' | 'question'}:${string}`;
+export type DraftKey = `${'comment' | 'reply' | 'question' | 'reason'}:${string}`;
 
-const initialState: { byKey: Partial<Record<DraftKey, Draft>> } = { byKey: {} };
+/** Unsaved offer terms. `id` becomes the id of a new offer, as with Draft. */
+export interface OfferDraft {
+  id: string;
+  fields: OfferFields;
+}
+
+interface DraftsState {
+  byKey: Partial<Record<DraftKey, Draft>>;
+  /** By offer id, or by deal id for a new offer. */
+  offers: Partial<Record<string, OfferDraft>>;
+}
+
+const initialState: DraftsState = { byKey: {}, offers: {} };
 
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -31,7 +45,18 @@ export const draftsSlice = createSlice({
     deleteDraft(state, { payload: key }: PayloadAction<DraftKey>) {
       delete state.byKey[key];
     },
+    saveOfferDraft(state, { payload }: PayloadAction<{ key: string; draft: OfferDraft }>) {
+      state.offers[payload.key] = payload.draft;
+    },
+    deleteOfferDraft(state, { payload: key }: PayloadAction<string>) {
+      delete state.offers[key];
+    },
   },
 });
 
-export const { deleteDraft, moveUnsentText, saveDraft } = draftsSlice.actions;
+export const { deleteDraft, deleteOfferDraft, moveUnsentText, saveDraft, saveOfferDraft } =
+  draftsSlice.actions;
+
+export function selectDraftCount({ drafts }: { drafts: DraftsState }): number {
+  return Object.keys(drafts.byKey).length + Object.keys(drafts.offers).length;
+}

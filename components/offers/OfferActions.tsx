@@ -1,16 +1,13 @@
-import { View } from 'react-native';
-
-import { Button } from '@/components/common/Button';
 import { OFFER_STATUSES } from '@/constants/offers';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOfferForm } from '@/hooks/useOfferForm';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { getErrorMessage } from '@/lib/api/errors';
 import { playLightHaptic } from '@/lib/haptics';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
 import type { Deal } from '@/services/dealsApi';
 import { type Offer, type OfferStatus, useUpdateOfferMutation } from '@/services/offersApi';
 
+import { type CardAction, CardActions } from './CardActions';
 import { OfferSheet } from './OfferSheet';
 
 const NEXT_STEPS: Record<OfferStatus, { label: string; status: OfferStatus }[]> = {
@@ -29,7 +26,6 @@ const ERROR_MESSAGES = {
 };
 
 export function OfferActions({ deal, offer }: { deal: Deal; offer: Offer }) {
-  const styles = useStyles();
   const isOffline = useIsOffline();
   const form = useOfferForm(deal, offer);
   const [updateOffer, { isLoading, originalArgs }] = useUpdateOfferMutation();
@@ -42,41 +38,28 @@ export function OfferActions({ deal, offer }: { deal: Deal; offer: Offer }) {
     showSuccessToast(`Offer marked ${OFFER_STATUSES[status].label.toLowerCase()}`);
   }
 
+  function listActions(): CardAction[] {
+    // A status change waits for the edit, so that nobody sends terms other than those on screen.
+    if (form.hasUnsavedTerms) {
+      return [
+        { label: 'Discard edits', onPress: form.discardTerms },
+        { label: 'Resume editing', onPress: form.open },
+      ];
+    }
+    const statusActions = NEXT_STEPS[offer.status].map(({ label, status }) => ({
+      label,
+      isBusy: isLoading && originalArgs?.status === status,
+      disabled: isOffline,
+      onPress: () => changeStatus(status),
+    }));
+    const editAction = { label: 'Edit terms', disabled: isOffline, onPress: form.open };
+    return offer.status === 'draft' ? [editAction, ...statusActions] : statusActions;
+  }
+
   return (
-    <View style={styles.actions}>
-      {offer.status === 'draft' && (
-        <Button
-          variant="text"
-          label="Edit terms"
-          disabled={isOffline}
-          onPress={form.open}
-          style={styles.action}
-        />
-      )}
-      {NEXT_STEPS[offer.status].map(({ label, status }) => (
-        <Button
-          key={status}
-          variant="text"
-          label={label}
-          isBusy={isLoading && originalArgs?.status === status}
-          disabled={isOffline}
-          onPress={() => changeStatus(status)}
-          style={styles.action}
-        />
-      ))}
+    <>
+      <CardActions actions={listActions()} />
       <OfferSheet title="Edit offer" form={form} />
-    </View>
+    </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginTop: 2,
-    marginBottom: -12,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-  },
-  action: { flexGrow: 1, minWidth: '50%' },
-}));

@@ -20,6 +20,7 @@ import { formatCount } from '@/lib/format/text';
 import { playLightHaptic } from '@/lib/haptics';
 import type { StackNavigation } from '@/lib/navigation';
 import { type Account, selectAccounts, setSignInRequest } from '@/store/accountsSlice';
+import { selectDraftCount } from '@/store/draftsSlice';
 
 import { AccountRow } from './AccountRow';
 
@@ -32,7 +33,7 @@ export function ProfileMenu({ currentAccount, onClose }: ProfileMenuProps) {
   const navigation = useNavigation<StackNavigation>();
   const { accountManager, deviceStore } = useRuntime();
   const accounts = useDeviceSelector(selectAccounts);
-  const draftCount = useAccountSelector((state) => Object.keys(state.drafts.byKey).length);
+  const draftCount = useAccountSelector(selectDraftCount);
   const role = useProfile()?.user.role;
   const signOut = useSignOut();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
