@@ -22,6 +22,12 @@ app = create_task_queue(settings.celery_broker_url)
 app.conf.worker_redirect_stdouts = False
 # Stalled mail servers can occupy two processes. A machine with few cores still needs one for codes.
 app.conf.worker_concurrency = 4
+# By default the worker and beat give up after 100 attempts, which take under an hour.
+app.conf.broker_connection_max_retries = None
+# A task carries no data and beat repeats it, so none needs redelivery. With the emulation on, a
+# worker that loses Redis while it holds a prefetched task exits: kombu 5.7 raises AttributeError
+# when it restores the task through the closed connection.
+app.conf.broker_transport_options = {"ack_emulation": False}
 
 
 @setup_logging.connect

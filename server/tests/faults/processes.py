@@ -14,6 +14,8 @@ import psycopg
 
 from tests.support.polling import find_free_port, wait_until
 
+WORKER_CONCURRENCY = 2
+
 
 class ManagedProcess:
     def __init__(self, command, is_ready, log_path, crash_signal=signal.SIGKILL, **options):
@@ -34,6 +36,9 @@ class ManagedProcess:
             os.killpg(self.process.pid, self.crash_signal)
             self.process.wait()
             self.process = None
+
+    def count_log_matches(self, text):
+        return self.log_path.read_text().count(text)
 
 
 def is_port_open(port):
@@ -83,13 +88,14 @@ class Deployment:
     def __init__(self, directory: Path):
         postgres_port, redis_port, api_port, self.smtp_port = (find_free_port() for _ in range(4))
         self.database_url = build_database_url(postgres_port)
+        self.broker_url = f"redis://127.0.0.1:{redis_port}"
         self.api_url = f"http://127.0.0.1:{api_port}"
         self.storage_directory = directory / "storage"
         self.environment = {
             **os.environ,
             "DATABASE_URL": self.database_url,
             "SECRET_KEY": "fault-test-secret-key-0123456789-0123",
-            "CELERY_BROKER_URL": f"redis://127.0.0.1:{redis_port}",
+            "CELERY_BROKER_URL": self.broker_url,
             "SMTP_URL": f"smtp://127.0.0.1:{self.smtp_port}",
             "MAIL_FROM": "no-reply@tranche.example",
             "STORAGE_URL": self.storage_directory.as_uri(),
@@ -113,7 +119,8 @@ class Deployment:
         self.worker = ManagedProcess(
             [
                 sys.executable,
-                *["-m", "celery", "-A", "tranche.worker", "worker", "--beat", "--concurrency", "2"],
+                *["-m", "celery", "-A", "tranche.worker", "worker", "--beat"],
+                f"--concurrency={WORKER_CONCURRENCY}",
             ],
             lambda: True,
             directory / "worker.log",

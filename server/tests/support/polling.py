@@ -1,6 +1,8 @@
 import socket
 import time
 
+assigned_ports = set()
+
 
 def wait_until(get_value, timeout_seconds=30):
     """Return the first truthy result of get_value."""
@@ -12,5 +14,10 @@ def wait_until(get_value, timeout_seconds=30):
 
 
 def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+    """The kernel can offer a port again before its first user binds it, so skip repeats."""
+    while True:
+        with socket.create_server(("127.0.0.1", 0)) as listener:
+            port = listener.getsockname()[1]
+        if port not in assigned_ports:
+            assigned_ports.add(port)
+            return port
