@@ -147,3 +147,25 @@ def test_change_of_address_invalidates_the_code(receive_code, verify_code, works
     workspace.admin.update(f"/users/{workspace.admin.user['id']}", email=new_email)
 
     assert get_error(verify_code(code, new_email)) == (401, "wrong_code")
+
+
+@pytest.mark.parametrize("template", ["josé@{}", "ann@münchen.{}"])
+def test_code_reaches_an_internationalized_address(workspace, deliver_mail, smtp_sink, template):
+    email = template.format(workspace.domain)
+    workspace.admin.create("/users", email=email, name="New User", role="sales")
+
+    workspace.admin.post("/auth/code/request", json={"email": email})
+    deliver_mail()
+
+    assert smtp_sink.get_mail_to(email)[0].find_code()
+
+
+def test_unsendable_mail_does_not_block_the_next_code(receive_code, owner_connection, workspace):
+    owner_connection.execute(
+        "INSERT INTO outbox_messages"
+        " (workspace_id, id, recipients, content, attempt_count, next_attempt_at, expires_at)"
+        " VALUES (%s, gen_random_uuid(), %s, '', 0, now(), now() + interval '1 minute')",
+        [workspace.id, ["line\nbreak@funder.example"]],
+    )
+
+    assert receive_code()

@@ -5,7 +5,6 @@ import secrets
 from datetime import timedelta
 from email.headerregistry import Address
 from email.message import EmailMessage
-from email.policy import SMTP
 from email.utils import formatdate, make_msgid
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -16,6 +15,7 @@ from tranche.core.clock import get_current_time
 from tranche.core.errors import UnauthorizedError
 from tranche.core.outbox import OutboxMessage
 from tranche.core.settings import Settings
+from tranche.core.smtp import select_mail_policy
 from tranche.core.tokens import compute_keyed_hash
 from tranche.workspaces.models import User
 
@@ -32,7 +32,7 @@ def hash_code(settings: Settings, user: User, code: str) -> bytes:
 
 def build_code_email(settings: Settings, user: User, code: str) -> bytes:
     sender = Address(settings.mail_from.name, addr_spec=settings.mail_from.email)
-    message = EmailMessage(policy=SMTP)
+    message = EmailMessage(policy=select_mail_policy(sender.addr_spec, user.email))
     message["From"] = sender
     message["To"] = user.email
     message["Subject"] = "Your Tranche sign-in code"

@@ -65,7 +65,7 @@ async def deliver_next_message(database: Database, settings: Settings) -> bool:
             await send_message(
                 server, settings.mail_from.email, message.recipients, message.content
             )
-        except (SMTPException, OSError) as error:
+        except (SMTPException, OSError, ValueError) as error:
             logger.warning("mail_not_delivered", id=str(message.id), error=type(error).__name__)
             message.schedule_retry()
         else:

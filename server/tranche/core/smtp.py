@@ -1,6 +1,7 @@
 import asyncio
 import socket
 from dataclasses import dataclass, field
+from email.policy import SMTP, SMTPUTF8, EmailPolicy
 from ipaddress import ip_address
 from urllib.parse import unquote
 
@@ -30,6 +31,11 @@ def parse_smtp_url(url: AnyUrl) -> SmtpServer:
         username=unquote(url.username) if url.username else None,
         password=unquote(url.password) if url.password else None,
     )
+
+
+def select_mail_policy(*addresses: str) -> EmailPolicy:
+    """An internationalized address has no ASCII form, so its headers must be raw UTF-8."""
+    return SMTP if all(address.isascii() for address in addresses) else SMTPUTF8
 
 
 def is_loopback_host(host: str) -> bool:

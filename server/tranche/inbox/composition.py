@@ -4,10 +4,11 @@ import re
 from dataclasses import dataclass
 from email.headerregistry import Address
 from email.message import EmailMessage as MimeMessage
-from email.policy import SMTP, SMTPUTF8
+from email.policy import SMTP
 from email.utils import format_datetime
 from zoneinfo import ZoneInfo
 
+from tranche.core.smtp import select_mail_policy
 from tranche.inbox.models import Direction, EmailMessage
 
 REPLY_PREFIX = re.compile(r"re:", re.I)
@@ -63,10 +64,13 @@ def escape_encoded_words(text: str) -> str:
     return " ".join(text.replace("=?", "= ?").split())
 
 
+def build_reply_text(reply: EmailMessage) -> str:
+    return f"{reply.body}\n\n{reply.quoted_text}\n"
+
+
 def encode_reply(reply: EmailMessage) -> bytes:
     """Leave out From and Reply-To, which depend on the SMTP server; see `encode_sender`."""
-    is_ascii = "".join([*reply.to_addresses, *reply.cc_addresses]).isascii()
-    policy = (SMTP if is_ascii else SMTPUTF8).clone(max_line_length=HEADER_LINE_LENGTH)
+    policy = select_mail_policy(*reply.to_addresses, *reply.cc_addresses)
     message = MimeMessage(policy=SMTP)
     message["To"] = ", ".join(reply.to_addresses)
     if reply.cc_addresses:
@@ -77,13 +81,13 @@ def encode_reply(reply: EmailMessage) -> bytes:
     if reference_ids := [id_ for id_ in reply.reference_ids if "=?" not in id_]:
         message["In-Reply-To"] = reference_ids[-1]
         message["References"] = " ".join(reference_ids)
-    message.set_content(f"{reply.body}\n\n{reply.quoted_text}\n", cte="quoted-printable")
-    return message.as_bytes(policy=policy)
+    message.set_content(build_reply_text(reply), cte="quoted-printable")
+    return message.as_bytes(policy=policy.clone(max_line_length=HEADER_LINE_LENGTH))
 
 
 def encode_sender(display_name: str, address: str, reply_to: str | None) -> bytes:
     """Return the header lines that go before the result of `encode_reply`."""
-    headers = MimeMessage(policy=SMTP if f"{address}{reply_to}".isascii() else SMTPUTF8)
+    headers = MimeMessage(policy=select_mail_policy(address, reply_to or ""))
     username, _, domain = address.rpartition("@")
     headers["From"] = Address(escape_encoded_words(display_name), username, domain)
     if reply_to:
