@@ -16,6 +16,7 @@ from tranche.core.database import Database
 from tranche.core.schemas import collapse_whitespace
 from tranche.core.storage import store_file
 from tranche.inbox import threads
+from tranche.inbox.composition import build_reply_text
 from tranche.inbox.models import (
     DeliveryError,
     Direction,
@@ -125,20 +126,22 @@ async def find_duplicate_id(session: AsyncSession, message: EmailMessage) -> UUI
     duplicate_id = await session.scalar(select(EmailMessage.id).where(same_content))
     if duplicate_id or message.kind is not MessageKind.REGULAR:
         return duplicate_id
-    namesake = await find_message(session, message.internet_message_id)
-    if namesake is None or namesake.direction is not Direction.OUT:
+    reply = await find_message(session, message.internet_message_id)
+    if reply is None or reply.direction is not Direction.OUT:
         return None
-    is_copy = collapse_whitespace(namesake.body) in collapse_whitespace(message.body)
-    return namesake.id if is_copy else None
+    # A list appends a footer. An answer that reuses the id and quotes the reply starts otherwise.
+    sent_text = collapse_whitespace(build_reply_text(reply))
+    return reply.id if collapse_whitespace(message.body).startswith(sent_text) else None
 
 
 async def find_message(session: AsyncSession, internet_id: str | None) -> EmailMessage | None:
+    """Among messages that share `internet_id`, prefer the workspace's reply, then the oldest."""
     if internet_id is None:
         return None
     return await session.scalar(
         select(EmailMessage)
         .where(EmailMessage.internet_message_id == internet_id)
-        .order_by(EmailMessage.sent_at)
+        .order_by(EmailMessage.direction == Direction.IN, EmailMessage.sent_at)
         .limit(1)
     )
 
