@@ -29,6 +29,7 @@ from tranche.deals.router import router as deals_router
 from tranche.documents.router import router as documents_router
 from tranche.funding.router import router as funding_router
 from tranche.inbox.router import router as inbox_router
+from tranche.inbox.summary import summarize_deal_threads
 from tranche.notifications.router import router as notifications_router
 from tranche.offers.router import router as offers_router
 from tranche.realtime.server import SOCKET_PATH, EventExpander, RealtimeServer
@@ -84,6 +85,7 @@ def create_app(settings: Settings | None = None, task_queue: Celery | None = Non
         task_queue=task_queue or create_task_queue(settings.celery_broker_url),
     )
     app.state.realtime_server = RealtimeServer(app.state.resources, EVENT_EXPANDERS)
+    app.state.handle_merchant_rename = summarize_deal_threads
 
     authenticated_router = APIRouter(dependencies=[Depends(get_sign_in_id)])
     for router in AUTHENTICATED_ROUTERS:

@@ -43,6 +43,16 @@ def test_search_matches_the_subject_sender_text_and_file_names(inbox, search):
     assert inbox.list_subjects(search=search) == ["José's"]
 
 
+@pytest.mark.parametrize(("search", "expected"), [("cedar", ["Statements"]), ("marlowe", [])])
+def test_search_follows_a_renamed_merchant(inbox, search, expected):
+    deal = inbox.workspace.create_deal(merchantName="Marlowe Street Bakery")
+    inbox.update_thread(inbox.receive(subject="Statements"), dealId=deal["id"])
+
+    inbox.workspace.get_client("sales").update(f"/deals/{deal['id']}", merchantName="Cedar Cafe")
+
+    assert inbox.list_subjects(search=search) == expected
+
+
 def test_a_thread_needs_a_reply_until_staff_answer(inbox):
     inbox.receive(subject="Waiting")
     inbox.reply(inbox.receive(subject="Answered"))

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from tranche.core.dependencies import Context, require_permission
 from tranche.core.idempotency import Idempotency, describe_repeat_response
@@ -44,8 +44,10 @@ async def get_deal(context: Context, deal_id: UUID) -> DealRead:
 
 
 @router.patch("/{deal_id}", dependencies=[can_manage_deals])
-async def update_deal(context: Context, deal_id: UUID, body: DealUpdate) -> DealRead:
-    await service.update_deal(context, deal_id, body)
+async def update_deal(
+    context: Context, request: Request, deal_id: UUID, body: DealUpdate
+) -> DealRead:
+    await service.update_deal(context, deal_id, body, request.app.state.handle_merchant_rename)
     return await queries.get_deal(context, deal_id)
 
 

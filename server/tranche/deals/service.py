@@ -1,3 +1,4 @@
+from collections.abc import Awaitable, Callable
 from datetime import datetime
 from uuid import UUID
 
@@ -14,6 +15,9 @@ from tranche.deals.models import Deal, DealStatus, StatusChange
 from tranche.deals.participants import add_participants
 from tranche.deals.schemas import DealCreate, DealUpdate
 from tranche.workspaces.models import User
+
+MerchantRenameHandler = Callable[[AsyncSession, Deal], Awaitable[None]]
+"""Lets a package in a higher layer update its copies of a locked deal's merchant name."""
 
 
 async def create_deal(context: RequestContext, body: DealCreate) -> Deal:
@@ -37,7 +41,9 @@ async def create_deal(context: RequestContext, body: DealCreate) -> Deal:
     return deal
 
 
-async def update_deal(context: RequestContext, deal_id: UUID, body: DealUpdate) -> Deal:
+async def update_deal(
+    context: RequestContext, deal_id: UUID, body: DealUpdate, handle_rename: MerchantRenameHandler
+) -> Deal:
     # A broker's rename locks the broker and then its deals, so this takes the same order.
     broker_id = body.broker_id or (await context.get_record(Deal, deal_id)).broker_id
     await context.session.execute(
@@ -63,7 +69,9 @@ async def update_deal(context: RequestContext, deal_id: UUID, body: DealUpdate) 
             )
     for name, value in changes.items():
         setattr(deal, name, value)
-    deal.search_text = build_search_text(deal.merchant_name)
+    if "merchant_name" in changes:
+        deal.search_text = build_search_text(deal.merchant_name)
+        await handle_rename(context.session, deal)
     await mark_deal_updated(context.session, deal, max(deal.created_at, get_current_time()))
     return deal
 

@@ -88,3 +88,12 @@ async def summarize_thread(session: AsyncSession, thread: EmailThread) -> None:
         ]
     )
     await publish_record_change(session, thread.workspace_id, RecordType.THREAD, thread.id)
+
+
+async def summarize_deal_threads(session: AsyncSession, deal: Deal) -> None:
+    """Update the threads of a locked deal after its merchant was renamed."""
+    threads = await session.scalars(
+        select(EmailThread).where(EmailThread.deal_id == deal.id).with_for_update(key_share=True)
+    )
+    for thread in threads.all():
+        await summarize_thread(session, thread)

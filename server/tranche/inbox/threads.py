@@ -102,6 +102,8 @@ async def get_author_ids(session: AsyncSession, thread: EmailThread) -> set[UUID
 
 async def update_thread(context: RequestContext, thread_id: UUID, body: ThreadUpdate) -> None:
     session = context.session
+    # A merchant's rename locks the deal and then its threads, so this takes the same order.
+    deal = await context.find_record(Deal, body.deal_id, lock=True) if body.deal_id else None
     thread = await context.get_record(EmailThread, thread_id, lock=True)
     changes = body.get_changes()
     thread.unread = changes.get("unread", thread.unread)
@@ -109,7 +111,6 @@ async def update_thread(context: RequestContext, thread_id: UUID, body: ThreadUp
         await publish_record_change(session, thread.workspace_id, RecordType.THREAD, thread.id)
         return
     if body.deal_id:
-        deal = await context.find_record(Deal, body.deal_id)
         if deal is None:
             raise InvalidFieldError("dealId", "unknown_deal", f"No deal has the id {body.deal_id}")
         await add_participants(session, deal, await get_author_ids(session, thread))
