@@ -9,7 +9,7 @@ import sys
 from contextlib import suppress
 from pathlib import Path
 
-import httpx
+import httpx2
 import psycopg
 
 from tests.support.polling import find_free_port, wait_until
@@ -130,8 +130,8 @@ class Deployment:
         self.processes = [self.postgres, self.redis, self.api, self.worker]
 
     def is_healthy(self):
-        with suppress(httpx.TransportError):
-            return httpx.get(f"{self.api_url}/health").is_success
+        with suppress(httpx2.TransportError):
+            return httpx2.get(f"{self.api_url}/health").is_success
 
     def migrate(self):
         command = [Path(sys.executable).with_name("tranche"), "migrate"]

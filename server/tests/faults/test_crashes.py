@@ -5,7 +5,7 @@ from contextlib import suppress
 from decimal import Decimal
 from uuid import uuid4
 
-import httpx
+import httpx2
 import pytest
 
 from tests.support.example_requests import ingest_broker_email
@@ -18,7 +18,7 @@ RECOVERY_TIMEOUT_SECONDS = 180
 
 def send_until_acknowledged(client, method, path, body):
     def send():
-        with suppress(httpx.TransportError):
+        with suppress(httpx2.TransportError):
             response = client.request(method, path, json=body)
             assert response.status_code in (200, 201, 503), response.text
             return response.is_success

@@ -2,7 +2,7 @@ import subprocess
 import sys
 from contextlib import suppress
 
-import httpx
+import httpx2
 import pytest
 
 from dev.environment import SERVER_DIRECTORY
@@ -18,8 +18,8 @@ def second_api_url(process_environment):
     arguments = f"-m uvicorn --factory tranche.main:create_app --port {port} --log-level warning"
 
     def is_healthy():
-        with suppress(httpx.TransportError):
-            return httpx.get(f"{url}/health").is_success
+        with suppress(httpx2.TransportError):
+            return httpx2.get(f"{url}/health").is_success
 
     command = [sys.executable, *arguments.split()]
     with subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=process_environment) as process:

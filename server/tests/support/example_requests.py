@@ -109,7 +109,7 @@ def build_bodies(ids):
 
 
 def build_request(operation, ids):
-    """Return the arguments of `httpx.Client.request`. A JSON body defaults to `{}`."""
+    """Return the arguments of `httpx2.Client.request`. A JSON body defaults to `{}`."""
     prefix, _, rest = operation.path.partition("{")
     url = f"{prefix}{ids[prefix]}{rest.partition('}')[2]}" if rest else prefix
     request = {"method": operation.method, "url": url}

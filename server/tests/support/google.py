@@ -2,7 +2,7 @@ import json
 import secrets
 from urllib.parse import parse_qsl, urlsplit
 
-import httpx
+import httpx2
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
 from tests.support.workspaces import ApiClient
@@ -32,7 +32,7 @@ class GoogleFlow:
 
     def authorize(self, claims):
         """Sign in at the provider, and return the query that it sends to the callback."""
-        response = httpx.post(self.authorization_url, data={"claims": json.dumps(claims)})
+        response = httpx2.post(self.authorization_url, data={"claims": json.dumps(claims)})
         return get_query(response.headers["Location"])
 
     def send_callback(self, query):

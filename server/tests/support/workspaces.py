@@ -4,7 +4,7 @@ import asyncio
 import secrets
 from functools import cached_property
 
-import httpx
+import httpx2
 
 from tranche.core.database import open_database
 from tranche.workspaces.schemas import WorkspaceCreate
@@ -33,7 +33,7 @@ def get_error(response):
     return response.status_code, response.json().get("code")
 
 
-class ApiClient(httpx.Client):
+class ApiClient(httpx2.Client):
     """Each client has its own forwarded address, so that tests share no rate limit."""
 
     def __init__(self, api_url):

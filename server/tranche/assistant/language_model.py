@@ -8,7 +8,7 @@ import json
 from functools import cache
 from typing import Any
 
-import httpx
+import httpx2
 import structlog
 from pydantic import BaseModel, Field, HttpUrl
 
@@ -53,7 +53,7 @@ async def propose_query(settings: Settings, user: CurrentUser, question: str) ->
         async with asyncio.timeout(TIMEOUT_SECONDS):
             response_body = await post_completion(settings, build_request_body(user, question))
         return parse_reply(response_body).query
-    except (TimeoutError, httpx.HTTPError, ValueError) as error:
+    except (TimeoutError, httpx2.HTTPError, ValueError) as error:
         # The error's message can quote the question.
         logger.warning("language_model_failed", error_type=type(error).__name__)
         return None
@@ -102,9 +102,9 @@ def get_reply_schema() -> Any:
     return inline_references(schema)
 
 
-def build_completions_url(server_url: HttpUrl | None) -> httpx.URL:
+def build_completions_url(server_url: HttpUrl | None) -> httpx2.URL:
     """Accept a server's origin, its API base or the endpoint itself."""
-    url = httpx.URL(str(server_url))
+    url = httpx2.URL(str(server_url))
     base_path = url.path.rstrip("/") or "/v1"
     return url.copy_with(path=base_path.removesuffix(COMPLETIONS_PATH) + COMPLETIONS_PATH)
 
@@ -116,7 +116,7 @@ async def post_completion(settings: Settings, request_body: dict[str, Any]) -> b
     body = request_body | ({"model": model_name} if model_name else {})
     response_body = b""
     async with (
-        httpx.AsyncClient(timeout=None, trust_env=False) as client,
+        httpx2.AsyncClient(timeout=None, trust_env=False) as client,
         client.stream("POST", url, json=body, headers=headers) as response,
     ):
         response.raise_for_status()
