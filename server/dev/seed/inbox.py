@@ -75,10 +75,11 @@ async def seed_conversation(
         elif latest:
             async with workspace.begin_as(author) as context:
                 body = ReplyCreate(body=message)
-                latest = await create_reply(
-                    context, resources.settings, latest.thread_id, body, sent_at
-                )
-                latest.delivery_status = DeliveryStatus.SENT
+                latest = await create_reply(context, resources.settings, latest.thread_id, body)
+            # A request cannot change a message's time.
+            async with resources.database.begin_as_owner() as session:
+                session.add(latest)
+                latest.sent_at, latest.delivery_status = sent_at, DeliveryStatus.SENT
     if latest:
         # A new submission is left for the user to link.
         deal_id = None if deal.status is DealStatus.NEW else deal.id

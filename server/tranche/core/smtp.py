@@ -1,6 +1,7 @@
 import asyncio
 import socket
 from dataclasses import dataclass, field
+from email.message import EmailMessage
 from email.policy import SMTP, SMTPUTF8, EmailPolicy
 from ipaddress import ip_address
 from urllib.parse import unquote
@@ -33,7 +34,7 @@ def parse_smtp_url(url: AnyUrl) -> SmtpServer:
     )
 
 
-def select_mail_policy(*addresses: str) -> EmailPolicy:
+def select_mail_policy(*addresses: str) -> "EmailPolicy[EmailMessage]":
     """An internationalized address has no ASCII form, so its headers must be raw UTF-8."""
     return SMTP if all(address.isascii() for address in addresses) else SMTPUTF8
 

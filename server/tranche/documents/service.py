@@ -1,4 +1,3 @@
-from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -29,11 +28,7 @@ async def list_documents(
 
 
 async def add_document(
-    context: RequestContext,
-    deal_id: UUID,
-    body: DocumentCreate,
-    storage_path: str,
-    uploaded_at: datetime | None = None,
+    context: RequestContext, deal_id: UUID, body: DocumentCreate, storage_path: str
 ) -> Document:
     """Add the file that is already stored at `storage_path` to a deal."""
     deal = await context.get_record(Deal, deal_id, lock=True)
@@ -42,7 +37,7 @@ async def add_document(
         workspace_id=deal.workspace_id,
         deal_id=deal.id,
         storage_path=storage_path,
-        uploaded_at=uploaded_at or get_current_time(),
+        uploaded_at=get_current_time(),
     )
     context.session.add(document)
     await mark_deal_updated(context.session, deal, document.uploaded_at)

@@ -160,12 +160,14 @@ async def finish_change(context: RequestContext, funded_deal: FundedDeal, paymen
         await notify_of_return(context, payment)
 
 
-async def notify_of_return(
-    context: RequestContext, payment: Payment, created_at: datetime | None = None
-) -> None:
-    deal = await context.get_record(Deal, payment.deal_id)
+def build_return_title(deal: Deal, payment: Payment) -> str:
     is_possessive = deal.merchant_name.endswith(("'s", "’s"))
     owner = deal.merchant_name if is_possessive else f"{deal.merchant_name}’s"
+    return f"{owner} ${payment.amount:,.2f} payment was returned"
+
+
+async def notify_of_return(context: RequestContext, payment: Payment) -> None:
+    deal = await context.get_record(Deal, payment.deal_id)
     recipient_ids = await get_active_user_ids(
         context.session, deal.workspace_id, ROLES_BY_PERMISSION[Permission.ACCESS_FUNDING]
     )
@@ -173,11 +175,10 @@ async def notify_of_return(
         context.session,
         deal.workspace_id,
         notification_type=NotificationType.ACH_RETURN,
-        title=f"{owner} ${payment.amount:,.2f} payment was returned",
+        title=build_return_title(deal, payment),
         target_type=TargetType.PAYMENT,
         target_id=payment.id,
         deal_id=deal.id,
         recipient_ids=recipient_ids,
         actor_id=context.user.id,
-        created_at=created_at,
     )

@@ -1,6 +1,6 @@
 """Stores a user's reply, and puts it in the outbox."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from email.utils import make_msgid
 from uuid import UUID
 
@@ -77,11 +77,7 @@ async def find_answered_message(
 
 
 async def create_reply(
-    context: RequestContext,
-    settings: Settings,
-    thread_id: UUID,
-    body: ReplyCreate,
-    sent_at: datetime | None = None,
+    context: RequestContext, settings: Settings, thread_id: UUID, body: ReplyCreate
 ) -> EmailMessage:
     """Store the reply as sending. `queue_reply` hands it to the worker."""
     thread = await context.get_record(EmailThread, thread_id, lock=True)
@@ -110,7 +106,7 @@ async def create_reply(
         author_id=context.user.id,
         delivery_status=DeliveryStatus.SENDING,
         failed_addresses=[],
-        sent_at=max(sent_at or get_current_time(), thread.last_at + timedelta(milliseconds=1)),
+        sent_at=max(get_current_time(), thread.last_at + timedelta(milliseconds=1)),
     )
     await add_message(context.session, thread, reply)
     if thread.deal_id:

@@ -1,7 +1,6 @@
 """Creates notifications, in the transaction of their cause."""
 
 from collections.abc import Collection
-from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import insert, select
@@ -37,7 +36,6 @@ async def create_notifications(
     recipient_ids: Collection[UUID],
     deal_id: UUID | None = None,
     actor_id: UUID | None = None,
-    created_at: datetime | None = None,
 ) -> None:
     """Notify `recipient_ids`, except `actor_id` and inactive users.
 
@@ -61,7 +59,7 @@ async def create_notifications(
         "target_type": target_type,
         "target_id": target_id,
         "deal_id": deal_id,
-        "created_at": created_at or get_current_time(),
+        "created_at": get_current_time(),
     }
     rows = [{**columns, "id": id_, "user_id": user_id} for user_id, id_ in notification_ids.items()]
     await session.execute(insert(Notification), rows)
