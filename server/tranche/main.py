@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from celery import Celery
-from fastapi import APIRouter, Depends, FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from tranche.activity.router import router as activity_router
@@ -17,6 +17,7 @@ from tranche.core.body_limit import MEGABYTE, BodyLimitMiddleware
 from tranche.core.database import Database
 from tranche.core.dependencies import get_sign_in_id
 from tranche.core.error_handlers import ERROR_RESPONSES, register_error_handlers
+from tranche.core.garbage_collection import tune_garbage_collector
 from tranche.core.health import check_database
 from tranche.core.health import router as health_router
 from tranche.core.logs import configure_logging
@@ -62,8 +63,9 @@ EVENT_EXPANDERS: dict[str, EventExpander] = {ANSWER_STORED_EVENT: expand_answer_
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     resources: Resources = app.state.resources
     await check_database(resources.database)
-    async with app.state.realtime_server.run():
-        yield
+    with tune_garbage_collector():
+        async with app.state.realtime_server.run():
+            yield
     await resources.database.close()
 
 
@@ -87,10 +89,8 @@ def create_app(settings: Settings | None = None, task_queue: Celery | None = Non
     app.state.realtime_server = RealtimeServer(app.state.resources, EVENT_EXPANDERS)
     app.state.handle_merchant_rename = summarize_deal_threads
 
-    authenticated_router = APIRouter(dependencies=[Depends(get_sign_in_id)])
     for router in AUTHENTICATED_ROUTERS:
-        authenticated_router.include_router(router)
-    app.include_router(authenticated_router)
+        app.include_router(router, dependencies=[Depends(get_sign_in_id)])
     app.include_router(auth_router)
     app.include_router(health_router)
     app.router.add_websocket_route(SOCKET_PATH, app.state.realtime_server.asgi_app)

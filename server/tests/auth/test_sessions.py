@@ -126,3 +126,11 @@ def test_access_token_expires_after_fifteen_minutes(client, settings, monkeypatc
         old_token = tokens.encode_access_token(settings.secret_key, claims.sign_in_id)
 
     assert get_error(get_profile_with(client, old_token)) == (401, "invalid_token")
+
+
+def test_access_token_that_was_accepted_still_expires(client, monkeypatch):
+    client.get("/me").raise_for_status()
+    later_time = get_current_time() + timedelta(minutes=15, seconds=1)
+    monkeypatch.setattr(tokens, "get_current_time", lambda: later_time)
+
+    assert get_error(client.get("/me")) == (401, "invalid_token")

@@ -1,9 +1,10 @@
 """Signed tokens and keyed hashes. Each purpose has its own audience or key."""
 
 import hmac
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -44,12 +45,17 @@ def encode_access_token(secret_key: SecretStr, sign_in_id: UUID) -> str:
 
 
 def decode_access_token(secret_key: SecretStr, token: str) -> AccessClaims:
-    try:
-        claims = decode_token(secret_key, ACCESS_AUDIENCE, token)
-    except jwt.InvalidTokenError:
-        raise UnauthorizedError(
-            "invalid_token", "The access token is invalid or expired."
-        ) from None
+    with suppress(jwt.InvalidTokenError):
+        claims = verify_access_token(secret_key, token)
+        if claims.expires_at > get_current_time():
+            return claims
+    raise UnauthorizedError("invalid_token", "The access token is invalid or expired.")
+
+
+@lru_cache(maxsize=4096)
+def verify_access_token(secret_key: SecretStr, token: str) -> AccessClaims:
+    """A client repeats its token, so the signature is checked once. The result may have expired."""
+    claims = decode_token(secret_key, ACCESS_AUDIENCE, token)
     return AccessClaims(UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC))
 
 
