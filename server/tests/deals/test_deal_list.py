@@ -62,6 +62,13 @@ def test_search_lists_a_deal_once_when_two_words_match(workspace):
     assert list_names(workspace, search="mar") == ["Marlowe Market"]
 
 
+def test_search_matches_the_whole_of_a_long_word(workspace):
+    workspace.create_deal(merchantName="Supercalifragilisticexpialidocious")
+
+    assert len(list_names(workspace, search="supercalifragilisticexpiali")) == 1
+    assert list_names(workspace, search="supercalifragilisticexpialo") == []
+
+
 def test_search_follows_a_renamed_merchant(workspace):
     deal = workspace.create_deal(merchantName="Harbor HVAC")
 

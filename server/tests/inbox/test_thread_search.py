@@ -1,4 +1,5 @@
 import random
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -9,26 +10,34 @@ from tranche.core.search import build_search_text
 from tranche.inbox.search import RECENT_THREAD_COUNT
 
 FREQUENCY_BY_WORD = {"statements": 0.3, "statewide": 0.02, "stanley": 0.005, "voided": 0.1}
+FIRST_TIME = datetime(2020, 1, 1, tzinfo=UTC)
+FIND_STANLEY = """
+    SELECT found.id::text
+    FROM generate_series(compute_quarter_number('2020-01-01Z'), compute_quarter_number(now()))
+         AS quarter_number,
+         find_threads(quarter_number, '{stan}', '{}') AS found
+"""
 INSERT_THREAD = """
     INSERT INTO email_threads (
         workspace_id, id, subject, search_text, needs_reply, last_at, unread, participants,
         sender_name, sender_address, preview, has_failed_reply, has_attachments, message_count
     )
-    VALUES (%s, gen_random_uuid(), %s, %s, %s, to_timestamp(%s), false, '{}', '', '', '', false,
+    VALUES (%s, gen_random_uuid(), %s, %s, %s, %s, false, '{}', '', '', '', false,
             false, 1)
 """
 
 
 @pytest.fixture(scope="module")
 def busy_workspace(api_url, database_url, owner_connection):
-    """More threads than a search tests one by one, many of which share a time."""
+    """More threads than a search tests one by one, over many quarters, three at each time."""
     workspace = WorkspaceFixture(api_url, database_url)
     generator = random.Random(9)
     rows = []
-    for index in range(RECENT_THREAD_COUNT + 500):
+    for index in range(RECENT_THREAD_COUNT * 4):
         words = [word for word, share in FREQUENCY_BY_WORD.items() if generator.random() < share]
         subject, needs_reply = " ".join(words), generator.random() < 0.5
-        rows.append([workspace.id, subject, build_search_text(subject), needs_reply, index // 3])
+        last_at = FIRST_TIME + timedelta(days=index // 3)
+        rows.append([workspace.id, subject, build_search_text(subject), needs_reply, last_at])
     owner_connection.cursor().executemany(INSERT_THREAD, rows)
     workspace.threads = read_all_pages(workspace.admin, "/inbox/threads", limit=100)
     return workspace
@@ -59,10 +68,10 @@ def test_index_function_finds_only_the_current_workspaces_threads(
     message = InboxFixture(workspace).receive("Stanley sent it.")
 
     with connect_as(workspace.admin) as connection:
-        rows = connection.execute("SELECT id::text FROM find_threads('{stan}', '{}')").fetchall()
+        rows = connection.execute(FIND_STANLEY).fetchall()
 
     assert rows == [(message["threadId"],)]
 
 
 def test_index_function_finds_nothing_without_a_workspace(busy_workspace, owner_connection):
-    assert owner_connection.execute("SELECT FROM find_threads('{stan}', '{}')").fetchall() == []
+    assert owner_connection.execute(FIND_STANLEY).fetchall() == []

@@ -30,7 +30,20 @@ from tranche.core.search import build_like_pattern
 
 PREFIX_LENGTH = 3
 """Equals the length in the SQL function `list_search_prefixes`."""
+TERM_LENGTH = 20
+"""Equals the length in the SQL function `add_search_terms`."""
 RARITY_SAMPLE_SIZE = 100
+
+
+class SearchTerm(Base):
+    """A term that some deal has or once had. A trigger adds it."""
+
+    __tablename__ = "search_terms"
+
+    workspace_id: Mapped[UUID] = mapped_column(primary_key=True)
+    term: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    deal_id: Mapped[UUID] = mapped_column(primary_key=True)
+    """In the key, so that two deals can add one term without waiting for each other."""
 
 
 class SearchEntry(Base):
@@ -63,7 +76,7 @@ def match_entries(model: type[SearchEntry], record_text: Select[str]) -> ColumnE
     """
     search_text = func.coalesce(model.search_text, record_text.scalar_subquery())
     return (
-        match_known_start(model)
+        match_known_terms()
         & (model.prefix == select_rarest_prefix(model))
         & search_text.like(all_(bindparam("search_patterns", type_=ARRAY(Text))))
     )
@@ -73,17 +86,24 @@ def build_search_parameters(terms: Sequence[str]) -> dict[str, Any]:
     """`terms` comes from `extract_query_terms` and is not empty."""
     prefixes = [term[:PREFIX_LENGTH] for term in terms if len(term) >= PREFIX_LENGTH]
     return {
-        "search_start": max(terms, key=len)[:PREFIX_LENGTH],
+        "search_terms": [term[:TERM_LENGTH] for term in terms],
         "search_prefixes": prefixes or [""],
         "search_patterns": [build_like_pattern(term) for term in terms],
     }
 
 
-def match_known_start(model: type[SearchEntry]) -> ColumnElement[bool]:
-    """Spare a short term that starts no word, such as "zq", a scan of the empty prefix."""
-    entry, start = model.__table__.alias().c, bindparam("search_start", type_=Text)
-    next_prefix = select(entry.prefix).where(entry.prefix >= start).order_by(entry.prefix).limit(1)
-    return func.starts_with(next_prefix.scalar_subquery(), start).is_(True)
+def match_known_terms() -> ColumnElement[bool]:
+    """Spare the scan of entries when a term, such as a typo, starts no word of any deal."""
+    term = func.unnest(bindparam("search_terms", type_=ARRAY(Text))).column_valued()
+    next_term = (
+        select(SearchTerm.term)
+        .where(SearchTerm.term >= term)
+        .order_by(SearchTerm.term)
+        .limit(1)
+        .correlate_except(SearchTerm)
+    )
+    is_unknown = func.starts_with(next_term.scalar_subquery(), term).is_not(True)
+    return ~select(term).where(is_unknown).exists()
 
 
 def select_rarest_prefix(model: type[SearchEntry]) -> ScalarSelect[str]:

@@ -91,7 +91,7 @@ class EmailThread(WorkspaceRecord):
         Index(None, "workspace_id", "last_at", "id"),
         Index(
             "ix_email_threads_search",
-            text("list_search_keys(workspace_id, search_text)"),
+            text("list_search_keys(workspace_id, compute_quarter_number(last_at), search_text)"),
             postgresql_using="gin",
             postgresql_with={"fastupdate": "off"},
         ),
