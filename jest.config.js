@@ -23,6 +23,9 @@ const createProject = (platform) => ({
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    // As Metro does. The worklet plugin does not recognize the gestures of the compiled build.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],

@@ -35,7 +35,7 @@ export const files: Files = {
   async download(location, { url, accessToken, signal, onProgress }) {
     const file = getFile(location);
     file.parentDirectory.create({ idempotent: true, intermediates: true });
-    // Android writes straight to the destination, where a partial file would pass for complete.
+    // Android writes straight to the destination, where a partial file would look complete.
     const partialFile = new File(file.parentDirectory, 'partial');
     try {
       await File.downloadFileAsync(url, partialFile, {

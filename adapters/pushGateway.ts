@@ -1,5 +1,5 @@
 /**
- * Push without a vendor. A running app hears of a notification on its socket. A suspended one
+ * Push without a vendor. A running app receives a notification on its socket. A suspended one
  * polls in a background task, at times that the system chooses.
  */
 
@@ -23,7 +23,7 @@ const POLL_INTERVAL_MINUTES = 15;
 const POLL_PAGE_SIZE = 100;
 const MAX_KNOWN_ID_COUNT = 2 * POLL_PAGE_SIZE;
 
-/** What an account has been told, in a file, so that a restart repeats no alert. */
+/** The notifications delivered to an account, in a file, so that a restart repeats no alert. */
 interface DeliveryLog {
   /** The newest `createdAt` that a poll has seen, in milliseconds. Absent before the first poll. */
   polledUpTo?: number;
@@ -52,7 +52,7 @@ export function createPushGateway(
     return files.setItem(getLogKey(accountId), JSON.stringify({ ...log, knownIds }));
   }
 
-  async function deliver(
+  async function deliverMessage(
     accountId: string,
     { id, type, targetId }: SocketEvents['notification:new'],
   ) {
@@ -69,7 +69,7 @@ export function createPushGateway(
   function receiveEvent(accountId: string, event: SocketEvents['notification:new']) {
     return updateLog(accountId, async (log) => {
       if (log.knownIds.includes(event.id)) return;
-      await deliver(accountId, event);
+      await deliverMessage(accountId, event);
       await writeLog(accountId, log, [event.id]);
     });
   }
@@ -86,7 +86,7 @@ export function createPushGateway(
         ({ id, read, createdAt }) =>
           !read && Date.parse(createdAt) >= startTime && !log.knownIds.includes(id),
       );
-      for (const item of newItems) await deliver(accountId, item);
+      for (const item of newItems) await deliverMessage(accountId, item);
       const times = data.items.map(({ createdAt }) => Date.parse(createdAt));
       const polledUpTo = Math.max(log.polledUpTo ?? 0, ...times);
       await writeLog(accountId, { ...log, polledUpTo }, data.items.map(getId));
@@ -104,18 +104,20 @@ export function createPushGateway(
     async register(accountId) {
       if (unsubscribersByAccountId.has(accountId)) return;
       const socket = getSocket(accountId);
-      // The next poll makes up for whatever fails here.
-      const catchUp = () => pollAccount(accountId).catch(() => undefined);
+      // The next poll delivers what a failed one missed.
+      const pollIgnoringErrors = () => pollAccount(accountId).catch(() => undefined);
       unsubscribersByAccountId.set(accountId, [
-        socket.on('connect', catchUp),
-        socket.on('notification:new', (event) => receiveEvent(accountId, event).catch(catchUp)),
+        socket.on('connect', pollIgnoringErrors),
+        socket.on('notification:new', (event) =>
+          receiveEvent(accountId, event).catch(pollIgnoringErrors),
+        ),
       ]);
       await enqueue(() =>
         BackgroundTask.registerTaskAsync(POLL_TASK_NAME, {
           minimumInterval: POLL_INTERVAL_MINUTES,
         }),
       );
-      await catchUp();
+      await pollIgnoringErrors();
     },
 
     unregister(accountId) {

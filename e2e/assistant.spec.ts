@@ -1,4 +1,4 @@
-import { getVisibleText, setOffline, tapButton } from './support/actions';
+import { failNextResponse, getVisibleText, setOffline, tapButton } from './support/actions';
 import type { TestWorkspace } from './support/api';
 import {
   askQuestion,
@@ -74,14 +74,7 @@ test('an answer arrives without a socket', async ({ page, workspace }) => {
 
 test('a retry after a lost response stores the question once', async ({ page, workspace }) => {
   await openAssistant(page, workspace.admin.email);
-  await page.route(
-    MESSAGES_URL,
-    async (route) => {
-      await route.fetch();
-      await route.fulfill({ status: 500 });
-    },
-    { times: 1 },
-  );
+  await failNextResponse(page, MESSAGES_URL);
   await sendQuestion(page, 'pipeline');
   await expect(page.getByRole('alert')).toBeVisible();
 

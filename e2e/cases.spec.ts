@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns/subDays';
 
-import { getVisibleText, setOffline, signIn, swipe, tapButton } from './support/actions';
+import {
+  getVisibleText,
+  scrollToCase,
+  setOffline,
+  signIn,
+  swipe,
+  tapButton,
+} from './support/actions';
+import { waitUntilStored } from './support/device';
 import { expect, test } from './support/fixtures';
 
 const DEAL_LIST_URL = /\/deals(\?|$)/;
@@ -11,24 +19,13 @@ const getRows = (page: Page) => page.getByTestId('case-list').getByRole('button'
 const tapChip = (page: Page, name: string) =>
   page.getByRole('checkbox', { name, exact: true }).last().tap();
 
-async function waitUntilCached(page: Page, text: string) {
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
-}
-
 test('check 4: Back returns to the same row after scrolling 40 rows', async ({
   page,
   workspace,
 }) => {
-  for (let index = 60; index > 0; index--) {
-    await workspace.createDeal({ merchantName: `Merchant ${index} Inc` });
-  }
+  await workspace.createNumberedDeals(60);
   await signIn(page, workspace.admin.email);
-  const row = page.getByRole('button', { name: 'Merchant 41 Inc' });
-  await expect(async () => {
-    await page.getByTestId('case-list').evaluate((list) => list.scrollBy(0, 800));
-    await row.scrollIntoViewIfNeeded({ timeout: 200 });
-  }).toPass();
-  await row.tap({ trial: true });
+  const row = await scrollToCase(page, 'Merchant 41 Inc');
   const boxBefore = await row.boundingBox();
 
   await row.tap();
@@ -124,7 +121,7 @@ test('a deal’s header shows before its request is answered', async ({ page, wo
 test('a cold start shows the cached list with no request answered', async ({ page, workspace }) => {
   await workspace.createDeal();
   await signIn(page, workspace.admin.email);
-  await waitUntilCached(page, 'Marlowe Street Bakery');
+  await waitUntilStored(page, 'Marlowe Street Bakery');
   await page.route('**/*', (route) =>
     route.request().resourceType() === 'xhr' ? undefined : route.fallback(),
   );
@@ -134,7 +131,7 @@ test('a cold start shows the cached list with no request answered', async ({ pag
   await expect(getRows(page)).toHaveText([/Marlowe Street Bakery/], { timeout: 10_000 });
 });
 
-test('the list catches up when the server is back', async ({ page, workspace }) => {
+test('the list is refetched when the server is back', async ({ page, workspace }) => {
   await signIn(page, workspace.admin.email);
   await expect(getVisibleText(page, 'No cases yet.')).toBeVisible();
   await setOffline(page, true);

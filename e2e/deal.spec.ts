@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { getVisibleText, openTab, setOffline, tapButton } from './support/actions';
+import {
+  failNextResponse,
+  getVisibleText,
+  openTab,
+  setOffline,
+  tapButton,
+} from './support/actions';
 import {
   buildMonths,
   buildPosition,
@@ -141,14 +147,7 @@ test('a mention from the picker notifies the colleague', async ({ page, workspac
 test('a comment whose response was lost posts once on retry', async ({ page, workspace }) => {
   const { id } = await workspace.createDeal();
   await openFirstDeal(page, workspace.admin.email, 'Activity');
-  await page.route(
-    '**/comments',
-    async (route) => {
-      await route.fetch();
-      await route.fulfill({ status: 500 });
-    },
-    { times: 1 },
-  );
+  await failNextResponse(page, '**/comments');
   const input = page.getByLabel('Comment or @mention');
 
   await input.fill('Stips are in');

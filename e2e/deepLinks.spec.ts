@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 
 import { getVisibleText, signIn, tapButton } from './support/actions';
 import { TestWorkspace } from './support/api';
+import { addAccount } from './support/device';
 import { expect, test } from './support/fixtures';
 import { fundDeal, getPastDate } from './support/funding';
 import {
-  addAccount,
   getAlerts,
   getNotificationRows,
   openLink,

@@ -9,6 +9,7 @@ import {
   tapButton,
 } from './support/actions';
 import { TestWorkspace } from './support/api';
+import { readDeviceStorage, waitUntilStored } from './support/device';
 import { expect, test } from './support/fixtures';
 import { createDealWithAcceptedOffer, fundDeal, getPastDate } from './support/funding';
 
@@ -28,10 +29,6 @@ async function openStatusSheet(page: Page, email: string) {
   await signIn(page, email);
   await openDeal(page, MERCHANT);
   await page.getByRole('button', { name: /Change status/ }).tap();
-}
-
-function readStoredCache(page: Page) {
-  return page.evaluate(() => JSON.stringify(localStorage));
 }
 
 test('check 6: the Funding tab is not shown while the module is off', async ({ page, baseURL }) => {
@@ -56,13 +53,13 @@ test('the Funding tab appears when the role gains access', async ({ page, worksp
 test('losing access removes the tab and the cached funding data', async ({ page, workspace }) => {
   await fundDeal(workspace, MERCHANT, getPastDate(0), SHORT_TERMS);
   await openFundedDeal(page, workspace.admin.email);
-  await expect.poll(() => readStoredCache(page)).toContain('5600.00');
+  await waitUntilStored(page, '5600.00');
 
   await workspace.admin.patch('/workspace', { fundingEnabled: false });
 
   await expect(getFundingTab(page)).toHaveCount(0);
   await expect(page.getByRole('heading', { name: 'Cases', exact: true })).toBeVisible();
-  await expect.poll(() => readStoredCache(page)).not.toContain('5600.00');
+  await expect.poll(() => readDeviceStorage(page)).not.toContain('5600.00');
 });
 
 test('choosing Funded confirms the offer and records the funding', async ({ page, workspace }) => {
@@ -149,7 +146,7 @@ test('a funded deal that was opened before is readable offline', async ({ page, 
   const funding = await fundDeal(workspace, MERCHANT, getPastDate(7), SHORT_TERMS);
   await funding.updatePayment(0, { status: 'cleared' });
   await openFundedDeal(page, workspace.admin.email);
-  await expect.poll(() => readStoredCache(page)).toContain(funding.paymentIds[0]);
+  await waitUntilStored(page, funding.paymentIds[0]!);
 
   await setOffline(page, true);
   await page.reload();

@@ -1,4 +1,5 @@
 import {
+  failNextResponse,
   getVisibleText,
   openDeal,
   openTab,
@@ -6,6 +7,7 @@ import {
   signIn,
   tapButton,
 } from './support/actions';
+import { waitUntilStored } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
   getMessageList,
@@ -52,10 +54,7 @@ test('check 11: offline, Send is disabled, and the draft and the threads survive
 
   await getReplyInput(page).fill('I will confirm by noon.');
   await expect(page.getByRole('button', { name: 'Send', exact: true })).toBeDisabled();
-  await page.waitForFunction(() => {
-    const stored = Object.values(localStorage).join();
-    return stored.includes('I will confirm by noon.') && stored.includes('listEmailMessages');
-  });
+  await waitUntilStored(page, 'I will confirm by noon.', 'listEmailMessages');
   await page.reload();
   await openTab(page, 'Inbox');
   await openThread(page);
@@ -72,14 +71,7 @@ test('a reply whose response was lost is stored once after a second tap', async 
   const { threadId } = await receiveEmail(workspace);
   await openInbox(page, workspace.admin.email);
   await openThread(page);
-  await page.route(
-    /\/replies$/,
-    async (route) => {
-      await route.fetch();
-      await route.fulfill({ status: 500 });
-    },
-    { times: 1 },
-  );
+  await failNextResponse(page, /\/replies$/);
   await getReplyInput(page).fill('Approved.');
   await tapButton(page, 'Send');
   await expect(page.getByRole('alert')).toBeVisible();

@@ -2,32 +2,13 @@ import type { Page } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import { getVisibleText, signIn, submitPassword, tapButton } from './support/actions';
-import type { TestWorkspace } from './support/api';
+import { getVisibleText, scrollToCase, signIn, submitPassword, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { waitForSockets } from './support/notifications';
 
 const SECOND_SERVER_PORT_OFFSET = 50;
 
 const getRow = (page: Page, name: string) => page.getByRole('button', { name });
-
-async function createNumberedDeals(workspace: TestWorkspace, count: number) {
-  const deals = [];
-  for (let number = count; number > 0; number--) {
-    deals.unshift(await workspace.createDeal({ merchantName: `Merchant ${number} Inc` }));
-  }
-  return deals;
-}
-
-async function scrollToRow(page: Page, name: string) {
-  const row = getRow(page, name);
-  await expect(async () => {
-    await page.getByTestId('case-list').evaluate((list) => list.scrollBy(0, 800));
-    await row.scrollIntoViewIfNeeded({ timeout: 200 });
-  }).toPass({ intervals: [100] });
-  await row.tap({ trial: true });
-  return row;
-}
 
 /** Starts another server process on the test database, and returns a function that stops it. */
 async function startSecondServer(mainPort: number, url: string) {
@@ -63,9 +44,9 @@ test('a scrolled list updates a row in place, and offers the new rows', async ({
   page,
   workspace,
 }) => {
-  const deals = await createNumberedDeals(workspace, 60);
+  const deals = await workspace.createNumberedDeals(60);
   await signIn(page, workspace.admin.email);
-  const row = await scrollToRow(page, 'Merchant 41 Inc');
+  const row = await scrollToCase(page, 'Merchant 41 Inc');
   const boxBefore = await row.boundingBox();
 
   await workspace.admin.patch(`/deals/${deals[40]!.id}`, { amountRequested: '12345' });

@@ -2,9 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { getVisibleText, openTab, signIn, swipe, tapButton } from './support/actions';
 import { TestWorkspace } from './support/api';
+import { addAccount } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
-  addAccount,
   approveNewDeal,
   getAlerts,
   getNotificationRows,

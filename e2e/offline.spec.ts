@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { getVisibleText, openTab, setOffline, signIn, tapButton } from './support/actions';
 import { getQuestionInput } from './support/assistant';
 import { openFirstDeal } from './support/dealFiles';
+import { waitUntilStored } from './support/device';
 import { expect, test } from './support/fixtures';
 import { fundDeal, getPastDate } from './support/funding';
 import { receiveEmail, SUBJECT } from './support/inbox';
@@ -18,15 +19,15 @@ const getSendButton = (page: Page) => page.getByRole('button', { name: 'Send', e
 
 /** Waits until the device has stored each of `texts`, and then starts the app with no network. */
 async function restartOffline(page: Page, texts: string[]) {
-  await page.waitForFunction((values) => {
-    const stored = Object.values(localStorage).join();
-    return values.every((value) => stored.includes(value));
-  }, texts);
+  await waitUntilStored(page, ...texts);
   await setOffline(page, true);
   await page.reload();
 }
 
-test('every list shows its saved rows after a cold start offline', async ({ page, workspace }) => {
+test('tabs that were never opened show their rows after a cold start offline', async ({
+  page,
+  workspace,
+}) => {
   const colleague = await workspace.createUser('underwriter', 'Marcus Obi');
   await approveNewDeal(workspace, colleague, 'Approved Diner');
   await fundDeal(workspace, 'Funded Diner', getPastDate(7), { amount: '4000', termDays: 10 });
@@ -38,12 +39,8 @@ test('every list shows its saved rows after a cold start offline', async ({ page
     { tab: 'Notifications', testId: 'notification-list', text: 'Approved Diner moved to Approved' },
   ];
   await signIn(page, workspace.admin.email);
-  for (const { tab, testId, text } of lists) {
-    await openTab(page, tab);
-    await expect(page.getByTestId(testId)).toContainText(text);
-  }
 
-  await restartOffline(page, ['listNotifications']);
+  await restartOffline(page, ['listDeals', 'listThreads', 'listFundedDeals', 'listNotifications']);
 
   for (const { tab, testId, text } of lists) {
     await openTab(page, tab);

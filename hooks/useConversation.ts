@@ -45,8 +45,6 @@ export function useConversation({ aiThreadId, isNew, onStarted }: ConversationOp
   // Covers a lost response, and a question that the user asked on another device.
   useSocketEvent('ai:done', ({ threadId }) => {
     dispatch(assistantApi.util.invalidateTags([...getAiThreadTags(threadId)]));
-    // RTK Query delays an invalidation until every request ends, the unanswered question included.
-    if (threadId === aiThreadId && pendingQuestion && !query.isUninitialized) void query.refetch();
   });
 
   const exchanges = useMemo(

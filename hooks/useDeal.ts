@@ -11,7 +11,7 @@ function findListedDeal(state: AccountState, dealId: string): Deal | undefined {
     .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))[0];
 }
 
-/** Until the deal's own request is answered, its row in a cached list stands in for it. */
+/** Returns the deal's row from a cached list until its own response arrives. */
 export function useDeal(dealId: string) {
   const query = useGetDealQuery({ dealId });
   const listedDeal = useAccountSelector((state) =>

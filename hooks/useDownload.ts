@@ -32,17 +32,18 @@ export function useDownload(file: RemoteFile) {
   useEffect(() => {
     if (!accountId || !isPending) return;
     const controller = new AbortController();
-    const report = (next: DownloadState) => controller.signal.aborted || setState(next);
+    const setStateUnlessAborted = (next: DownloadState) =>
+      controller.signal.aborted || setState(next);
     downloadFile(adapters.files, accountManager.getResources(accountId).client, {
       path: `${COLLECTION_PATHS[source]}/${id}/content`,
       location: { accountId, fileId: `${source}-${id}`, extension },
       signal: controller.signal,
       onProgress: (byteCount) => setState((previous) => ({ ...previous, byteCount })),
     }).then(
-      (uri) => report({ uri, byteCount: 0 }),
+      (uri) => setStateUnlessAborted({ uri, byteCount: 0 }),
       (error: unknown) => {
-        report({ error, byteCount: 0 });
-        // The download bypasses the HTTP client, which is what notices that the server is gone.
+        setStateUnlessAborted({ error, byteCount: 0 });
+        // The download bypasses the HTTP client, which otherwise starts the probe.
         if (!controller.signal.aborted) reachability.probe();
       },
     );

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useStore } from 'react-redux';
 
 import type { AccountState } from '@/store/accountStore';
-import { deleteDraft, type DraftKey, saveDraft } from '@/store/draftsSlice';
+import { deleteDraft, type DraftKey, getUnsentText, saveDraft } from '@/store/draftsSlice';
 
 import { useAccountSelector } from './useStores';
 
@@ -24,8 +24,7 @@ export function useDraft(key: DraftKey) {
 
   /** Removes `sentText`, and keeps what the user typed while it was being sent. */
   function removeSentText(sentText: string) {
-    const text = getStoredDraft()?.text ?? '';
-    setText(text.startsWith(sentText) ? text.slice(sentText.length).trimStart() : text);
+    setText(getUnsentText(getStoredDraft()?.text ?? '', sentText));
     renewId();
   }
 

@@ -8,9 +8,11 @@ import {
 
 import { refetchTogether } from './refetchTogether';
 
+export const DEFAULT_FUNDING_FILTER: FundingFilter = 'active';
+
 export function useFundedDeals() {
   const [search, setSearch] = useState('');
-  const [filter, setFilter] = useState<FundingFilter | undefined>('active');
+  const [filter, setFilter] = useState<FundingFilter | undefined>(DEFAULT_FUNDING_FILTER);
   const summaryQuery = useGetFundingSummaryQuery();
   const listQuery = useListFundedDealsInfiniteQuery({
     search: search || undefined,

@@ -20,7 +20,7 @@ export function useStableRows<Row>(latestRows: Row[], getKey: (row: Row) => stri
 
   const rows = useMemo(() => {
     if (order.rows === latestRows) return latestRows;
-    // A row that is gone leaves the list when the finger does.
+    // A removed row stays in the list until the touch ends.
     const shownKeys = new Set([...latestRows, ...(touchedRows ?? [])].map(getKey));
     return order.rows.filter((row) => shownKeys.has(getKey(row)));
   }, [getKey, latestRows, order.rows, touchedRows]);

@@ -16,7 +16,7 @@ import { useAsyncAction } from './useAsyncAction';
 import { useDraft } from './useDraft';
 import { useProfile } from './useProfile';
 
-/** `id_conflict` means that the user's own earlier try was stored before it timed out. */
+/** `id_conflict` means that the user's own earlier attempt was stored before it timed out. */
 const CONFLICT_CODES = ['stale_status', 'id_conflict'];
 const ERROR_MESSAGES = {
   deal_funded: 'A funded deal can only be closed or reopened.',
@@ -41,7 +41,7 @@ export function useStatusChange(deal: Deal) {
   const needsReason = status === 'declined';
   const isReasonMissing = needsReason && !reason.trim();
 
-  function restart(currentStatus: DealStatus) {
+  function startAttempt(currentStatus: DealStatus) {
     setAttempt(createAttempt(currentStatus));
     setStatus(undefined);
     setHasSubmitted(false);
@@ -53,7 +53,7 @@ export function useStatusChange(deal: Deal) {
     const actor = change.actorId === userId ? 'You' : change.actorName;
     const { label } = DEAL_STATUSES[change.status];
     setConflictMessage(`${actor} already moved this deal to ${label}. Your change wasn’t saved.`);
-    restart(change.status);
+    startAttempt(change.status);
   }
 
   const save = useAsyncAction(async () => {
@@ -74,7 +74,7 @@ export function useStatusChange(deal: Deal) {
   });
 
   function open() {
-    restart(deal.status);
+    startAttempt(deal.status);
     setConflictMessage(undefined);
     save.clearError();
     setIsOpen(true);

@@ -24,7 +24,7 @@ function findListedThread(state: AccountState, threadId: string): Thread | undef
     .find((thread) => thread.id === threadId);
 }
 
-/** Until the thread's own request is answered, its row in a cached list stands in for it. */
+/** Returns the thread's row from a cached list until its own response arrives. */
 export function useThread(threadId: string) {
   const threadQuery = useGetThreadQuery({ threadId });
   const messagesQuery = useListEmailMessagesInfiniteQuery({ threadId });

@@ -3,10 +3,10 @@ const SECOND_DELAY_MS = 750;
 const MAX_DELAY_MS = 4000;
 
 /**
- * Collects items and hands them to `flush` in batches. A lone item waits briefly; the delay
+ * Collects items and passes them to `onBatch` in batches. A lone item waits briefly; the delay
  * doubles for as long as items keep arriving, so that a burst of any size makes few batches.
  */
-export function createBatcher<Item>(flush: (items: Item[]) => void) {
+export function createBatcher<Item>(onBatch: (items: Item[]) => void) {
   let pendingItems: Item[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -19,7 +19,7 @@ export function createBatcher<Item>(flush: (items: Item[]) => void) {
       () => flushPendingItems(Math.min(nextDelayMs * 2, MAX_DELAY_MS)),
       nextDelayMs,
     );
-    flush(items);
+    onBatch(items);
   }
 
   return {

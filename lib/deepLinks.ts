@@ -1,6 +1,6 @@
 import type { NotificationType } from '@/constants/notificationTypes';
 
-import type { StackParamList } from './navigation';
+import { DEAL_SECTIONS, type StackParamList } from './navigation';
 
 /** A screen that a link or a notification opens. */
 export type TargetRoute = {
@@ -21,7 +21,6 @@ export interface DeepLink {
 
 const LINK_PATTERN = /^tranche:\/+(deals|threads|funded-deals|notifications)\/([^?#]*)\??([^#]*)/;
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
-const DEAL_SECTIONS = ['analysis', 'positions', 'documents', 'offers', 'activity'] as const;
 
 function buildTarget(collection: string, id: string, query: URLSearchParams): LinkTarget {
   if (!UUID_PATTERN.test(id)) return { type: 'unavailable', reason: 'address' };

@@ -12,7 +12,9 @@ export type AuthParamList = {
   Password: { email: string };
 };
 
-export type DealSection = 'analysis' | 'positions' | 'documents' | 'offers' | 'activity';
+export const DEAL_SECTIONS = ['analysis', 'positions', 'documents', 'offers', 'activity'] as const;
+
+export type DealSection = (typeof DEAL_SECTIONS)[number];
 
 /** Each tab's stack has its own first screen, and all of the detail screens. */
 export type StackParamList = {

@@ -48,7 +48,7 @@ export function validateOfferFields(fields: OfferFields): OfferFieldErrors {
   return errors;
 }
 
-/** Words the fields that the server refused. */
+/** Returns a message for each field that the server refused. */
 export function getRefusedFieldErrors(error: unknown): OfferFieldErrors {
   const errors: OfferFieldErrors = {};
   for (const { field, code } of toApiError(error).fields ?? []) {

@@ -11,7 +11,7 @@ export function removeDuplicateRows<Row>(rows: Row[], getKey: GetKey<Row>): Row[
 
 /**
  * Updates `previousRows` from `latestRows` without moving any. New rows are added at the end only,
- * as a next page's are. Rows that are gone stay in the result, so that they can return in place.
+ * as a next page's are. Removed rows stay in the result, so that each keeps its index.
  */
 export function keepRowOrder<Row>(
   previousRows: Row[],

@@ -45,7 +45,7 @@ function isCacheRehydration(
 /**
  * Each resource's file injects its endpoints.
  *
- * A query takes one object. Name its ids `dealId` or `threadId`, and its search text `search`:
+ * A query takes one object. Name its ids and search text as in queryArguments.ts:
  * store/cachePolicy.ts decides from those what stays on the device.
  *
  * A query about one record provides `{type, id}`. A list provides `{type, id: LIST_ID}`.
@@ -53,6 +53,9 @@ function isCacheRehydration(
 export const api = createApi({
   baseQuery: sendRequest,
   tagTypes: TAG_TYPES,
+  // The default, `delayed`, waits for every request of the store, a 50 MB upload included. With
+  // this one, a query that is invalidated during its own request is refetched when that settles.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

@@ -1,5 +1,5 @@
 import { api, CURSOR_PAGING, LIST_ID } from './api';
-import type { DealArguments } from './dealsApi';
+import { type DealArguments, invalidateDealTags } from './dealsApi';
 import type { ListParams, Page, Schemas } from './types';
 
 export type FundedDeal = Schemas['FundedDealRead'];
@@ -16,7 +16,7 @@ function provideFundedDealTags(_result: unknown, _error: unknown, { dealId }: De
   return [{ type: 'FundedDeal', id: dealId } as const];
 }
 
-const fundingApi = api.injectEndpoints({
+export const fundingApi = api.injectEndpoints({
   endpoints: (build) => ({
     listFundedDeals: build.infiniteQuery<
       Page<FundedDeal>,
@@ -63,11 +63,9 @@ const fundingApi = api.injectEndpoints({
     ),
     recordFunding: build.mutation<FundedDealDetail, DealArguments & Schemas['FundingCreate']>({
       query: ({ dealId, ...data }) => ({ url: `/deals/${dealId}/funding`, method: 'POST', data }),
-      // A conflict means that the deal changed, so it refetches too.
-      invalidatesTags: (_result, _error, { dealId }) => [
+      invalidatesTags: (result, error, funding) => [
         LIST_TAG,
-        { type: 'Deal', id: dealId },
-        { type: 'Deal', id: LIST_ID },
+        ...invalidateDealTags(result, error, funding),
       ],
     }),
   }),

@@ -7,7 +7,7 @@ export type EmailMessage = Schemas['MessageRead'];
 export type Attachment = Schemas['AttachmentRead'];
 export type ReplyPreview = Schemas['ReplyPreview'];
 
-interface ThreadArgs {
+interface ThreadArguments {
   threadId: string;
 }
 
@@ -15,7 +15,7 @@ const THREAD_LIST_TAG = { type: 'Thread', id: LIST_ID } as const;
 
 const getThreadTag = (threadId: string) => ({ type: 'Thread', id: threadId }) as const;
 
-const getChangedTags = (_result: unknown, error: unknown, { threadId }: ThreadArgs) =>
+const getChangedTags = (_result: unknown, error: unknown, { threadId }: ThreadArguments) =>
   error ? [] : [getThreadTag(threadId), THREAD_LIST_TAG];
 
 export const inboxApi = api.injectEndpoints({
@@ -34,7 +34,7 @@ export const inboxApi = api.injectEndpoints({
         providesTags: [THREAD_LIST_TAG],
       },
     ),
-    getThread: build.query<ThreadDetail, ThreadArgs>({
+    getThread: build.query<ThreadDetail, ThreadArguments>({
       query: ({ threadId }) => ({ url: `/inbox/threads/${threadId}` }),
       providesTags: (thread, _error, { threadId }) => [
         getThreadTag(threadId),
@@ -42,7 +42,7 @@ export const inboxApi = api.injectEndpoints({
       ],
     }),
     /** Newest first, so that the page that stays on the device is the latest. */
-    listEmailMessages: build.infiniteQuery<Page<EmailMessage>, ThreadArgs, string | null>({
+    listEmailMessages: build.infiniteQuery<Page<EmailMessage>, ThreadArguments, string | null>({
       infiniteQueryOptions: CURSOR_PAGING,
       query: ({ queryArg, pageParam }) => ({
         url: `/inbox/threads/${queryArg.threadId}/messages`,
@@ -50,10 +50,10 @@ export const inboxApi = api.injectEndpoints({
       }),
       providesTags: (_pages, _error, { threadId }) => [getThreadTag(threadId)],
     }),
-    listDealSuggestions: build.query<Page<Schemas['DealSuggestion']>, ThreadArgs>({
+    listDealSuggestions: build.query<Page<Schemas['DealSuggestion']>, ThreadArguments>({
       query: ({ threadId }) => ({ url: `/inbox/threads/${threadId}/deal-suggestions` }),
     }),
-    updateThread: build.mutation<ThreadDetail, ThreadArgs & Schemas['ThreadUpdate']>({
+    updateThread: build.mutation<ThreadDetail, ThreadArguments & Schemas['ThreadUpdate']>({
       query: ({ threadId, ...data }) => ({
         url: `/inbox/threads/${threadId}`,
         method: 'PATCH',
@@ -66,7 +66,7 @@ export const inboxApi = api.injectEndpoints({
           dispatch(inboxApi.util.updateQueryData('getThread', { threadId }, () => result.data));
       },
     }),
-    sendReply: build.mutation<EmailMessage, ThreadArgs & Schemas['ReplyCreate']>({
+    sendReply: build.mutation<EmailMessage, ThreadArguments & Schemas['ReplyCreate']>({
       query: ({ threadId, ...data }) => ({
         url: `/inbox/threads/${threadId}/replies`,
         method: 'POST',
@@ -85,11 +85,14 @@ export const inboxApi = api.injectEndpoints({
         );
       },
     }),
-    resendReply: build.mutation<EmailMessage, ThreadArgs & { messageId: string }>({
+    resendReply: build.mutation<EmailMessage, ThreadArguments & { messageId: string }>({
       query: ({ messageId }) => ({ url: `/inbox/messages/${messageId}/resend`, method: 'POST' }),
       invalidatesTags: getChangedTags,
     }),
-    saveAttachment: build.mutation<Schemas['DocumentRead'], ThreadArgs & { attachmentId: string }>({
+    saveAttachment: build.mutation<
+      Schemas['DocumentRead'],
+      ThreadArguments & { attachmentId: string }
+    >({
       query: ({ attachmentId }) => ({
         url: `/inbox/attachments/${attachmentId}/save`,
         method: 'POST',

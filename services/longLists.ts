@@ -2,6 +2,7 @@
 
 import type { BaseQueryApi, InfiniteData } from '@reduxjs/toolkit/query';
 
+import { findRecordIdName } from './queryArguments';
 import type { Page } from './types';
 
 /** A user who has loaded many pages is reading near the end of them. */
@@ -24,10 +25,7 @@ export function isLongList(data: { pages?: unknown[] } | undefined): boolean {
 function findRefetchedLongList({ getState, queryCacheKey, startReason }: BaseQueryApi) {
   if (!queryCacheKey || !AUTOMATIC_START_REASONS.includes(startReason ?? '')) return undefined;
   const { data, originalArgs } = (getState() as StateWithQueries).api.queries[queryCacheKey] ?? {};
-  const isOfOneRecord = ['dealId', 'threadId', 'aiThreadId'].some(
-    (name) => name in (originalArgs ?? {}),
-  );
-  return isLongList(data) && !isOfOneRecord ? (data as ListData) : undefined;
+  return isLongList(data) && !findRecordIdName(originalArgs) ? (data as ListData) : undefined;
 }
 
 /** Keeps the rows that new ones pushed off the first page, so that the cached second one follows. */

@@ -2,9 +2,11 @@ import type { AxiosInstance } from 'axios';
 import { shallowEqual } from 'react-redux';
 
 import { SESSION_IDLE_TIMEOUT_MS } from '@/constants/limits';
+import type { SessionEndReason } from '@/lib/accountNotices';
 import type { Adapters } from '@/lib/adapters';
 import { createAccountClient, SESSION_EXPIRED_ERROR } from '@/lib/api/accountClient';
 import { toApiError } from '@/lib/api/errors';
+import { createEmitter } from '@/lib/emitter';
 import { createSerialQueue } from '@/lib/serialQueue';
 import type { AuthApi, Session } from '@/services/authApi';
 import type { Profile } from '@/services/profileApi';
@@ -16,16 +18,13 @@ import {
   enterAccount,
   leaveAccount,
   selectCurrentAccount,
-  type SessionEndReason,
 } from './accountsSlice';
 import type { DeviceStore } from './deviceStore';
 import { getRefreshTokenKey, type Keychain } from './keychain';
 import { getAccountId, getAccountNames, type SavedAccounts } from './savedAccounts';
 
-export type { AccountResources };
-
 /** `added` is also reported when a saved account signs in again. */
-export interface AccountEvent {
+interface AccountEvent {
   type: 'added' | 'expired' | 'removed';
   accountId: string;
 }
@@ -42,7 +41,7 @@ interface Dependencies {
 /** Adds, opens, refreshes and removes the device's accounts. */
 export class AccountManager {
   private readonly resourcesById = new Map<string, AccountResources>();
-  private readonly listeners = new Set<(event: AccountEvent) => void>();
+  private readonly events = createEmitter<AccountEvent>();
   /** The accounts whose latest refresh did not restart the server's idle timeout. */
   private readonly backgroundRefreshedIds = new Set<string>();
   /** Every keychain write goes through this, so a late refresh cannot undo a sign-out. */
@@ -50,10 +49,7 @@ export class AccountManager {
 
   constructor(private readonly deps: Dependencies) {}
 
-  subscribe(listener: (event: AccountEvent) => void) {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  }
+  subscribe = this.events.subscribe;
 
   getResources(accountId: string): AccountResources {
     const resources = this.resourcesById.get(accountId) ?? this.createResources(accountId);
@@ -87,7 +83,7 @@ export class AccountManager {
       await restored;
       setProfile(session);
       await this.deps.savedAccounts.saveNotices([]);
-      this.emit({ type: 'added', accountId: id });
+      this.events.emit({ type: 'added', accountId: id });
     });
     await this.switchAccount(id);
   }
@@ -170,7 +166,7 @@ export class AccountManager {
     await savedAccounts.expire(accountId);
     const { client, deleteCache } = this.getResources(accountId);
     client.setAccessToken(undefined);
-    this.emit({ type: 'expired', accountId });
+    this.events.emit({ type: 'expired', accountId });
     await deleteCache();
   }
 
@@ -180,12 +176,12 @@ export class AccountManager {
     deviceStore.dispatch(leaveAccount(accountId));
     const { client, deleteCacheAndDrafts } = this.getResources(accountId);
     client.close();
-    this.emit({ type: 'removed', accountId });
+    this.events.emit({ type: 'removed', accountId });
     await deleteCacheAndDrafts().catch(adapters.crashReporter.reportError);
     this.resourcesById.delete(accountId);
   }
 
-  /** The server has the same rule. This one also closes the cache of a phone that is offline. */
+  /** The server has the same rule. This one also deletes the cache of an offline phone. */
   private expireIdleAccounts() {
     const idleIds = this.deps.savedAccounts
       .getAll()
@@ -235,9 +231,5 @@ export class AccountManager {
 
   private getTimestamp() {
     return new Date(this.deps.adapters.clock.getWallTime()).toISOString();
-  }
-
-  private emit(event: AccountEvent) {
-    this.listeners.forEach((listener) => listener(event));
   }
 }

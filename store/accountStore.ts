@@ -23,7 +23,7 @@ const retainOfflineEntries: Middleware<object, { api: { queries: QueryEntries } 
     return isRetainedRemoval ? action : next(action);
   };
 
-/** One account's cache and drafts. A late response can land only in the store that asked. */
+/** One account's cache and drafts. A late response reaches only the store that requested it. */
 export function createAccountStore(
   accountId: string,
   client: AccountClient,

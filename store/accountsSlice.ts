@@ -1,7 +1,8 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { AccountNotice } from '@/lib/accountNotices';
+
 export type AuthMethod = 'code' | 'password' | 'google';
-export type SessionEndReason = 'account_deactivated' | 'session_expired';
 
 export interface Account {
   id: string;
@@ -15,12 +16,6 @@ export interface Account {
   lastUsedAt: string;
   /** The account stays in the picker with its drafts, and needs a new sign-in. */
   isExpired: boolean;
-}
-
-/** A session that ended without a sign-out, and that the user has not been told about yet. */
-export interface AccountNotice {
-  reason: SessionEndReason;
-  email: string;
 }
 
 interface AccountsState {

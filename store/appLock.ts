@@ -80,7 +80,7 @@ export class AppLock {
       .authenticate(promptMessage)
       .catch(() => 'failed' as const);
     this.isPromptOpen = false;
-    // Android's passcode screen puts the app in the background. That time was not spent away.
+    // Android's passcode screen puts the app in the background. That time is not counted.
     if (result === 'success' && this.backgroundedAt) this.backgroundedAt = this.getInstant();
     return result;
   }

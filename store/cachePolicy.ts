@@ -9,17 +9,18 @@ import {
 } from '@/constants/limits';
 import { isNotAvailableError } from '@/lib/api/errors';
 import type { api } from '@/services/api';
+import {
+  findRecordIdName,
+  type QueryArguments,
+  type RecordIdName,
+} from '@/services/queryArguments';
 
 export type QueryEntries = ReturnType<typeof api.reducer>['queries'];
 type QueryEntry = NonNullable<QueryEntries[string]>;
 
-const RECORD_ID_NAMES = ['dealId', 'threadId', 'aiThreadId', 'notificationId'] as const;
-
-type QueryArguments = Partial<Record<(typeof RECORD_ID_NAMES)[number] | 'search', string>>;
-
 const getArguments = (entry: QueryEntry) => (entry.originalArgs ?? {}) as QueryArguments;
 
-function isWorthKeeping(entry: QueryEntry | undefined): entry is QueryEntry {
+function isCacheable(entry: QueryEntry | undefined): entry is QueryEntry {
   return (
     entry?.data !== undefined && !getArguments(entry).search && !isNotAvailableError(entry.error)
   );
@@ -28,20 +29,15 @@ function isWorthKeeping(entry: QueryEntry | undefined): entry is QueryEntry {
 /** Lists come first, then the entries of the latest records of each type. Newest first in both. */
 function selectRetainedEntries(queries: QueryEntries): [string, QueryEntry][] {
   const candidates = Object.entries(queries)
-    .filter((pair): pair is [string, QueryEntry] => isWorthKeeping(pair[1]))
+    .filter((pair): pair is [string, QueryEntry] => isCacheable(pair[1]))
     .sort(([, a], [, b]) => (b.startedTimeStamp ?? 0) - (a.startedTimeStamp ?? 0));
-  const recordIds = {
-    dealId: new Set(),
-    threadId: new Set(),
-    aiThreadId: new Set(),
-    notificationId: new Set(),
-  };
+  const recordIds: Partial<Record<RecordIdName, Set<unknown>>> = {};
   const listEntries: [string, QueryEntry][] = [];
   const recordEntries: [string, QueryEntry][] = [];
   let filterCount = 0;
   for (const [cacheKey, entry] of candidates) {
     const queryArguments = getArguments(entry);
-    const idName = RECORD_ID_NAMES.find((name) => queryArguments[name]);
+    const idName = findRecordIdName(queryArguments);
     if (!idName) {
       const isFiltered =
         entry.endpointName === 'listDeals' && Object.values(queryArguments).some(Boolean);
@@ -50,7 +46,7 @@ function selectRetainedEntries(queries: QueryEntries): [string, QueryEntry][] {
         listEntries.push([cacheKey, entry]);
       continue;
     }
-    const ids = recordIds[idName];
+    const ids = (recordIds[idName] ??= new Set());
     if (ids.size < MAX_CACHED_RECORD_COUNT) ids.add(queryArguments[idName]);
     if (ids.has(queryArguments[idName])) recordEntries.push([cacheKey, entry]);
   }

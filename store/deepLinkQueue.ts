@@ -17,38 +17,38 @@ function findAccount(state: DeviceState, { accountId, workspaceId }: DeepLink) {
 
 /** Holds the latest link until the app is loaded and unlocked and the link's account is open. */
 export class DeepLinkQueue {
-  private waitingLink?: DeepLink;
-  private readyLink?: { accountId: string; target: LinkTarget };
+  private pendingLink?: DeepLink;
+  private resolvedLink?: { accountId: string; target: LinkTarget };
   private readonly listenersByAccountId = new Map<string, (target: LinkTarget) => void>();
 
   constructor(
     private readonly deviceStore: DeviceStore,
     private readonly accountManager: AccountManager,
   ) {
-    deviceStore.subscribe(this.enterAccount);
+    deviceStore.subscribe(this.resolvePendingLink);
   }
 
   open(link: DeepLink) {
-    this.waitingLink = link;
-    this.enterAccount();
+    this.pendingLink = link;
+    this.resolvePendingLink();
   }
 
-  /** For the navigator of `accountId`. It receives each target once, also one that was waiting. */
+  /** For the navigator of `accountId`. It receives each target once, also a pending one. */
   subscribe(accountId: string, listener: (target: LinkTarget) => void) {
     this.listenersByAccountId.set(accountId, listener);
     this.deliverTarget();
     return () => void this.listenersByAccountId.delete(accountId);
   }
 
-  private enterAccount = () => {
-    const link = this.waitingLink;
+  private resolvePendingLink = () => {
+    const link = this.pendingLink;
     const state = this.deviceStore.getState();
     if (!link || state.accounts.loadStatus !== 'loaded' || selectIsCovered(state)) return;
     const currentAccount = selectCurrentAccount(state);
     // A link that names no account waits for the sign-in.
     if (!currentAccount && !link.accountId && !link.workspaceId) return;
 
-    this.waitingLink = undefined;
+    this.pendingLink = undefined;
     const account = findAccount(state, link);
     if (account) {
       void this.openInAccount(account.id, link.target);
@@ -61,15 +61,15 @@ export class DeepLinkQueue {
 
   private async openInAccount(accountId: string, target: LinkTarget) {
     await this.accountManager.switchAccount(accountId);
-    this.readyLink = { accountId, target };
+    this.resolvedLink = { accountId, target };
     this.deliverTarget();
   }
 
   private deliverTarget() {
-    const link = this.readyLink;
+    const link = this.resolvedLink;
     const listener = link && this.listenersByAccountId.get(link.accountId);
     if (!link || !listener) return;
-    this.readyLink = undefined;
+    this.resolvedLink = undefined;
     listener(link.target);
   }
 }

@@ -16,8 +16,13 @@ export function createDeviceStore() {
       lock: lockSlice.reducer,
       settings: settingsReducer,
     },
-    // redux-persist puts callbacks in its actions.
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ serializableCheck: false }),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        // Immer freezes the state already, and this check logs a warning whenever it is slow.
+        immutableCheck: false,
+        // redux-persist puts callbacks in its actions.
+        serializableCheck: false,
+      }),
   });
 }
 

@@ -24,6 +24,12 @@ interface DraftsState {
 
 const initialState: DraftsState = { byKey: {}, offers: {} };
 
+/** Returns what the user typed after `sentText`, or all of `draftText` if it was rewritten. */
+export function getUnsentText(draftText: string, sentText: string): string {
+  const [text, prefix] = [draftText.trimStart(), sentText.trim()];
+  return text.startsWith(prefix) ? text.slice(prefix.length).trimStart() : text;
+}
+
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
@@ -36,9 +42,7 @@ export const draftsSlice = createSlice({
       state,
       { payload }: PayloadAction<{ from: DraftKey; to: DraftKey; sentText: string; id: string }>,
     ) {
-      const draftText = state.byKey[payload.from]?.text.trimStart() ?? '';
-      const isSent = draftText.startsWith(payload.sentText);
-      const text = isSent ? draftText.slice(payload.sentText.length).trimStart() : draftText;
+      const text = getUnsentText(state.byKey[payload.from]?.text ?? '', payload.sentText);
       delete state.byKey[payload.from];
       if (text) state.byKey[payload.to] = { id: payload.id, text };
     },

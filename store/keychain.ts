@@ -1,6 +1,7 @@
+import type { AccountNotice } from '@/lib/accountNotices';
 import type { KeyValueStorage } from '@/lib/adapters/storage';
 
-import type { Account, AccountNotice } from './accountsSlice';
+import type { Account } from './accountsSlice';
 
 export const getRefreshTokenKey = (accountId: string) => `refreshToken.${accountId}`;
 
@@ -23,7 +24,7 @@ export function createKeychain(secureStorage: KeyValueStorage) {
     notices: defineItem<AccountNotice[]>('notices', []),
     /** Not in AsyncStorage, where a failed read is the same as no value. */
     lockEnabled: defineItem('lockEnabled', false),
-    /** Refresh tokens of ended sign-ins that the server has not been told about yet. */
+    /** Refresh tokens of ended sign-ins that the server has not revoked yet. */
     pendingRevocations: defineItem<string[]>('pendingRevocations', []),
     getRefreshTokenItem: (accountId: string) =>
       defineItem<string | null>(getRefreshTokenKey(accountId), null),

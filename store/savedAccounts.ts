@@ -1,10 +1,10 @@
 import { MAX_ACCOUNT_COUNT } from '@/constants/limits';
+import type { AccountNotice } from '@/lib/accountNotices';
 import type { ApiError } from '@/lib/api/errors';
 import type { Profile } from '@/services/profileApi';
 
 import {
   type Account,
-  type AccountNotice,
   selectAccounts,
   selectNotices,
   setAccounts,
@@ -14,7 +14,7 @@ import type { DeviceStore } from './deviceStore';
 import type { Keychain } from './keychain';
 import type { TokenRevoker } from './tokenRevoker';
 
-export const ACCOUNT_LIMIT_ERROR: ApiError = { code: 'account_limit' };
+const ACCOUNT_LIMIT_ERROR: ApiError = { code: 'account_limit' };
 
 export const getAccountId = ({ workspace, user }: Profile) => `${workspace.id}_${user.id}`;
 
@@ -95,7 +95,7 @@ export class SavedAccounts {
     this.deviceStore.dispatch(setAccounts(accounts));
   }
 
-  /** Never rejects: the list no longer leads to this token, so the sign-out has happened. */
+  /** Never rejects: no saved account uses this token, so the sign-out is complete. */
   private async discardToken(accountId: string) {
     const tokenItem = this.keychain.getRefreshTokenItem(accountId);
     const refreshToken = await tokenItem.read().catch(() => null);

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-type NotificationType = 'status_change' | 'mention' | 'broker_reply' | 'ach_return';
+import type { NotificationType } from '@/constants/notificationTypes';
 
 interface SettingsState {
   /** Whether each type of notification raises an alert on this device. */

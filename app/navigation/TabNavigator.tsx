@@ -10,6 +10,7 @@ import { useLinkNavigation } from '@/hooks/useDeepLinks';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useUnreadNotificationCount } from '@/hooks/useNotifications';
 import { usePermission } from '@/hooks/useProfile';
+import { useTabPrefetch } from '@/hooks/useTabPrefetch';
 import type { TabParamList } from '@/lib/navigation';
 import { useGetInboxSummaryQuery } from '@/services/inboxApi';
 import { useGetProfileQuery } from '@/services/profileApi';
@@ -30,6 +31,7 @@ export function TabNavigator() {
   useAutomaticRefetch();
   useLiveUpdates();
   useLinkNavigation();
+  useTabPrefetch();
   const unreadNotificationCount = useUnreadNotificationCount();
   const unreadThreadCount = useGetInboxSummaryQuery().data?.unreadCount;
   const hasFundingAccess = usePermission('access_funding');

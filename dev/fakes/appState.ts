@@ -1,6 +1,5 @@
 import type { AppStatus } from '@/lib/adapters/appState';
-
-import { createEmitter } from './emitter';
+import { createEmitter } from '@/lib/emitter';
 
 export function createFakeAppState() {
   const { emit, subscribe } = createEmitter<AppStatus>();

@@ -1,4 +1,5 @@
 import type { Adapters } from '@/lib/adapters';
+import { createEmitter } from '@/lib/emitter';
 
 import { createFakeAppState } from './appState';
 import { createFakeAuthBrowser } from './authBrowser';
@@ -6,7 +7,6 @@ import { createFakeBiometrics } from './biometrics';
 import { createFakeClock } from './clock';
 import { createFakeCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
-import { createEmitter } from './emitter';
 import { createFakeFiles } from './files';
 import { createLaunchEvents } from './launchEvents';
 import { createFakeNotificationDisplay } from './notificationDisplay';

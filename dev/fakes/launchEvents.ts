@@ -1,4 +1,5 @@
-import { createEmitter } from './emitter';
+import { createEmitter } from '@/lib/emitter';
+
 import type { StorageBackend } from './storage';
 
 /** Events that can open the app. `setLaunchEvent` stores one for the next cold start. */

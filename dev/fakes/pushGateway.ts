@@ -1,6 +1,5 @@
 import type { PushEnvironment, PushGateway, PushMessage } from '@/lib/adapters/pushGateway';
-
-import { createEmitter } from './emitter';
+import { createEmitter } from '@/lib/emitter';
 
 /** Delivers a registered account's socket events at once, as a push vendor would. */
 export function createFakePushGateway({ getSocket }: PushEnvironment): PushGateway {

@@ -1,29 +1,26 @@
-import { useState } from 'react';
-
-import { selectCurrentAccount } from '@/store/accountsSlice';
+import { isNotAvailableError } from '@/lib/api/errors';
 
 import { ControlSection } from './ControlSection';
 import { devServer } from './devServer';
-import { getPreview } from './phoneFrame';
+import { getCurrentAccount } from './phoneFrame';
+import { useControlAction } from './useControlAction';
+
+async function receiveBrokerReply() {
+  try {
+    const { data } = await devServer.post('/broker-replies', { email: getCurrentAccount().email });
+    return `${data.senderName} answered the latest reply.`;
+  } catch (error) {
+    if (isNotAvailableError(error)) return 'Send a reply first.';
+    throw error;
+  }
+}
 
 export function InboxControls() {
-  const [outcome, setOutcome] = useState('');
-
-  async function receiveBrokerReply() {
-    const account = selectCurrentAccount(getPreview().runtime.deviceStore.getState());
-    if (!account) return setOutcome('Sign in first.');
-    try {
-      const { data } = await devServer.post('/broker-replies', { email: account.email });
-      setOutcome(`${data.senderName} answered the latest reply.`);
-    } catch {
-      setOutcome('Send a reply first.');
-    }
-  }
-
+  const { message, runAction } = useControlAction();
   return (
     <ControlSection title="Inbox">
-      <button onClick={receiveBrokerReply}>A broker replies</button>
-      <output>{outcome}</output>
+      <button onClick={() => runAction(receiveBrokerReply)}>A broker replies</button>
+      <output>{message}</output>
     </ControlSection>
   );
 }

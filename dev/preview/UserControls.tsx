@@ -1,34 +1,17 @@
-import { isAxiosError } from 'axios';
 import { useState } from 'react';
 
 import { ROLE_LABELS } from '@/constants/roles';
 import { api } from '@/services/api';
-import { selectCurrentAccount } from '@/store/accountsSlice';
 
 import { ControlSection } from './ControlSection';
 import { devServer } from './devServer';
-import { getPreview } from './phoneFrame';
-
-function getCurrentAccount() {
-  const { accountManager, deviceStore } = getPreview().runtime;
-  const account = selectCurrentAccount(deviceStore.getState());
-  if (!account) throw new Error('Sign in first.');
-  return { email: account.email, ...accountManager.getResources(account.id) };
-}
+import { getCurrentAccount, getPreview } from './phoneFrame';
+import { useControlAction } from './useControlAction';
 
 /** Does what an admin does in the web workspace, to the user who is on the phone's screen. */
 export function UserControls() {
   const [deactivatedEmail, setDeactivatedEmail] = useState<string>();
-  const [errorMessage, setErrorMessage] = useState('');
-
-  async function runAction(action: () => Promise<unknown>) {
-    setErrorMessage('');
-    try {
-      await action();
-    } catch (error) {
-      setErrorMessage((isAxiosError(error) && error.response?.data.detail) || String(error));
-    }
-  }
+  const { message, runAction } = useControlAction();
 
   async function deactivateUser() {
     const { email } = getCurrentAccount();
@@ -42,15 +25,17 @@ export function UserControls() {
   }
 
   async function expireSession() {
-    const { client, email, store } = getCurrentAccount();
+    const { id, email } = getCurrentAccount();
+    const { client, store } = getPreview().runtime.accountManager.getResources(id);
     await devServer.post(`/users/${email}/idle`);
     // After 30 days the access token would have expired too.
     client.setAccessToken(undefined);
     store.dispatch(api.util.invalidateTags(['Profile']));
   }
 
-  const changeRole = (role: string) =>
-    devServer.patch(`/users/${getCurrentAccount().email}`, { role });
+  async function changeRole(role: string) {
+    await devServer.patch(`/users/${getCurrentAccount().email}`, { role });
+  }
 
   return (
     <ControlSection title="This user">
@@ -71,7 +56,7 @@ export function UserControls() {
           </option>
         ))}
       </select>
-      <span role="alert">{errorMessage}</span>
+      <output>{message}</output>
     </ControlSection>
   );
 }

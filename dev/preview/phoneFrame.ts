@@ -1,3 +1,5 @@
+import { selectCurrentAccount } from '@/store/accountsSlice';
+
 export const PHONE_FRAME_ID = 'phone';
 
 export function getPhoneFrame() {
@@ -13,4 +15,10 @@ export function getPreview(): Window['preview'] {
   const preview = findPreview();
   if (!preview) throw new Error('The app in the phone frame has not loaded.');
   return preview;
+}
+
+export function getCurrentAccount() {
+  const account = selectCurrentAccount(getPreview().runtime.deviceStore.getState());
+  if (!account) throw new Error('Sign in first.');
+  return account;
 }

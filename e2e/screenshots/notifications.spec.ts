@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { getVisibleText, openTab, setOffline, signIn, tapButton } from '@/e2e/support/actions';
+import { addAccount } from '@/e2e/support/device';
 import {
-  addAccount,
   approveNewDeal,
   getNotificationRows,
   openLink,
@@ -38,8 +38,8 @@ test('notifications', async ({ page, capture }) => {
 });
 
 test('notifications without content', async ({ page, workspace, capture }) => {
-  await signIn(page, workspace.admin.email);
   await page.route(LIST_URL, () => undefined);
+  await signIn(page, workspace.admin.email);
   await openTab(page, 'Notifications');
   await capture('notifications-loading');
 

@@ -61,3 +61,26 @@ export async function swipe(target: Locator, distance: { x?: number; y?: number 
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
+
+/** Scrolls Cases, which renders rows only as they come near the viewport. */
+export async function scrollToCase(page: Page, merchantName: string) {
+  const row = page.getByRole('button', { name: merchantName });
+  await expect(async () => {
+    await page.getByTestId('case-list').evaluate((list) => list.scrollBy(0, 800));
+    await row.scrollIntoViewIfNeeded({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+  await row.tap({ trial: true });
+  return row;
+}
+
+/** The server handles the next request to `url`, and the app receives a 500. */
+export function failNextResponse(page: Page, url: string | RegExp) {
+  return page.route(
+    url,
+    async (route) => {
+      await route.fetch();
+      await route.fulfill({ status: 500 });
+    },
+    { times: 1 },
+  );
+}

@@ -84,4 +84,13 @@ export class TestWorkspace {
       ...fields,
     });
   }
+
+  /** Returns "Merchant 1 Inc" and the following deals, in the order of Cases. */
+  async createNumberedDeals(dealCount: number) {
+    const deals = [];
+    for (let number = dealCount; number > 0; number--) {
+      deals.unshift(await this.createDeal({ merchantName: `Merchant ${number} Inc` }));
+    }
+    return deals;
+  }
 }

@@ -13,6 +13,7 @@ export async function selectMenuItem(page: Page, name: string | RegExp) {
 export async function addAccount(page: Page, email: string) {
   await selectMenuItem(page, 'Add account');
   await submitPassword(page, email);
+  await expect(page.getByLabel('Password', { exact: true })).toHaveCount(0);
 }
 
 export function configureBiometrics(page: Page, settings: Partial<BiometricSettings>) {
@@ -59,4 +60,13 @@ export async function continueWithGoogle(page: Page, providerButtonName: string)
   )
     .getByRole('button', { name: providerButtonName, exact: true })
     .dispatchEvent('click');
+}
+
+/** The preview keeps AsyncStorage, the keychain and the private files in localStorage. */
+export function readDeviceStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
+export async function waitUntilStored(page: Page, ...texts: string[]) {
+  for (const text of texts) await expect.poll(() => readDeviceStorage(page)).toContain(text);
 }

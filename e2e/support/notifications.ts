@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getVisibleText, openTab, submitPassword, tapButton } from './actions';
+import { getVisibleText, openTab } from './actions';
 import type { ApiUser, TestWorkspace } from './api';
+import { selectMenuItem } from './device';
 
 export function getNotificationRows(page: Page) {
   return page.getByTestId('notification-list').getByRole('button', { name: /\d [AP]M$/ });
@@ -54,16 +55,8 @@ export function openLink(page: Page, url: string) {
   return page.evaluate((value) => window.preview.device.links.emit(value), url);
 }
 
-export async function addAccount(page: Page, email: string) {
-  await tapButton(page, 'Profile menu');
-  await page.getByRole('button', { name: 'Add account' }).tap();
-  await submitPassword(page, email);
-  await expect(page.getByLabel('Password', { exact: true })).toHaveCount(0);
-}
-
 export async function openSettings(page: Page) {
   await openTab(page, 'Cases');
-  await tapButton(page, 'Profile menu');
-  await page.getByRole('button', { name: 'Settings' }).tap();
+  await selectMenuItem(page, 'Settings');
   await expect(getVisibleText(page, 'Notify me about')).toBeVisible();
 }

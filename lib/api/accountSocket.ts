@@ -8,7 +8,7 @@ import type { SocketEventName, SocketEvents } from './socketEvents';
 const FIRST_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 30_000;
 
-/** The refusals that a refresh answers, with a new token or with the end of the session. */
+/** The refusals that a refresh resolves, with a new token or with the end of the session. */
 const TOKEN_REFUSALS = ['invalid_token', 'session_expired', 'account_deactivated'];
 
 interface AccountSocketOptions {

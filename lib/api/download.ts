@@ -36,14 +36,14 @@ async function downloadWithIdleTimeout(
   { location, signal, onProgress }: DownloadOptions,
 ) {
   const controller = new AbortController();
-  const abort = () => controller.abort();
-  if (signal.aborted) abort();
-  signal.addEventListener('abort', abort);
-  let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+  const abortDownload = () => controller.abort();
+  if (signal.aborted) abortDownload();
+  signal.addEventListener('abort', abortDownload);
+  let timer = setTimeout(abortDownload, REQUEST_TIMEOUT_MS);
 
   function reportProgress(byteCount: number) {
     clearTimeout(timer);
-    timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+    timer = setTimeout(abortDownload, REQUEST_TIMEOUT_MS);
     onProgress(byteCount);
   }
 
@@ -55,6 +55,6 @@ async function downloadWithIdleTimeout(
     throw hasTimedOut ? ({ code: 'timeout' } satisfies ApiError) : error;
   } finally {
     clearTimeout(timer);
-    signal.removeEventListener('abort', abort);
+    signal.removeEventListener('abort', abortDownload);
   }
 }

@@ -47,7 +47,7 @@ const COMMON_MESSAGES: Record<string, string> = {
   not_found: 'Not available. It was removed, or your role can’t see it.',
 };
 
-/** Words an error for the user. `messagesByCode` holds the codes of one feature. */
+/** Returns the user's message for `error`. `messagesByCode` holds the codes of one feature. */
 export function getErrorMessage(error: unknown, messagesByCode: Record<string, string> = {}) {
   const { code } = toApiError(error);
   return messagesByCode[code] ?? COMMON_MESSAGES[code] ?? 'Something went wrong. Try again.';

@@ -1,17 +1,19 @@
 import type { AxiosInstance } from 'axios';
 
+import { createEmitter } from '@/lib/emitter';
+
 import { toApiError } from './errors';
 import { createHttpClient } from './http';
 
 const FIRST_PROBE_DELAY_MS = 1000;
 const MAX_PROBE_DELAY_MS = 10_000;
 
-/** Tracks whether the server answers, whatever the radio says, and probes it while it does not. */
+/** Tracks whether the server responds, whatever the network state, and probes it while offline. */
 export class Reachability {
   private readonly http: AxiosInstance;
-  private readonly listeners = new Set<(isOffline: boolean) => void>();
+  private readonly changes = createEmitter<boolean>();
   private offline = false;
-  private stopped = false;
+  private isStopped = false;
   private probeDelayMs = FIRST_PROBE_DELAY_MS;
   private probeTimer?: ReturnType<typeof setTimeout>;
 
@@ -21,12 +23,10 @@ export class Reachability {
 
   isOffline = () => this.offline;
 
-  subscribe = (listener: (isOffline: boolean) => void) => {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  };
+  /** The listener receives `isOffline` after each change. */
+  subscribe = this.changes.subscribe;
 
-  /** Draws conclusions from every response that `http` receives. */
+  /** Updates the state from every response and error of `http`. */
   observe(http: AxiosInstance): AxiosInstance {
     http.interceptors.response.use(
       (response) => {
@@ -53,18 +53,18 @@ export class Reachability {
   };
 
   stop() {
-    this.stopped = true;
+    this.isStopped = true;
     clearTimeout(this.probeTimer);
   }
 
   private setOffline(offline: boolean) {
     clearTimeout(this.probeTimer);
-    if (offline && !this.stopped) this.probeTimer = setTimeout(this.probe, this.probeDelayMs);
+    if (offline && !this.isStopped) this.probeTimer = setTimeout(this.probe, this.probeDelayMs);
     this.probeDelayMs = offline
       ? Math.min(this.probeDelayMs * 2, MAX_PROBE_DELAY_MS)
       : FIRST_PROBE_DELAY_MS;
     if (offline === this.offline) return;
     this.offline = offline;
-    this.listeners.forEach((listener) => listener(offline));
+    this.changes.emit(offline);
   }
 }

@@ -31,9 +31,11 @@ export function formatMoney(amount: Amount): string {
 export function formatCompactMoney(amount: Amount, thousandsDigits = 1): string {
   const magnitude = Math.abs(Number(amount));
   const prefix = Number(amount) < 0 ? '-$' : '$';
-  const scale = (divisor: number, digits: number) => Number((magnitude / divisor).toFixed(digits));
+  const scaleMagnitude = (divisor: number, digits: number) =>
+    Number((magnitude / divisor).toFixed(digits));
   if (magnitude < 10_000) return formatWholeDollars(amount);
-  if (scale(1e3, thousandsDigits) < 1000) return `${prefix}${scale(1e3, thousandsDigits)}K`;
-  if (scale(1e6, 2) < 1000) return `${prefix}${scale(1e6, 2)}M`;
-  return `${prefix}${scale(1e9, 2)}B`;
+  if (scaleMagnitude(1e3, thousandsDigits) < 1000)
+    return `${prefix}${scaleMagnitude(1e3, thousandsDigits)}K`;
+  if (scaleMagnitude(1e6, 2) < 1000) return `${prefix}${scaleMagnitude(1e6, 2)}M`;
+  return `${prefix}${scaleMagnitude(1e9, 2)}B`;
 }

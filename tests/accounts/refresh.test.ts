@@ -3,7 +3,6 @@ import { waitFor } from '@testing-library/react-native';
 import {
   buildRefusal,
   CEDAR_ROCK,
-  createDeferred,
   dumpSecureData,
   getAccounts,
   getCurrentAccountId,
@@ -13,7 +12,7 @@ import {
   restartPhone,
   startPhone,
 } from '@/tests/support/accounts';
-import { DISCONNECT, Reply } from '@/tests/support/fakeServer';
+import { createDeferred, DISCONNECT, Reply } from '@/tests/support/fakeServer';
 
 const REFRESH = 'POST /auth/refresh';
 const ROTATED = { ...HARBORLINE, accessToken: 'rotated-access', refreshToken: 'rotated-refresh' };

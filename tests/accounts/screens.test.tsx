@@ -7,16 +7,15 @@ import { saveDraft } from '@/store/draftsSlice';
 import {
   buildRefusal,
   CEDAR_ROCK,
-  createDeferred,
   dumpAsyncStorage,
   getAccounts,
   getResources,
   HARBORLINE,
-  pressButton,
   restartPhone,
   startPhone,
 } from '@/tests/support/accounts';
-import { DISCONNECT } from '@/tests/support/fakeServer';
+import { pressButton, selectMenuItem } from '@/tests/support/actions';
+import { createDeferred, DISCONNECT, withholdResponse } from '@/tests/support/fakeServer';
 import { buildDeal, buildPage, buildSession } from '@/tests/support/records';
 
 jest.mock('expo-crypto', () => {
@@ -37,11 +36,6 @@ async function renderPhone(sessions, routes) {
   const phone = await startPhone(sessions, routes);
   render(<App runtime={phone.runtime} />);
   return phone;
-}
-
-async function selectMenuItem(name) {
-  await pressButton('Profile menu');
-  await pressButton(name);
 }
 
 function renderTwoAccounts(getHarborlineDeals = () => HARBORLINE_DEALS) {
@@ -70,7 +64,7 @@ describe('switching accounts', () => {
     await screen.findByText('Harborline Merchant');
     await selectMenuItem(/Cedar Rock/);
     await screen.findByText('Cedar Rock Merchant');
-    server.routes['GET /deals'] = () => createDeferred().promise;
+    server.routes['GET /deals'] = withholdResponse;
 
     await selectMenuItem(/Harborline Capital/);
 

@@ -16,7 +16,7 @@ test('the document loads with scripts turned off', () => {
   expect(props.onShouldStartLoadWithRequest({ url: 'about:blank' })).toBe(true);
 });
 
-test('a tapped link is handed over, and the web view stays on its document', () => {
+test('a tapped link is reported, and the web view stays on its document', () => {
   const onOpenLink = jest.fn();
   const props = renderWebView(onOpenLink);
 

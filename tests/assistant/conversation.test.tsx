@@ -1,53 +1,16 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { App } from '@/app/App';
-import { startRuntime, startServer } from '@/tests/support/app';
-import { Reply } from '@/tests/support/fakeServer';
-import { acceptSockets } from '@/tests/support/fakeSockets';
-import { buildPage, buildSession } from '@/tests/support/records';
+import { buildExchange, LIST_ROUTE, openChat } from '@/tests/support/assistant';
+import { Reply, withholdResponse } from '@/tests/support/fakeServer';
+import { buildPage } from '@/tests/support/records';
 
-const THREAD = { id: 'chat-1', title: 'Pipeline', updatedAt: '2027-01-08T15:00:00Z' };
 const ASK_ROUTE = 'POST /ai/threads/chat-1/messages';
-const LIST_ROUTE = 'GET /ai/threads/chat-1/messages';
 const IDS = { threadId: 'chat-1', messageId: 'answer-2' };
-
-function buildExchange(questionId, fields = {}) {
-  const answer = {
-    id: `answer-to-${questionId}`,
-    threadId: THREAD.id,
-    role: 'assistant',
-    questionId,
-    content: 'You have 3 deals.',
-    outcome: 'answered',
-    suggestions: ['By broker'],
-    ...fields,
-  };
-  return [answer, { id: questionId, role: 'user', content: 'Pipeline', questionId: null }];
-}
-
-async function openChat(messages = buildExchange('question-1'), routes = {}) {
-  const server = await startServer({
-    'GET /ai/suggestions': buildPage([]),
-    'GET /ai/threads': buildPage([THREAD]),
-    [LIST_ROUTE]: buildPage(messages),
-    ...routes,
-  });
-  const sockets = acceptSockets(server);
-  const { runtime } = await startRuntime(server);
-  await runtime.accountManager.addAccount(buildSession(), 'code');
-  render(<App runtime={runtime} />);
-  await sockets.waitForConnection();
-  fireEvent.press(await screen.findByRole('tab', { name: 'AI' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'History' }));
-  fireEvent.press(await screen.findByText(THREAD.title));
-  await screen.findByLabelText('Ask a follow-up');
-  return { server, sockets };
-}
 
 /** Asks a question whose HTTP response never arrives. */
 async function askWithoutResponse() {
   const { server, sockets } = await openChat(undefined, {
-    [ASK_ROUTE]: () => new Promise(() => {}),
+    [ASK_ROUTE]: withholdResponse,
   });
   fireEvent.press(await screen.findByText('By broker'));
   await waitFor(() => expect(server.getRequests(ASK_ROUTE)).toHaveLength(1));

@@ -50,7 +50,7 @@ test('all sections of the 30 latest deals are stored', () => {
   expect(storedKeys).not.toContain('deal-0');
 });
 
-test('large records give way to the lists within 1 MB', () => {
+test('the lists take priority over large records within 1 MB', () => {
   const stored = selectStoredEntries({
     ...buildDealEntries(30, { data: 'é"'.repeat(10_000) }),
     list: buildEntry({}),

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { formatMoney } from '@/lib/format/money';
 import { api, LIST_ID } from '@/services/api';
+import { getResources } from '@/tests/support/accounts';
 import { renderSignedInApp } from '@/tests/support/app';
 import { buildDeal, buildPage } from '@/tests/support/records';
 
@@ -31,10 +32,10 @@ test('typing in search renders no row', async () => {
 });
 
 test('one changed deal in 1,000 renders one row', async () => {
-  const { runtime, server } = await renderCases();
+  const app = await renderCases();
   const changedDeal = { ...DEALS[5], amountRequested: '1234.00' };
-  server.routes['GET /deals'] = buildPage([changedDeal, ...DEALS.toSpliced(5, 1)]);
-  const { store } = runtime.accountManager.getResources('workspace-1_user-1');
+  app.server.routes['GET /deals'] = buildPage([changedDeal, ...DEALS.toSpliced(5, 1)]);
+  const { store } = getResources(app);
 
   act(() => void store.dispatch(api.util.invalidateTags([{ type: 'Deal', id: LIST_ID }])));
 

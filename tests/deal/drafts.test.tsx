@@ -1,14 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { openTab, pressButton } from '@/tests/support/actions';
+import { OFFER, renderDeal } from '@/tests/support/deal';
 import { buildPage } from '@/tests/support/records';
 
-import { OFFER, pressButton, renderDeal } from './support';
-
 const PREVIEW_ROUTE = { 'POST /deals/deal-1/offers/preview': OFFER };
-
-async function openSection(name) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
-}
 
 async function closeSheet() {
   await pressButton('Close');
@@ -30,8 +26,8 @@ test('a new offer’s terms are still there after opening another section', asyn
   await renderDeal('Offers');
   await typeFactorRate('New offer', '1.42');
 
-  await openSection('Analysis');
-  await openSection('Offers');
+  await openTab('Analysis');
+  await openTab('Offers');
   await pressButton('Resume');
 
   expect(screen.getByLabelText('Factor rate')).toHaveDisplayValue('1.42');
@@ -43,7 +39,7 @@ test('an offer’s edits are still there after leaving the deal', async () => {
   await typeFactorRate('Edit terms', '1.42');
 
   await reopenDeal();
-  await openSection('Offers');
+  await openTab('Offers');
   await pressButton('Resume editing');
 
   expect(screen.getByLabelText('Factor rate')).toHaveDisplayValue('1.42');

@@ -34,7 +34,7 @@ test('a decimal comma in the factor is sent as a point', () => {
   expect(toOfferTerms({ ...FIELDS, factorRate: '1,35' }).factorRate).toBe('1.35');
 });
 
-test('an amount that the server refuses is worded beside its field', () => {
+test('an amount that the server refuses gets a message beside its field', () => {
   const error = { code: 'invalid_request', fields: [{ field: 'amount', code: 'zero_amount' }] };
 
   expect(getRefusedFieldErrors(error)).toEqual({ amount: 'Enter more than $0.' });

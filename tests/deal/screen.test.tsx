@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { Reply } from '@/tests/support/fakeServer';
+import { openTab, pressButton } from '@/tests/support/actions';
+import { OFFER, renderDeal } from '@/tests/support/deal';
+import { Reply, withholdResponse } from '@/tests/support/fakeServer';
 import { buildPage } from '@/tests/support/records';
-
-import { OFFER, pressButton, renderDeal } from './support';
 
 describe.each([
   ['Analysis', 'No bank analysis yet'],
@@ -16,7 +16,7 @@ describe.each([
   const route = `GET /deals/deal-1/${section.toLowerCase()}`;
 
   test('shows a skeleton while it loads', async () => {
-    await renderDeal(section, { routes: { [route]: () => new Promise(() => undefined) } });
+    await renderDeal(section, { routes: { [route]: withholdResponse } });
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
@@ -110,7 +110,7 @@ test('a comment’s draft is still there after leaving the deal', async () => {
   await pressButton('Back');
 
   fireEvent.press(await screen.findByText('Marlowe Street Bakery'));
-  fireEvent.press(await screen.findByRole('tab', { name: 'Activity' }));
+  await openTab('Activity');
 
   expect(await screen.findByDisplayValue('Waiting on stips')).toBeVisible();
 });

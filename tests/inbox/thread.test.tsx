@@ -1,62 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { renderSignedInApp } from '@/tests/support/app';
 import { Reply } from '@/tests/support/fakeServer';
-import { buildPage, buildSession } from '@/tests/support/records';
-
-const SENT_AT = '2027-01-05T15:00:00Z';
-const THREAD = {
-  id: 'thread-1',
-  subject: 'Stips',
-  senderName: 'Priya Nair',
-  senderAddress: 'priya@summit.example',
-  preview: 'Preview',
-  dealId: null,
-  unread: true,
-  lastAt: SENT_AT,
-  reply: {
-    inReplyToId: 'message-1',
-    to: ['priya@summit.example'],
-    cc: ['tom@summit.example'],
-    quotedText: 'Priya wrote:\n> Can we close?',
-  },
-};
-
-function buildMessage(fields) {
-  return {
-    id: 'message-1',
-    threadId: 'thread-1',
-    direction: 'in',
-    kind: 'regular',
-    from: 'priya@summit.example',
-    fromName: 'Priya Nair',
-    to: [],
-    cc: [],
-    newText: 'Can we close?',
-    attachments: [],
-    inlineImages: [],
-    sentAt: SENT_AT,
-    ...fields,
-  };
-}
-
-async function openThread(messageFields = {}, routes = {}, session = undefined) {
-  const app = await renderSignedInApp(
-    {
-      'GET /inbox/threads': buildPage([THREAD]),
-      'GET /inbox/threads/thread-1': THREAD,
-      'PATCH /inbox/threads/thread-1': { ...THREAD, unread: false },
-      'GET /inbox/threads/thread-1/messages': buildPage([buildMessage(messageFields)]),
-      ...routes,
-    },
-    session,
-  );
-  fireEvent.press(screen.getByRole('tab', { name: /^Inbox/ }));
-  fireEvent.press(await screen.findByText('Stips'));
-  await screen.findByTestId('message-list');
-  return app;
-}
+import { openThread } from '@/tests/support/inbox';
+import { buildSession } from '@/tests/support/records';
 
 test('quoted history is collapsed until it is tapped', async () => {
   await openThread({ quotedText: '> Approved last week' });

@@ -9,7 +9,7 @@ const MINUTE_MS = 60_000;
 const isLocked = ({ runtime }) => selectIsLocked(runtime.deviceStore.getState());
 const isLockEnabled = ({ runtime }) => selectLockEnabled(runtime.deviceStore.getState());
 
-/** The lock is on and open. Later prompts are cancelled, so a lock stays until a test opens it. */
+/** Later prompts are cancelled, so a locked app stays locked until the test unlocks it. */
 async function startWithLockEnabled() {
   const phone = await startPhone();
   await phone.runtime.appLock.changeSetting(true);
@@ -17,9 +17,9 @@ async function startWithLockEnabled() {
   return phone;
 }
 
-function leaveAndReturn({ device }, { awayMs = 0, wallShiftMs = 0 }) {
+function sendToBackground({ device }, { durationMs = 0, wallShiftMs = 0 }) {
   device.appState.setStatus('background');
-  device.clock.advanceTime(awayMs);
+  device.clock.advanceTime(durationMs);
   device.clock.shiftWallTime(wallShiftMs);
   device.appState.setStatus('active');
 }
@@ -29,7 +29,7 @@ function waitForUnlockResult({ runtime }) {
 }
 
 /** Android's passcode screen is another activity, so the app goes to the background. */
-function usePasscodeScreen({ device }, result) {
+function mockPasscodeScreen({ device }, result) {
   return jest.spyOn(device.biometrics, 'authenticate').mockImplementation(async () => {
     device.appState.setStatus('background');
     device.clock.advanceTime(6 * MINUTE_MS);
@@ -47,7 +47,7 @@ test.each([
 ])('after %i minutes in the background, isLocked is %s', async (minuteCount, expected) => {
   const phone = await startWithLockEnabled();
 
-  leaveAndReturn(phone, { awayMs: minuteCount * MINUTE_MS });
+  sendToBackground(phone, { durationMs: minuteCount * MINUTE_MS });
 
   expect(isLocked(phone)).toBe(expected);
 });
@@ -55,7 +55,7 @@ test.each([
 test('with the setting off, the app never locks', async () => {
   const phone = await startPhone();
 
-  leaveAndReturn(phone, { awayMs: 60 * MINUTE_MS });
+  sendToBackground(phone, { durationMs: 60 * MINUTE_MS });
 
   expect(isLocked(phone)).toBe(false);
 });
@@ -63,7 +63,7 @@ test('with the setting off, the app never locks', async () => {
 test('time asleep counts, although the monotonic clock pauses', async () => {
   const phone = await startWithLockEnabled();
 
-  leaveAndReturn(phone, { wallShiftMs: 6 * MINUTE_MS });
+  sendToBackground(phone, { wallShiftMs: 6 * MINUTE_MS });
 
   expect(isLocked(phone)).toBe(true);
 });
@@ -74,7 +74,7 @@ test.each([
 ])('setting the clock back %s does not skip the lock', async (_, shiftMinutes) => {
   const phone = await startWithLockEnabled();
 
-  leaveAndReturn(phone, { awayMs: 6 * MINUTE_MS, wallShiftMs: shiftMinutes * MINUTE_MS });
+  sendToBackground(phone, { durationMs: 6 * MINUTE_MS, wallShiftMs: shiftMinutes * MINUTE_MS });
 
   expect(isLocked(phone)).toBe(true);
 });
@@ -85,7 +85,7 @@ test('the content is covered in every state between leaving and the lock', async
   const coveredStates = new Set();
   deviceStore.subscribe(() => coveredStates.add(selectIsCovered(deviceStore.getState())));
 
-  leaveAndReturn(phone, { awayMs: 6 * MINUTE_MS });
+  sendToBackground(phone, { durationMs: 6 * MINUTE_MS });
 
   expect([...coveredStates]).toEqual([true]);
 });
@@ -106,7 +106,7 @@ test('the biometric prompt does not lock the app again', async () => {
 test('the passcode screen does not lock the app again', async () => {
   const phone = await restartPhone(await startWithLockEnabled());
   await waitForUnlockResult(phone);
-  usePasscodeScreen(phone, 'success');
+  mockPasscodeScreen(phone, 'success');
 
   await phone.runtime.appLock.unlock();
   phone.device.appState.setStatus('active');
@@ -117,7 +117,7 @@ test('the passcode screen does not lock the app again', async () => {
 test('a cancelled passcode screen does not open the prompt again', async () => {
   const phone = await restartPhone(await startWithLockEnabled());
   await waitForUnlockResult(phone);
-  const authenticate = usePasscodeScreen(phone, 'cancelled');
+  const authenticate = mockPasscodeScreen(phone, 'cancelled');
 
   await phone.runtime.appLock.unlock();
   phone.device.appState.setStatus('active');
@@ -125,10 +125,10 @@ test('a cancelled passcode screen does not open the prompt again', async () => {
   expect(authenticate).toHaveBeenCalledTimes(1);
 });
 
-test('a short visit to the background does not open a lock', async () => {
+test('a short time in the background does not unlock the app', async () => {
   const phone = await restartPhone(await startWithLockEnabled());
 
-  leaveAndReturn(phone, { awayMs: 1000 });
+  sendToBackground(phone, { durationMs: 1000 });
 
   expect(isLocked(phone)).toBe(true);
 });

@@ -6,10 +6,10 @@ import {
   CEDAR_ROCK,
   getAccounts,
   HARBORLINE,
-  pressButton,
   restartPhone,
   startPhone,
 } from '@/tests/support/accounts';
+import { pressButton, selectMenuItem } from '@/tests/support/actions';
 
 const MERCHANT_NAME = 'Marlowe Street Bakery';
 
@@ -31,8 +31,7 @@ async function renderSettings(biometricSettings) {
   const phone = await startPhone();
   phone.device.biometrics.configure(biometricSettings);
   render(<App runtime={phone.runtime} />);
-  await pressButton('Profile menu');
-  await pressButton('Settings');
+  await selectMenuItem('Settings');
   return phone;
 }
 
@@ -61,6 +60,7 @@ test('signing out from the lock screen leaves no account to enter', async () => 
 
   expect(await screen.findByRole('heading', { name: 'Sign in' })).toBeVisible();
   expect(screen.queryByText('Saved accounts')).toBeNull();
+  screen.unmount();
   expect(getAccounts(await restartPhone(phone))).toEqual([]);
 });
 

@@ -1,9 +1,9 @@
 import { setNotifPref } from '@/store/settingsSlice';
+import { HARBORLINE_ID } from '@/tests/support/accounts';
 import { startRuntime, startServer } from '@/tests/support/app';
 import { acceptSockets } from '@/tests/support/fakeSockets';
+import { flushSocket } from '@/tests/support/notifications';
 import { buildSession } from '@/tests/support/records';
-
-import { ACCOUNT_ID, flushSocket } from './support';
 
 async function startSignedInPhone() {
   const server = await startServer();
@@ -12,7 +12,7 @@ async function startSignedInPhone() {
   await runtime.accountManager.addAccount(buildSession(), 'code');
   await sockets.waitForConnection();
 
-  async function emit(name, payload) {
+  async function emitEvent(name, payload) {
     sockets.emit(name, payload);
     await flushSocket(runtime, sockets);
   }
@@ -20,9 +20,9 @@ async function startSignedInPhone() {
   return {
     device,
     runtime,
-    emit,
-    notify: (id, type = 'mention') =>
-      emit('notification:new', { id, type, targetType: 'deal', targetId: 'deal-1' }),
+    emitEvent,
+    emitNotification: (id, type = 'mention') =>
+      emitEvent('notification:new', { id, type, targetType: 'deal', targetId: 'deal-1' }),
     getAlertIds: () =>
       device.notificationDisplay.getState().alerts.map(({ data }) => data.notificationId),
   };
@@ -38,44 +38,44 @@ test('permission is asked after the sign-in, and not before', async () => {
 });
 
 test('a burst is one alert, and a later notification is another', async () => {
-  const { device, notify, getAlertIds } = await startSignedInPhone();
+  const { device, emitNotification, getAlertIds } = await startSignedInPhone();
   const getWallTime = jest.spyOn(device.clock, 'getWallTime');
   const startTime = Date.now();
 
   for (const seconds of [0, 3, 6, 9, 60]) {
     getWallTime.mockReturnValue(startTime + seconds * 1000);
-    await notify(`at-${seconds}`);
+    await emitNotification(`at-${seconds}`);
   }
 
   expect(getAlertIds()).toEqual(['at-60', 'at-0']);
 });
 
 test('a silenced type neither alerts nor hides the next alert', async () => {
-  const { runtime, notify, getAlertIds } = await startSignedInPhone();
+  const { runtime, emitNotification, getAlertIds } = await startSignedInPhone();
   runtime.deviceStore.dispatch(setNotifPref({ type: 'status_change', isOn: false }));
 
-  await notify('silenced', 'status_change');
-  await notify('shown', 'ach_return');
+  await emitNotification('silenced', 'status_change');
+  await emitNotification('shown', 'ach_return');
 
   expect(getAlertIds()).toEqual(['shown']);
 });
 
 test('reading a notification elsewhere dismisses only its alert', async () => {
-  const { device, emit, notify, getAlertIds } = await startSignedInPhone();
-  await notify('first');
+  const { device, emitEvent, emitNotification, getAlertIds } = await startSignedInPhone();
+  await emitNotification('first');
   device.clock.advanceTime(60_000);
-  await notify('second');
+  await emitNotification('second');
 
-  await emit('notification:read', { ids: ['first'] });
+  await emitEvent('notification:read', { ids: ['first'] });
 
   expect(getAlertIds()).toEqual(['second']);
 });
 
 test('signing out dismisses the account’s alerts', async () => {
-  const { runtime, notify, getAlertIds } = await startSignedInPhone();
-  await notify('first');
+  const { runtime, emitNotification, getAlertIds } = await startSignedInPhone();
+  await emitNotification('first');
 
-  await runtime.accountManager.signOut(ACCOUNT_ID);
+  await runtime.accountManager.signOut(HARBORLINE_ID);
 
   expect(getAlertIds()).toEqual([]);
 });

@@ -1,16 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
+import { openTab, pressButton, selectMenuItem } from '@/tests/support/actions';
 import { renderSignedInApp } from '@/tests/support/app';
-import { Reply } from '@/tests/support/fakeServer';
-
-import { buildNotification, buildNotificationRoutes, openNotificationsTab } from './support';
+import { Reply, withholdResponse } from '@/tests/support/fakeServer';
+import { buildNotification, buildNotificationRoutes } from '@/tests/support/notifications';
 
 const TITLE = /Marlowe Street Bakery moved to Approved/;
 
 async function renderList(notifications, routes = {}) {
   const app = await renderSignedInApp({ ...buildNotificationRoutes(notifications), ...routes });
-  openNotificationsTab();
+  await openTab('Notifications');
   await screen.findAllByRole('button', { name: TITLE });
   return app;
 }
@@ -39,7 +39,7 @@ test('a row tells a screen reader that it is unread, and its type', async () => 
 
 test('a cleared row is gone before the server answers', async () => {
   await renderList([buildNotification()], {
-    'POST /notifications/notification-1/clear': () => new Promise(() => undefined),
+    'POST /notifications/notification-1/clear': withholdResponse,
   });
 
   clearRow();
@@ -73,11 +73,10 @@ test('"Mark all read" reaches only up to the newest listed notification', async 
 test('Settings says how to turn denied alerts on, until they are on', async () => {
   const { device } = await renderSignedInApp();
   device.notificationDisplay.configure({ permission: 'denied' });
-  fireEvent.press(screen.getByRole('button', { name: 'Profile menu' }));
-  fireEvent.press(await screen.findByRole('button', { name: /Settings/ }));
+  await selectMenuItem('Settings');
   expect(await screen.findByText(/^In your phone’s settings/)).toBeOnTheScreen();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Open phone settings' }));
+  await pressButton('Open phone settings');
 
   await waitFor(() => expect(screen.queryByText('Alerts are off on this phone')).toBeNull());
 });

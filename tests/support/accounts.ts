@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
+import { api } from '@/services/api';
 import { selectAccounts, selectCurrentAccount } from '@/store/accountsSlice';
 import { getAccountId } from '@/store/savedAccounts';
 
@@ -14,18 +15,6 @@ export const HARBORLINE_ID = getAccountId(HARBORLINE);
 export const CEDAR_ROCK_ID = getAccountId(CEDAR_ROCK);
 
 export const buildRefusal = (code) => new Reply(401, { code, detail: '' });
-
-/** Also waits for the keychain and store updates that the press starts. */
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-export function createDeferred() {
-  let resolve;
-  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
-  return { promise, resolve };
-}
 
 /** Starts a phone on which `sessions` are saved. The last one is the current account. */
 export async function startPhone(sessions = [HARBORLINE], routes = {}) {
@@ -56,6 +45,14 @@ export const getCurrentAccountId = ({ runtime }) =>
   selectCurrentAccount(runtime.deviceStore.getState())?.id;
 export const getResources = ({ runtime }, accountId = HARBORLINE_ID) =>
   runtime.accountManager.getResources(accountId);
+
+/** Resolves when no query is in flight and every result is rendered. */
+export async function waitForQueries(phone) {
+  const { dispatch } = getResources(phone).store;
+  await waitFor(() => expect(dispatch(api.util.getRunningQueriesThunk())).toEqual([]));
+  // Redux Toolkit defers its notifications to the next frame, or to the next plain action.
+  act(() => void dispatch({ type: 'flushNotifications' }));
+}
 
 export const getRevokedTokens = ({ server }) =>
   server.getRequests('POST /auth/sign-out').map(({ body }) => body.refreshToken);

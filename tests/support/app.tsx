@@ -53,11 +53,7 @@ export async function startRuntime(server, storage = createMemoryStorage()) {
       store.dispatch(api.util.resetApiState());
     });
   });
-  await new Promise((resolve) =>
-    runtime.deviceStore.subscribe(() => {
-      if (runtime.deviceStore.getState().accounts.loadStatus !== 'loading') resolve();
-    }),
-  );
+  await runtime.loaded;
   return { device, runtime, storage };
 }
 

@@ -12,6 +12,15 @@ export class Reply {
 /** Ends the connection with no response. */
 export const DISCONNECT = Symbol('disconnect');
 
+/** A route that never responds. */
+export const withholdResponse = () => new Promise(() => undefined);
+
+export function createDeferred() {
+  let resolve;
+  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
+
 /**
  * An HTTP server on loopback. `routes` maps "GET /deals" to a body, a Reply, or a function of
  * the request that returns or resolves to one.

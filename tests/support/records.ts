@@ -1,4 +1,4 @@
-export const ADMIN_PERMISSIONS = [
+const ADMIN_PERMISSIONS = [
   'access_funding',
   'change_status',
   'collaborate',

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
+import { format } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -31,3 +32,21 @@ jest.mock('@/constants/limits', () => ({
 configure({ asyncUtilTimeout: 60_000 });
 
 beforeEach(() => AsyncStorage.clear());
+
+// Testing Library's own hook first yields to the event loop, where a timer of the app would update
+// the tree outside `act`. The `pure` import registers no hook, so this one runs before it.
+afterEach(cleanup);
+
+// A test that expects an error replaces the implementation of `console.error`.
+const consoleMessages = [];
+beforeEach(() => {
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...messageParts) => {
+      consoleMessages.push(new Error(`console.${level}: ${format(...messageParts)}`));
+    });
+  }
+});
+afterEach(() => {
+  const [firstMessage] = consoleMessages.splice(0);
+  if (firstMessage) throw firstMessage;
+});

@@ -5,10 +5,10 @@ import { createPushGateway, POLL_TASK_NAME } from '@/adapters/pushGateway';
 import { createFakeDevice } from '@/dev/fakes/device';
 import { createFakeStorage } from '@/dev/fakes/storage';
 import { createRuntime } from '@/store/runtime';
+import { HARBORLINE_ID } from '@/tests/support/accounts';
 import { createMemoryStorage, startRuntime, startServer } from '@/tests/support/app';
+import { buildNotification } from '@/tests/support/notifications';
 import { buildPage, buildSession } from '@/tests/support/records';
-
-import { ACCOUNT_ID, buildNotification } from './support';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
@@ -50,7 +50,7 @@ function startGateway(lists, storage = createMemoryStorage()) {
     messages,
     storage,
     getIds: () => messages.map(({ notificationId }) => notificationId),
-    emit: (accountId, name, payload) => listeners.get(`${accountId} ${name}`)?.(payload),
+    emitEvent: (accountId, name, payload) => listeners.get(`${accountId} ${name}`)?.(payload),
   };
 }
 
@@ -61,9 +61,9 @@ async function startRegisteredGateway(lists) {
 }
 
 test('a socket event is delivered with identifiers only', async () => {
-  const { emit, messages } = await startRegisteredGateway({ a: [] });
+  const { emitEvent, messages } = await startRegisteredGateway({ a: [] });
 
-  await emit('a', 'notification:new', buildNotification());
+  await emitEvent('a', 'notification:new', buildNotification());
 
   expect(messages).toEqual([
     { accountId: 'a', notificationId: 'notification-1', type: 'status_change', targetId: 'deal-1' },
@@ -92,29 +92,29 @@ test('the task delivers the new unread notifications of every account, once', as
 
 test('a notification that the socket and a poll report together is delivered once', async () => {
   const lists = { a: [] };
-  const { emit, getIds } = await startRegisteredGateway(lists);
+  const { emitEvent, getIds } = await startRegisteredGateway(lists);
   lists.a.unshift(buildAtMinute(10));
 
-  await Promise.all([runBackgroundTask(), emit('a', 'notification:new', lists.a[0])]);
+  await Promise.all([runBackgroundTask(), emitEvent('a', 'notification:new', lists.a[0])]);
 
   expect(getIds()).toEqual(['at-10']);
 });
 
 test('a reconnect delivers what the socket missed', async () => {
   const lists = { a: [] };
-  const { emit, getIds } = await startRegisteredGateway(lists);
+  const { emitEvent, getIds } = await startRegisteredGateway(lists);
   lists.a.unshift(buildAtMinute(10));
 
-  await emit('a', 'connect');
+  await emitEvent('a', 'connect');
 
   expect(getIds()).toEqual(['at-10']);
 });
 
 test('a restart repeats nothing', async () => {
   const lists = { a: [] };
-  const { emit, storage } = await startRegisteredGateway(lists);
+  const { emitEvent, storage } = await startRegisteredGateway(lists);
   lists.a.unshift(buildAtMinute(20), buildAtMinute(10));
-  await emit('a', 'notification:new', lists.a[1]);
+  await emitEvent('a', 'notification:new', lists.a[1]);
 
   const restarted = startGateway(lists, storage);
   await restarted.gateway.register('a');
@@ -143,11 +143,11 @@ test('an account that fails does not stop the others, and fails the task', async
 
 test('an unregistered account gets nothing and leaves no file', async () => {
   const lists = { a: [] };
-  const { gateway, emit, getIds, storage } = await startRegisteredGateway(lists);
+  const { gateway, emitEvent, getIds, storage } = await startRegisteredGateway(lists);
   lists.a.unshift(buildAtMinute(10));
 
   await Promise.all([runBackgroundTask(), gateway.unregister('a')]);
-  await emit('a', 'notification:new', lists.a[0]);
+  await emitEvent('a', 'notification:new', lists.a[0]);
 
   expect([getIds(), storage.values.size]).toEqual([[], 0]);
 });
@@ -170,7 +170,7 @@ test('a launch for the task alone shows one alert for a burst, as a background u
   });
   const { device, runtime, storage } = await startRuntime(server);
   await runtime.accountManager.addAccount(buildSession(), 'code');
-  await startGateway({ [ACCOUNT_ID]: [] }, storage).gateway.register(ACCOUNT_ID);
+  await startGateway({ [HARBORLINE_ID]: [] }, storage).gateway.register(HARBORLINE_ID);
 
   const launchedDevice = createFakeDevice(storage);
   launchedDevice.appState.setStatus('background');
@@ -183,7 +183,7 @@ test('a launch for the task alone shows one alert for a burst, as a background u
   await runBackgroundTask();
 
   expect(launchedDevice.notificationDisplay.getState().alerts).toMatchObject([
-    { data: { accountId: ACCOUNT_ID, notificationId: 'at-30' } },
+    { data: { accountId: HARBORLINE_ID, notificationId: 'at-30' } },
   ]);
   expect(server.getRequests('POST /auth/refresh')).toMatchObject([
     { body: { isBackground: true } },

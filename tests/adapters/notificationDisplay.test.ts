@@ -1,15 +1,8 @@
-import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { links } from '@/adapters/links';
 import { notificationDisplay } from '@/adapters/notificationDisplay';
 
-jest.mock('expo-linking', () => ({
-  addEventListener: jest.fn(() => ({ remove: jest.fn() })),
-  clearInitialURL: jest.fn(),
-  getLinkingURL: jest.fn(),
-}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -106,15 +99,4 @@ test('a tap while the app runs is reported', () => {
   systemListener({ notification: buildSystemNotification(ALERT) });
 
   expect(listener.mock.calls).toEqual([[ALERT]]);
-});
-
-test('the launch URL and a later URL are each reported and then cleared', () => {
-  const listener = jest.fn();
-  Linking.getLinkingURL.mockReturnValueOnce('tranche://first');
-
-  links.subscribe(listener);
-  Linking.addEventListener.mock.lastCall[1]({ url: 'tranche://second' });
-
-  expect(listener.mock.calls).toEqual([['tranche://first'], ['tranche://second']]);
-  expect(Linking.clearInitialURL).toHaveBeenCalledTimes(2);
 });

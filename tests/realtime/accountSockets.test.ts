@@ -2,12 +2,12 @@ import { waitFor } from '@testing-library/react-native';
 
 import { getRetryDelay } from '@/lib/api/accountSocket';
 import { selectAccounts } from '@/store/accountsSlice';
+import { HARBORLINE_ID } from '@/tests/support/accounts';
 import { startRuntime, startServer } from '@/tests/support/app';
 import { DISCONNECT, Reply } from '@/tests/support/fakeServer';
 import { acceptSockets } from '@/tests/support/fakeSockets';
 import { buildSession } from '@/tests/support/records';
 
-const ACCOUNT_ID = 'workspace-1_user-1';
 const FIRST_TOKEN = 'access-workspace-1';
 
 async function startConnectedRuntime(getRefusal) {
@@ -22,7 +22,7 @@ async function startConnectedRuntime(getRefusal) {
 test('each saved account has its own socket', async () => {
   const { sockets, runtime } = await startConnectedRuntime();
   const receivedIds = [];
-  runtime.sockets.get(ACCOUNT_ID).on('record:changed', ({ id }) => receivedIds.push(id));
+  runtime.sockets.get(HARBORLINE_ID).on('record:changed', ({ id }) => receivedIds.push(id));
   await runtime.accountManager.addAccount(buildSession({ workspaceId: 'workspace-2' }), 'code');
   await sockets.waitForConnection(2);
 
@@ -35,7 +35,7 @@ test('each saved account has its own socket', async () => {
 test('signing out closes the socket', async () => {
   const { sockets, runtime } = await startConnectedRuntime();
 
-  await runtime.accountManager.signOut(ACCOUNT_ID);
+  await runtime.accountManager.signOut(HARBORLINE_ID);
 
   await waitFor(() => expect(sockets.getConnectedTokens()).toEqual([]));
 });

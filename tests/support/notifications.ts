@@ -1,8 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
-import { buildPage } from '@/tests/support/records';
-
-export const ACCOUNT_ID = 'workspace-1_user-1';
+import { HARBORLINE_ID } from './accounts';
+import { buildPage } from './records';
 
 export function buildNotification(fields = {}) {
   return {
@@ -28,17 +27,13 @@ export function buildNotificationRoutes(notifications) {
   };
 }
 
-export function openNotificationsTab() {
-  fireEvent.press(screen.getByRole('tab', { name: /^Notifications/ }));
-}
-
 /** Resolves after the app has handled every event that `sockets` has emitted so far. */
-export function flushSocket(runtime, sockets, accountId = ACCOUNT_ID) {
+export function flushSocket(runtime, sockets) {
   return act(
     () =>
       new Promise((resolve) => {
         const unsubscribe = runtime.sockets
-          .get(accountId)
+          .get(HARBORLINE_ID)
           .on('marker', () => resolve(unsubscribe()));
         sockets.emit('marker', {});
       }),

@@ -3,10 +3,10 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { App } from '@/app/App';
 import { getNotificationRoute, parseDeepLink } from '@/lib/deepLinks';
 import { setLocked, setLockEnabled } from '@/store/lockSlice';
+import { HARBORLINE_ID } from '@/tests/support/accounts';
 import { renderSignedInApp, startRuntime, startServer } from '@/tests/support/app';
+import { buildNotification } from '@/tests/support/notifications';
 import { buildDeal, buildSession } from '@/tests/support/records';
-
-import { ACCOUNT_ID, buildNotification } from './support';
 
 const ID = '0b6f7c1e-52a4-4c57-9d0e-3f1a8e2b7c44';
 const OTHER_ID = 'a1d2c3b4-0000-4000-8000-123456789abc';
@@ -14,6 +14,7 @@ const DEAL_ROUTES = { [`GET /deals/${ID}`]: buildDeal({ id: ID, merchantName: 'L
 const DEAL_TARGET = { type: 'route', route: { name: 'Deal', params: { dealId: ID } } };
 
 const findLinkedDeal = () => screen.findByRole('heading', { name: 'Linked Diner' });
+const tapAlert = (device, data) => act(async () => device.notificationDisplay.tap({ data }));
 
 describe('parseDeepLink', () => {
   test.each([
@@ -61,7 +62,7 @@ describe('the queue', () => {
     await runtime.accountManager.addAccount(buildSession(), 'code');
     await runtime.accountManager.addAccount(buildSession({ workspaceId: 'workspace-2' }), 'code');
     const listener = jest.fn();
-    runtime.deepLinks.subscribe(ACCOUNT_ID, listener);
+    runtime.deepLinks.subscribe(HARBORLINE_ID, listener);
     return { runtime, listener };
   }
 
@@ -71,7 +72,7 @@ describe('the queue', () => {
     runtime.deviceStore.dispatch(setLockEnabled(true));
     runtime.deviceStore.dispatch(setLocked(true));
 
-    runtime.deepLinks.open({ accountId: ACCOUNT_ID, target: DEAL_TARGET });
+    runtime.deepLinks.open({ accountId: HARBORLINE_ID, target: DEAL_TARGET });
     expect(switchAccount).not.toHaveBeenCalled();
     runtime.deviceStore.dispatch(setLocked(false));
 
@@ -84,15 +85,15 @@ describe('the queue', () => {
     runtime.deepLinks.open({ workspaceId: 'workspace-1', target: DEAL_TARGET });
 
     await waitFor(() => expect(listener).toHaveBeenCalledWith(DEAL_TARGET));
-    expect(runtime.deviceStore.getState().accounts.currentAccountId).toBe(ACCOUNT_ID);
+    expect(runtime.deviceStore.getState().accounts.currentAccountId).toBe(HARBORLINE_ID);
   });
 
   test('delivers a link once', async () => {
     const { runtime, listener } = await startQueue();
-    runtime.deepLinks.open({ accountId: ACCOUNT_ID, target: DEAL_TARGET });
+    runtime.deepLinks.open({ accountId: HARBORLINE_ID, target: DEAL_TARGET });
     await waitFor(() => expect(listener).toHaveBeenCalled());
 
-    runtime.deepLinks.subscribe(ACCOUNT_ID, listener);
+    runtime.deepLinks.subscribe(HARBORLINE_ID, listener);
 
     expect(listener).toHaveBeenCalledTimes(1);
   });
@@ -117,26 +118,26 @@ test('a tap on an alert opens the target and marks the notification read', async
     'POST /notifications/n/read': {},
   });
 
-  device.notificationDisplay.tap({ data: { accountId: ACCOUNT_ID, notificationId: 'n' } });
+  await tapAlert(device, { accountId: HARBORLINE_ID, notificationId: 'n' });
 
   await findLinkedDeal();
   await waitFor(() => expect(server.getRequests('POST /notifications/n/read')).toHaveLength(1));
 });
 
 test.each([
-  ['a notification that the user cannot see', ACCOUNT_ID],
+  ['a notification that the user cannot see', HARBORLINE_ID],
   ['an account that is not saved', 'workspace-9_user-9'],
 ])('a tap for %s shows "Not available"', async (_, accountId) => {
   const { device } = await renderSignedInApp();
 
-  device.notificationDisplay.tap({ data: { accountId, notificationId: 'gone' } });
+  await tapAlert(device, { accountId, notificationId: 'gone' });
 
   expect(await screen.findByRole('heading', { name: 'Not available' })).toBeOnTheScreen();
 });
 
 test('a tap while nobody is signed in says "Not available"', async () => {
   const { device, runtime } = await startRuntime(await startServer());
-  const alert = { data: { accountId: ACCOUNT_ID, notificationId: 'n' } };
+  const alert = { data: { accountId: HARBORLINE_ID, notificationId: 'n' } };
   device.notificationDisplay.tap(alert, { isColdStart: true });
 
   render(<App runtime={runtime} />);

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderSignedInApp } from '@/tests/support/app';
-import { DISCONNECT } from '@/tests/support/fakeServer';
-import { buildDeal, buildPage, buildSession } from '@/tests/support/records';
+import { openTab } from './actions';
+import { renderSignedInApp } from './app';
+import { DISCONNECT } from './fakeServer';
+import { buildDeal, buildPage, buildSession } from './records';
 
 const PAYMENT_LOAD = {
   monthlyCost: '0.00',
@@ -54,10 +55,6 @@ export async function renderDeal(
     for (const route of Object.keys(app.server.routes)) app.server.routes[route] = DISCONNECT;
   }
   fireEvent.press(row);
-  fireEvent.press(await screen.findByRole('tab', { name: section }));
+  await openTab(section);
   return app;
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
