@@ -6,7 +6,8 @@ import pytest
 
 from tests.support.deal_files import PDF_CONTENT, post_document
 from tests.support.workspaces import get_error, get_json
-from tranche.documents.uploads import MAX_DOCUMENT_BYTES, detect_content_type
+from tranche.documents.file_metadata import detect_content_type
+from tranche.documents.uploads import MAX_DOCUMENT_BYTES
 
 
 @pytest.fixture

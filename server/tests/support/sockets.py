@@ -8,7 +8,7 @@ from websockets.sync.client import connect
 TIMEOUT_SECONDS = 30
 # Engine.IO packet types, followed by Socket.IO packet types.
 PING, PONG = "2", "3"
-CONNECT, DISCONNECT, EVENT, CONNECT_ERROR = "40", "41", "42", "44"
+CONNECT, DISCONNECT, CONNECT_ERROR = "40", "41", "44"
 
 
 class SocketRefusedError(Exception):

@@ -58,6 +58,11 @@ class UpdateModel(RequestModel):
     def get_changes(self) -> dict[str, Any]:
         return {name: getattr(self, name) for name in self.model_fields_set}
 
+    def get_differences(self, record: object) -> dict[str, Any]:
+        """Return the changes whose values differ from those of `record`."""
+        changes = self.get_changes()
+        return {name: value for name, value in changes.items() if value != getattr(record, name)}
+
 
 def declare_optional() -> Any:
     """Let a field be absent without letting it be null."""

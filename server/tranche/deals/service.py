@@ -50,9 +50,7 @@ async def update_deal(
         select(Broker.id).where(Broker.id == broker_id).with_for_update(read=True)
     )
     deal = await context.get_record(Deal, deal_id, lock=True)
-    changes = {
-        name: value for name, value in body.get_changes().items() if value != getattr(deal, name)
-    }
+    changes = body.get_differences(deal)
     if not changes:
         return deal
     if "broker_id" in changes:

@@ -2,8 +2,6 @@
 
 import asyncio
 import hashlib
-import mimetypes
-import re
 
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
@@ -11,16 +9,12 @@ from starlette.datastructures import FormData, UploadFile
 
 from tranche.core.body_limit import MEGABYTE
 from tranche.core.errors import InvalidFieldError, PayloadTooLargeError
+from tranche.documents.file_metadata import CONTROL_CHARACTERS, PDF_SIGNATURE, detect_content_type
 from tranche.documents.models import DocumentKind
 from tranche.documents.schemas import DocumentCreate
 
 MAX_DOCUMENT_BYTES = 50 * MEGABYTE
 MAX_NAME_LENGTH = 255
-UNKNOWN_CONTENT_TYPE = "application/octet-stream"
-PDF_SIGNATURE = b"%PDF-"
-CONTENT_TYPE_PATTERN = re.compile(r"[a-z0-9.+-]{1,100}/[a-z0-9.+-]{1,100}")
-# Bidirectional controls could make "fdp.exe" read as "exe.pdf".
-CONTROL_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
 
 UPLOAD_SCHEMA = {
     "type": "object",
@@ -75,14 +69,3 @@ def clean_file_name(name: str) -> str:
             "file", "name_too_long", f"The name exceeds {MAX_NAME_LENGTH} characters"
         )
     return cleaned_name
-
-
-def detect_content_type(first_bytes: bytes, name: str, declared_type: str | None) -> str:
-    """Scanners and scripts often declare no type, so the content and the name also count."""
-    if first_bytes.startswith(PDF_SIGNATURE):
-        return "application/pdf"
-    content_type = (declared_type or "").partition(";")[0].strip().lower()
-    if content_type != UNKNOWN_CONTENT_TYPE and CONTENT_TYPE_PATTERN.fullmatch(content_type):
-        return content_type
-    extension = "." + name.rpartition(".")[2].lower()
-    return mimetypes.types_map.get(extension, UNKNOWN_CONTENT_TYPE)

@@ -46,13 +46,13 @@ class ImapConnection:
         self.executor = ThreadPoolExecutor(max_workers=1)
         self.client: Any = None
 
-    async def run(self, function: Callable[[], ResultT]) -> ResultT:
+    async def run_in_thread(self, function: Callable[[], ResultT]) -> ResultT:
         return await asyncio.wrap_future(self.executor.submit(function))
 
     async def open_inbox(self, server: MailServer, ip_address: str, password: str | None) -> int:
         """Return the inbox's UIDVALIDITY. Only a loopback server may take plain text."""
 
-        def connect() -> int:
+        def select_inbox() -> int:
             context = FixedHostnameContext(ssl.PROTOCOL_TLS_CLIENT)
             context.hostname = server.host
             context.load_default_certs()
@@ -69,18 +69,18 @@ class ImapConnection:
             self.client.login(server.username, password)
             return int(self.client.select_folder("INBOX", readonly=True)[b"UIDVALIDITY"])
 
-        return await self.run(connect)
+        return await self.run_in_thread(select_inbox)
 
     async def list_uids(self, after_uid: int, since: date) -> list[int]:
         criteria = ["UID", f"{after_uid + 1}:*", "SINCE", since]
-        uids: list[int] = await self.run(lambda: self.client.search(criteria))
+        uids: list[int] = await self.run_in_thread(lambda: self.client.search(criteria))
         # The range "n:*" always includes the last message, even if its UID is below n.
         return sorted(uid for uid in uids if uid > after_uid)
 
     async def fetch_mail(self, uid: int) -> FetchedMail | None:
         """Return None for a message that was deleted meanwhile."""
 
-        def fetch() -> FetchedMail | None:
+        def fetch_message() -> FetchedMail | None:
             metadata = self.client.fetch([uid], ["RFC822.SIZE", "INTERNALDATE"]).get(uid)
             if not metadata:
                 return None
@@ -91,11 +91,11 @@ class ImapConnection:
             received_at = metadata.get(b"INTERNALDATE") or datetime.now(UTC)
             return FetchedMail(raw, received_at.astimezone(UTC), is_too_large) if raw else None
 
-        return await self.run(fetch)
+        return await self.run_in_thread(fetch_message)
 
     async def log_out(self) -> None:
         with suppress(OSError, IMAPClientError):
-            await self.run(self.client.logout)
+            await self.run_in_thread(self.client.logout)
 
     def close(self) -> None:
         """Also ends a call that still blocks the thread after a timeout."""

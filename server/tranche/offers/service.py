@@ -117,9 +117,7 @@ async def update_offer(context: RequestContext, offer_id: UUID, body: OfferUpdat
     deal_id = (await context.get_record(Offer, offer_id)).deal_id
     deal = await context.get_record(Deal, deal_id, lock=True)
     offer = await context.get_record(Offer, offer_id, lock=True)
-    changes = {
-        name: value for name, value in body.get_changes().items() if value != getattr(offer, name)
-    }
+    changes = body.get_differences(offer)
     if not changes:
         return offer
     if deal.has_funding and offer.status == OfferStatus.ACCEPTED:

@@ -35,14 +35,15 @@ class RiskFlag:
 def find_risk_flags(
     months: Sequence[BankAnalysis], positions: Sequence[Position], workspace: Workspace
 ) -> list[RiskFlag]:
-    recent_months = select_latest_months(months, RECENT_MONTH_COUNT)
     load = compute_payment_load(months, positions, workspace.max_payment_load_pct)
-    nsf_count = sum(month.nsf_count for month in recent_months)
-    negative_days = sum(month.negative_days for month in recent_months)
     measurements: list[tuple[RiskFlagType, Decimal | int | None, Decimal | int]] = [
         (RiskFlagType.PAYMENT_LOAD, load.pct, load.max_pct),
-        (RiskFlagType.NSF_COUNT, nsf_count, workspace.max_nsf_count),
-        (RiskFlagType.NEGATIVE_DAYS, negative_days, workspace.max_negative_days),
+        (RiskFlagType.NSF_COUNT, count_recent_nsfs(months), workspace.max_nsf_count),
+        (
+            RiskFlagType.NEGATIVE_DAYS,
+            count_recent_negative_days(months),
+            workspace.max_negative_days,
+        ),
         (RiskFlagType.FALLING_DEPOSITS, count_falling_months(months), MAX_FALLING_MONTH_COUNT),
         (RiskFlagType.POSITION_COUNT, len(positions), workspace.max_position_count),
     ]
@@ -51,6 +52,14 @@ def find_risk_flags(
         for flag_type, value, limit in measurements
         if value is not None and value > limit
     ]
+
+
+def count_recent_nsfs(months: Sequence[BankAnalysis]) -> int:
+    return sum(month.nsf_count for month in select_latest_months(months, RECENT_MONTH_COUNT))
+
+
+def count_recent_negative_days(months: Sequence[BankAnalysis]) -> int:
+    return sum(month.negative_days for month in select_latest_months(months, RECENT_MONTH_COUNT))
 
 
 def count_falling_months(months: Sequence[BankAnalysis]) -> int:

@@ -7,11 +7,11 @@ from email.errors import HeaderParseError
 from email.header import decode_header
 from email.utils import getaddresses, parsedate_to_datetime
 
+from tranche.documents.file_metadata import CONTROL_CHARACTERS
 from tranche.inbox.parsing.charsets import decode_text
 
 ENCODED_WORD = r"=\?[^?\s]{1,60}\?[bBqQ]\?[^?]*\?="
 ENCODED_WORD_RUN = re.compile(rf"{ENCODED_WORD}(?:\s*{ENCODED_WORD})*")
-CONTROL_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
 ADDRESS = re.compile(r"[\w.!#$%&'*+/=?^`{|}~-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63}){0,8}")
 MESSAGE_ID = re.compile(r"<[!-;=?-~]{1,250}>")
 MAX_LINE_LENGTH = 998

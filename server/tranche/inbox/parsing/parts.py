@@ -5,6 +5,7 @@ import re
 from dataclasses import dataclass
 from html import escape
 
+from tranche.documents.file_metadata import detect_content_type
 from tranche.inbox.parsing.headers import decode_header_text
 from tranche.inbox.parsing.html_body import convert_html_to_text
 from tranche.inbox.parsing.mime import MimePart, parse_embedded_message
@@ -17,8 +18,6 @@ REPORT_TYPES = (
     "message/global-headers",
     "text/rfc822-headers",
 )
-BINARY_TYPE = "application/octet-stream"
-CONTENT_TYPE = re.compile(r"[a-z0-9.+-]{1,40}/[a-z0-9.+-]{1,100}")
 MAX_FILE_NAME_LENGTH = 200
 
 
@@ -97,19 +96,9 @@ def extract_body(part: MimePart) -> Body:
     return Body(text, "".join(f"<div>{block}</div>" for block in blocks))
 
 
-def resolve_content_type(part: MimePart, name: str, content: bytes) -> str:
-    """Mail programs often label a PDF or a photo as generic binary data."""
-    if content.startswith(b"%PDF-"):
-        return "application/pdf"
-    declared = part.get_content_type()
-    if declared != BINARY_TYPE and CONTENT_TYPE.fullmatch(declared):
-        return declared
-    return mimetypes.types_map.get(f".{name.rpartition('.')[2].lower()}", BINARY_TYPE)
-
-
 def build_attachment(part: MimePart, content: bytes, is_related: bool) -> ParsedAttachment:
     name = get_file_name(part)
-    content_type = resolve_content_type(part, name, content)
+    content_type = detect_content_type(content, name, part.get_content_type())
     is_embedded = is_related and "content-id" in part
     return ParsedAttachment(
         name=name or f"attachment{mimetypes.guess_extension(content_type) or ''}",
