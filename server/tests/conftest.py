@@ -94,13 +94,13 @@ def connect_as(database_url, settings):
     """Open a SQL transaction with the row-level security of an ApiClient's user."""
 
     @contextmanager
-    def connect(client):
+    def open_connection(client):
         claims = decode_access_token(settings.secret_key, client.session["accessToken"])
         with psycopg.connect(database_url, options="-c role=tranche_request") as connection:
             connection.execute("SELECT authenticate_request(%s)", [claims.sign_in_id])
             yield connection
 
-    return connect
+    return open_connection
 
 
 @pytest.fixture(scope="session")

@@ -18,20 +18,20 @@ def request_code(anonymous_client, email):
 
 @pytest.fixture
 def receive_code(request_code, deliver_mail, smtp_sink, email):
-    def receive():
+    def request_and_read_code():
         assert request_code().status_code == 200
         deliver_mail()
         return smtp_sink.get_mail_to(email)[-1].find_code()
 
-    return receive
+    return request_and_read_code
 
 
 @pytest.fixture
 def verify_code(anonymous_client, email):
-    def verify(code, typed_email=email):
+    def post_code(code, typed_email=email):
         return anonymous_client.post("/auth/code/verify", json={"email": typed_email, "code": code})
 
-    return verify
+    return post_code
 
 
 @pytest.fixture

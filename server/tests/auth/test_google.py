@@ -48,20 +48,22 @@ def claims(workspace, user):
 
 
 def test_a_company_account_gets_a_working_session(flow, claims, user):
-    session = get_json(flow.redeem(flow.run(claims)["code"]))
+    session = get_json(flow.redeem(flow.run_browser_steps(claims)["code"]))
 
     headers = {"Authorization": f"Bearer {session['accessToken']}"}
     assert get_json(flow.client.get("/me", headers=headers))["user"]["id"] == user["id"]
 
 
 def test_the_email_and_domain_match_in_any_case(flow, claims):
-    result = flow.run({**claims, "email": claims["email"].upper(), "hd": claims["hd"].upper()})
+    result = flow.run_browser_steps(
+        {**claims, "email": claims["email"].upper(), "hd": claims["hd"].upper()}
+    )
 
     assert flow.redeem(result["code"]).status_code == 200
 
 
 def test_the_browser_returns_to_the_app_with_a_code_and_nothing_else(flow, claims):
-    assert list(flow.run(claims)) == ["code"]
+    assert list(flow.run_browser_steps(claims)) == ["code"]
 
 
 def test_the_login_hint_reaches_google(flow):
@@ -80,21 +82,21 @@ def test_the_issuer_is_accepted_without_its_scheme(flow, claims):
 
 
 def test_a_code_works_once(flow, claims):
-    code = flow.run(claims)["code"]
+    code = flow.run_browser_steps(claims)["code"]
     get_json(flow.redeem(code))
 
     assert get_error(flow.redeem(code)) == (401, "google_expired")
 
 
 def test_only_the_apps_own_verifier_redeems_the_code(flow, claims):
-    code = flow.run(claims)["code"]
+    code = flow.run_browser_steps(claims)["code"]
 
     assert get_error(flow.redeem(code, secrets.token_hex(32))) == (401, "google_failed")
     assert flow.redeem(code).status_code == 200
 
 
 def test_an_expired_code_is_refused(flow, claims, user, owner_connection):
-    code = flow.run(claims)["code"]
+    code = flow.run_browser_steps(claims)["code"]
     owner_connection.execute(
         "UPDATE google_codes SET expires_at = now() WHERE user_id = %s", [user["id"]]
     )
@@ -103,7 +105,7 @@ def test_an_expired_code_is_refused(flow, claims, user, owner_connection):
 
 
 def test_a_user_deactivated_before_the_exchange_gets_no_session(flow, claims, user, workspace):
-    code = flow.run(claims)["code"]
+    code = flow.run_browser_steps(claims)["code"]
     workspace.admin.update(f"/users/{user['id']}", active=False)
 
     assert get_error(flow.redeem(code)) == (401, "google_unknown_user")
@@ -124,34 +126,36 @@ def test_a_user_deactivated_before_the_exchange_gets_no_session(flow, claims, us
     ],
 )
 def test_claims_that_prove_no_user_are_refused(flow, claims, changes, expected_error):
-    assert flow.run({**claims, **changes}) == {"error": expected_error}
+    assert flow.run_browser_steps({**claims, **changes}) == {"error": expected_error}
 
 
 def test_a_deactivated_user_is_unknown(flow, claims, user, workspace):
     workspace.admin.update(f"/users/{user['id']}", active=False)
 
-    assert flow.run(claims) == {"error": "google_unknown_user"}
+    assert flow.run_browser_steps(claims) == {"error": "google_unknown_user"}
 
 
 def test_a_workspace_without_a_google_domain_is_not_configured(flow, claims, workspace):
     workspace.admin.update("/workspace", googleDomain=None)
 
-    assert flow.run(claims) == {"error": "google_not_configured"}
+    assert flow.run_browser_steps(claims) == {"error": "google_not_configured"}
 
 
 def test_a_later_sign_in_needs_the_first_subject(flow, claims):
-    flow.run(claims)
+    flow.run_browser_steps(claims)
 
-    assert flow.run({**claims, "sub": "new-person"}) == {"error": "google_account_mismatch"}
-    assert "code" in flow.run(claims)
+    assert flow.run_browser_steps({**claims, "sub": "new-person"}) == {
+        "error": "google_account_mismatch"
+    }
+    assert "code" in flow.run_browser_steps(claims)
 
 
 def test_a_change_of_email_releases_the_subject(flow, claims, user, workspace):
-    flow.run(claims)
+    flow.run_browser_steps(claims)
     email = f"dana.reyes@{workspace.domain}"
     workspace.admin.update(f"/users/{user['id']}", email=email)
 
-    assert "code" in flow.run({**claims, "sub": "new-account", "email": email})
+    assert "code" in flow.run_browser_steps({**claims, "sub": "new-account", "email": email})
 
 
 def test_declining_at_google_returns_to_the_app_as_cancelled(flow):

@@ -14,7 +14,7 @@ def client(workspace):
 
 
 @pytest.fixture
-def refresh(anonymous_client):
+def refresh_session(anonymous_client):
     return lambda session, **fields: anonymous_client.post(
         "/auth/refresh", json={"refreshToken": session["refreshToken"], **fields}
     )
@@ -33,71 +33,75 @@ def get_profile_with(client, token):
     return client.get("/me", headers={"Authorization": f"Bearer {token}"})
 
 
-def test_refresh_rotates_the_refresh_token(client, refresh):
-    assert get_json(refresh(client.session))["refreshToken"] != client.session["refreshToken"]
+def test_refresh_rotates_the_refresh_token(client, refresh_session):
+    assert (
+        get_json(refresh_session(client.session))["refreshToken"] != client.session["refreshToken"]
+    )
 
 
-def test_previous_token_returns_the_current_one_after_a_lost_response(client, refresh):
-    lost_session = get_json(refresh(client.session))
+def test_previous_token_returns_the_current_one_after_a_lost_response(client, refresh_session):
+    lost_session = get_json(refresh_session(client.session))
 
-    assert get_json(refresh(client.session))["refreshToken"] == lost_session["refreshToken"]
+    assert get_json(refresh_session(client.session))["refreshToken"] == lost_session["refreshToken"]
 
 
-def test_parallel_refreshes_agree_on_one_token(client, refresh):
+def test_parallel_refreshes_agree_on_one_token(client, refresh_session):
     with ThreadPoolExecutor(10) as pool:
-        sessions = list(pool.map(lambda _: get_json(refresh(client.session)), range(10)))
+        sessions = list(pool.map(lambda _: get_json(refresh_session(client.session)), range(10)))
 
     assert len({session["refreshToken"] for session in sessions}) == 1
 
 
-def test_older_token_revokes_the_sign_in(client, refresh):
-    current_session = get_json(refresh(get_json(refresh(client.session))))
+def test_older_token_revokes_the_sign_in(client, refresh_session):
+    current_session = get_json(refresh_session(get_json(refresh_session(client.session))))
 
-    assert get_error(refresh(client.session)) == (401, "session_expired")
-    assert get_error(refresh(current_session)) == (401, "session_expired")
+    assert get_error(refresh_session(client.session)) == (401, "session_expired")
+    assert get_error(refresh_session(current_session)) == (401, "session_expired")
 
 
-def test_sign_in_expires_after_thirty_idle_days(client, refresh, add_idle_days):
+def test_sign_in_expires_after_thirty_idle_days(client, refresh_session, add_idle_days):
     add_idle_days(30)
 
-    assert get_error(refresh(client.session)) == (401, "session_expired")
+    assert get_error(refresh_session(client.session)) == (401, "session_expired")
 
 
-def test_use_restarts_the_thirty_days(client, refresh, add_idle_days):
+def test_use_restarts_the_thirty_days(client, refresh_session, add_idle_days):
     add_idle_days(29)
-    session = get_json(refresh(client.session))
+    session = get_json(refresh_session(client.session))
     add_idle_days(29)
 
-    assert refresh(session).status_code == 200
+    assert refresh_session(session).status_code == 200
 
 
-def test_background_refresh_does_not_restart_the_thirty_days(client, refresh, add_idle_days):
+def test_background_refresh_does_not_restart_the_thirty_days(
+    client, refresh_session, add_idle_days
+):
     add_idle_days(29)
-    session = get_json(refresh(client.session, isBackground=True))
+    session = get_json(refresh_session(client.session, isBackground=True))
     add_idle_days(1)
 
-    assert get_error(refresh(session)) == (401, "session_expired")
+    assert get_error(refresh_session(session)) == (401, "session_expired")
 
 
-def test_sign_out_ends_both_tokens(client, refresh):
+def test_sign_out_ends_both_tokens(client, refresh_session):
     client.post("/auth/sign-out", json={"refreshToken": client.session["refreshToken"]})
 
     assert get_error(client.get("/me")) == (401, "session_expired")
-    assert get_error(refresh(client.session)) == (401, "session_expired")
+    assert get_error(refresh_session(client.session)) == (401, "session_expired")
 
 
-def test_deactivation_ends_both_tokens(client, refresh, workspace):
+def test_deactivation_ends_both_tokens(client, refresh_session, workspace):
     workspace.admin.update(f"/users/{client.user['id']}", active=False)
 
     assert get_error(client.get("/me")) == (401, "account_deactivated")
-    assert get_error(refresh(client.session)) == (401, "account_deactivated")
+    assert get_error(refresh_session(client.session)) == (401, "account_deactivated")
 
 
-def test_reactivation_does_not_revive_a_sign_in(client, refresh, workspace):
+def test_reactivation_does_not_revive_a_sign_in(client, refresh_session, workspace):
     workspace.admin.update(f"/users/{client.user['id']}", active=False)
     workspace.admin.update(f"/users/{client.user['id']}", active=True)
 
-    assert get_error(refresh(client.session)) == (401, "session_expired")
+    assert get_error(refresh_session(client.session)) == (401, "session_expired")
 
 
 def test_password_reset_ends_the_sign_ins_of_that_user(client, workspace):
@@ -112,8 +116,8 @@ def test_refresh_token_is_not_an_access_token(client):
     assert get_error(response) == (401, "invalid_token")
 
 
-def test_access_token_is_not_a_refresh_token(client, refresh):
-    response = refresh({"refreshToken": client.session["accessToken"]})
+def test_access_token_is_not_a_refresh_token(client, refresh_session):
+    response = refresh_session({"refreshToken": client.session["accessToken"]})
 
     assert get_error(response) == (401, "session_expired")
 

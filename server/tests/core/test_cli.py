@@ -9,10 +9,10 @@ from tranche.core.settings import Settings, load_settings
 
 @pytest.fixture
 def run_cli(database_url):
-    def run(arguments, stdin=None, url=database_url):
+    def invoke_command(arguments, stdin=None, url=database_url):
         return CliRunner().invoke(app, arguments, input=stdin, env={"DATABASE_URL": url})
 
-    return run
+    return invoke_command
 
 
 def build_arguments(email):

@@ -20,7 +20,7 @@ def send_behind_deal_lock(workspace, database_url, owner_connection):
     def wait_for_blocked_sessions(count):
         wait_until(lambda: owner_connection.execute(COUNT_BLOCKED_SESSIONS).fetchone() == (count,))
 
-    def send(deal, bodies_by_path):
+    def send_requests(deal, bodies_by_path):
         futures = []
         with ThreadPoolExecutor() as pool, psycopg.connect(database_url) as connection:
             connection.execute("SELECT FROM deals WHERE id = %s FOR NO KEY UPDATE", [deal["id"]])
@@ -29,7 +29,7 @@ def send_behind_deal_lock(workspace, database_url, owner_connection):
                 wait_for_blocked_sessions(len(futures))
         return [future.result().status_code for future in futures]
 
-    return send
+    return send_requests
 
 
 @pytest.mark.parametrize("order", [("deals", "brokers"), ("brokers", "deals")], ids="-".join)

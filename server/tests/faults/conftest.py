@@ -32,7 +32,7 @@ def deployment(shared_deployment):
 
 
 @pytest.fixture
-def company(deployment):
+def deployed_workspace(deployment):
     """A new workspace on the deployment."""
     workspace = WorkspaceFixture(deployment.api_url, deployment.database_url)
     mailbox = {"address": f"deals@{workspace.domain}"}

@@ -17,21 +17,23 @@ RECOVERY_TIMEOUT_SECONDS = 180
 
 
 def send_until_acknowledged(client, method, path, body):
-    def send():
+    def send_request():
         with suppress(httpx2.TransportError):
             response = client.request(method, path, json=body)
             assert response.status_code in (200, 201, 503), response.text
             return response.is_success
 
-    wait_until(send, RECOVERY_TIMEOUT_SECONDS)
+    wait_until(send_request, RECOVERY_TIMEOUT_SECONDS)
 
 
 @pytest.mark.parametrize("process_name", ["api", "worker", "postgres"])
-def test_every_acknowledged_write_is_stored_once(deployment, company, mail_server, process_name):
-    client = company.admin
-    funding = FundingFixture(company)
-    thread_path = f"/inbox/threads/{ingest_broker_email(company)['threadId']}"
-    texts = [f"Text {index} of {company.domain}" for index in range(WRITE_COUNT)]
+def test_every_acknowledged_write_is_stored_once(
+    deployment, deployed_workspace, mail_server, process_name
+):
+    client = deployed_workspace.admin
+    funding = FundingFixture(deployed_workspace)
+    thread_path = f"/inbox/threads/{ingest_broker_email(deployed_workspace)['threadId']}"
+    texts = [f"Text {index} of {deployed_workspace.domain}" for index in range(WRITE_COUNT)]
     writes = [
         write
         for index, text in enumerate(texts)
@@ -65,5 +67,7 @@ def test_every_acknowledged_write_is_stored_once(deployment, company, mail_serve
     assert Decimal(funding.read()["balance"]) == 70_000 - WRITE_COUNT * 560
     # A crash between the SMTP acceptance and the commit repeats a mail, under the same Message-ID.
     delivered = [mail.message for mail in mail_server.received]
-    message_ids = {item["Message-ID"] for item in delivered if company.domain in item.as_string()}
+    message_ids = {
+        item["Message-ID"] for item in delivered if deployed_workspace.domain in item.as_string()
+    }
     assert len(message_ids) == WRITE_COUNT

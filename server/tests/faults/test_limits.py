@@ -18,9 +18,9 @@ pytestmark = pytest.mark.skipif(not hasattr(resource, "prlimit"), reason="prlimi
 
 
 @pytest.fixture
-def record_ids(deployment, company):
+def record_ids(deployment, deployed_workspace):
     """Creates the records, then caps the API's memory."""
-    ids = create_records(company)
+    ids = create_records(deployed_workspace)
     pid = deployment.api.process.pid
     used_kilobytes = re.search(r"VmData:\s+(\d+)", Path(f"/proc/{pid}/status").read_text())[1]
     cap = int(used_kilobytes) * 1024 + MEMORY_ALLOWANCE
@@ -42,10 +42,12 @@ def build_path(record_ids, prefix, suffix):
     ],
     ids=["json", "document", "email"],
 )
-def test_oversized_stream_is_413(company, record_ids, prefix, suffix, content_type, start):
+def test_oversized_stream_is_413(
+    deployed_workspace, record_ids, prefix, suffix, content_type, start
+):
     chunks = iter([start, *[b"1" * MEGABYTE] * OVERSIZED_MEGABYTES])
 
-    response = company.admin.post(
+    response = deployed_workspace.admin.post(
         build_path(record_ids, prefix, suffix),
         content=chunks,
         headers={"Content-Type": content_type},
@@ -62,10 +64,12 @@ def test_oversized_stream_is_413(company, record_ids, prefix, suffix, content_ty
         ("/ai/threads/", "/messages", "content", 1_000),
     ],
 )
-def test_overlong_text_names_its_limit(company, record_ids, prefix, suffix, field, limit):
+def test_overlong_text_names_its_limit(
+    deployed_workspace, record_ids, prefix, suffix, field, limit
+):
     path = build_path(record_ids, prefix, suffix)
 
-    response = company.admin.post(path, json={field: "a" * (limit + 1)})
+    response = deployed_workspace.admin.post(path, json={field: "a" * (limit + 1)})
 
     assert (response.status_code, str(limit) in response.json()["detail"]) == (422, True)
 
@@ -79,8 +83,8 @@ def test_overlong_text_names_its_limit(company, record_ids, prefix, suffix, fiel
     ids=["parts", "levels"],
 )
 @pytest.mark.usefixtures("record_ids")
-def test_email_structure_past_a_limit_names_it(company, body, limit):
-    response = company.admin.post(
+def test_email_structure_past_a_limit_names_it(deployed_workspace, body, limit):
+    response = deployed_workspace.admin.post(
         "/inbox/messages", content=body, headers={"Content-Type": "message/rfc822"}
     )
 

@@ -6,8 +6,8 @@ from tests.support.polling import wait_until
 from tests.support.workspaces import PASSWORD
 
 
-def test_request_is_logged_as_json_under_the_id_of_its_response(deployment, company):
-    request_id = company.admin.get("/deals").headers["X-Request-ID"]
+def test_request_is_logged_as_json_under_the_id_of_its_response(deployment, deployed_workspace):
+    request_id = deployed_workspace.admin.get("/deals").headers["X-Request-ID"]
 
     [line] = wait_until(
         lambda: [
@@ -18,13 +18,13 @@ def test_request_is_logged_as_json_under_the_id_of_its_response(deployment, comp
     assert json.loads(line).items() >= {"method": "GET", "path": "/deals", "status": 200}.items()
 
 
-def test_logs_hold_no_secret_and_no_content(deployment, company, mail_server):
-    client, email = company.admin, company.admin.user["email"]
+def test_logs_hold_no_secret_and_no_content(deployment, deployed_workspace, mail_server):
+    client, email = deployed_workspace.admin, deployed_workspace.admin.user["email"]
     client.post("/auth/code/request", json={"email": email})
     code = wait_until(lambda: mail_server.get_mail_to(email), 120)[0].find_code()
     client.post("/auth/code/verify", json={"email": email, "code": code})
     client.get("/deals", params={"search": "confidential"})
-    replies_path = f"/inbox/threads/{ingest_broker_email(company)['threadId']}/replies"
+    replies_path = f"/inbox/threads/{ingest_broker_email(deployed_workspace)['threadId']}/replies"
     client.create(replies_path, body="confidential")
     deployment.postgres.kill()
     client.post(replies_path, json={"body": "confidential"})

@@ -15,9 +15,12 @@ from tranche.core.task_queue import create_task_queue, enqueue_task
 RECOVERY_TIMEOUT_SECONDS = 120
 
 
-def request_code(company):
-    email = company.admin.user["email"]
-    assert company.admin.post("/auth/code/request", json={"email": email}).status_code == 200
+def request_code(deployed_workspace):
+    email = deployed_workspace.admin.user["email"]
+    assert (
+        deployed_workspace.admin.post("/auth/code/request", json={"email": email}).status_code
+        == 200
+    )
     return email
 
 
@@ -41,7 +44,9 @@ def hold_unacknowledged_tasks(deployment):
         yield
 
 
-def test_mail_queued_while_the_broker_is_down_leaves_later(deployment, company, mail_server):
+def test_mail_queued_while_the_broker_is_down_leaves_later(
+    deployment, deployed_workspace, mail_server
+):
     disconnect_count = deployment.worker.count_log_matches("Connection to broker lost")
     with hold_unacknowledged_tasks(deployment):
         deployment.redis.kill()
@@ -50,22 +55,22 @@ def test_mail_queued_while_the_broker_is_down_leaves_later(deployment, company, 
                 deployment.worker.count_log_matches("Connection to broker lost") > disconnect_count
             )
         )
-    email = request_code(company)
+    email = request_code(deployed_workspace)
 
     deployment.redis.start()
 
     assert len(wait_until(lambda: mail_server.get_mail_to(email), RECOVERY_TIMEOUT_SECONDS)) == 1
 
 
-def test_reads_succeed_while_the_broker_is_down(deployment, company):
+def test_reads_succeed_while_the_broker_is_down(deployment, deployed_workspace):
     deployment.redis.kill()
 
-    assert company.admin.get("/deals").status_code == 200
+    assert deployed_workspace.admin.get("/deals").status_code == 200
 
 
-def test_mail_queued_while_smtp_is_down_leaves_later(deployment, company):
+def test_mail_queued_while_smtp_is_down_leaves_later(deployment, deployed_workspace):
     failure_count = deployment.worker.count_log_matches("mail_not_delivered")
-    email = request_code(company)
+    email = request_code(deployed_workspace)
     wait_until(
         lambda: deployment.worker.count_log_matches("mail_not_delivered") > failure_count,
         RECOVERY_TIMEOUT_SECONDS,
@@ -88,14 +93,14 @@ def broken_storage(deployment):
 
 
 @pytest.mark.usefixtures("broken_storage")
-def test_upload_while_storage_is_down_is_503_and_leaves_no_document(company):
-    path = f"/deals/{company.create_deal()['id']}/documents"
+def test_upload_while_storage_is_down_is_503_and_leaves_no_document(deployed_workspace):
+    path = f"/deals/{deployed_workspace.create_deal()['id']}/documents"
 
-    assert company.admin.post(path, **UPLOAD).status_code == 503
-    assert company.admin.list_items(path) == []
+    assert deployed_workspace.admin.post(path, **UPLOAD).status_code == 503
+    assert deployed_workspace.admin.list_items(path) == []
 
 
-def test_health_reports_a_stopped_database(deployment, company):
+def test_health_reports_a_stopped_database(deployment, deployed_workspace):
     deployment.postgres.kill()
 
-    assert get_error(company.admin.get("/health")) == (503, "database_unavailable")
+    assert get_error(deployed_workspace.admin.get("/health")) == (503, "database_unavailable")

@@ -60,26 +60,26 @@ def other_inbox(inbox, other_workspace):
 def deliver_replies(database_url, mail_settings, smtp_sink, owner_connection):
     """Run the worker's delivery once, as if each retry delay had passed."""
 
-    def deliver():
+    def run_delivery():
         owner_connection.execute(
             "UPDATE outbox_messages SET next_attempt_at = now() WHERE is_reply"
         )
         run_with_database(database_url, partial(deliver_due_replies, settings=mail_settings))
 
-    return deliver
+    return run_delivery
 
 
 @pytest.fixture
 def poll_mailboxes(database_url, mail_settings, owner_connection):
     """Run the worker's poll once, as if the interval had passed."""
 
-    def poll():
+    def run_poll():
         owner_connection.execute(
             "UPDATE mailboxes SET next_poll_at = now() WHERE next_poll_at IS NOT NULL"
         )
         run_with_database(database_url, partial(poll_due_mailboxes, settings=mail_settings))
 
-    return poll
+    return run_poll
 
 
 @pytest.fixture(scope="package")

@@ -25,13 +25,13 @@ def own_port(inbox):
 
 
 def get_delivery(inbox, reply):
-    message = inbox.reload(reply)
+    message = inbox.reload_message(reply)
     return message["deliveryStatus"], message["deliveryError"]
 
 
 def test_replies_queued_while_smtp_is_down_leave_later(inbox, own_port, deliver_replies):
-    message = inbox.receive()
-    first, second = inbox.reply(message, "First"), inbox.reply(message, "Second")
+    message = inbox.receive_email()
+    first, second = inbox.create_reply(message, "First"), inbox.create_reply(message, "Second")
     deliver_replies()
     assert get_delivery(inbox, first) == ("sending", "server_unavailable")
 
@@ -44,7 +44,7 @@ def test_replies_queued_while_smtp_is_down_leave_later(inbox, own_port, deliver_
 
 @pytest.mark.usefixtures("own_port")
 def test_the_retry_delay_doubles(inbox, deliver_replies, owner_connection):
-    reply = inbox.reply(inbox.receive())
+    reply = inbox.create_reply(inbox.receive_email())
     for _ in range(3):
         started_at = owner_connection.execute("SELECT now()").fetchone()[0]
         deliver_replies()
@@ -58,7 +58,7 @@ def test_the_retry_delay_doubles(inbox, deliver_replies, owner_connection):
 def test_a_reply_that_is_undeliverable_until_it_expires_fails(
     inbox, deliver_replies, deliver_mail, owner_connection
 ):
-    reply = inbox.reply(inbox.receive())
+    reply = inbox.create_reply(inbox.receive_email())
     owner_connection.execute("UPDATE outbox_messages SET expires_at = now() WHERE is_reply")
 
     deliver_mail()
@@ -68,7 +68,7 @@ def test_a_reply_that_is_undeliverable_until_it_expires_fails(
 
 
 def test_a_permanent_refusal_fails_the_reply_at_once(inbox, own_port, deliver_replies):
-    reply = inbox.reply(inbox.receive())
+    reply = inbox.create_reply(inbox.receive_email())
 
     with run_smtp_sink(own_port) as sink:
         sink.refusals[BROKER_ADDRESS] = "550 No such user"
@@ -78,7 +78,7 @@ def test_a_permanent_refusal_fails_the_reply_at_once(inbox, own_port, deliver_re
 
 
 def test_only_a_deferred_recipient_is_retried(inbox, own_port, deliver_replies):
-    inbox.reply(inbox.receive(cc="tom@summit.example"))
+    inbox.create_reply(inbox.receive_email(cc="tom@summit.example"))
 
     with run_smtp_sink(own_port) as sink:
         sink.refusals["tom@summit.example"] = "450 Try again later"
@@ -99,7 +99,7 @@ def test_the_workspaces_server_needs_a_certificate_for_its_host(
 ):
     port = find_free_port()
     inbox.save_mailbox(smtp={"host": host, "port": port, "username": "deals", "password": "secret"})
-    inbox.reply(inbox.receive())
+    inbox.create_reply(inbox.receive_email())
     context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
     certificate.configure_cert(context)
 
@@ -116,7 +116,7 @@ def test_the_workspaces_server_needs_a_certificate_for_its_host(
 
 @pytest.mark.usefixtures("own_port")
 def test_the_admin_can_read_the_last_smtp_error(inbox, deliver_replies):
-    inbox.reply(inbox.receive())
+    inbox.create_reply(inbox.receive_email())
 
     deliver_replies()
 
@@ -129,10 +129,10 @@ def test_a_stalled_smtp_server_delays_no_sign_in_code_and_no_other_workspace(
     address = inbox.admin.user["email"]
     with ThreadPoolExecutor() as executor, run_silent_server() as listener:
         inbox.save_mailbox(smtp={"host": "127.0.0.1", "port": listener.getsockname()[1]})
-        stalled_reply = inbox.reply(inbox.receive())
+        stalled_reply = inbox.create_reply(inbox.receive_email())
         executor.submit(deliver_replies)
         with listener.accept()[0]:
-            other_reply = other_inbox.reply(other_inbox.receive())
+            other_reply = other_inbox.create_reply(other_inbox.receive_email())
             inbox.admin.post("/auth/code/request", json={"email": address})
             deliver_mail()
 
@@ -145,7 +145,7 @@ def test_a_worker_killed_before_delivery_loses_nothing(inbox, process_environmen
     environment = {**process_environment, "MAILBOX_ALLOWED_HOSTS": "127.0.0.1"}
     with run_silent_server() as listener:
         inbox.save_mailbox(smtp={"host": "127.0.0.1", "port": listener.getsockname()[1]})
-        reply = inbox.reply(inbox.receive())
+        reply = inbox.create_reply(inbox.receive_email())
         command = [sys.executable, "-c", RUN_DELIVERY_TASK]
         with (
             subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment) as worker,

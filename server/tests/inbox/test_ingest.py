@@ -19,7 +19,7 @@ def list_titles(inbox, role):
 def test_a_message_is_returned_with_its_addresses_and_full_text(inbox):
     text = "Signed.\n\nOn Jan 4, 2027, Dana wrote:\n> Please sign."
 
-    message = inbox.receive(text, cc="Tom <tom@summit.example>")
+    message = inbox.receive_email(text, cc="Tom <tom@summit.example>")
 
     assert [message[name] for name in ("from", "to", "cc", "body", "newText")] == [
         "priya@summit.example",
@@ -31,35 +31,35 @@ def test_a_message_is_returned_with_its_addresses_and_full_text(inbox):
 
 
 def test_an_answer_joins_the_thread_that_it_cites(inbox):
-    first = inbox.receive(message_id=FIRST_ID)
+    first = inbox.receive_email(message_id=FIRST_ID)
 
-    answer = inbox.receive(subject="Other", references=f"{FIRST_ID} <unknown@a.example>")
+    answer = inbox.receive_email(subject="Other", references=f"{FIRST_ID} <unknown@a.example>")
 
     assert answer["threadId"] == first["threadId"]
 
 
 def test_an_answer_that_arrives_before_its_parent_shares_its_thread(inbox):
-    answer = inbox.receive(in_reply_to=FIRST_ID)
+    answer = inbox.receive_email(in_reply_to=FIRST_ID)
 
-    assert inbox.receive(message_id=FIRST_ID)["threadId"] == answer["threadId"]
+    assert inbox.receive_email(message_id=FIRST_ID)["threadId"] == answer["threadId"]
 
 
 def test_an_answer_with_an_earlier_date_still_follows_its_parent(inbox):
-    first = inbox.receive("First", message_id=FIRST_ID)
-    inbox.receive("Second", in_reply_to=FIRST_ID, date="Mon, 1 Jan 2001 00:00:00 +0000")
+    first = inbox.receive_email("First", message_id=FIRST_ID)
+    inbox.receive_email("Second", in_reply_to=FIRST_ID, date="Mon, 1 Jan 2001 00:00:00 +0000")
 
     assert [message["body"] for message in inbox.list_messages(first)] == ["First", "Second"]
 
 
 def test_a_future_date_does_not_keep_a_thread_on_top(inbox):
-    inbox.receive(subject="Future", date="Fri, 1 Jan 2100 00:00:00 +0000")
-    inbox.receive(subject="Latest", date=None)
+    inbox.receive_email(subject="Future", date="Fri, 1 Jan 2100 00:00:00 +0000")
+    inbox.receive_email(subject="Latest", date=None)
 
     assert inbox.list_subjects() == ["Latest", "Future"]
 
 
 def test_the_same_subject_alone_starts_another_thread(inbox):
-    assert inbox.receive()["threadId"] != inbox.receive()["threadId"]
+    assert inbox.receive_email()["threadId"] != inbox.receive_email()["threadId"]
 
 
 def test_a_copy_with_other_trace_headers_is_a_duplicate(inbox):
@@ -77,8 +77,8 @@ def test_concurrent_copies_are_stored_once(inbox):
 
 
 def test_a_reused_message_id_with_other_content_is_kept_in_its_own_thread(inbox):
-    inbox.receive("First merchant", message_id=FIRST_ID)
-    inbox.receive("Second merchant", message_id=FIRST_ID)
+    inbox.receive_email("First merchant", message_id=FIRST_ID)
+    inbox.receive_email("Second merchant", message_id=FIRST_ID)
 
     assert len(inbox.list_threads()) == 2
 
@@ -100,7 +100,7 @@ def test_the_same_message_reaches_two_workspaces(inbox, other_inbox):
 )
 def test_a_message_past_a_limit_is_refused_and_the_next_is_stored(inbox, raw, expected_error):
     assert get_error(inbox.post_raw(raw)) == expected_error
-    inbox.receive(subject="Next")
+    inbox.receive_email(subject="Next")
     assert inbox.list_subjects() == ["Next"]
 
 
@@ -132,14 +132,14 @@ def test_only_an_admin_can_post_a_message(inbox):
 def test_a_known_brokers_new_thread_notifies_the_sales_users(inbox):
     inbox.workspace.get_client("sales")
 
-    inbox.receive(sender="Priya Nair <PRIYA@summit.example>")
+    inbox.receive_email(sender="Priya Nair <PRIYA@summit.example>")
 
     assert list_titles(inbox, "sales") == ["Priya Nair sent “Marlowe Street Bakery”"]
     assert list_titles(inbox, "admin") == []
 
 
 def test_the_admins_are_notified_when_there_is_no_sales_user(inbox):
-    message = inbox.receive()
+    message = inbox.receive_email()
 
     [notification] = inbox.admin.list_items("/notifications")
 
@@ -147,19 +147,19 @@ def test_the_admins_are_notified_when_there_is_no_sales_user(inbox):
 
 
 def test_an_unknown_senders_new_thread_notifies_nobody(inbox):
-    inbox.receive(sender="news@vendor.example")
+    inbox.receive_email(sender="news@vendor.example")
 
     assert list_titles(inbox, "admin") == []
 
 
 def test_an_answer_notifies_who_replied_and_the_deals_participants(inbox):
     sender = "Tom <tom@atlas.example>"
-    first = inbox.receive(sender=sender, message_id=FIRST_ID)
+    first = inbox.receive_email(sender=sender, message_id=FIRST_ID)
     inbox.workspace.get_client("sales")
-    inbox.reply(first, role="underwriter")
+    inbox.create_reply(first, role="underwriter")
     inbox.update_thread(first, dealId=inbox.workspace.create_deal()["id"])
 
-    inbox.receive(sender=sender, in_reply_to=FIRST_ID)
+    inbox.receive_email(sender=sender, in_reply_to=FIRST_ID)
 
     title = "Tom replied about Marlowe Street Bakery"
     titles = [list_titles(inbox, role) for role in ("underwriter", "admin", "sales")]
@@ -167,9 +167,9 @@ def test_an_answer_notifies_who_replied_and_the_deals_participants(inbox):
 
 
 def test_automatic_replies_and_bounces_notify_nobody(inbox):
-    first = inbox.receive(sender="tom@atlas.example", message_id=FIRST_ID)
+    first = inbox.receive_email(sender="tom@atlas.example", message_id=FIRST_ID)
 
-    inbox.receive(in_reply_to=FIRST_ID, auto_submitted="auto-replied")
+    inbox.receive_email(in_reply_to=FIRST_ID, auto_submitted="auto-replied")
     inbox.post_raw(build_report("failed", FIRST_ID))
 
     kinds = [message["kind"] for message in inbox.list_messages(first)]

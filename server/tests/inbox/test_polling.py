@@ -45,7 +45,7 @@ def test_mail_comes_in_a_reply_goes_out_and_the_answer_joins_the_thread(
     connected_server.append(build_email("Any offer?", files={"June.pdf": PDF}))
     poll_mailboxes()
     [thread] = inbox.list_threads()
-    reply = inbox.reply({"threadId": thread["id"]}, "We can do $60,000.")
+    reply = inbox.create_reply({"threadId": thread["id"]}, "We can do $60,000.")
     deliver_replies()
     sent_id = smtp_sink.received[-1].message["Message-ID"]
 
@@ -151,7 +151,7 @@ def test_a_stalled_imap_server_blocks_no_other_mailbox_and_no_request(
             other_inbox.save_mailbox(imap=imap_server.build_settings())
 
             assert wait_until(other_inbox.list_threads)
-            assert inbox.reply(inbox.receive())
+            assert inbox.create_reply(inbox.receive_email())
             assert get_last_error(inbox) is None
 
 

@@ -10,16 +10,16 @@ from tests.support.workspaces import get_error, get_json
 def send_reply(inbox, deliver_replies, smtp_sink):
     """Reply to a message, and return the stored reply and what the SMTP server received."""
 
-    def send(message, *args, **fields):
-        reply = inbox.reply(message, *args, **fields)
+    def create_and_deliver_reply(message, *args, **fields):
+        reply = inbox.create_reply(message, *args, **fields)
         deliver_replies()
         return reply, smtp_sink.received[-1]
 
-    return send
+    return create_and_deliver_reply
 
 
 def test_check_10_a_reply_is_outgoing_for_a_second_client_and_reaches_smtp(inbox, send_reply):
-    message = inbox.receive()
+    message = inbox.receive_email()
 
     _, mail = send_reply(message, "We can do $60,000.", role="sales")
 
@@ -35,7 +35,7 @@ def test_check_10_a_reply_is_outgoing_for_a_second_client_and_reaches_smtp(inbox
 
 def test_a_reply_carries_the_threading_headers(inbox, send_reply):
     long_id = f"<{'x' * 90}@outlook.example>"
-    message = inbox.receive(message_id=long_id, references="<root@a.example>")
+    message = inbox.receive_email(message_id=long_id, references="<root@a.example>")
 
     _, mail = send_reply(message)
 
@@ -47,7 +47,7 @@ def test_a_reply_carries_the_threading_headers(inbox, send_reply):
 
 def test_a_reply_quotes_the_answered_message_only(inbox, send_reply):
     text = "Can we close?\n\nOn Jan 2, Dana wrote:\n> Approved"
-    message = inbox.receive(text, date="Thu, 4 Jan 2024 14:05:00 +0000")
+    message = inbox.receive_email(text, date="Thu, 4 Jan 2024 14:05:00 +0000")
 
     _, mail = send_reply(message, "Yes, José.")
 
@@ -60,7 +60,7 @@ def test_a_reply_quotes_the_answered_message_only(inbox, send_reply):
 
 
 def test_a_reply_goes_to_reply_to_and_copies_all_but_the_mailbox(inbox, send_reply):
-    message = inbox.receive(
+    message = inbox.receive_email(
         reply_to="desk@summit.example",
         to=f"{MAILBOX_ADDRESS.upper()}, tom@summit.example",
         cc="Tom@summit.example, lena@summit.example",
@@ -74,35 +74,37 @@ def test_a_reply_goes_to_reply_to_and_copies_all_but_the_mailbox(inbox, send_rep
 
 
 def test_a_reply_can_answer_an_earlier_message(inbox):
-    first = inbox.receive(message_id="<first@a.example>")
-    inbox.receive(sender="tom@atlas.example", in_reply_to="<first@a.example>")
+    first = inbox.receive_email(message_id="<first@a.example>")
+    inbox.receive_email(sender="tom@atlas.example", in_reply_to="<first@a.example>")
 
-    assert inbox.reply(first, inReplyToId=first["id"])["to"] == [BROKER_ADDRESS]
+    assert inbox.create_reply(first, inReplyToId=first["id"])["to"] == [BROKER_ADDRESS]
 
 
 def test_a_reply_cannot_answer_a_message_of_another_thread(inbox):
-    body = {"body": "Hi", "inReplyToId": inbox.receive()["id"]}
+    body = {"body": "Hi", "inReplyToId": inbox.receive_email()["id"]}
 
-    response = inbox.admin.post(f"/inbox/threads/{inbox.receive()['threadId']}/replies", json=body)
+    response = inbox.admin.post(
+        f"/inbox/threads/{inbox.receive_email()['threadId']}/replies", json=body
+    )
 
     assert get_error(response) == (422, "unknown_message")
 
 
 def test_a_reply_to_a_message_without_a_sender_is_refused(inbox):
-    path = f"/inbox/threads/{inbox.receive(sender=None)['threadId']}/replies"
+    path = f"/inbox/threads/{inbox.receive_email(sender=None)['threadId']}/replies"
 
     assert get_error(inbox.admin.post(path, json={"body": "Hi"})) == (422, "no_recipient")
 
 
 @pytest.mark.parametrize("body", [" \n", "x" * 50_001], ids=["blank", "too long"])
 def test_a_blank_or_overlong_reply_is_refused(inbox, body):
-    path = f"/inbox/threads/{inbox.receive()['threadId']}/replies"
+    path = f"/inbox/threads/{inbox.receive_email()['threadId']}/replies"
 
     assert inbox.admin.post(path, json={"body": body}).status_code == 422
 
 
 def test_without_its_own_smtp_server_the_mailbox_is_reply_to(inbox, send_reply):
-    _, mail = send_reply(inbox.receive())
+    _, mail = send_reply(inbox.receive_email())
 
     assert mail.message["From"].addresses[0].addr_spec == "no-reply@tranche.example"
     assert mail.message["Reply-To"] == MAILBOX_ADDRESS
@@ -111,7 +113,7 @@ def test_without_its_own_smtp_server_the_mailbox_is_reply_to(inbox, send_reply):
 def test_a_users_text_never_becomes_a_header(inbox, send_reply):
     text = "Bcc: other@a.example\n\n.\nSubject: Changed"
 
-    _, mail = send_reply(inbox.receive(), text)
+    _, mail = send_reply(inbox.receive_email(), text)
 
     assert (mail.recipients, mail.message["Bcc"]) == ([BROKER_ADDRESS], None)
     assert mail.message.get_content().splitlines()[:4] == text.splitlines()
@@ -134,7 +136,7 @@ def test_a_reply_reaches_an_internationalized_address(inbox, send_reply):
 
 def test_a_retry_after_a_timeout_sends_one_email(inbox, deliver_replies, smtp_sink):
     address = f"broker@{inbox.workspace.domain}"
-    path = f"/inbox/threads/{inbox.receive(sender=address)['threadId']}/replies"
+    path = f"/inbox/threads/{inbox.receive_email(sender=address)['threadId']}/replies"
     body = {"id": str(uuid4()), "body": "Approved"}
 
     for expected_status in (201, 200):
@@ -145,33 +147,33 @@ def test_a_retry_after_a_timeout_sends_one_email(inbox, deliver_replies, smtp_si
 
 
 def test_a_copy_of_a_reply_that_returns_to_the_mailbox_is_a_duplicate(inbox, send_reply):
-    reply, mail = send_reply(inbox.receive())
+    reply, mail = send_reply(inbox.receive_email())
 
     assert get_json(inbox.post_raw(mail.message), 200)["id"] == reply["id"]
 
 
 def test_a_bounce_fails_its_reply_and_the_thread_needs_a_reply_again(inbox, send_reply):
-    reply, mail = send_reply(inbox.receive())
+    reply, mail = send_reply(inbox.receive_email())
 
     inbox.post_raw(build_report("failed", mail.message["Message-ID"]))
 
     thread = inbox.get_thread(reply)
-    assert inbox.reload(reply)["deliveryStatus"] == "failed"
+    assert inbox.reload_message(reply)["deliveryStatus"] == "failed"
     assert [thread[name] for name in ("unread", "needsReply", "hasFailedReply")] == [True] * 3
 
 
 def test_a_delay_warning_leaves_its_reply_sent(inbox, send_reply):
-    reply, mail = send_reply(inbox.receive())
+    reply, mail = send_reply(inbox.receive_email())
 
     inbox.post_raw(build_report("delayed", mail.message["Message-ID"]))
 
-    assert inbox.reload(reply)["deliveryStatus"] == "sent"
+    assert inbox.reload_message(reply)["deliveryStatus"] == "sent"
 
 
 def test_a_failed_reply_is_sent_again_once_to_those_it_missed(
     inbox, send_reply, deliver_replies, smtp_sink
 ):
-    reply, mail = send_reply(inbox.receive(cc="tom@summit.example"))
+    reply, mail = send_reply(inbox.receive_email(cc="tom@summit.example"))
     inbox.post_raw(build_report("failed", mail.message["Message-ID"], "tom@summit.example"))
     mail_count = len(smtp_sink.received)
 
@@ -180,4 +182,4 @@ def test_a_failed_reply_is_sent_again_once_to_those_it_missed(
         deliver_replies()
 
     assert [mail.recipients for mail in smtp_sink.received[mail_count:]] == [["tom@summit.example"]]
-    assert inbox.reload(reply)["deliveryStatus"] == "sent"
+    assert inbox.reload_message(reply)["deliveryStatus"] == "sent"

@@ -8,7 +8,7 @@ from tests.support.workspaces import get_json
 
 @pytest.fixture
 def reply(inbox):
-    return inbox.reply(inbox.receive(), "Approved")
+    return inbox.create_reply(inbox.receive_email(), "Approved")
 
 
 @pytest.fixture
@@ -26,13 +26,13 @@ def test_a_copy_with_a_mailing_lists_footer_is_a_duplicate(inbox, reply, sent_me
 
 @pytest.mark.parametrize("text", ["We accept.", "We accept.\n\n> Approved", "Approved, but when?"])
 def test_other_content_is_stored(inbox, sent_message, text):
-    assert inbox.receive(text, message_id=sent_message["Message-ID"])["body"] == text
+    assert inbox.receive_email(text, message_id=sent_message["Message-ID"])["body"] == text
 
 
 def test_a_bounce_fails_the_reply_and_not_older_mail_with_its_id(inbox, reply, sent_message):
     message_id = sent_message["Message-ID"]
-    inbox.receive("Unrelated", message_id=message_id, date="Mon, 1 Jan 2001 00:00:00 +0000")
+    inbox.receive_email("Unrelated", message_id=message_id, date="Mon, 1 Jan 2001 00:00:00 +0000")
 
     inbox.post_raw(build_report("failed", message_id))
 
-    assert inbox.reload(reply)["deliveryStatus"] == "failed"
+    assert inbox.reload_message(reply)["deliveryStatus"] == "failed"

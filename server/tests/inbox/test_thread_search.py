@@ -65,7 +65,7 @@ def test_term_that_differs_only_after_the_indexed_letters_matches_nothing(busy_w
 def test_index_function_finds_only_the_current_workspaces_threads(
     busy_workspace, workspace, connect_as
 ):
-    message = InboxFixture(workspace).receive("Stanley sent it.")
+    message = InboxFixture(workspace).receive_email("Stanley sent it.")
 
     with connect_as(workspace.admin) as connection:
         rows = connection.execute(FIND_STANLEY).fetchall()

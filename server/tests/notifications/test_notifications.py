@@ -9,15 +9,15 @@ from tests.support.workspaces import get_json
 
 
 @pytest.fixture
-def notify(database_url, workspace):
+def notify_clients(database_url, workspace):
     return partial(notify_users, database_url, workspace)
 
 
 @pytest.fixture
-def three_notifications(workspace, notify):
+def three_notifications(workspace, notify_clients):
     """The admin's list, newest first."""
     for title in ("First", "Second", "Third"):
-        notify([workspace.admin], title=title)
+        notify_clients([workspace.admin], title=title)
     return workspace.admin.list_items("/notifications")
 
 
@@ -37,38 +37,40 @@ def test_list_pages_from_newest_to_oldest(workspace, three_notifications):
     assert (titles, last_page["nextCursor"]) == (["Third", "Second", "First"], None)
 
 
-def test_actor_is_not_notified(workspace, notify):
+def test_actor_is_not_notified(workspace, notify_clients):
     sales = workspace.get_client("sales")
 
-    notify([workspace.admin, sales], actor_id=UUID(workspace.admin.user["id"]), title="Approved")
+    notify_clients(
+        [workspace.admin, sales], actor_id=UUID(workspace.admin.user["id"]), title="Approved"
+    )
 
     assert (list_titles(workspace.admin), list_titles(sales)) == ([], ["Approved"])
 
 
-def test_inactive_user_is_not_notified(workspace, notify, owner_connection):
+def test_inactive_user_is_not_notified(workspace, notify_clients, owner_connection):
     sales = workspace.get_client("sales")
     workspace.admin.update(f"/users/{sales.user['id']}", active=False)
 
-    notify([sales])
+    notify_clients([sales])
 
     query = "SELECT count(*) FROM notifications WHERE workspace_id = %s"
     assert owner_connection.execute(query, [workspace.id]).fetchone() == (0,)
 
 
-def test_recipient_named_twice_is_notified_once(workspace, notify):
-    notify([workspace.admin, workspace.admin], title="Approved")
+def test_recipient_named_twice_is_notified_once(workspace, notify_clients):
+    notify_clients([workspace.admin, workspace.admin], title="Approved")
 
     assert list_titles(workspace.admin) == ["Approved"]
 
 
-def test_user_of_another_workspace_is_not_notified(other_workspace, notify):
-    notify([other_workspace.admin])
+def test_user_of_another_workspace_is_not_notified(other_workspace, notify_clients):
+    notify_clients([other_workspace.admin])
 
     assert list_titles(other_workspace.admin) == []
 
 
-def test_long_multiline_title_is_truncated_to_one_line(workspace, notify):
-    notify([workspace.admin], title="Re:\r\n  " + "x" * 1000)
+def test_long_multiline_title_is_truncated_to_one_line(workspace, notify_clients):
+    notify_clients([workspace.admin], title="Re:\r\n  " + "x" * 1000)
 
     assert list_titles(workspace.admin) == ["Re: " + "x" * 295 + "…"]
 
@@ -82,8 +84,8 @@ def test_reading_a_notification_lowers_the_unread_count(workspace, three_notific
     assert get_unread_count(workspace.admin) == 2
 
 
-def test_unread_count_stops_at_100(workspace, notify, owner_connection):
-    notify([workspace.admin])
+def test_unread_count_stops_at_100(workspace, notify_clients, owner_connection):
+    notify_clients([workspace.admin])
     owner_connection.execute(
         "INSERT INTO notifications SELECT workspace_id, gen_random_uuid(), user_id, type, title,"
         " target_type, target_id, deal_id, read, cleared, created_at"
@@ -108,9 +110,9 @@ def test_cleared_notification_is_still_readable_by_id(workspace, three_notificat
     assert workspace.admin.read(path)["cleared"] is True
 
 
-def test_clear_all_without_a_body_clears_only_the_callers_list(workspace, notify):
+def test_clear_all_without_a_body_clears_only_the_callers_list(workspace, notify_clients):
     sales = workspace.get_client("sales")
-    notify([workspace.admin, sales], title="Approved")
+    notify_clients([workspace.admin, sales], title="Approved")
 
     assert workspace.admin.post("/notifications/clear").status_code == 204
     assert (list_titles(workspace.admin), list_titles(sales)) == ([], ["Approved"])
@@ -134,9 +136,9 @@ def test_mark_all_read_spares_notifications_after_created_to(workspace, three_no
 
 
 @pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("POST", "/read"), ("POST", "/clear")])
-def test_colleagues_notification_is_not_found(workspace, notify, method, suffix):
+def test_colleagues_notification_is_not_found(workspace, notify_clients, method, suffix):
     sales = workspace.get_client("sales")
-    notify([sales])
+    notify_clients([sales])
     [notification] = sales.list_items("/notifications")
 
     response = workspace.admin.request(method, f"/notifications/{notification['id']}{suffix}")
@@ -144,9 +146,9 @@ def test_colleagues_notification_is_not_found(workspace, notify, method, suffix)
     assert response.status_code == 404
 
 
-def test_ach_return_is_hidden_after_a_role_change(workspace, notify):
+def test_ach_return_is_hidden_after_a_role_change(workspace, notify_clients):
     funding = workspace.get_client("funding")
-    notify([funding], **build_ach_return_fields())
+    notify_clients([funding], **build_ach_return_fields())
     assert get_unread_count(funding) == 1
 
     workspace.admin.update(f"/users/{funding.user['id']}", role="sales")
@@ -154,16 +156,16 @@ def test_ach_return_is_hidden_after_a_role_change(workspace, notify):
     assert (list_titles(funding), get_unread_count(funding)) == ([], 0)
 
 
-def test_ach_return_is_hidden_while_funding_is_off(workspace, notify):
-    notify([workspace.admin], **build_ach_return_fields())
+def test_ach_return_is_hidden_while_funding_is_off(workspace, notify_clients):
+    notify_clients([workspace.admin], **build_ach_return_fields())
 
     workspace.admin.update("/workspace", fundingEnabled=False)
 
     assert list_titles(workspace.admin) == []
 
 
-def test_row_level_security_hides_a_colleagues_notifications(workspace, notify, connect_as):
-    notify([workspace.get_client("sales")])
+def test_row_level_security_hides_a_colleagues_notifications(workspace, notify_clients, connect_as):
+    notify_clients([workspace.get_client("sales")])
 
     with connect_as(workspace.admin) as connection:
         assert connection.execute("SELECT count(*) FROM notifications").fetchone() == (0,)

@@ -44,7 +44,7 @@ class GoogleFlow:
         assert location.startswith(f"{APP_REDIRECT_URL}?")
         return get_query(location)
 
-    def run(self, claims):
+    def run_browser_steps(self, claims):
         self.start()
         return self.finish(self.authorize(claims))
 

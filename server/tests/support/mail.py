@@ -86,10 +86,10 @@ class InboxFixture:
         headers = {"Content-Type": "message/rfc822"}
         return self.admin.post("/inbox/messages", content=bytes(raw), headers=headers)
 
-    def receive(self, *args, **fields):
+    def receive_email(self, *args, **fields):
         return get_json(self.post_raw(build_email(*args, **fields)), 201)
 
-    def reply(self, message, body="Received, thanks.", role="admin", **fields):
+    def create_reply(self, message, body="Received, thanks.", role="admin", **fields):
         path = f"/inbox/threads/{message['threadId']}/replies"
         return self.workspace.get_client(role).create(path, body=body, **fields)
 
@@ -108,5 +108,5 @@ class InboxFixture:
     def list_messages(self, message):
         return self.admin.list_items(f"/inbox/threads/{message['threadId']}/messages")
 
-    def reload(self, message):
+    def reload_message(self, message):
         return next(item for item in self.list_messages(message) if item["id"] == message["id"])

@@ -16,9 +16,9 @@ def allocate_amount(amount: Decimal, share_pcts: Sequence[Decimal]) -> list[Deci
     """
     exact_parts = [amount * share_pct / FULL_SHARE_PCT for share_pct in share_pcts]
     parts = [exact_part.quantize(CENT, ROUND_DOWN) for exact_part in exact_parts]
-    spare_cent_count = int(abs(amount - sum(parts)) / CENT)
+    remaining_cent_count = int(abs(amount - sum(parts)) / CENT)
     indexes = sorted(range(len(parts)), key=lambda index: -abs(exact_parts[index] - parts[index]))
-    for index in indexes[:spare_cent_count]:
+    for index in indexes[:remaining_cent_count]:
         parts[index] += CENT.copy_sign(amount)
     return parts
 
