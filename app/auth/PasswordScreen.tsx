@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { Button } from '@/components/common/Button';
-import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
 import { TextField } from '@/components/common/TextField';
-import { Touchable } from '@/components/common/Touchable';
 import { SPACING } from '@/constants/layout';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useCodeRequest } from '@/hooks/useCodeRequest';
@@ -50,13 +49,12 @@ export function PasswordScreen({ navigation, route }: AuthScreenProps<'Password'
         autoCorrect={false}
         enterKeyHint="go"
         trailing={
-          <Touchable
-            aria-label={isVisible ? 'Hide password' : 'Show password'}
+          <IconButton
+            icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+            label={isVisible ? 'Hide password' : 'Show password'}
             onPress={() => setIsVisible(!isVisible)}
             style={styles.visibilityButton}
-          >
-            <Icon name={isVisible ? 'eye-off-outline' : 'eye-outline'} />
-          </Touchable>
+          />
         }
       />
       <Button label="Sign in" isBusy={signIn.isPending} disabled={!password} onPress={signIn.run} />
@@ -74,5 +72,5 @@ export function PasswordScreen({ navigation, route }: AuthScreenProps<'Password'
 }
 
 const styles = StyleSheet.create({
-  visibilityButton: { padding: SPACING.md, marginRight: -SPACING.md },
+  visibilityButton: { marginRight: -SPACING.md },
 });

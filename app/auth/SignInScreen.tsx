@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
-import { NoticeCard } from '@/components/auth/NoticeCard';
 import { SavedAccountList } from '@/components/auth/SavedAccountList';
 import { Button } from '@/components/common/Button';
 import { HeaderButton } from '@/components/common/HeaderButton';
 import { InlineError } from '@/components/common/InlineError';
+import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
 import { MAX_ACCOUNT_COUNT } from '@/constants/limits';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -88,8 +88,10 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
       subtitle="Use the work account your administrator set up."
       action={currentAccountId && <HeaderButton icon="close" label="Cancel" onPress={cancel} />}
     >
-      {notices.length > 0 && <NoticeCard message={formatAccountNotices(notices)} />}
-      {isAtLimit && signInRequest?.email === '' && <NoticeCard message={ACCOUNT_LIMIT_MESSAGE} />}
+      {notices.length > 0 && <Notice role="status" message={formatAccountNotices(notices)} />}
+      {isAtLimit && signInRequest?.email === '' && (
+        <Notice role="status" message={ACCOUNT_LIMIT_MESSAGE} />
+      )}
       {accounts.length > 0 && (!currentAccountId || isAtLimit) && (
         <SavedAccountList accounts={accounts} onSelect={selectAccount} />
       )}

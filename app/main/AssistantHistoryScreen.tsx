@@ -11,7 +11,7 @@ import { StateMessage } from '@/components/common/StateMessage';
 import { SPACING } from '@/constants/layout';
 import { useAccountDispatch } from '@/hooks/useStores';
 import { getErrorMessage, isNotAvailableError } from '@/lib/api/errors';
-import { formatDay } from '@/lib/format/dates';
+import { isSameDay } from '@/lib/format/dates';
 import type { ScreenProps, StackParamList } from '@/lib/navigation';
 import { getId } from '@/lib/records';
 import { showErrorToast, showSuccessToast } from '@/lib/toast';
@@ -22,9 +22,6 @@ import {
   useListAiThreadsInfiniteQuery,
 } from '@/services/assistantApi';
 import { deleteDraft } from '@/store/draftsSlice';
-
-const isSameDay = (thread: AiThread, other?: AiThread) =>
-  other !== undefined && formatDay(thread.updatedAt) === formatDay(other.updatedAt);
 
 /** Starts a new chat on the screen beneath, if that screen shows `aiThreadId`. */
 function closeThread(
@@ -77,8 +74,8 @@ export function AssistantHistoryScreen({ navigation }: ScreenProps<'AssistantHis
         renderRow={(thread, index, threads) => (
           <ChatRow
             thread={thread}
-            isFirstOfDay={!isSameDay(thread, threads[index - 1])}
-            isLastOfDay={!isSameDay(thread, threads[index + 1])}
+            isFirstOfDay={!isSameDay(thread.updatedAt, threads[index - 1]?.updatedAt)}
+            isLastOfDay={!isSameDay(thread.updatedAt, threads[index + 1]?.updatedAt)}
             onOpen={openThread}
             onDelete={confirmDeletion}
           />

@@ -28,7 +28,7 @@ export function FundingScreen({ navigation }: ScreenProps<'Funding'>) {
     setIsSearchOpen(!isSearchOpen);
   }
 
-  // The search field takes the room of the figures, so that results stay above the keyboard.
+  // The search field replaces the figures, so that results stay above the keyboard.
   return (
     <Screen
       savedAt={query.fulfilledTimeStamp}

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipBar } from '@/components/common/Chip';
-import { InlineError } from '@/components/common/InlineError';
+import { Notice } from '@/components/common/Notice';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { SearchField } from '@/components/common/SearchField';
@@ -58,7 +58,10 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
       </ChipBar>
       {summary?.hasMailboxError && (
         <View style={styles.warning}>
-          <InlineError message="We can’t reach your mailbox, so mail may be delayed. Check its settings on the web." />
+          <Notice
+            role="status"
+            message="We can’t reach your mailbox, so mail may be delayed. Check its settings on the web."
+          />
         </View>
       )}
       <PagedList

@@ -20,7 +20,7 @@ const UNAVAILABLE_MESSAGES = {
   address: 'This link is incomplete. Ask for a new one.',
 };
 
-/** Finds the target of a link or an alert and gives way to it, or says why it cannot. */
+/** Resolves a link or an alert and replaces itself with the target, or shows why it cannot. */
 export function LinkScreen({ navigation, route }: ScreenProps<'Link'>) {
   const { target } = route.params;
   const query = useGetNotificationQuery(

@@ -3,32 +3,29 @@ import { useCallback, useState } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { DayHeading } from '@/components/common/DayHeading';
 import { HeaderButton } from '@/components/common/HeaderButton';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { StateMessage } from '@/components/common/StateMessage';
 import { TabHeader } from '@/components/common/TabHeader';
-import { DayHeading } from '@/components/notifications/DayHeading';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { NotificationSkeleton } from '@/components/notifications/NotificationSkeleton';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNotifications } from '@/hooks/useNotifications';
 import { getErrorMessage } from '@/lib/api/errors';
 import { getNotificationRoute } from '@/lib/deepLinks';
-import { formatDay } from '@/lib/format/dates';
+import { isSameDay } from '@/lib/format/dates';
 import type { ScreenProps } from '@/lib/navigation';
 import { getId } from '@/lib/records';
 import { showErrorToast } from '@/lib/toast';
 import { type Notification, useMarkNotificationsReadMutation } from '@/services/notificationsApi';
 
-const isSameDay = (notification: Notification, other: Notification | undefined) =>
-  !!other && formatDay(notification.createdAt) === formatDay(other.createdAt);
-
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>) {
   const { query, newestCreatedAt, clear } = useNotifications();
   const [markRead] = useMarkNotificationsReadMutation();
   const isOffline = useIsOffline();
-  // Fixed when the question is asked, so that the answer spares what arrives meanwhile.
+  // Set when the confirmation opens, so that notifications that arrive later are not cleared.
   const [timeToClearUpTo, setTimeToClearUpTo] = useState<string>();
 
   const openNotification = useCallback(
@@ -46,7 +43,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   }
 
   function renderRow(notification: Notification, index: number, notifications: Notification[]) {
-    const isFirstOfDay = !isSameDay(notification, notifications[index - 1]);
+    const isFirstOfDay = !isSameDay(notification.createdAt, notifications[index - 1]?.createdAt);
     const markAllReadButton = index === 0 && notifications.some(({ read }) => !read) && (
       <Button
         variant="text"
@@ -61,7 +58,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
         <NotificationRow
           notification={notification}
           isFirstOfDay={isFirstOfDay}
-          isLastOfDay={!isSameDay(notification, notifications[index + 1])}
+          isLastOfDay={!isSameDay(notification.createdAt, notifications[index + 1]?.createdAt)}
           onOpen={openNotification}
           onClear={clear}
         />

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { HeaderButton } from '@/components/common/HeaderButton';
+import { NextPageButton } from '@/components/common/NextPageButton';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/common/Screen';
 import { SkeletonCards } from '@/components/common/Skeleton';
@@ -25,7 +25,7 @@ export function ThreadScreen({ navigation, route }: ScreenProps<'Thread'>) {
   const canCollaborate = usePermission('collaborate');
   const isOffline = useIsOffline();
 
-  async function leaveUnread() {
+  async function markUnreadAndGoBack() {
     try {
       await markUnread();
       if (navigation.isFocused()) navigation.goBack();
@@ -48,7 +48,7 @@ export function ThreadScreen({ navigation, route }: ScreenProps<'Thread'>) {
                 icon="mail-unread-outline"
                 label="Mark as unread"
                 disabled={isOffline}
-                onPress={leaveUnread}
+                onPress={markUnreadAndGoBack}
               />
             )
           }
@@ -72,16 +72,7 @@ export function ThreadScreen({ navigation, route }: ScreenProps<'Thread'>) {
               messages={pages.flatMap((page) => page.items)}
               dealId={thread?.dealId}
               onRefresh={refetch}
-              header={
-                messagesQuery.hasNextPage && (
-                  <Button
-                    variant="text"
-                    label="Show earlier messages"
-                    isBusy={messagesQuery.isFetchingNextPage}
-                    onPress={messagesQuery.fetchNextPage}
-                  />
-                )
-              }
+              header={<NextPageButton label="Show earlier messages" query={messagesQuery} />}
             />
           )}
         </QueryContent>

@@ -1,9 +1,6 @@
+import { NextPageButton } from '@/components/common/NextPageButton';
 import { StateMessage } from '@/components/common/StateMessage';
-import {
-  EarlierItemsButton,
-  PagedSection,
-  type SectionQuery,
-} from '@/components/deal/PagedSection';
+import { PagedSection, type SectionQuery } from '@/components/deal/PagedSection';
 import type { ActivityItem } from '@/services/activityApi';
 
 import { CommentRow } from './CommentRow';
@@ -25,7 +22,7 @@ export function ActivitySection({ query }: { query: SectionQuery<ActivityItem> }
     >
       {(items) => (
         <>
-          <EarlierItemsButton query={query} />
+          <NextPageButton label="Show earlier" query={query} />
           {[...items]
             .reverse()
             .map((item) =>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Card } from '@/components/common/Card';
-import { CardHeading } from '@/components/deal/CardHeading';
+import { CardHeading } from '@/components/common/CardHeading';
 import { SPACING } from '@/constants/layout';
 import { formatTimeOrDay } from '@/lib/format/dates';
 import { splitAtMentions } from '@/lib/mentions';

@@ -4,7 +4,7 @@ import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { CardHeading } from '@/components/deal/CardHeading';
+import { CardHeading } from '@/components/common/CardHeading';
 import { FONTS } from '@/constants/typography';
 import { useColors } from '@/hooks/useTheme';
 import { formatCompactMoney, formatWholeDollars } from '@/lib/format/money';
@@ -17,7 +17,7 @@ const BASELINE = 120;
 const HEIGHT = 142;
 const MAX_BAR_WIDTH = 44;
 const MIN_BAR_HEIGHT = 2;
-/** The room that a label needs for each character, and for the whole of "Dec". */
+/** Estimated widths of one character of a label, and of a month label such as "Dec". */
 const CHARACTER_WIDTH = 7.6;
 const MONTH_LABEL_WIDTH = 26;
 
@@ -68,14 +68,18 @@ function Bars({ months, width }: { months: AnalysisMonth[]; width: number }) {
   );
   const valueLabels = months.map(({ deposits }) => formatCompactMoney(deposits, 0));
   const valueLabelWidth = Math.max(...valueLabels.map(({ length }) => length)) * CHARACTER_WIDTH;
-  // Narrow bars share the room for labels, counted from the latest complete month.
+  // When labels overlap, only every nth bar has one, counted from the latest complete month.
   const hasLabel = (index: number, labelWidth: number) =>
     (latestIndex - index) % Math.ceil(labelWidth / slotWidth) === 0;
 
-  /** A label that is wider than its slot goes above its neighbours too. */
+  /** A label that is wider than its slot goes above its neighbors too. */
   function getValueLabelY(index: number) {
-    const reach = slotWidth < valueLabelWidth ? 1 : 0;
-    return BASELINE - Math.max(...heights.slice(Math.max(0, index - reach), index + reach + 1)) - 6;
+    const neighborCount = slotWidth < valueLabelWidth ? 1 : 0;
+    return (
+      BASELINE -
+      Math.max(...heights.slice(Math.max(0, index - neighborCount), index + neighborCount + 1)) -
+      6
+    );
   }
 
   return (

@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { TermList } from '@/components/deal/TermList';
+import { TermList } from '@/components/common/TermList';
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/hooks/useTheme';

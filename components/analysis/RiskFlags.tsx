@@ -29,7 +29,7 @@ export function RiskFlags({ flags }: { flags: RiskFlag[] }) {
   const styles = useStyles();
   if (flags.length === 0) {
     return (
-      <View style={styles.clear}>
+      <View style={styles.pillLine}>
         <Pill icon="shield-checkmark-outline" tone="green" label="No risk flags" />
       </View>
     );
@@ -55,7 +55,7 @@ export function RiskFlags({ flags }: { flags: RiskFlag[] }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  clear: { flexDirection: 'row' },
+  pillLine: { flexDirection: 'row' },
   flags: {
     gap: 6,
     paddingHorizontal: 14,

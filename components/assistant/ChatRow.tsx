@@ -2,14 +2,13 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSlice } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
+import { DayHeading } from '@/components/common/DayHeading';
+import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
-import { SectionLabel } from '@/components/common/SectionLabel';
-import { Touchable } from '@/components/common/Touchable';
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { SPACING } from '@/constants/layout';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { formatDay, formatTime } from '@/lib/format/dates';
+import { formatTime } from '@/lib/format/dates';
 import type { AiThread } from '@/services/assistantApi';
 
 interface ChatRowProps {
@@ -25,11 +24,7 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps) {
   const isOffline = useIsOffline();
   return (
     <>
-      {isFirstOfDay && (
-        <View style={styles.day}>
-          <SectionLabel>{formatDay(thread.updatedAt)}</SectionLabel>
-        </View>
-      )}
+      {isFirstOfDay && <DayHeading time={thread.updatedAt} />}
       <CardSlice isFirst={isFirstOfDay} isLast={isLastOfDay}>
         <View style={styles.row}>
           <View style={styles.summary}>
@@ -41,14 +36,13 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps) {
               onPress={() => onOpen(thread)}
             />
           </View>
-          <Touchable
-            aria-label={`Delete ${thread.title}`}
+          <IconButton
+            icon="trash-outline"
+            label={`Delete ${thread.title}`}
             disabled={isOffline}
             onPress={() => onDelete(thread)}
             style={styles.deleteButton}
-          >
-            <Icon name="trash-outline" />
-          </Touchable>
+          />
         </View>
       </CardSlice>
     </>
@@ -56,12 +50,7 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps) {
 });
 
 const styles = StyleSheet.create({
-  day: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
   row: { flexDirection: 'row' },
   summary: { flex: 1 },
-  deleteButton: {
-    width: MIN_TOUCH_SIZE + SPACING.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  deleteButton: { marginRight: SPACING.xs },
 });

@@ -2,9 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/common/Button';
 import { Composer } from '@/components/common/Composer';
 import { ErrorState } from '@/components/common/ErrorState';
+import { NextPageButton } from '@/components/common/NextPageButton';
 import { Screen } from '@/components/common/Screen';
 import { SkeletonCards } from '@/components/common/Skeleton';
 import { PAGE_MARGIN } from '@/constants/layout';
@@ -120,16 +120,12 @@ export function Conversation({ header, onNewChat, ...options }: ConversationProp
     const entries = buildEntries();
     if (entries.length === 0)
       return <Welcome disabled={isAskingDisabled} onAsk={askTappedQuestion} />;
-    const earlierButton = query.hasNextPage && (
-      <Button
-        variant="text"
-        label="Show earlier questions"
-        isBusy={query.isFetchingNextPage}
-        disabled={isOffline}
-        onPress={query.fetchNextPage}
+    return (
+      <Transcript
+        entries={entries}
+        header={<NextPageButton label="Show earlier questions" query={query} />}
       />
     );
-    return <Transcript entries={entries} header={earlierButton} />;
   }
 
   return (

@@ -4,9 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
-import { Touchable } from '@/components/common/Touchable';
-import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { IconButton } from '@/components/common/IconButton';
 import { createThemedStyles } from '@/hooks/useTheme';
 import type { AnswerResult } from '@/services/assistantApi';
 
@@ -62,13 +60,12 @@ export function ResultCard({ result, interpretation }: ResultCardProps) {
           {interpretation}
         </AppText>
         {isChart && (
-          <Touchable
-            aria-label={isTableShown ? 'Show chart' : 'Show table'}
+          <IconButton
+            icon={isTableShown ? 'stats-chart-outline' : 'list-outline'}
+            label={isTableShown ? 'Show chart' : 'Show table'}
+            color="primary"
             onPress={() => setIsTableShown(!isTableShown)}
-            style={styles.displayButton}
-          >
-            <Icon name={isTableShown ? 'stats-chart-outline' : 'list-outline'} color="primary" />
-          </Touchable>
+          />
         )}
       </View>
     </Card>
@@ -80,10 +77,4 @@ const useStyles = createThemedStyles((colors) => ({
   divided: { borderTopWidth: 1, borderColor: colors.border },
   footer: { flexDirection: 'row', alignItems: 'center' },
   interpretation: { flex: 1, paddingHorizontal: 14, paddingVertical: 10 },
-  displayButton: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 }));

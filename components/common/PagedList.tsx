@@ -7,14 +7,7 @@ import {
   useMemo,
   useRef,
 } from 'react';
-import {
-  ActivityIndicator,
-  FlatList,
-  type FlatListProps,
-  RefreshControl,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ActivityIndicator, FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { type PagedQueryState, useNextPage } from '@/hooks/useNextPage';
@@ -28,12 +21,13 @@ import { Button } from './Button';
 import { ErrorState } from './ErrorState';
 import { NewRowsButton } from './NewRowsButton';
 import { SkeletonCards } from './Skeleton';
+import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'renderItem'> {
   query: PagedQueryState<Item>;
   /** See ErrorState. */
   subject: string;
-  /** `items` lets a row look at its neighbours, to start a group. Return a memoized component. */
+  /** `items` lets a row look at its neighbors, to start a group. Return a memoized component. */
   renderRow(item: Item, index: number, items: Item[]): ReactElement;
   getKey(item: NoInfer<Item>): string;
   emptyState: ReactElement;
@@ -120,14 +114,7 @@ function QueryList<Item>({
         ListFooterComponent={renderFooter()}
         onEndReached={requestNextPage}
         onEndReachedThreshold={1.5}
-        refreshControl={
-          <RefreshControl
-            {...refresh}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={<ThemedRefreshControl {...refresh} />}
         scrollEnabled={Boolean(data ?? error)}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -9,7 +9,7 @@ import { createThemedStyles, useColors } from '@/hooks/useTheme';
 
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { IconButton } from './IconButton';
 
 interface SearchFieldProps {
   placeholder: string;
@@ -61,9 +61,13 @@ export function SearchField(props: SearchFieldProps) {
         style={[styles.input, isOnHeader && styles.headerInput]}
       />
       {!!text && (
-        <Touchable aria-label="Clear search" onPress={() => changeText('')} style={styles.clear}>
-          <Icon name="close-circle" size={18} color={mutedColor} />
-        </Touchable>
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          size={18}
+          color={mutedColor}
+          onPress={() => changeText('')}
+        />
       )}
     </View>
   );
@@ -82,10 +86,4 @@ const useStyles = createThemedStyles((colors) => ({
   headerBox: { flex: 1, backgroundColor: colors.headerControl },
   input: { height: MIN_TOUCH_SIZE, fontSize: 15 },
   headerInput: { color: colors.onHeader },
-  clear: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 }));

@@ -16,7 +16,7 @@ interface StateMessageProps {
   action?: { label: string; disabled?: boolean; onPress(): void };
 }
 
-/** Fills the place of content that is empty or failed, and says what to do next. */
+/** Replaces content that is empty or failed, and says what to do next. */
 export function StateMessage({ icon, tone = 'blue', title, message, action }: StateMessageProps) {
   return (
     <View style={styles.container}>

@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { PAGE_MARGIN, RADIUS, SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -11,9 +11,7 @@ import { Icon } from './Icon';
 
 function ToastCard({ type, text1: message, isVisible }: ToastConfigParams<unknown>) {
   const styles = useStyles();
-  useEffect(() => {
-    if (isVisible && message) AccessibilityInfo.announceForAccessibility(message);
-  }, [isVisible, message]);
+  useAnnouncement(isVisible ? message : undefined);
 
   if (!message) return null;
   const isError = type === 'error';

@@ -1,9 +1,10 @@
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActivitySection } from '@/components/activity/ActivitySection';
 import { CommentComposer } from '@/components/activity/CommentComposer';
 import { AnalysisSection } from '@/components/analysis/AnalysisSection';
 import { Segments } from '@/components/common/Segments';
+import { ThemedRefreshControl } from '@/components/common/ThemedRefreshControl';
 import { DocumentsSection } from '@/components/documents/DocumentsSection';
 import { FundingLink } from '@/components/funding/FundingLink';
 import { DealThreads } from '@/components/inbox/DealThreads';
@@ -14,7 +15,6 @@ import { useDealSections } from '@/hooks/useDealSections';
 import { usePermission } from '@/hooks/useProfile';
 import { usePullToRefresh } from '@/hooks/useQueryDisplay';
 import { useSectionScroll } from '@/hooks/useSectionScroll';
-import { useColors } from '@/hooks/useTheme';
 import type { DealSection } from '@/lib/navigation';
 import type { Deal } from '@/services/dealsApi';
 
@@ -38,7 +38,6 @@ interface DealContentProps {
 
 /** The summary scrolls away and the segments stick, which leaves a small screen to the section. */
 export function DealContent({ deal, section, onSectionChange, refetchDeal }: DealContentProps) {
-  const colors = useColors();
   const canComment = usePermission('collaborate');
   const queries = useDealSections(deal.id);
   const { scrollRef, scrollProps, followEnd, measureSummary } = useSectionScroll(section);
@@ -54,7 +53,7 @@ export function DealContent({ deal, section, onSectionChange, refetchDeal }: Dea
         stickyHeaderIndices={[1]}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        refreshControl={<RefreshControl {...refresh} tintColor={colors.accent} />}
+        refreshControl={<ThemedRefreshControl {...refresh} />}
         contentContainerStyle={styles.content}
         {...scrollProps}
       >

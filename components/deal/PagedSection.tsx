@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/common/Button';
 import { QueryContent } from '@/components/common/QueryContent';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import type { PagedQueryState } from '@/hooks/useNextPage';
 
 export interface SectionQuery<Item> extends PagedQueryState<Item> {
@@ -31,19 +29,5 @@ export function PagedSection<Item>({
         return items.length === 0 ? emptyState : children(items);
       }}
     </QueryContent>
-  );
-}
-
-export function EarlierItemsButton({ query }: { query: SectionQuery<unknown> }) {
-  const isOffline = useIsOffline();
-  if (!query.hasNextPage) return null;
-  return (
-    <Button
-      variant="text"
-      label="Show earlier"
-      isBusy={query.isFetchingNextPage}
-      disabled={isOffline}
-      onPress={query.fetchNextPage}
-    />
   );
 }

@@ -4,12 +4,9 @@ import { memo } from 'react';
 import { Button } from '@/components/common/Button';
 import { CardGroup } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
+import { NextPageButton } from '@/components/common/NextPageButton';
 import { StateMessage } from '@/components/common/StateMessage';
-import {
-  EarlierItemsButton,
-  PagedSection,
-  type SectionQuery,
-} from '@/components/deal/PagedSection';
+import { PagedSection, type SectionQuery } from '@/components/deal/PagedSection';
 import { DOCUMENT_KIND_LABELS } from '@/constants/documents';
 import { useDocumentUpload } from '@/hooks/useDocumentUpload';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -54,7 +51,7 @@ export function DocumentsSection({ dealId, query }: DocumentsSectionProps) {
                 <DocumentRow key={document.id} document={document} />
               ))}
             </CardGroup>
-            <EarlierItemsButton query={query} />
+            <NextPageButton label="Show earlier" query={query} />
           </>
         )}
       </PagedSection>

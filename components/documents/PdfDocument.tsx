@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Icon, type IconName } from '@/components/common/Icon';
+import { type IconName } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
 import { StateMessage } from '@/components/common/StateMessage';
-import { Touchable } from '@/components/common/Touchable';
 import { MAX_ZOOM, MIN_ZOOM } from '@/constants/documents';
-import { MIN_TOUCH_SIZE, PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { useAdapters } from '@/hooks/useRuntime';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 import type { PdfFailure } from '@/lib/adapters/pdfViewer';
@@ -51,22 +51,22 @@ export function PdfDocument({ uri, onShare }: { uri: string; onShare(): void }) 
         <AppText variant="label" color="textSubtitle" tabular style={styles.pageLabel}>
           {pageLabel}
         </AppText>
-        <Touchable
-          aria-label="Zoom out"
+        <IconButton
+          icon="remove-circle-outline"
+          label="Zoom out"
+          size={26}
+          color="primary"
           disabled={zoom <= MIN_ZOOM}
           onPress={() => setZoom(zoom - ZOOM_STEP)}
-          style={styles.zoomButton}
-        >
-          <Icon name="remove-circle-outline" size={26} color="primary" />
-        </Touchable>
-        <Touchable
-          aria-label="Zoom in"
+        />
+        <IconButton
+          icon="add-circle-outline"
+          label="Zoom in"
+          size={26}
+          color="primary"
           disabled={zoom >= MAX_ZOOM}
           onPress={() => setZoom(zoom + ZOOM_STEP)}
-          style={styles.zoomButton}
-        >
-          <Icon name="add-circle-outline" size={26} color="primary" />
-        </Touchable>
+        />
       </View>
     </>
   );
@@ -83,10 +83,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   pageLabel: { flex: 1 },
-  zoomButton: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 }));

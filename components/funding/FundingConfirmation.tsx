@@ -3,7 +3,7 @@ import { Button } from '@/components/common/Button';
 import { Card, CardGroup } from '@/components/common/Card';
 import { DateField } from '@/components/common/DateField';
 import { InlineError } from '@/components/common/InlineError';
-import { TermList } from '@/components/deal/TermList';
+import { TermList } from '@/components/common/TermList';
 import { FREQUENCY_LABELS } from '@/constants/offers';
 import type { FundingForm } from '@/hooks/useFundingForm';
 import { useIsOffline } from '@/hooks/useIsOffline';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { TermList } from '@/components/deal/TermList';
+import { TermList } from '@/components/common/TermList';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { formatCents } from '@/lib/format/money';
 import type { Share } from '@/services/fundingApi';

@@ -1,9 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
-import { RADIUS, SPACING } from '@/constants/layout';
-import { useColors } from '@/hooks/useTheme';
+import { Notice } from '@/components/common/Notice';
 import { formatDate } from '@/lib/format/dates';
 import type { FundedDealDetail } from '@/services/fundingApi';
 
@@ -30,28 +25,7 @@ function describeNotice(deal: FundedDealDetail): StatusDisplay | undefined {
 }
 
 export function StandingNotice({ deal }: { deal: FundedDealDetail }) {
-  const colors = useColors();
   const notice = describeNotice(deal);
   if (!notice) return null;
-  const { label, tone, icon } = notice;
-  return (
-    <View style={[styles.notice, { backgroundColor: colors.tones[tone].tint }]}>
-      <Icon name={icon} size={18} tone={tone} />
-      <AppText variant="captionStrong" tone={tone} style={styles.label}>
-        {label}
-      </AppText>
-    </View>
-  );
+  return <Notice message={notice.label} icon={notice.icon} tone={notice.tone} />;
 }
-
-const styles = StyleSheet.create({
-  notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 10,
-    borderRadius: RADIUS.tile,
-  },
-  label: { flex: 1 },
-});

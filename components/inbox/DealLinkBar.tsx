@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
 import { InlineError } from '@/components/common/InlineError';
 import { Sheet } from '@/components/common/Sheet';
 import { Touchable } from '@/components/common/Touchable';
@@ -68,14 +69,15 @@ export function DealLinkBar({ thread }: { thread: Thread }) {
         )}
       </Touchable>
       {!!dealId && canLink && (
-        <Touchable
-          aria-label="Change linked deal"
+        <IconButton
+          icon="swap-horizontal"
+          label="Change linked deal"
+          size={18}
+          color="primary"
           disabled={isOffline}
           onPress={openPicker}
-          style={styles.change}
-        >
-          <Icon name="swap-horizontal" size={18} color="primary" />
-        </Touchable>
+          style={styles.changeButton}
+        />
       )}
       <Sheet
         hasList
@@ -122,11 +124,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   name: { flex: 1 },
   status: { maxWidth: '45%' },
-  change: {
-    width: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderLeftWidth: 1,
-    borderColor: colors.border,
-  },
+  changeButton: { borderLeftWidth: 1, borderColor: colors.border },
 }));

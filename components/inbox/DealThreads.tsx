@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { Button } from '@/components/common/Button';
 import { CardGroup } from '@/components/common/Card';
+import { NextPageButton } from '@/components/common/NextPageButton';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import type { StackNavigation } from '@/lib/navigation';
 import { useListThreadsInfiniteQuery } from '@/services/inboxApi';
 
 import { ThreadRow } from './ThreadRow';
 
-/** The email that is linked to a deal. It takes no room while there is none. */
+/** The email that is linked to a deal. Renders nothing while there is none. */
 export function DealThreads({ dealId }: { dealId: string }) {
   const navigation = useNavigation<StackNavigation>();
   const query = useListThreadsInfiniteQuery({ dealId });
@@ -28,14 +28,7 @@ export function DealThreads({ dealId }: { dealId: string }) {
           <ThreadRow key={thread.id} hidesDeal thread={thread} onPress={openThread} />
         ))}
       </CardGroup>
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          label="Show more email"
-          isBusy={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageButton label="Show more email" query={query} />
       <SectionLabel>Team activity</SectionLabel>
     </>
   );

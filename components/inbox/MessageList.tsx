@@ -1,9 +1,9 @@
 import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 
+import { ThemedRefreshControl } from '@/components/common/ThemedRefreshControl';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/useQueryDisplay';
-import { useColors } from '@/hooks/useTheme';
 import type { EmailMessage } from '@/services/inboxApi';
 
 import { MessageCard } from './MessageCard';
@@ -18,7 +18,6 @@ interface MessageListProps {
 
 /** Shows the oldest first, and scrolls to the top of each new latest message. */
 export function MessageList({ messages, dealId, header, onRefresh }: MessageListProps) {
-  const colors = useColors();
   const refresh = usePullToRefresh(onRefresh);
   const scrollView = useRef<ScrollView>(null);
   const scrolledId = useRef<string>(undefined);
@@ -37,7 +36,7 @@ export function MessageList({ messages, dealId, header, onRefresh }: MessageList
       testID="message-list"
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      refreshControl={<RefreshControl {...refresh} tintColor={colors.primary} />}
+      refreshControl={<ThemedRefreshControl {...refresh} />}
       contentContainerStyle={styles.content}
     >
       {header}

@@ -1,16 +1,16 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { Touchable } from '@/components/common/Touchable';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { UnreadDot } from '@/components/common/UnreadDot';
+import { SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useProfile } from '@/hooks/useProfile';
 import { useAccountSelector } from '@/hooks/useStores';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { formatTimeOrDay } from '@/lib/format/dates';
 import { formatSender, formatSubject } from '@/lib/format/email';
 import type { Thread } from '@/services/inboxApi';
@@ -28,7 +28,6 @@ function formatPreview({ preview, lastAuthorId, lastAuthorName }: Thread, userId
 }
 
 export const ThreadRow = memo(function ThreadRow({ thread, hidesDeal, onPress }: ThreadRowProps) {
-  const styles = useStyles();
   const userId = useProfile()?.user.id;
   const hasDraft = useAccountSelector((state) => `reply:${thread.id}` in state.drafts.byKey);
   const { unread, hasAttachments, hasFailedReply } = thread;
@@ -65,7 +64,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, hidesDeal, onPress }:
           <AppText variant="caption" color="textCaption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {time}
           </AppText>
-          {unread && <View style={styles.unreadDot} />}
+          {unread && <UnreadDot />}
         </View>
         <AppText
           variant={unread ? 'bodyStrong' : 'body'}
@@ -90,7 +89,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, hidesDeal, onPress }:
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     gap: SPACING.md,
@@ -101,6 +100,6 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   senderLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   subject: { fontSize: 14 },
-  unreadDot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: colors.accent },
+
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: SPACING.xs },
-}));
+});

@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { AUTHENTICATION_MESSAGES, BIOMETRIC_TYPES } from '@/constants/biometrics';
 import { SPACING } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useBiometricSupport } from '@/hooks/useBiometricSupport';
@@ -16,13 +17,14 @@ import { BrandBackdrop } from './BrandBackdrop';
 
 export function LockScreen() {
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
-  useBackButton(BackHandler.exitApp);
+  const cancelSignOut = useCallback(() => setIsConfirmingSignOut(false), []);
+  useBackButton(isConfirmingSignOut ? cancelSignOut : BackHandler.exitApp);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View role="dialog" aria-modal aria-label="Tranche is locked" style={styles.fill}>
       {isConfirmingSignOut ? (
-        <SignOutStep onCancel={() => setIsConfirmingSignOut(false)} />
+        <SignOutStep onCancel={cancelSignOut} />
       ) : (
         <UnlockStep onSignOut={() => setIsConfirmingSignOut(true)} />
       )}
@@ -90,9 +92,7 @@ function LockMessage({
   message: string;
   error?: string;
 }) {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <>

@@ -6,7 +6,8 @@ import { AppText } from '@/components/common/AppText';
 import { CardSlice } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { UnreadDot } from '@/components/common/UnreadDot';
+import { SPACING } from '@/constants/layout';
 import { NOTIFICATION_TYPES } from '@/constants/notificationTypes';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -74,7 +75,7 @@ export const NotificationRow = memo(function NotificationRow(props: Notification
               {label} · {time}
             </AppText>
           </View>
-          {!read && <View style={styles.unreadDot} />}
+          {!read && <UnreadDot />}
         </Pressable>
       </Swipeable>
     </CardSlice>
@@ -93,7 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pressedRow: { backgroundColor: colors.inputBackground },
   text: { flex: 1, gap: 2 },
-  unreadDot: { width: 8, height: 8, borderRadius: RADIUS.round, backgroundColor: colors.accent },
+
   clearAction: {
     width: CLEAR_ACTION_WIDTH,
     alignItems: 'center',

@@ -2,9 +2,9 @@ import { memo } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { CardHeading } from '@/components/common/CardHeading';
 import { Pill } from '@/components/common/Pill';
-import { CardHeading } from '@/components/deal/CardHeading';
-import { TermList } from '@/components/deal/TermList';
+import { TermList } from '@/components/common/TermList';
 import { FREQUENCY_LABELS, OFFER_STATUSES } from '@/constants/offers';
 import { usePermission } from '@/hooks/useProfile';
 import { formatCents, formatMoney } from '@/lib/format/money';

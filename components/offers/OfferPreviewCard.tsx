@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { TermList } from '@/components/deal/TermList';
+import { TermList } from '@/components/common/TermList';
 import { SPACING } from '@/constants/layout';
 import { FREQUENCY_LABELS } from '@/constants/offers';
 import { useIsOffline } from '@/hooks/useIsOffline';

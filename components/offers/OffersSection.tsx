@@ -1,10 +1,7 @@
 import { Button } from '@/components/common/Button';
+import { NextPageButton } from '@/components/common/NextPageButton';
 import { StateMessage } from '@/components/common/StateMessage';
-import {
-  EarlierItemsButton,
-  PagedSection,
-  type SectionQuery,
-} from '@/components/deal/PagedSection';
+import { PagedSection, type SectionQuery } from '@/components/deal/PagedSection';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useOfferForm } from '@/hooks/useOfferForm';
 import { usePermission } from '@/hooks/useProfile';
@@ -51,7 +48,7 @@ export function OffersSection({ deal, query }: { deal: Deal; query: SectionQuery
             {offers.map((offer) => (
               <OfferCard key={offer.id} deal={deal} offer={offer} />
             ))}
-            <EarlierItemsButton query={query} />
+            <NextPageButton label="Show earlier" query={query} />
           </>
         )}
       </PagedSection>

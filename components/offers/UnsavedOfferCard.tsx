@@ -1,8 +1,8 @@
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { CardHeading } from '@/components/common/CardHeading';
 import { Pill } from '@/components/common/Pill';
-import { CardHeading } from '@/components/deal/CardHeading';
-import { TermList } from '@/components/deal/TermList';
+import { TermList } from '@/components/common/TermList';
 import { FREQUENCY_LABELS } from '@/constants/offers';
 import type { OfferForm } from '@/hooks/useOfferForm';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-/** The limit sits at this share of the bar, which leaves room to show a load above it. */
+/** The limit sits at this share of the bar, so that a load above it is visible. */
 const LIMIT_POSITION = 0.6;
 
 interface LoadBarProps {

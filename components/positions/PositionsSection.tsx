@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { CardHeading } from '@/components/common/CardHeading';
 import { QueryContent } from '@/components/common/QueryContent';
 import { StateMessage } from '@/components/common/StateMessage';
-import { CardHeading } from '@/components/deal/CardHeading';
-import { TermList } from '@/components/deal/TermList';
+import { TermList } from '@/components/common/TermList';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { FREQUENCY_LABELS } from '@/constants/offers';
 import type { QueryState } from '@/hooks/useQueryDisplay';

@@ -31,6 +31,10 @@ export function formatDay(value: string | number, now = new Date()): string {
   return dayCount === 1 ? 'Yesterday' : formatDate(value, now);
 }
 
+export function isSameDay(value: string, other: string | undefined): boolean {
+  return other !== undefined && differenceInCalendarDays(toDate(value), toDate(other)) === 0;
+}
+
 /** The time for today, and otherwise the day. */
 export function formatTimeOrDay(value: string | number, now = new Date()): string {
   const isToday = differenceInCalendarDays(now, toDate(value)) === 0;

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { SPACING } from '@/constants/layout';
+
+import { AppText } from './AppText';
 
 /** Labelled figures across a card. They wrap when they do not fit on one line. */
 export function TermList({ terms }: { terms: Record<string, string> }) {

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionLabel } from '@/components/common/SectionLabel';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { formatDay } from '@/lib/format/dates';
+
+import { SectionLabel } from './SectionLabel';
 
 export function DayHeading({ time, action }: { time: string; action?: ReactNode }) {
   return (
