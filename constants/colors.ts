@@ -11,7 +11,6 @@ const sharedColors = {
   onHeader: '#FFFFFF',
   onHeaderMuted: '#C7CDEB',
   headerControl: 'rgba(255, 255, 255, 0.12)',
-  backdrop: 'rgba(11, 16, 35, 0.55)',
 };
 
 const lightColors = {
@@ -29,6 +28,9 @@ const lightColors = {
   textBody: '#111827',
   textSubtitle: '#4B5563',
   textCaption: '#5F6B80',
+  backdrop: 'rgba(11, 16, 35, 0.55)',
+  sheet: '#F7F8FC',
+  toast: '#FFFFFF',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -66,6 +68,9 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
     textBody: '#F3F4F6',
     textSubtitle: '#C3C9DC',
     textCaption: '#98A1BC',
+    backdrop: 'rgba(0, 0, 0, 0.66)',
+    sheet: '#0F152C',
+    toast: '#283052',
     tones: {
       blue: { text: '#93C5FD', tint: '#172A54' },
       amber: { text: '#FCD34D', tint: '#3A2C0C' },

@@ -28,3 +28,5 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 export const MAX_FONT_SCALE = 2;
 /** For fixed bars, which would otherwise leave no room for content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+/** Above this scale, columns are stacked. */
+export const MAX_COLUMN_FONT_SCALE = 1.2;

@@ -14,7 +14,7 @@ import {
   waitForSockets,
 } from './support/notifications';
 
-const getBanner = (page: Page) => getVisibleText(page, /^You’re offline\.( Showing|$)/);
+const getBanner = (page: Page) => getVisibleText(page, /^You’re offline\.( Updated|$)/);
 const getSendButton = (page: Page) => page.getByRole('button', { name: 'Send', exact: true });
 
 /** Waits until the device has stored each of `texts`, and then starts the app with no network. */

@@ -3,6 +3,9 @@ import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-nativ
 
 import type { DealSection } from '@/lib/navigation';
 
+/** With less height than this under the summary, choosing a section scrolls the summary away. */
+const MIN_SECTION_HEIGHT = 300;
+
 /** `if_long` leaves the summary in place above a timeline that is short enough to skim. */
 type EndFollowing = 'never' | 'if_long' | 'always';
 
@@ -18,8 +21,10 @@ export function useSectionScroll(section: DealSection) {
     if (section === shownSection.current) return;
     shownSection.current = section;
     endFollowing.current = section === 'activity' ? 'if_long' : 'never';
-    const { offset, summaryHeight } = metrics.current;
-    scrollRef.current?.scrollTo({ y: Math.min(offset, summaryHeight), animated: false });
+    const { offset, summaryHeight, viewHeight } = metrics.current;
+    const hidesSummary = viewHeight - summaryHeight < MIN_SECTION_HEIGHT;
+    const y = hidesSummary ? summaryHeight : Math.min(offset, summaryHeight);
+    scrollRef.current?.scrollTo({ y, animated: false });
   }, [section]);
 
   function keepEndInView() {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { HeaderButton } from '@/components/common/HeaderButton';
@@ -9,6 +10,7 @@ import { FundedDealRow } from '@/components/funding/FundedDealRow';
 import { FundingChips } from '@/components/funding/FundingChips';
 import { FundingEmptyState } from '@/components/funding/FundingEmptyState';
 import { PortfolioFigures } from '@/components/funding/PortfolioFigures';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useFundedDeals } from '@/hooks/useFundedDeals';
 import type { ScreenProps } from '@/lib/navigation';
 import type { FundedDeal } from '@/services/fundingApi';
@@ -23,10 +25,11 @@ export function FundingScreen({ navigation }: ScreenProps<'Funding'>) {
     [navigation],
   );
 
-  function toggleSearch() {
+  const closeSearch = useCallback(() => {
     setSearch('');
-    setIsSearchOpen(!isSearchOpen);
-  }
+    setIsSearchOpen(false);
+  }, [setSearch]);
+  useBackButton(useIsFocused() && isSearchOpen ? closeSearch : undefined);
 
   // The search field replaces the figures, so that results stay above the keyboard.
   return (
@@ -39,7 +42,7 @@ export function FundingScreen({ navigation }: ScreenProps<'Funding'>) {
             <HeaderButton
               icon={isSearchOpen ? 'close' : 'search-outline'}
               label={isSearchOpen ? 'Close search' : 'Search funded deals'}
-              onPress={toggleSearch}
+              onPress={isSearchOpen ? closeSearch : () => setIsSearchOpen(true)}
             />
           }
         >

@@ -68,8 +68,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, minWidth: 56, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
-  // "Notifications" is slightly wider than a fifth of the smallest phone.
-  label: { width: 70, textAlign: 'center' },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 6 },
+  // "Notifications" is wider than a fifth of the smallest phone, so its tab takes more.
+  label: { minWidth: 56, textAlign: 'center' },
   badge: { top: 3, left: '55%' },
 }));

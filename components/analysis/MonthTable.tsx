@@ -1,16 +1,16 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { TermList } from '@/components/common/TermList';
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { useHasLargeText, useIsNarrow } from '@/hooks/useLayout';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatCompactMoney, formatWholeDollars } from '@/lib/format/money';
 import { formatLongMonth, formatShortMonth } from '@/lib/format/months';
 import type { AnalysisMonth } from '@/services/underwritingApi';
 
-const MAX_TABLE_FONT_SCALE = 1.2;
 const MAX_UNABBREVIATED_AMOUNT = 999_999;
 
 interface Column {
@@ -29,19 +29,19 @@ const COLUMNS: Column[] = [
   { label: 'Deposits', flex: 5, getText: (month) => formatAmount(month.deposits) },
   {
     label: 'Daily balance',
-    flex: 5.6,
+    flex: 5.4,
     getText: (month) => formatAmount(month.avgDailyBalance),
     getTone: (month) => (Number(month.avgDailyBalance) < 0 ? 'red' : undefined),
   },
   {
     label: 'NSFs',
-    flex: 2.8,
+    flex: 3.2,
     getText: (month) => String(month.nsfCount),
     getTone: (month) => (month.nsfCount > 0 ? 'amber' : undefined),
   },
   {
     label: 'Neg. days',
-    flex: 4.2,
+    flex: 4,
     getText: (month) => String(month.negativeDays),
     getTone: (month) => (month.negativeDays > 0 ? 'amber' : undefined),
   },
@@ -56,10 +56,10 @@ const getTerms = (month: AnalysisMonth) =>
 /** Newest first. With large text the columns cannot fit, so each month becomes a card. */
 export function MonthTable({ months }: { months: AnalysisMonth[] }) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const newestFirst = [...months].reverse();
 
-  if (fontScale > MAX_TABLE_FONT_SCALE) {
+  if (hasLargeText) {
     return newestFirst.map((month) => (
       <Card key={month.month}>
         <AppText variant="rowTitle">{getTitle(month)}</AppText>
@@ -90,6 +90,7 @@ export function MonthTable({ months }: { months: AnalysisMonth[] }) {
 
 function MonthRow({ month }: { month: AnalysisMonth }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const figures = Object.entries(getTerms(month)).map((term) => term.join(' '));
   return (
     <View
@@ -110,7 +111,7 @@ function MonthRow({ month }: { month: AnalysisMonth }) {
             tabular
             numberOfLines={1}
             adjustsFontSizeToFit
-            style={[styles.cell, styles.figure, { flex }]}
+            style={[styles.cell, { flex, fontSize: isNarrow ? 13 : 14 }]}
           >
             {getText(month)}
           </AppText>
@@ -131,6 +132,6 @@ const useStyles = createThemedStyles((colors) => ({
   cells: { flexDirection: 'row', alignItems: 'flex-end', paddingVertical: 10 },
   monthCell: { width: 42 },
   cell: { textAlign: 'right' },
-  figure: { fontSize: 14 },
+
   note: { marginTop: -10, marginBottom: SPACING.sm },
 }));

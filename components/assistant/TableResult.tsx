@@ -1,8 +1,8 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/typography';
+import { useFontScale } from '@/hooks/useLayout';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatColumn, isNumericType } from '@/lib/assistant/cells';
 
@@ -21,7 +21,7 @@ function estimateColumnWidth(label: string, texts: string[]): number {
 /** Scrolls sideways when its columns do not fit. */
 export function TableResult({ columns, rows }: ResultProps) {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const tableColumns = columns.map(({ label, type }, index) => {
     const texts = formatColumn(
       rows.map(({ cells }) => cells[index]),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { CardGroup } from '@/components/common/Card';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { Pill } from '@/components/common/Pill';
+import { Icon } from '@/components/common/Icon';
 import { SectionLabel } from '@/components/common/SectionLabel';
 import { AccountRow } from '@/components/profile/AccountRow';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
@@ -43,7 +43,7 @@ export function SavedAccountList({ accounts, onSelect }: SavedAccountListProps) 
           <AccountRow
             key={account.id}
             account={account}
-            trailing={isEditing ? <Pill label="Remove" tone="red" /> : undefined}
+            trailing={isEditing ? <RemoveMark /> : undefined}
             onPress={() => (isEditing ? confirmRemoval(account) : onSelect(account))}
           />
         ))}
@@ -58,6 +58,14 @@ export function SavedAccountList({ accounts, onSelect }: SavedAccountListProps) 
           onClose={() => setIsConfirming(false)}
         />
       )}
+    </View>
+  );
+}
+
+function RemoveMark() {
+  return (
+    <View role="img" aria-label="Remove">
+      <Icon name="remove-circle" size={22} tone="red" />
     </View>
   );
 }

@@ -41,6 +41,7 @@ export function BrokerPicker({ selectedId, onSelect }: BrokerPickerProps) {
             <ListRow
               title={broker.name}
               subtitle={broker.email}
+              truncatesSubtitle
               leading={<Avatar name={broker.name} shape="tile" />}
               isSelected={broker.id === selectedId}
               onPress={() => onSelect(broker)}
@@ -50,7 +51,7 @@ export function BrokerPicker({ selectedId, onSelect }: BrokerPickerProps) {
         emptyState={
           <StateMessage
             icon="people-outline"
-            title={search ? 'No matching brokers' : 'No brokers yet.'}
+            title={search ? 'No matching brokers' : 'No brokers yet'}
             message={search ? 'Try another name.' : 'Brokers appear here when your team adds them.'}
           />
         }

@@ -58,6 +58,7 @@ export function CaseFilterButton({ filters, onApply }: CaseFilterButtonProps) {
         <Sheet
           isOpen={isOpen}
           title="Filter cases"
+          followsEnd={pendingFilters.receivedPeriod === 'custom'}
           onClose={() => setIsOpen(false)}
           titleAction={
             <Button

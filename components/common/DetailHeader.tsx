@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { useIsNarrow } from '@/hooks/useLayout';
 
 import { AppText } from './AppText';
 import { HeaderButton } from './HeaderButton';
+
+const MAX_EXPANDED_LINE_COUNT = 8;
 
 interface DetailHeaderProps {
   title: string;
@@ -15,17 +18,22 @@ interface DetailHeaderProps {
   actions?: ReactNode;
 }
 
+/** A tap on a truncated title shows the whole of it. */
 export function DetailHeader({ title, subtitle, actions }: DetailHeaderProps) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
+  const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View style={styles.header}>
       <HeaderButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
       <View style={styles.titles}>
         <AppText
           role="heading"
-          variant="heading"
+          variant={isNarrow ? 'subheading' : 'heading'}
           color="onHeader"
-          numberOfLines={2}
+          numberOfLines={isExpanded ? MAX_EXPANDED_LINE_COUNT : 2}
+          onPress={() => setIsExpanded(!isExpanded)}
+          suppressHighlighting
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
           {title}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { PAGE_MARGIN, RADIUS, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { useIsNarrow } from '@/hooks/useLayout';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -17,21 +18,33 @@ export interface Figure {
 /** Three key figures on a card that overlaps the bottom edge of the header color. */
 export function FiguresCard({ figures }: { figures: Figure[] }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <View>
       <View style={styles.headerEdge} />
       <View style={styles.card}>
         {figures.map(({ label, value = '–', tone }, index) => (
-          <View key={label} accessible style={[styles.figure, index > 0 && styles.divided]}>
+          <View
+            key={label}
+            accessible
+            style={[styles.figure, isNarrow && styles.narrowFigure, index > 0 && styles.divided]}
+          >
             <AppText
               variant="caption"
               color="textCaption"
-              numberOfLines={1}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={isNarrow && styles.narrowLabel}
             >
               {label}
             </AppText>
-            <AppText variant="figure" tone={tone} tabular numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant={isNarrow ? 'rowTitle' : 'figure'}
+              tone={tone}
+              tabular
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {value}
             </AppText>
           </View>
@@ -59,6 +72,14 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: '0 4px 12px rgba(11, 16, 35, 0.08)',
   },
-  figure: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  figure: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'space-between',
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
+  narrowFigure: { paddingLeft: 10 },
+  narrowLabel: { fontSize: 12 },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -12,6 +12,8 @@ interface ListRowProps {
   title: string;
   titleTone?: Tone;
   subtitle?: string;
+  /** For an email address, which would wrap within a word. */
+  truncatesSubtitle?: boolean;
   leading?: ReactNode;
   /** Defaults to a check mark or a chevron. Pass null for neither. */
   trailing?: ReactNode;
@@ -36,7 +38,11 @@ export function ListRow(props: ListRowProps) {
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" color="textCaption">
+          <AppText
+            variant="caption"
+            color="textCaption"
+            numberOfLines={props.truncatesSubtitle ? 1 : undefined}
+          >
             {subtitle}
           </AppText>
         )}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { PAGE_MARGIN, SPACING } from '@/constants/layout';
+import { PAGE_MARGIN, RADIUS, SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatDate, formatDay, formatTime } from '@/lib/format/dates';
@@ -11,7 +12,7 @@ import { Icon } from './Icon';
 function describeSavedData(savedAt: number) {
   const time =
     formatDay(savedAt) === 'Today' ? `at ${formatTime(savedAt)}` : `on ${formatDate(savedAt)}`;
-  return ` Showing what was saved ${time}.`;
+  return ` Updated ${time}.`;
 }
 
 export function OfflineBanner({ savedAt }: { savedAt?: number }) {
@@ -20,7 +21,12 @@ export function OfflineBanner({ savedAt }: { savedAt?: number }) {
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} tone="amber" />
-      <AppText variant="captionStrong" tone="amber" style={styles.text}>
+      <AppText
+        variant="captionStrong"
+        tone="amber"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.text}
+      >
         You’re offline.{savedAt ? describeSavedData(savedAt) : ''}
       </AppText>
     </View>
@@ -32,8 +38,11 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: PAGE_MARGIN,
-    paddingVertical: SPACING.sm,
+    marginHorizontal: PAGE_MARGIN,
+    marginBottom: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+    borderRadius: RADIUS.tile,
     backgroundColor: colors.tones.amber.tint,
   },
   text: { flex: 1 },

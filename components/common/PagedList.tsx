@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import {
   type ReactElement,
   type Ref,
@@ -62,6 +63,7 @@ function QueryList<Item>({
   const refresh = usePullToRefresh(reloadFirstPage);
   const listRef = useRef<FlatList<Item>>(null);
   useImperativeHandle(ref, () => listRef.current!, []);
+  useScrollToTop(listRef);
 
   const latestItems = useMemo(
     () => removeDuplicateRows(data?.pages.flatMap((page) => page.items) ?? [], getKey),

@@ -21,8 +21,10 @@ export function Screen({ header, savedAt, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.header, { paddingTop: insets.top }]}>{header}</View>
-      <OfflineBanner savedAt={savedAt} />
+      <View style={[styles.header, { paddingTop: insets.top }]}>
+        {header}
+        <OfflineBanner savedAt={savedAt} />
+      </View>
       {children}
     </KeyboardAvoidingView>
   );

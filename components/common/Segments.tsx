@@ -1,10 +1,16 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { useIsNarrow } from '@/hooks/useLayout';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** The part of the previous segment that stays in view, to show that the bar scrolls. */
+const PREVIOUS_SEGMENT_WIDTH = 64;
 
 interface SegmentsProps<Value extends string> {
   labels: Record<Value, string>;
@@ -15,14 +21,31 @@ interface SegmentsProps<Value extends string> {
 /** Underlined tabs within a screen. They scroll sideways when they do not fit. */
 export function Segments<Value extends string>({ labels, value, onChange }: SegmentsProps<Value>) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = offsets[value] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - PREVIOUS_SEGMENT_WIDTH),
+      animated: false,
+    });
+  }, [selectedOffset]);
+
+  function measureSegment(segment: Value, { nativeEvent: { layout } }: LayoutChangeEvent) {
+    setOffsets((previous) => ({ ...previous, [segment]: layout.x }));
+  }
+
   return (
     <View style={styles.bar}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
       >
         {(Object.keys(labels) as Value[]).map((segment) => (
           <Touchable
@@ -30,9 +53,15 @@ export function Segments<Value extends string>({ labels, value, onChange }: Segm
             role="tab"
             aria-selected={segment === value}
             onPress={() => onChange(segment)}
+            onLayout={(event) => measureSegment(segment, event)}
             style={[styles.segment, segment === value && styles.selected]}
           >
-            <AppText variant="label" color={segment === value ? 'accentText' : 'textSubtitle'}>
+            <AppText
+              variant="label"
+              color={segment === value ? 'accentText' : 'textSubtitle'}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={isNarrow && styles.narrowLabel}
+            >
               {labels[segment]}
             </AppText>
           </Touchable>
@@ -45,12 +74,14 @@ export function Segments<Value extends string>({ labels, value, onChange }: Segm
 const useStyles = createThemedStyles((colors) => ({
   bar: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
   content: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  narrowContent: { paddingHorizontal: SPACING.sm },
+  narrowLabel: { fontSize: 13 },
   segment: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 5,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useContext, useEffect, useState } from 'react';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -8,10 +8,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS, SPACING } from '@/constants/layout';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Coverable, LockCoverContext } from './Coverable';
+import { SheetScrollView } from './SheetScrollView';
 
 const SLIDE = { duration: 220 };
 const CLOSING_DRAG_DISTANCE = 100;
@@ -26,8 +28,8 @@ interface SheetProps {
   titleAction?: ReactNode;
   /** For children that scroll by themselves, such as a PagedList. The sheet takes full height. */
   hasList?: boolean;
-  /** Scrolls to the last child, an input, when the keyboard shrinks the sheet. */
-  endsWithInput?: boolean;
+  /** See SheetScrollView. */
+  followsEnd?: boolean;
   /** Stays in view under the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -82,11 +84,8 @@ function SheetPanel(props: SheetProps) {
   }, [height, isOpen, offset]);
 
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const scrollRef = useRef<ScrollView>(null);
-  function revealInput() {
-    if (props.endsWithInput && isKeyboardVisible)
-      scrollRef.current?.scrollToEnd({ animated: false });
-  }
+  const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
+  const paddingBottom = Math.max(bottomInset, SPACING.lg);
 
   const drag = Gesture.Pan()
     .activeOffsetY(8)
@@ -112,18 +111,19 @@ function SheetPanel(props: SheetProps) {
         />
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            { flexGrow: hasList ? 1 : 0, paddingBottom: Math.max(insets.bottom, SPACING.lg) },
-            slideStyle,
-          ]}
+          style={[styles.panel, hasList && styles.listPanel, slideStyle]}
         >
           <GestureDetector gesture={drag}>
             <View collapsable={false} style={styles.dragArea}>
               <View style={styles.handle} />
               {!hideTitle && (
                 <View style={styles.titleRow}>
-                  <AppText role="heading" variant="heading" style={styles.fill}>
+                  <AppText
+                    role="heading"
+                    variant="heading"
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                    style={styles.title}
+                  >
                     {title}
                   </AppText>
                   {titleAction}
@@ -132,18 +132,18 @@ function SheetPanel(props: SheetProps) {
             </View>
           </GestureDetector>
           {hasList ? (
-            children
+            <View style={[styles.listPanel, { paddingBottom: footer ? 0 : bottomInset }]}>
+              {children}
+            </View>
           ) : (
-            <ScrollView
-              ref={scrollRef}
-              onLayout={revealInput}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+            <SheetScrollView
+              followsEnd={props.followsEnd}
+              paddingBottom={footer ? 0 : paddingBottom}
             >
               {children}
-            </ScrollView>
+            </SheetScrollView>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </GestureHandlerRootView>
@@ -157,8 +157,10 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.background,
+    backgroundColor: colors.sheet,
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
+  listPanel: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
   dragArea: { minHeight: MIN_TOUCH_SIZE },
   handle: {
     alignSelf: 'center',
@@ -168,12 +170,15 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.chartBar,
   },
+  title: { flexGrow: 1, flexShrink: 1 },
   titleRow: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
     alignItems: 'center',
     paddingHorizontal: PAGE_MARGIN,
   },
-  content: { gap: SPACING.md, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.xs },
-  footer: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.lg },
+
+  footer: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.md },
 }));

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { useIsNarrow } from '@/hooks/useLayout';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -18,9 +19,10 @@ interface StateMessageProps {
 
 /** Replaces content that is empty or failed, and says what to do next. */
 export function StateMessage({ icon, tone = 'blue', title, message, action }: StateMessageProps) {
+  const isNarrow = useIsNarrow();
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={72} />
+    <View style={[styles.container, isNarrow && styles.narrowContainer]}>
+      <IconTile icon={icon} tone={tone} size={isNarrow ? 52 : 72} />
       <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
         {title}
       </AppText>
@@ -40,6 +42,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
+  narrowContainer: { padding: SPACING.sm },
   title: { marginTop: SPACING.sm, textAlign: 'center' },
   message: { maxWidth: 280, textAlign: 'center' },
   action: { marginTop: SPACING.sm, minHeight: 46 },

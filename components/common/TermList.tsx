@@ -1,11 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 
 import { AppText } from './AppText';
 
+interface TermListProps {
+  /** Values by label. */
+  terms: Record<string, string>;
+  /** Tones by label. */
+  tones?: Record<string, Tone | undefined>;
+}
+
 /** Labelled figures across a card. They wrap when they do not fit on one line. */
-export function TermList({ terms }: { terms: Record<string, string> }) {
+export function TermList({ terms, tones }: TermListProps) {
   return (
     <View style={styles.row}>
       {Object.entries(terms).map(([label, value]) => (
@@ -13,7 +21,7 @@ export function TermList({ terms }: { terms: Record<string, string> }) {
           <AppText variant="caption" color="textCaption">
             {label}
           </AppText>
-          <AppText variant="bodyStrong" tabular>
+          <AppText variant="bodyStrong" tone={tones?.[label]} tabular>
             {value}
           </AppText>
         </View>

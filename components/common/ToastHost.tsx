@@ -45,7 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.toast,
     boxShadow: '0 6px 20px rgba(11, 16, 35, 0.2)',
   },
   message: { flex: 1 },

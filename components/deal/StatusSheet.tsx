@@ -24,7 +24,6 @@ export function StatusSheet({ deal, form }: { deal: Deal; form: StatusChangeForm
   const funding = useFundingForm(deal, form.close);
   const reasonRef = useRef<TextInput>(null);
 
-  // On a small screen the field is below the choices, and the focus scrolls it into view.
   useEffect(() => {
     if (form.reasonError) reasonRef.current?.focus();
   }, [form.reasonError]);
@@ -53,7 +52,7 @@ export function StatusSheet({ deal, form }: { deal: Deal; form: StatusChangeForm
   return (
     <Sheet
       title="Change status"
-      endsWithInput
+      followsEnd={Boolean(form.reasonError)}
       isOpen={form.isOpen}
       onClose={form.close}
       footer={

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { FiguresCard } from '@/components/common/FiguresCard';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { TermList } from '@/components/common/TermList';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -14,7 +15,7 @@ import type { FundedDealDetail } from '@/services/fundingApi';
 import { formatBalance, getWholePercentPaid, isOverpaid } from './fundingText';
 import { StandingNotice } from './StandingNotice';
 
-/** Longer amounts do not fit three abreast on a small phone. */
+/** Longer amounts do not fit in three columns on a small phone. */
 const MAX_FIGURE_LENGTH = '$999,999'.length;
 
 function formatFigure(amount: string): string {
@@ -72,36 +73,30 @@ export function FundedDealOverview({ deal }: { deal: FundedDealDetail }) {
           { label: 'Payback', value: formatFigure(deal.paybackAmount) },
         ]}
       />
-      <View style={styles.outlook}>
-        {!deal.paidOffOn && <Outlook deal={deal} />}
+      <View style={styles.details}>
+        {!deal.paidOffOn && (
+          <View style={styles.forecast}>
+            <PaymentForecast deal={deal} />
+          </View>
+        )}
         <StandingNotice deal={deal} />
       </View>
     </View>
   );
 }
 
-function Outlook({ deal }: { deal: FundedDealDetail }) {
-  const styles = useStyles();
+function PaymentForecast({ deal }: { deal: FundedDealDetail }) {
   const { arrears, projectedPayoffDate } = deal;
   const hasArrears = Number(arrears) > 0;
-  const facts = [
-    { label: 'Arrears', value: hasArrears ? formatCents(arrears) : 'None', isAlert: hasArrears },
-    { label: 'Next payment', value: describeNextPayment(deal) },
-    { label: 'Projected payoff', value: projectedPayoffDate && formatDate(projectedPayoffDate) },
-  ];
   return (
-    <View style={styles.facts}>
-      {facts.map(({ label, value, isAlert }) => (
-        <View key={label} accessible>
-          <AppText variant="caption" color="textCaption">
-            {label}
-          </AppText>
-          <AppText variant="bodyStrong" tone={isAlert ? 'red' : undefined} tabular>
-            {value}
-          </AppText>
-        </View>
-      ))}
-    </View>
+    <TermList
+      terms={{
+        Arrears: hasArrears ? formatCents(arrears) : 'None',
+        'Next payment': describeNextPayment(deal),
+        'Est. payoff': projectedPayoffDate ? formatDate(projectedPayoffDate) : '–',
+      }}
+      tones={{ Arrears: hasArrears ? 'red' : undefined }}
+    />
   );
 }
 
@@ -120,17 +115,11 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: SPACING.sm,
   },
   progress: { alignItems: 'flex-end', gap: 2, marginLeft: 'auto' },
-  outlook: {
+  details: {
     gap: SPACING.md,
     paddingHorizontal: PAGE_MARGIN,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.xs,
   },
-  facts: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
-  },
+  forecast: { paddingHorizontal: 10 },
 }));

@@ -6,7 +6,7 @@ import { formatReturnCode, type StatusDisplay } from './fundingText';
 
 function describeNotice(deal: FundedDealDetail): StatusDisplay | undefined {
   if (deal.paidOffOn) {
-    const label = `Paid off ${formatDate(deal.paidOffOn)} · No more payments are due`;
+    const label = `Paid off ${formatDate(deal.paidOffOn)} · No payments due`;
     return { label, tone: 'green', icon: 'checkmark-circle-outline' };
   }
   if (deal.doNotDebit) {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -28,6 +29,7 @@ export function DealLinkBar({ thread }: { thread: Thread }) {
   const navigation = useNavigation<StackNavigation>();
   const canLink = usePermission('collaborate');
   const isOffline = useIsOffline();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [isPicking, setIsPicking] = useState(false);
   const [updateThread] = useUpdateThreadMutation();
   const { dealId, merchantName, dealStatus } = thread;
@@ -43,42 +45,45 @@ export function DealLinkBar({ thread }: { thread: Thread }) {
   }
 
   if (!dealId && !canLink) return null;
+  // On a small phone, the bar and the keyboard together would hide the messages.
   return (
-    <View style={styles.bar}>
-      <Touchable
-        disabled={!dealId && isOffline}
-        onPress={dealId ? () => navigation.navigate('Deal', { dealId }) : openPicker}
-        style={styles.deal}
-      >
-        <Icon name={dealId ? 'briefcase-outline' : 'link-outline'} size={18} color="primary" />
-        <AppText
-          variant="bodyStrong"
-          color={dealId ? 'textBody' : 'primary'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.name}
+    <>
+      <View style={[styles.bar, isKeyboardVisible && styles.hidden]}>
+        <Touchable
+          disabled={!dealId && isOffline}
+          onPress={dealId ? () => navigation.navigate('Deal', { dealId }) : openPicker}
+          style={styles.deal}
         >
-          {merchantName ?? 'Link to a deal'}
-        </AppText>
-        {dealStatus ? (
-          <View style={styles.status}>
-            <StatusPill status={dealStatus} />
-          </View>
-        ) : (
-          <Icon name="chevron-forward" size={18} />
+          <Icon name={dealId ? 'briefcase-outline' : 'link-outline'} size={18} color="primary" />
+          <AppText
+            variant="bodyStrong"
+            color={dealId ? 'textBody' : 'primary'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.name}
+          >
+            {merchantName ?? 'Link to a deal'}
+          </AppText>
+          {dealStatus ? (
+            <View style={styles.status}>
+              <StatusPill status={dealStatus} />
+            </View>
+          ) : (
+            <Icon name="chevron-forward" size={18} />
+          )}
+        </Touchable>
+        {!!dealId && canLink && (
+          <IconButton
+            icon="swap-horizontal"
+            label="Change linked deal"
+            size={18}
+            color="primary"
+            disabled={isOffline}
+            onPress={openPicker}
+            style={styles.changeButton}
+          />
         )}
-      </Touchable>
-      {!!dealId && canLink && (
-        <IconButton
-          icon="swap-horizontal"
-          label="Change linked deal"
-          size={18}
-          color="primary"
-          disabled={isOffline}
-          onPress={openPicker}
-          style={styles.changeButton}
-        />
-      )}
+      </View>
       <Sheet
         hasList
         title="Link to a deal"
@@ -98,7 +103,7 @@ export function DealLinkBar({ thread }: { thread: Thread }) {
       >
         <DealPicker thread={thread} disabled={link.isPending} onSelect={link.run} />
       </Sheet>
-    </View>
+    </>
   );
 }
 
@@ -113,6 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  hidden: { display: 'none' },
   deal: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
@@ -121,6 +127,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm,
     paddingLeft: 14,
     paddingRight: 10,
+    paddingVertical: SPACING.xs,
   },
   name: { flex: 1 },
   status: { maxWidth: '45%' },

@@ -83,7 +83,7 @@ export function DealPicker({ thread, disabled, onSelect }: DealPickerProps) {
         emptyState={
           <StateMessage
             icon="briefcase-outline"
-            title={search ? 'No matching deals' : 'No deals yet.'}
+            title={search ? 'No matching deals' : 'No deals yet'}
             message={search ? 'Try another name.' : 'Add the deal on the web, then link it here.'}
           />
         }

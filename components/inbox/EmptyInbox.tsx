@@ -39,7 +39,7 @@ export function EmptyInbox({
   return (
     <StateMessage
       icon="mail-outline"
-      title="No mail yet."
+      title="No mail yet"
       message={
         mailboxAddress === null
           ? 'Email appears here once an admin connects your company’s mailbox on the web.'

@@ -1,8 +1,8 @@
 import type { CustomBlockRenderer } from '@native-html/render';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/typography';
+import { useFontScale } from '@/hooks/useLayout';
 import { useAdapters } from '@/hooks/useRuntime';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 import { openEmailLink } from '@/lib/emailLinks';
@@ -15,7 +15,7 @@ export const HtmlTable: CustomBlockRenderer = function HtmlTable({ TDefaultRende
   const styles = useStyles();
   const colors = useColors();
   const { WebView } = useAdapters();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const rows = listRows(props.tnode);
 
   if (rows.every((row) => listCells(row).length <= MAX_NARROW_COLUMN_COUNT)) {

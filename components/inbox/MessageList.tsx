@@ -25,7 +25,7 @@ export function MessageList({ messages, dealId, header, onRefresh }: MessageList
   function scrollToMessage(messageId: string, { nativeEvent }: LayoutChangeEvent) {
     if (messageId !== messages[0]?.id || messageId === scrolledId.current) return;
     scrolledId.current = messageId;
-    const y = nativeEvent.layout.y - SPACING.md;
+    const y = nativeEvent.layout.y - SPACING.xs;
     // The scroll view learns its new content size after this event.
     requestAnimationFrame(() => scrollView.current?.scrollTo({ y, animated: false }));
   }

@@ -28,7 +28,7 @@ export function NotificationSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  dayLabel: { marginTop: 22, marginBottom: SPACING.xs },
+  dayLabel: { marginTop: 18, marginBottom: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
   text: { flex: 1, gap: SPACING.sm },
 });

@@ -15,6 +15,7 @@ export function AccountRow({ account, trailing, onPress }: AccountRowProps) {
     <ListRow
       title={account.workspaceName}
       subtitle={account.email}
+      truncatesSubtitle
       leading={<Avatar name={account.workspaceName} shape="tile" />}
       trailing={trailing ?? expiredPill}
       onPress={onPress}

@@ -84,4 +84,6 @@ test('unreadable keychain', async ({ page, capture }) => {
   await page.goto('/');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await capture('keychain-error');
+  await tapButton(page, 'Start over');
+  await capture('keychain-start-over');
 });

@@ -27,7 +27,12 @@ test('answers', async ({ page, baseURL, capture }, { project }) => {
   // The projects share one seeded book, and each needs its own hourly limit and history.
   const admin = await ApiUser.signIn(baseURL!, SEEDED_ADMIN);
   const email = `${project.name}-${Date.now()}@harborline.example`;
-  await admin.post('/users', { email, name: 'Alex Moreno', role: 'admin', password: PASSWORD });
+  const user = await admin.post('/users', {
+    email,
+    name: 'Alex Moreno',
+    role: 'admin',
+    password: PASSWORD,
+  });
   await openAssistant(page, email);
   await capture('assistant-new');
 
@@ -42,6 +47,10 @@ test('answers', async ({ page, baseURL, capture }, { project }) => {
   await capture('assistant-history');
   await tapButton(page, 'Delete What bounced this week?');
   await capture('assistant-history-delete');
+
+  // An active user would appear in the other projects' lists of colleagues.
+  await page.close();
+  await admin.patch(`/users/${user.id}`, { active: false });
 });
 
 test('assistant states', async ({ page, workspace, capture }) => {

@@ -51,4 +51,9 @@ test('cases without content', async ({ page, workspace, capture }) => {
   await capture('cases-loading');
   await expect(getVisibleText(page, 'This is taking too long')).toBeVisible({ timeout: 20_000 });
   await capture('cases-timeout');
+
+  await setOffline(page, true);
+  await page.getByRole('checkbox', { name: 'New' }).tap();
+  await expect(getVisibleText(page, 'No connection')).toBeVisible();
+  await capture('cases-no-connection');
 });

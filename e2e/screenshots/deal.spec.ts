@@ -27,6 +27,8 @@ test('deal sections and sheets', async ({ page, capture }) => {
   await openDeal(page, 'Marlowe Street Bakery');
   await expect(getVisibleText(page, 'Monthly deposits')).toBeVisible();
 
+  await capture('deal');
+
   await tapButton(page, /Change status$/);
   await page.getByRole('radio', { name: 'Declined' }).tap();
   await tapButton(page, 'Move to Declined');
@@ -55,6 +57,14 @@ test('deal sections and sheets', async ({ page, capture }) => {
   await expect(getVisibleText(page, 'Daily payment')).toBeVisible();
   await capture('deal-offer-preview');
   await page.keyboard.press('Escape');
+  await capture('deal-offer-unsaved');
+  await tapButton(page, 'Discard');
+  await tapButton(page, 'Edit terms');
+  await page.getByLabel('Factor rate').fill('1.38');
+  await expect(getVisibleText(page, 'Weekly payment')).toBeVisible();
+  await capture('deal-offer-edit');
+  await page.keyboard.press('Escape');
+  await capture('deal-offer-unsaved-edit');
 
   await openTab(page, 'Documents');
   await page.getByRole('button', { name: 'statement.pdf' }).first().tap();
@@ -106,6 +116,10 @@ test('deal with extreme content, offline', async ({ page, workspace, capture }) 
     .getByRole('img', { name: /^Deposits/ })
     .evaluate((chart) => chart.scrollIntoView({ block: 'center' }));
   await capture('deal-extreme-chart');
+  await getVisibleText(page, /^Month to date$|, month to date$/).evaluate((row) =>
+    row.scrollIntoView({ block: 'center' }),
+  );
+  await capture('deal-extreme-months');
   await setOffline(page, true);
   await expect(page.getByRole('status')).toBeVisible();
   for (const section of SECTIONS) {

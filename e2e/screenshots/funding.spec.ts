@@ -123,4 +123,8 @@ test('recording a funding', async ({ page, workspace, capture }) => {
   await link.tap();
   await expect(getVisibleText(page, 'No payments yet')).toBeVisible();
   await capture('funded-deal-empty');
+
+  await openTab(page, 'Syndication');
+  await getVisibleText(page, 'Not syndicated').scrollIntoViewIfNeeded();
+  await capture('funded-deal-not-syndicated');
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getVisibleText, openTab, setOffline, tapButton } from '@/e2e/support/actions';
+import { selectMenuItem } from '@/e2e/support/device';
 import {
   getMessageList,
   getReplyInput,
@@ -60,6 +61,10 @@ test('a linked thread', async ({ page, capture }) => {
   await setOffline(page, true);
   await getReplyInput(page).fill('Got it, thanks. I’ll review and confirm by noon.');
   await capture('thread-offline-draft');
+  await tapButton(page, 'Back');
+  await capture('inbox-offline-draft');
+  await selectMenuItem(page, 'Sign out');
+  await capture('profile-sign-out');
 });
 
 test('thread with long names', async ({ page, workspace, capture }) => {
@@ -87,7 +92,7 @@ test('thread with long names', async ({ page, workspace, capture }) => {
 
 test('inbox without content', async ({ page, workspace, capture }) => {
   await openInbox(page, workspace.admin.email);
-  await expect(getVisibleText(page, 'No mail yet.')).toBeVisible();
+  await expect(getVisibleText(page, 'No mail yet')).toBeVisible();
   await capture('inbox-empty');
 
   await page.route(THREAD_LIST_URL, (route) => route.fulfill({ status: 500 }));
