@@ -26,6 +26,14 @@ export const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2;
+/** Type that is already large, and pills, grow less, so that an amount or a status fits a line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.5,
+  figure: 1.7,
+  heading: 1.7,
+  pill: 1.6,
+};
 /** For fixed bars, which would otherwise leave no room for content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 /** Above this scale, columns are stacked. */

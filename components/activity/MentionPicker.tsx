@@ -5,6 +5,7 @@ import { Avatar } from '@/components/common/Avatar';
 import { Touchable } from '@/components/common/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/layout';
 import { ROLE_LABELS } from '@/constants/roles';
+import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { useDraft } from '@/hooks/useDraft';
 import { useProfile } from '@/hooks/useProfile';
 import { filterByName, findMentionQuery, getMentionLabel, insertMention } from '@/lib/mentions';
@@ -51,7 +52,11 @@ export function MentionPicker({ draftKey, caretIndex, colleagues, onInsert }: Me
             <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {label}
             </AppText>
-            <AppText variant="caption" color="textCaption">
+            <AppText
+              variant="caption"
+              color="textCaption"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {ROLE_LABELS[colleague.role]}
             </AppText>
           </Touchable>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { SPACING } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/useLayout';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatCell, formatDetails } from '@/lib/assistant/cells';
 
@@ -11,6 +12,7 @@ import type { ResultProps } from './resultProps';
 
 export function DealListResult({ columns, rows }: ResultProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [, figureColumn] = columns;
   return rows.map(({ cells, dealId }, index) => {
     const details = formatDetails(cells, columns);
@@ -22,7 +24,7 @@ export function DealListResult({ columns, rows }: ResultProps) {
               variant="bodyStrong"
               color={dealId ? 'primary' : 'textBody'}
               numberOfLines={2}
-              style={styles.name}
+              style={[styles.name, hasLargeText && styles.fullWidth]}
             >
               {formatCell(cells[0], 'text')}
             </AppText>
@@ -64,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
   text: { flex: 1, gap: 2 },
   firstLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
   name: { flexGrow: 1, flexBasis: '45%' },
+  fullWidth: { flexBasis: '100%' },
   figure: { maxWidth: '100%', flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   value: { flexShrink: 1 },
 }));

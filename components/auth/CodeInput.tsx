@@ -5,7 +5,6 @@ import { AppText } from '@/components/common/AppText';
 import { AppTextInput } from '@/components/common/AppTextInput';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { SIGN_IN_CODE_LENGTH } from '@/constants/limits';
-import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 /** Finds the code in pasted text such as "Your code is 482 916. It expires in 10 minutes." */
@@ -41,7 +40,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
           >
             <AppText
               variant="display"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+
               style={styles.digit}
             >
               {code[index]}

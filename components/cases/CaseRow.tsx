@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { StatusPill } from '@/components/deal/StatusPill';
 import { SPACING } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/useLayout';
 import { formatElapsedTime } from '@/lib/format/dates';
 import { formatMoney } from '@/lib/format/money';
 import type { Deal } from '@/services/dealsApi';
@@ -18,10 +19,11 @@ interface CaseRowProps {
 /** A refetch makes new objects for rows that moved, so rows are compared by their fields. */
 export const CaseRow = memo(
   function CaseRow({ deal, onPress }: CaseRowProps) {
+    const fullWidth = useHasLargeText() && styles.fullWidth;
     return (
       <Card onPress={() => onPress(deal)} style={styles.card}>
         <View style={styles.titleLine}>
-          <AppText variant="rowTitle" numberOfLines={2} style={styles.merchant}>
+          <AppText variant="rowTitle" numberOfLines={2} style={[styles.merchant, fullWidth]}>
             {deal.merchantName}
           </AppText>
           <AppText variant="rowTitle" tabular>
@@ -29,7 +31,7 @@ export const CaseRow = memo(
           </AppText>
         </View>
         <View style={styles.detailLine}>
-          <View style={styles.details}>
+          <View style={[styles.details, fullWidth]}>
             <AppText variant="caption" color="textCaption" numberOfLines={1} style={styles.broker}>
               {deal.brokerName}
             </AppText>
@@ -51,6 +53,7 @@ const styles = StyleSheet.create({
   merchant: { flexGrow: 1, flexBasis: '50%' },
   detailLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   details: { flexGrow: 1, flexBasis: '50%', flexDirection: 'row', minWidth: 0 },
+  fullWidth: { flexBasis: '100%' },
   time: { flexShrink: 0 },
   broker: { flexShrink: 1 },
 });

@@ -1,7 +1,12 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { ColorName, Tone } from '@/constants/colors';
-import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/constants/typography';
+import {
+  MAX_FONT_SCALE,
+  MAX_FONT_SCALES,
+  TEXT_STYLES,
+  type TextVariant,
+} from '@/constants/typography';
 import { useColors } from '@/hooks/useTheme';
 
 interface AppTextProps extends TextProps {
@@ -25,13 +30,20 @@ export function AppText({
   const textColor = tone ? colors.tones[tone].text : colors[color];
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
-      style={[TEXT_STYLES[variant], { color: textColor }, tabular && styles.tabular, style]}
+      style={[
+        styles.text,
+        TEXT_STYLES[variant],
+        { color: textColor },
+        tabular && styles.tabular,
+        style,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  text: { minWidth: 0 },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -56,11 +56,16 @@ export function ChipGroup({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   chip: {
     paddingHorizontal: 14,
     paddingVertical: 7,
-    borderRadius: RADIUS.round,
+    borderRadius: RADIUS.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

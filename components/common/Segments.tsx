@@ -9,8 +9,8 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** The part of the previous segment that stays in view, to show that the bar scrolls. */
-const PREVIOUS_SEGMENT_WIDTH = 64;
+/** The width that stays in view before the selected segment. */
+const LEADING_WIDTH = 120;
 
 interface SegmentsProps<Value extends string> {
   labels: Record<Value, string>;
@@ -28,7 +28,7 @@ export function Segments<Value extends string>({ labels, value, onChange }: Segm
 
   useEffect(() => {
     scrollRef.current?.scrollTo({
-      x: Math.max(0, selectedOffset - PREVIOUS_SEGMENT_WIDTH),
+      x: Math.max(0, selectedOffset - LEADING_WIDTH),
       animated: false,
     });
   }, [selectedOffset]);

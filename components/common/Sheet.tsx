@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MIN_TOUCH_SIZE, PAGE_MARGIN, RADIUS, SPACING } from '@/constants/layout';
-import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -121,7 +120,7 @@ function SheetPanel(props: SheetProps) {
                   <AppText
                     role="heading"
                     variant="heading"
-                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+
                     style={styles.title}
                   >
                     {title}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
@@ -17,11 +17,15 @@ interface StateMessageProps {
   action?: { label: string; disabled?: boolean; onPress(): void };
 }
 
-/** Replaces content that is empty or failed, and says what to do next. */
+/** Replaces content that is empty or failed, and says what to do next. Large text scrolls. */
 export function StateMessage({ icon, tone = 'blue', title, message, action }: StateMessageProps) {
   const isNarrow = useIsNarrow();
   return (
-    <View style={[styles.container, isNarrow && styles.narrowContainer]}>
+    <ScrollView
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, isNarrow && styles.narrowContainer]}
+    >
       <IconTile icon={icon} tone={tone} size={isNarrow ? 52 : 72} />
       <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
         {title}
@@ -30,7 +34,7 @@ export function StateMessage({ icon, tone = 'blue', title, message, action }: St
         {message}
       </AppText>
       {action && <Button {...action} style={styles.action} />}
-    </View>
+    </ScrollView>
   );
 }
 

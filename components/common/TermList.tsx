@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/useLayout';
 
 import { AppText } from './AppText';
 
@@ -14,10 +15,11 @@ interface TermListProps {
 
 /** Labelled figures across a card. They wrap when they do not fit on one line. */
 export function TermList({ terms, tones }: TermListProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
       {Object.entries(terms).map(([label, value]) => (
-        <View key={label} accessible>
+        <View key={label} accessible style={hasLargeText && styles.halfWidth}>
           <AppText variant="caption" color="textCaption">
             {label}
           </AppText>
@@ -31,6 +33,7 @@ export function TermList({ terms, tones }: TermListProps) {
 }
 
 const styles = StyleSheet.create({
+  halfWidth: { minWidth: '47%' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

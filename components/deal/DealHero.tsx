@@ -15,7 +15,7 @@ export function DealHero({ deal }: { deal: Deal }) {
   return (
     <View style={styles.hero}>
       <View style={styles.row}>
-        <View accessible>
+        <View accessible style={styles.amount}>
           <AppText variant="caption" color="onHeaderMuted">
             Requested
           </AppText>
@@ -33,7 +33,7 @@ export function DealHero({ deal }: { deal: Deal }) {
       </View>
       <View style={styles.row}>
         <AssigneeControl deal={deal} />
-        <AppText variant="caption" color="onHeaderMuted">
+        <AppText variant="caption" color="onHeaderMuted" style={styles.received}>
           Received {formatDate(deal.createdAt)}
         </AppText>
       </View>
@@ -47,6 +47,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: SPACING.xs,
     backgroundColor: colors.header,
   },
+  amount: { maxWidth: '100%' },
+  received: { paddingVertical: SPACING.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

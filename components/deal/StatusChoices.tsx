@@ -5,6 +5,7 @@ import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { DEAL_STATUS_VALUES, DEAL_STATUSES } from '@/constants/dealStatuses';
 import { RADIUS, SPACING } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/useLayout';
 import { useProfile } from '@/hooks/useProfile';
 import { createThemedStyles, useColors } from '@/hooks/useTheme';
 import type { Deal, DealStatus } from '@/services/dealsApi';
@@ -68,6 +69,7 @@ interface StatusChoiceProps {
 
 function StatusChoice({ status, isCurrent, isSelected, disabled, onPress }: StatusChoiceProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { label, tone } = DEAL_STATUSES[status];
   const { text, tint } = useColors().tones[tone];
   return (
@@ -76,7 +78,11 @@ function StatusChoice({ status, isCurrent, isSelected, disabled, onPress }: Stat
       aria-checked={isSelected}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.choice, isSelected && { borderColor: text, backgroundColor: tint }]}
+      style={[
+        styles.choice,
+        hasLargeText && styles.fullWidth,
+        isSelected && { borderColor: text, backgroundColor: tint },
+      ]}
     >
       <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} tone={tone} />
       <AppText variant="label" style={styles.label}>
@@ -103,5 +109,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  fullWidth: { flexBasis: '100%' },
   label: { flex: 1 },
 }));

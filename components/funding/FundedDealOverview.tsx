@@ -5,7 +5,6 @@ import { FiguresCard } from '@/components/common/FiguresCard';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { TermList } from '@/components/common/TermList';
 import { PAGE_MARGIN, SPACING } from '@/constants/layout';
-import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatDate } from '@/lib/format/dates';
 import { formatCents, formatCompactMoney, formatMoney } from '@/lib/format/money';
@@ -43,12 +42,7 @@ export function FundedDealOverview({ deal }: { deal: FundedDealDetail }) {
             <AppText variant="caption" color="onHeaderMuted">
               {isOverpaid(deal) ? 'Overpaid' : 'Balance'}
             </AppText>
-            <AppText
-              variant="display"
-              color="onHeader"
-              tabular
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
+            <AppText variant="display" color="onHeader" tabular>
               {formatBalance(deal)}
             </AppText>
           </View>

@@ -7,6 +7,7 @@ import { Card } from '@/components/common/Card';
 import { Pill } from '@/components/common/Pill';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { SPACING } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/useLayout';
 import { formatDate } from '@/lib/format/dates';
 import { formatCents, formatMoney } from '@/lib/format/money';
 import type { FundedDeal } from '@/services/fundingApi';
@@ -27,19 +28,20 @@ function describeAmount(deal: FundedDeal): { amount: string; caption: string } {
 
 export const FundedDealRow = memo(
   function FundedDealRow({ deal, onPress }: FundedDealRowProps) {
+    const mainStyle = [styles.main, useHasLargeText() && styles.fullWidth];
     const standing = describeStanding(deal);
     const percentPaid = getWholePercentPaid(deal);
     const { amount, caption } = describeAmount(deal);
     return (
       <Card onPress={() => onPress(deal)}>
         <View style={styles.line}>
-          <AppText variant="rowTitle" numberOfLines={2} style={styles.main}>
+          <AppText variant="rowTitle" numberOfLines={2} style={mainStyle}>
             {deal.merchantName}
           </AppText>
           {standing && <Pill {...standing} />}
         </View>
         <View style={styles.line}>
-          <AppText variant="caption" color="textCaption" style={styles.main}>
+          <AppText variant="caption" color="textCaption" style={mainStyle}>
             <AppText variant="bodyStrong" tabular>
               {amount}
             </AppText>
@@ -52,7 +54,7 @@ export const FundedDealRow = memo(
         <ProgressBar parts={[{ percent: percentPaid, color: 'primary' }]} />
         {deal.inReturns && (
           <View style={styles.line}>
-            <AppText variant="captionStrong" tone="red" tabular style={styles.main}>
+            <AppText variant="captionStrong" tone="red" tabular style={mainStyle}>
               {`${formatCents(deal.arrears)} in arrears`}
             </AppText>
             {deal.consecutiveReturns > 1 && (
@@ -76,5 +78,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
+  fullWidth: { flexBasis: '100%' },
   main: { flexGrow: 1, flexBasis: '50%' },
 });

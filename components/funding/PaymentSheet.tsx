@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { AppText } from '@/components/common/AppText';
 import { CardGroup } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
@@ -39,12 +41,12 @@ function PaymentDetails({ listedPayment }: { listedPayment: Payment }) {
   const { label, tone, icon } = describePaymentStatus(payment);
   return (
     <>
-      <AppText color="textSubtitle">
+      <View accessible>
         <AppText variant="display" tabular>
           {formatCents(payment.amount)}
         </AppText>
-        {`  due ${formatDueDate(payment.dueDate)}`}
-      </AppText>
+        <AppText color="textSubtitle">Due {formatDueDate(payment.dueDate)}</AppText>
+      </View>
       <CardGroup>
         <ListRow
           leading={<IconTile icon={icon} tone={tone} />}

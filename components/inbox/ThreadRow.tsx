@@ -9,6 +9,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { UnreadDot } from '@/components/common/UnreadDot';
 import { SPACING } from '@/constants/layout';
 import { MAX_BAR_FONT_SCALE } from '@/constants/typography';
+import { useHasLargeText } from '@/hooks/useLayout';
 import { useProfile } from '@/hooks/useProfile';
 import { useAccountSelector } from '@/hooks/useStores';
 import { formatTimeOrDay } from '@/lib/format/dates';
@@ -29,6 +30,7 @@ function formatPreview({ preview, lastAuthorId, lastAuthorName }: Thread, userId
 
 export const ThreadRow = memo(function ThreadRow({ thread, hidesDeal, onPress }: ThreadRowProps) {
   const userId = useProfile()?.user.id;
+  const lineCount = useHasLargeText() ? 2 : 1;
   const hasDraft = useAccountSelector((state) => `reply:${thread.id}` in state.drafts.byKey);
   const { unread, hasAttachments, hasFailedReply } = thread;
   const sender = formatSender(thread.senderName);
@@ -57,7 +59,11 @@ export const ThreadRow = memo(function ThreadRow({ thread, hidesDeal, onPress }:
       <Avatar name={sender} />
       <View style={styles.text}>
         <View style={styles.senderLine}>
-          <AppText variant={unread ? 'bodyStrong' : 'body'} numberOfLines={1} style={styles.fill}>
+          <AppText
+            variant={unread ? 'bodyStrong' : 'body'}
+            numberOfLines={lineCount}
+            style={styles.fill}
+          >
             {sender}
           </AppText>
           {hasAttachments && <Icon name="attach" size={16} />}
@@ -69,7 +75,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, hidesDeal, onPress }:
         <AppText
           variant={unread ? 'bodyStrong' : 'body'}
           color={unread ? 'textBody' : 'textSubtitle'}
-          numberOfLines={1}
+          numberOfLines={lineCount}
           style={styles.subject}
         >
           {subject}

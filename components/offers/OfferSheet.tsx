@@ -8,12 +8,14 @@ import { TextField } from '@/components/common/TextField';
 import { SPACING } from '@/constants/layout';
 import { FREQUENCY_LABELS } from '@/constants/offers';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { useHasLargeText } from '@/hooks/useLayout';
 import type { OfferForm } from '@/hooks/useOfferForm';
 
 import { OfferPreviewCard } from './OfferPreviewCard';
 
 export function OfferSheet({ title, form }: { title: string; form: OfferForm }) {
   const isOffline = useIsOffline();
+  const columnStyle = useHasLargeText() ? styles.fullWidth : styles.column;
   const { fields, changeFields, getFieldError } = form;
   return (
     <Sheet
@@ -57,7 +59,7 @@ export function OfferSheet({ title, form }: { title: string; form: OfferForm }) 
         error={getFieldError('amount')}
       />
       <View style={styles.row}>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <TextField
             label="Factor rate"
             placeholder="e.g. 1.35"
@@ -67,7 +69,7 @@ export function OfferSheet({ title, form }: { title: string; form: OfferForm }) 
             error={getFieldError('factorRate')}
           />
         </View>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <TextField
             label="Term in banking days"
             placeholder="e.g. 120"
@@ -84,6 +86,7 @@ export function OfferSheet({ title, form }: { title: string; form: OfferForm }) 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
+  fullWidth: { width: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   column: { flex: 1 },
 });
