@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Awaitable, Callable
 
+import structlog
 from celery.signals import setup_logging
 
 from tranche.auth.google.service import delete_expired_google_rows
@@ -15,6 +16,8 @@ from tranche.core.settings import Settings, load_settings
 from tranche.core.task_queue import create_task_queue
 from tranche.inbox.delivery import DELIVER_REPLIES_TASK, deliver_due_replies
 from tranche.inbox.polling import POLL_MAILBOXES_TASK, poll_due_mailboxes
+
+logger = structlog.get_logger()
 
 import_models()
 settings = load_settings(Settings)
@@ -40,7 +43,11 @@ def run_with_database(job: Callable[[Database], Awaitable[None]]) -> None:
         async with open_database(settings.database_url) as database:
             await job(database)
 
-    asyncio.run(run_job())
+    try:
+        asyncio.run(run_job())
+    except Exception:
+        # Celery would log the exception's message, which can quote a row. Beat repeats the task.
+        logger.exception("task_failed")
 
 
 @app.task(name=DELIVER_MAIL_TASK)

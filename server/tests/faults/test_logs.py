@@ -18,6 +18,15 @@ def test_request_is_logged_as_json_under_the_id_of_its_response(deployment, depl
     assert json.loads(line).items() >= {"method": "GET", "path": "/deals", "status": 200}.items()
 
 
+def test_failed_task_is_logged_without_its_exception_message(deployment):
+    failure_count = deployment.worker.count_log_matches("task_failed")
+
+    deployment.postgres.kill()
+
+    wait_until(lambda: deployment.worker.count_log_matches("task_failed") > failure_count, 120)
+    assert deployment.worker.count_log_matches("Connect call failed") == 0
+
+
 def test_logs_hold_no_secret_and_no_content(deployment, deployed_workspace, mail_server):
     client, email = deployed_workspace.admin, deployed_workspace.admin.user["email"]
     client.post("/auth/code/request", json={"email": email})
