@@ -33,7 +33,8 @@ from tranche.inbox.router import router as inbox_router
 from tranche.inbox.summary import summarize_deal_threads
 from tranche.notifications.router import router as notifications_router
 from tranche.offers.router import router as offers_router
-from tranche.realtime.server import SOCKET_PATH, EventExpander, RealtimeServer
+from tranche.realtime.middleware import SocketMiddleware
+from tranche.realtime.server import EventExpander, RealtimeServer
 from tranche.underwriting.router import router as underwriting_router
 from tranche.workspaces.router import router as workspaces_router
 
@@ -93,7 +94,6 @@ def create_app(settings: Settings | None = None, task_queue: Celery | None = Non
         app.include_router(router, dependencies=[Depends(get_sign_in_id)])
     app.include_router(auth_router)
     app.include_router(health_router)
-    app.router.add_websocket_route(SOCKET_PATH, app.state.realtime_server.asgi_app)
 
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BYTES_BY_PATH)
@@ -106,4 +106,5 @@ def create_app(settings: Settings | None = None, task_queue: Celery | None = Non
             allow_headers=["*"],
             expose_headers=["Retry-After", "Content-Disposition", "X-Request-ID"],
         )
+    app.add_middleware(SocketMiddleware, socket_app=app.state.realtime_server.asgi_app)
     return app

@@ -12,6 +12,7 @@ ALLOCATION_THRESHOLD = 20_000
 def tune_garbage_collector() -> Iterator[None]:
     """Collect less often, and skip the modules and schemas that live as long as the process."""
     initial_thresholds = gc.get_threshold()
+    gc.collect()
     gc.freeze()
     gc.set_threshold(ALLOCATION_THRESHOLD)
     try:
