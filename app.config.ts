@@ -4,6 +4,7 @@ import { version } from './package.json';
 
 const MARK_BACKGROUND = '#2D3E8A';
 const FACE_ID_PURPOSE = 'Tranche uses Face ID to unlock the app.';
+const PHOTOS_PURPOSE = 'Tranche uses Photos only to save an image that you choose to save.';
 
 const config: ExpoConfig = {
   name: 'Tranche',
@@ -14,7 +15,16 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'com.tranche.app', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'com.tranche.app',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // "Save Image" in the share sheet needs this one.
+      NSPhotoLibraryAddUsageDescription: PHOTOS_PURPOSE,
+      // The App Store requires this one of any app that links Photos, as the file libraries do.
+      NSPhotoLibraryUsageDescription: PHOTOS_PURPOSE,
+    },
+  },
   android: {
     package: 'com.tranche.app',
     allowBackup: false,

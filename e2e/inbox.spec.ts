@@ -114,15 +114,22 @@ test('a broker’s answer appears in the open thread', async ({ page, workspace 
   await expect(getMessageList(page).getByText('Deal!')).toBeInViewport();
 });
 
-test('Needs reply and search narrow the list', async ({ page, workspace }) => {
+test('Needs reply hides an answered thread', async ({ page, workspace }) => {
   await receiveEmail(workspace);
   const { threadId } = await receiveEmail(workspace, { headers: { Subject: 'Ridgeway offer' } });
   await workspace.admin.post(`/inbox/threads/${threadId}/replies`, { body: 'Approved.' });
   await openInbox(page, workspace.admin.email);
 
   await page.getByRole('checkbox', { name: 'Needs reply · 1' }).tap();
-  await expect(getThreadRows(page)).toContainText([SUBJECT]);
-  await page.getByRole('checkbox', { name: 'All', exact: true }).tap();
+
+  await expect(getThreadRows(page)).toHaveText([new RegExp(SUBJECT)]);
+});
+
+test('search finds a thread by the start of a word', async ({ page, workspace }) => {
+  await receiveEmail(workspace);
+  await receiveEmail(workspace, { headers: { Subject: 'Ridgeway offer' } });
+  await openInbox(page, workspace.admin.email);
+
   await page.getByRole('searchbox', { name: 'Search mail' }).fill('ridge');
 
   await expect(getThreadRows(page)).toHaveText([/Ridgeway offer/]);

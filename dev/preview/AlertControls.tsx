@@ -4,7 +4,7 @@ import type { ShownAlert } from '@/dev/fakes/notificationDisplay';
 import type { AlertPermission } from '@/lib/adapters/notificationDisplay';
 
 import { ControlSection } from './ControlSection';
-import { findPreview, getPhoneFrame, getPreview } from './phoneFrame';
+import { findPreview, getPhoneFrame, getPreview, reactivateApp } from './phoneFrame';
 
 const POLL_INTERVAL_MS = 300;
 const PERMISSIONS: AlertPermission[] = ['undetermined', 'granted', 'denied'];
@@ -40,6 +40,7 @@ export function AlertControls() {
   function changePermission(newPermission: AlertPermission) {
     getPreview().device.notificationDisplay.configure({ permission: newPermission });
     setDevice(readDevice());
+    reactivateApp();
   }
 
   return (

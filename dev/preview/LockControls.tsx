@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { type BiometricSettings, readBiometricSettings } from '@/dev/fakes/biometrics';
 
 import { ControlSection } from './ControlSection';
-import { getPreview } from './phoneFrame';
+import { getPreview, reactivateApp } from './phoneFrame';
 
 const MINUTE_MS = 60_000;
 /** Long enough to see what the app switcher would show. */
@@ -28,12 +28,9 @@ export function LockControls() {
   const [settings, setSettings] = useState(() => readBiometricSettings(localStorage));
 
   function changeSettings(changes: Partial<BiometricSettings>) {
-    const { appState, biometrics } = getPreview().device;
-    biometrics.configure(changes);
+    getPreview().device.biometrics.configure(changes);
     setSettings({ ...settings, ...changes });
-    // On a phone, the user leaves the app to change these.
-    appState.setStatus('inactive');
-    setTimeout(() => appState.setStatus('active'));
+    reactivateApp();
   }
 
   function renderSelect(name: 'type' | 'result', label: string, labels: Record<string, string>) {

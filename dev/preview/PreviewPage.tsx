@@ -45,7 +45,10 @@ const styles = {
   panel: {
     display: 'grid',
     gap: 20,
-    width: 340,
+    boxSizing: 'border-box',
+    width: 400,
+    maxHeight: 844,
+    overflowY: 'auto',
     padding: 20,
     borderRadius: 16,
     background: '#FFFFFF',

@@ -22,3 +22,11 @@ export function getCurrentAccount() {
   if (!account) throw new Error('Sign in first.');
   return account;
 }
+
+/** On a phone the user leaves the app to change a system setting, and the app reads it on return. */
+export function reactivateApp() {
+  const { appState } = getPreview().device;
+  if (appState.getStatus() !== 'active') return;
+  appState.setStatus('inactive');
+  setTimeout(() => appState.setStatus('active'));
+}

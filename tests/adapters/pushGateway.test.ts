@@ -4,9 +4,13 @@ import * as TaskManager from 'expo-task-manager';
 import { createPushGateway, POLL_TASK_NAME } from '@/adapters/pushGateway';
 import { createFakeDevice } from '@/dev/fakes/device';
 import { createFakeStorage } from '@/dev/fakes/storage';
-import { createRuntime } from '@/store/runtime';
 import { HARBORLINE_ID } from '@/tests/support/accounts';
-import { createMemoryStorage, startRuntime, startServer } from '@/tests/support/app';
+import {
+  createMemoryStorage,
+  createTestRuntime,
+  startRuntime,
+  startServer,
+} from '@/tests/support/app';
 import { buildNotification } from '@/tests/support/notifications';
 import { buildPage, buildSession } from '@/tests/support/records';
 
@@ -141,51 +145,75 @@ test('an account that fails does not stop the others, and fails the task', async
   expect(getIds()).toEqual(['at-10']);
 });
 
-test('an unregistered account gets nothing and leaves no file', async () => {
+test('an account that is unregistered during a poll gets nothing', async () => {
   const lists = { a: [] };
-  const { gateway, emitEvent, getIds, storage } = await startRegisteredGateway(lists);
+  const { gateway, emitEvent, getIds } = await startRegisteredGateway(lists);
   lists.a.unshift(buildAtMinute(10));
 
   await Promise.all([runBackgroundTask(), gateway.unregister('a')]);
   await emitEvent('a', 'notification:new', lists.a[0]);
 
-  expect([getIds(), storage.values.size]).toEqual([[], 0]);
+  expect(getIds()).toEqual([]);
 });
 
-test('the task is registered from the first account until the last one leaves', async () => {
-  const { gateway } = await startRegisteredGateway({ a: [], b: [] });
+test('an account that is unregistered during a poll leaves no file', async () => {
+  const { gateway, storage } = await startRegisteredGateway({ a: [buildAtMinute(10)] });
+
+  await Promise.all([runBackgroundTask(), gateway.unregister('a')]);
+
+  expect(storage.values.size).toBe(0);
+});
+
+test('the first account registers the task', async () => {
+  await startRegisteredGateway({ a: [] });
+
   expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(POLL_TASK_NAME, {
     minimumInterval: 15,
   });
+});
 
+test('only the last account unregisters the task', async () => {
+  const { gateway } = await startRegisteredGateway({ a: [], b: [] });
   await gateway.unregister('a');
   expect(BackgroundTask.unregisterTaskAsync).not.toHaveBeenCalled();
+
   await gateway.unregister('b');
+
   expect(BackgroundTask.unregisterTaskAsync).toHaveBeenCalledWith(POLL_TASK_NAME);
 });
 
-test('a launch for the task alone shows one alert for a burst, as a background use', async () => {
-  const server = await startServer({
-    'GET /notifications': buildPage([buildAtMinute(30), buildAtMinute(20)]),
-  });
-  const { device, runtime, storage } = await startRuntime(server);
-  await runtime.accountManager.addAccount(buildSession(), 'code');
-  await startGateway({ [HARBORLINE_ID]: [] }, storage).gateway.register(HARBORLINE_ID);
+describe('a launch for the task alone', () => {
+  async function launchForTask() {
+    const server = await startServer({
+      'GET /notifications': buildPage([buildAtMinute(30), buildAtMinute(20)]),
+    });
+    const { runtime, storage } = await startRuntime(server);
+    await runtime.accountManager.addAccount(buildSession(), 'code');
+    await startGateway({ [HARBORLINE_ID]: [] }, storage).gateway.register(HARBORLINE_ID);
 
-  const launchedDevice = createFakeDevice(storage);
-  launchedDevice.appState.setStatus('background');
-  const launchedRuntime = createRuntime(server.url, {
-    ...launchedDevice,
-    createPushGateway: (environment) => createPushGateway(environment, device.privateFiles),
-  });
-  launchedRuntime.sockets.stop();
-  launchedRuntime.reachability.stop();
-  await runBackgroundTask();
+    const device = createFakeDevice(storage);
+    device.appState.setStatus('background');
+    createTestRuntime(server, {
+      ...device,
+      createPushGateway: (environment) => createPushGateway(environment, device.privateFiles),
+    });
+    await runBackgroundTask();
+    return { device, server };
+  }
 
-  expect(launchedDevice.notificationDisplay.getState().alerts).toMatchObject([
-    { data: { accountId: HARBORLINE_ID, notificationId: 'at-30' } },
-  ]);
-  expect(server.getRequests('POST /auth/refresh')).toMatchObject([
-    { body: { isBackground: true } },
-  ]);
+  test('shows one alert for a burst', async () => {
+    const { device } = await launchForTask();
+
+    expect(device.notificationDisplay.getState().alerts).toMatchObject([
+      { data: { accountId: HARBORLINE_ID, notificationId: 'at-30' } },
+    ]);
+  });
+
+  test('does not count as use of the session', async () => {
+    const { server } = await launchForTask();
+
+    expect(server.getRequests('POST /auth/refresh')).toMatchObject([
+      { body: { isBackground: true } },
+    ]);
+  });
 });

@@ -37,10 +37,9 @@ export async function startServer(routes = {}, session = buildSession()) {
   return server;
 }
 
-/** Starts the app's runtime. The same `storage` again is a cold start of the same phone. */
-export async function startRuntime(server, storage = createMemoryStorage()) {
-  const device = createFakeDevice(storage);
-  const runtime = createRuntime(server.url, device);
+/** Builds a runtime whose sockets, timers and writes stop after the test. */
+export function createTestRuntime(server, adapters) {
+  const runtime = createRuntime(server.url, adapters);
   const getResources = jest.spyOn(runtime.accountManager, 'getResources');
   cleanups.push(() => {
     runtime.sockets.stop();
@@ -53,6 +52,13 @@ export async function startRuntime(server, storage = createMemoryStorage()) {
       store.dispatch(api.util.resetApiState());
     });
   });
+  return runtime;
+}
+
+/** Starts the app's runtime. The same `storage` again is a cold start of the same phone. */
+export async function startRuntime(server, storage = createMemoryStorage()) {
+  const device = createFakeDevice(storage);
+  const runtime = createTestRuntime(server, device);
   await runtime.loaded;
   return { device, runtime, storage };
 }
