@@ -1,10 +1,13 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
 
 import type { DealSection } from '@/lib/navigation';
 
 /** With less height than this under the summary, choosing a section scrolls the summary away. */
 const MIN_SECTION_HEIGHT = 300;
+
+const needsFullHeight = (viewHeight: number, summaryHeight: number) =>
+  viewHeight - summaryHeight < MIN_SECTION_HEIGHT;
 
 /** `if_long` leaves the summary in place above a timeline that is short enough to skim. */
 type EndFollowing = 'never' | 'if_long' | 'always';
@@ -16,14 +19,17 @@ export function useSectionScroll(section: DealSection) {
   // A link to Activity is about its latest entry.
   const endFollowing = useRef<EndFollowing>(section === 'activity' ? 'always' : 'never');
   const shownSection = useRef(section);
+  // Positive on a small screen, so that the summary can scroll fully away above a short section.
+  const [minContentHeight, setMinContentHeight] = useState(0);
 
   useLayoutEffect(() => {
     if (section === shownSection.current) return;
     shownSection.current = section;
     endFollowing.current = section === 'activity' ? 'if_long' : 'never';
     const { offset, summaryHeight, viewHeight } = metrics.current;
-    const hidesSummary = viewHeight - summaryHeight < MIN_SECTION_HEIGHT;
-    const y = hidesSummary ? summaryHeight : Math.min(offset, summaryHeight);
+    const y = needsFullHeight(viewHeight, summaryHeight)
+      ? summaryHeight
+      : Math.min(offset, summaryHeight);
     scrollRef.current?.scrollTo({ y, animated: false });
   }, [section]);
 
@@ -41,8 +47,16 @@ export function useSectionScroll(section: DealSection) {
     keepEndInView();
   }
 
+  function updateMinContentHeight() {
+    const { viewHeight, summaryHeight } = metrics.current;
+    setMinContentHeight(
+      needsFullHeight(viewHeight, summaryHeight) ? viewHeight + summaryHeight : 0,
+    );
+  }
+
   function measureSummary({ nativeEvent }: LayoutChangeEvent) {
     metrics.current.summaryHeight = nativeEvent.layout.height;
+    updateMinContentHeight();
   }
 
   const scrollProps = {
@@ -59,9 +73,10 @@ export function useSectionScroll(section: DealSection) {
     },
     onLayout({ nativeEvent }) {
       metrics.current.viewHeight = nativeEvent.layout.height;
+      updateMinContentHeight();
       keepEndInView();
     },
   } satisfies ScrollViewProps;
 
-  return { scrollRef, scrollProps, followEnd, measureSummary };
+  return { scrollRef, scrollProps, minContentHeight, followEnd, measureSummary };
 }

@@ -1,14 +1,13 @@
 import { CommonActions } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ChatRow } from '@/components/assistant/ChatRow';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { DayListSkeleton } from '@/components/common/DayListSkeleton';
 import { DetailHeader } from '@/components/common/DetailHeader';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { StateMessage } from '@/components/common/StateMessage';
-import { SPACING } from '@/constants/layout';
 import { useAccountDispatch } from '@/hooks/useStores';
 import { getErrorMessage, isNotAvailableError } from '@/lib/api/errors';
 import { isSameDay } from '@/lib/format/dates';
@@ -70,7 +69,7 @@ export function AssistantHistoryScreen({ navigation }: ScreenProps<'AssistantHis
         subject="your chats"
         getKey={getId}
         rowGap={0}
-        contentContainerStyle={!query.currentData && styles.placeholder}
+        skeleton={<DayListSkeleton />}
         renderRow={(thread, index, threads) => (
           <ChatRow
             thread={thread}
@@ -100,7 +99,3 @@ export function AssistantHistoryScreen({ navigation }: ScreenProps<'AssistantHis
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: { paddingTop: SPACING.lg },
-});

@@ -4,13 +4,13 @@ import { useCallback, useState } from 'react';
 import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { DayHeading } from '@/components/common/DayHeading';
+import { DayListSkeleton } from '@/components/common/DayListSkeleton';
 import { HeaderButton } from '@/components/common/HeaderButton';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { StateMessage } from '@/components/common/StateMessage';
 import { TabHeader } from '@/components/common/TabHeader';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
-import { NotificationSkeleton } from '@/components/notifications/NotificationSkeleton';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNotifications } from '@/hooks/useNotifications';
 import { getErrorMessage } from '@/lib/api/errors';
@@ -85,7 +85,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
         getKey={getId}
         rowGap={0}
         renderRow={renderRow}
-        skeleton={<NotificationSkeleton />}
+        skeleton={<DayListSkeleton />}
         emptyState={
           <StateMessage
             icon="notifications-outline"

@@ -26,22 +26,22 @@ const formatAmount = (amount: string) =>
     : formatWholeDollars(amount);
 
 const COLUMNS: Column[] = [
-  { label: 'Deposits', flex: 5, getText: (month) => formatAmount(month.deposits) },
+  { label: 'Deposits', flex: 4.9, getText: (month) => formatAmount(month.deposits) },
   {
     label: 'Daily balance',
-    flex: 5.4,
+    flex: 6,
     getText: (month) => formatAmount(month.avgDailyBalance),
     getTone: (month) => (Number(month.avgDailyBalance) < 0 ? 'red' : undefined),
   },
   {
     label: 'NSFs',
-    flex: 3.2,
+    flex: 3,
     getText: (month) => String(month.nsfCount),
     getTone: (month) => (month.nsfCount > 0 ? 'amber' : undefined),
   },
   {
     label: 'Neg. days',
-    flex: 4,
+    flex: 3.7,
     getText: (month) => String(month.negativeDays),
     getTone: (month) => (month.negativeDays > 0 ? 'amber' : undefined),
   },
@@ -130,7 +130,7 @@ const useStyles = createThemedStyles((colors) => ({
   table: { gap: 0, paddingVertical: SPACING.xs },
   row: { borderTopWidth: 1, borderColor: colors.border },
   cells: { flexDirection: 'row', alignItems: 'flex-end', paddingVertical: 10 },
-  monthCell: { width: 42 },
+  monthCell: { width: 38 },
   cell: { textAlign: 'right' },
 
   note: { marginTop: -10, marginBottom: SPACING.sm },

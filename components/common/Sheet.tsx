@@ -174,10 +174,11 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     columnGap: SPACING.sm,
     alignItems: 'center',
     paddingHorizontal: PAGE_MARGIN,
   },
 
-  footer: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.lg },
 }));

@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
-import { useHasLargeText } from '@/hooks/useLayout';
+import { useHasLargeText, useIsNarrow } from '@/hooks/useLayout';
 
 import { AppText } from './AppText';
+
+const MAX_NARROW_COLUMN_COUNT = 3;
 
 interface TermListProps {
   /** Values by label. */
@@ -15,11 +17,13 @@ interface TermListProps {
 
 /** Labelled figures across a card. They wrap when they do not fit on one line. */
 export function TermList({ terms, tones }: TermListProps) {
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
+  const entries = Object.entries(terms);
+  const hasTwoColumns = useHasLargeText() || (isNarrow && entries.length > MAX_NARROW_COLUMN_COUNT);
   return (
     <View style={styles.row}>
-      {Object.entries(terms).map(([label, value]) => (
-        <View key={label} accessible style={hasLargeText && styles.halfWidth}>
+      {entries.map(([label, value]) => (
+        <View key={label} accessible style={hasTwoColumns && styles.halfWidth}>
           <AppText variant="caption" color="textCaption">
             {label}
           </AppText>

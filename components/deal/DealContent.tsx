@@ -40,7 +40,8 @@ interface DealContentProps {
 export function DealContent({ deal, section, onSectionChange, refetchDeal }: DealContentProps) {
   const canComment = usePermission('collaborate');
   const queries = useDealSections(deal.id);
-  const { scrollRef, scrollProps, followEnd, measureSummary } = useSectionScroll(section);
+  const { scrollRef, scrollProps, minContentHeight, followEnd, measureSummary } =
+    useSectionScroll(section);
   const refresh = usePullToRefresh(() =>
     Promise.all([refetchDeal(), ...Object.values(queries).map((query) => query.refetch())]),
   );
@@ -54,7 +55,7 @@ export function DealContent({ deal, section, onSectionChange, refetchDeal }: Dea
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={<ThemedRefreshControl {...refresh} />}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.grow, { minHeight: minContentHeight }]}
         {...scrollProps}
       >
         <View onLayout={measureSummary} style={styles.summary}>
@@ -65,7 +66,7 @@ export function DealContent({ deal, section, onSectionChange, refetchDeal }: Dea
         <View>
           <Segments labels={SECTION_LABELS} value={section} onChange={onSectionChange} />
         </View>
-        <View style={styles.section}>
+        <View style={[styles.section, minContentHeight === 0 && styles.grow]}>
           {section === 'analysis' && <AnalysisSection query={queries.analysis} />}
           {section === 'positions' && <PositionsSection query={queries.positions} />}
           {section === 'documents' && (
@@ -84,10 +85,9 @@ export function DealContent({ deal, section, onSectionChange, refetchDeal }: Dea
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  grow: { flexGrow: 1 },
   summary: { paddingBottom: SPACING.sm },
   section: {
-    flexGrow: 1,
     gap: 10,
     paddingHorizontal: PAGE_MARGIN,
     paddingTop: SPACING.md,

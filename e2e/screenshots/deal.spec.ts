@@ -27,8 +27,6 @@ test('deal sections and sheets', async ({ page, capture }) => {
   await openDeal(page, 'Marlowe Street Bakery');
   await expect(getVisibleText(page, 'Monthly deposits')).toBeVisible();
 
-  await capture('deal');
-
   await tapButton(page, /Change status$/);
   await page.getByRole('radio', { name: 'Declined' }).tap();
   await tapButton(page, 'Move to Declined');
@@ -57,6 +55,9 @@ test('deal sections and sheets', async ({ page, capture }) => {
   await expect(getVisibleText(page, 'Daily payment')).toBeVisible();
   await capture('deal-offer-preview');
   await page.keyboard.press('Escape');
+  await getVisibleText(page, 'Not saved').evaluate((pill) =>
+    pill.scrollIntoView({ block: 'center' }),
+  );
   await capture('deal-offer-unsaved');
   await tapButton(page, 'Discard');
   await tapButton(page, 'Edit terms');

@@ -10,7 +10,7 @@ import { openLink } from '@/e2e/support/notifications';
 
 import { expect, test } from './capture';
 
-/** Holds the requests to `url`, and returns a function that answers them and later ones with `status`. */
+/** Holds requests to `url`. The returned function answers them, and later ones, with `status`. */
 async function holdRequests(page: Page, url: RegExp) {
   let failRequests!: (status: number) => void;
   const status = new Promise<number>((resolve) => (failRequests = resolve));
@@ -57,8 +57,8 @@ test('a status conflict and a failed download', async ({ page, workspace, captur
 
 test('funding that loads, then fails', async ({ page, workspace, capture }) => {
   await fundDeal(workspace, 'Tidewater Marine Supply', getPastDate(3));
-  await signIn(page, workspace.admin.email);
   const failList = await holdRequests(page, /\/funded-deals(\/summary|\?)/);
+  await signIn(page, workspace.admin.email);
   await openTab(page, 'Funding');
   await capture('funding-loading');
   failList(500);

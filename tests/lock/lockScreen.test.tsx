@@ -81,6 +81,15 @@ if (Platform.OS === 'android') {
 
     expect(exitApp).toHaveBeenCalledTimes(1);
   });
+
+  test('Back cancels the lock screen’s sign-out', async () => {
+    await renderLockedApp();
+    await pressButton('Sign out');
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByText('Tranche is locked')).toBeVisible();
+  });
 }
 
 test.each([

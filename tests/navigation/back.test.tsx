@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { openTab, pressButton } from '@/tests/support/actions';
 import { renderSignedInApp } from '@/tests/support/app';
 
 async function openDeal() {
@@ -32,3 +33,15 @@ test('check 5: the edge swipe leaves Deal detail, and the tab bar stays', async 
   expect(screen.queryByText('Requested', { includeHiddenElements: true })).toBeNull();
   expect(screen.getByRole('tab', { name: 'Cases' })).toBeVisible();
 });
+
+if (Platform.OS === 'android') {
+  test('Back closes the search of Funding and stays on the tab', async () => {
+    await renderSignedInApp();
+    await openTab('Funding');
+    await pressButton('Search funded deals');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByRole('button', { name: 'Search funded deals' })).toBeVisible();
+  });
+}

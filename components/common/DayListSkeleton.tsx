@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { CardGroup } from '@/components/common/Card';
-import { Skeleton, SkeletonBar } from '@/components/common/Skeleton';
 import { SPACING } from '@/constants/layout';
+
+import { CardGroup } from './Card';
+import { Skeleton, SkeletonBar } from './Skeleton';
 
 const TITLE_WIDTHS = ['88%', '72%', '92%', '64%', '80%', '70%'] as const;
 
-export function NotificationSkeleton() {
+/** Rows with an icon tile, under a DayHeading. */
+export function DayListSkeleton() {
   return (
     <Skeleton>
       <View style={styles.dayLabel}>
