@@ -19,7 +19,7 @@ from dev.app import add_controls, add_preview, create_dev_app
 from dev.databases import create_database_if_missing, drop_database, replace_database_name
 from dev.environment import SERVER_DIRECTORY, configure_environment, get_database_url
 from dev.google_stand_in import configure_google_stand_in
-from dev.processes import run_worker
+from dev.processes import GracefulServer, run_worker
 from dev.seed.accounts import describe_logins
 from dev.seed.runner import seed_if_empty
 from dev.smtp_sink import run_smtp_sink
@@ -66,7 +66,7 @@ def serve_api(
     openid_provider = nullcontext() if phone else configure_google_stand_in(port)
     settings = configure_environment(port)
     api = create_dev_app(settings)
-    # uvicorn raises the signal again after its shutdown; exiting lets the blocks below clean up.
+    # Before and after uvicorn handles the signal, exiting lets the blocks below clean up.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     with (
         run_smtp_sink(port + 25, print_codes=True) as smtp_sink,
@@ -78,7 +78,9 @@ def serve_api(
         if preview:
             add_preview(api, preview)
         print(f"API: http://localhost:{port}\n{describe_logins()}", flush=True)
-        uvicorn.run(api, host="0.0.0.0" if phone else "127.0.0.1", port=port, log_level="warning")
+        host = "0.0.0.0" if phone else "127.0.0.1"
+        config = uvicorn.Config(api, host, port, log_level="warning", timeout_graceful_shutdown=5)
+        GracefulServer(config).run()
 
 
 @app.command("openapi")

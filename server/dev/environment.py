@@ -29,7 +29,7 @@ def configure_environment(api_port: int = 8000) -> Settings:
     defaults = {
         "DATABASE_URL": database_url,
         "SECRET_KEY": "development-only-secret-key-0123456789",
-        "CELERY_BROKER_URL": "filesystem://",
+        "CELERY_BROKER_URL": "filesystem://localhost",
         "SMTP_URL": f"smtp://127.0.0.1:{api_port + 25}",
         "MAIL_FROM": "Tranche <no-reply@tranche.example>",
         "STORAGE_URL": (get_data_directory(database_url) / "storage").as_uri(),

@@ -43,7 +43,7 @@ def settings_variables(database_url, smtp_port, tmp_path_factory):
     return {
         "DATABASE_URL": database_url,
         "SECRET_KEY": "test-secret-key-0123456789-0123456789",
-        "CELERY_BROKER_URL": "filesystem://",
+        "CELERY_BROKER_URL": "filesystem://localhost",
         "SMTP_URL": f"smtp://127.0.0.1:{smtp_port}",
         "MAIL_FROM": "Tranche <no-reply@tranche.example>",
         "STORAGE_URL": tmp_path_factory.mktemp("storage").as_uri(),
