@@ -12,6 +12,7 @@ A period applies to the subject's date. group_by is a name or choice field, or o
 month, quarter and year. A subject can use the fields of its own table and of the deal table.
 A filter's values are strings: a flag is "true" or "false", a date is YYYY-MM-DD, a percentage is
 0 to 100, and a name is the text from the question.
+contains applies to a text field. A row must meet one of the filters that have is_alternative.
 deal_summary and offer_what_if take one merchant filter, and broker_scorecard one broker filter."""
 
 

@@ -28,6 +28,7 @@ class Aggregation(StrEnum):
     COUNT = "count"
     SUM = "sum"
     AVERAGE = "average"
+    WEIGHTED_AVERAGE = "weighted_average"
     MEDIAN = "median"
     MINIMUM = "minimum"
     MAXIMUM = "maximum"
@@ -41,6 +42,7 @@ class Operator(StrEnum):
     LESS = "less"
     AT_MOST = "at_most"
     BETWEEN = "between"
+    CONTAINS = "contains"
 
 
 class QueryModel(BaseModel):
@@ -71,6 +73,13 @@ class Filter(QueryModel):
     values: Annotated[
         tuple[FilterValue, ...], Field(min_length=1, max_length=MAX_FILTER_VALUE_COUNT)
     ] = ("true",)
+    is_alternative: bool = False
+    """A row must meet at least one of a query's alternative filters, and all of the others."""
+
+    @property
+    def has_single_value(self) -> bool:
+        """Whether every row of the query has `values[0]` in `field`."""
+        return self.operator == Operator.IN and len(self.values) == 1 and not self.is_alternative
 
 
 class Order(QueryModel):
@@ -105,6 +114,8 @@ class Query(QueryModel):
     """How many of each deal's latest bank statements its NSFs and averages cover."""
     order: Order | None = None
     limit: Annotated[int, Field(ge=1, le=MAX_ROW_COUNT)] | None = None
+    offset: Annotated[int, Field(ge=0, lt=MAX_ROW_COUNT)] = 0
+    """The number of leading rows or groups to skip: 1 for "the second biggest"."""
     terms: WhatIfTerms | None = None
     focus: Filter | None = None
     """The row that led the answer, to which "their" and "it" refer in a follow-up."""

@@ -109,6 +109,8 @@ class Field:
     """The subject of a question that names only this field, if not the entity's own."""
     is_adverse: bool = False
     """Whether the best value is the lowest."""
+    weight: str | None = None
+    """The field that weights its weighted average, if not the main amount of its rows."""
     companions: tuple[str, ...] = ()
     """Fields that a list shows beside this one."""
 

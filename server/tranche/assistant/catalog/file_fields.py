@@ -6,14 +6,10 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import aliased
 
 from tranche.activity.models import Comment
-from tranche.assistant.catalog.deal_fields import (
-    deal_field,
-    has_row,
-    select_for_deal,
-    select_user_name,
-)
+from tranche.assistant.catalog.deal_fields import deal_field
 from tranche.assistant.catalog.definitions import Choice, Entity, Field, FieldType
-from tranche.assistant.catalog.underwriting_fields import FREQUENCY_CHOICES
+from tranche.assistant.catalog.position_fields import FREQUENCY_CHOICES
+from tranche.assistant.catalog.subqueries import has_row, select_for_deal, select_user_name
 from tranche.assistant.query import Aggregation
 from tranche.brokers.models import Broker
 from tranche.documents.models import Document, DocumentKind

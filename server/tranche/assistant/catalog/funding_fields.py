@@ -1,4 +1,4 @@
-"""Fields of fundings, payments and syndications. Reading any of them needs funding access."""
+"""Fields of fundings. Reading any of them needs funding access."""
 
 from functools import partial
 from typing import Any
@@ -6,18 +6,14 @@ from typing import Any
 from sqlalchemy import ColumnElement, case, func, literal
 from sqlalchemy.orm import aliased
 
-from tranche.assistant.catalog.deal_fields import has_row, select_for_deal
-from tranche.assistant.catalog.definitions import Choice, Entity, Field, FieldType
-from tranche.assistant.catalog.underwriting_fields import FREQUENCY_CHOICES
+from tranche.assistant.catalog.definitions import Entity, Field, FieldType
+from tranche.assistant.catalog.position_fields import FREQUENCY_CHOICES
+from tranche.assistant.catalog.subqueries import has_row, select_for_deal
 from tranche.assistant.query import Aggregation
 from tranche.funding import expressions
 from tranche.funding.models import FundedDeal, Payment, PaymentStatus, Syndication
-from tranche.funding.return_codes import RETURN_CODES
 from tranche.funding.shares import FULL_SHARE_PCT
 
-RETURN_CODE_CHOICES = {
-    code: Choice(f"{code} {definition.reason}") for code, definition in RETURN_CODES.items()
-}
 Share = aliased(Syndication, name="share")
 Debit = aliased(Payment, name="debit")
 
@@ -26,6 +22,9 @@ def count_payments(*statuses: PaymentStatus) -> ColumnElement[Any]:
     return select_for_deal(Debit, func.count()).where(Debit.status.in_(statuses)).scalar_subquery()
 
 
+SYNDICATED_BALANCE = select_for_deal(
+    Share, func.coalesce(func.sum(Share.outstanding_amount), 0)
+).scalar_subquery()
 RETURN_COUNT = case(
     (FundedDeal.last_returned_on.is_(None), 0), else_=count_payments(PaymentStatus.RETURNED)
 )
@@ -33,9 +32,6 @@ RETURN_COUNT = case(
 funding_field = partial(Field, entity=Entity.FUNDING)
 funding_total = partial(funding_field, type=FieldType.MONEY, aggregation=Aggregation.SUM)
 funding_flag = partial(funding_field, type=FieldType.FLAG)
-payment_field = partial(Field, entity=Entity.PAYMENT)
-syndication_field = partial(Field, entity=Entity.SYNDICATION)
-syndication_total = partial(syndication_field, type=FieldType.MONEY, aggregation=Aggregation.SUM)
 
 FUNDING_FIELDS = (
     funding_total(
@@ -91,6 +87,34 @@ FUNDING_FIELDS = (
         companions=("balance", "is_renewal_ready"),
         synonyms="percent paid|collected|repaid|complete in|off|down|back?, paid in|down percent?,"
         " far along",
+    ),
+    funding_field(
+        "collected_share",
+        type=FieldType.PERCENT,
+        label="Payback collected",
+        expression=FundedDeal.collected_amount * 100 / FundedDeal.payback_amount,
+        aggregation=Aggregation.WEIGHTED_AVERAGE,
+        weight="payback",
+        note="The share of payback collected is cleared payments ÷ payback.",
+        synonyms="percent of total? payback|rtr|receivables collected|repaid|recovered",
+    ),
+    funding_field(
+        "delinquency_rate",
+        type=FieldType.RATE,
+        label="Delinquency rate",
+        expression=lambda scope: expressions.build_arrears(scope.today) > 0,
+        subject="active_fundings",
+        is_adverse=True,
+        note="Delinquency rate is deals with arrears ÷ deals with a balance left, by number.",
+        synonyms="delinquency|delinquent|arrears rate|ratio|percent, past due rate|ratio",
+    ),
+    funding_total(
+        "company_balance",
+        label="Company’s outstanding share",
+        expression=func.greatest(FundedDeal.balance - SYNDICATED_BALANCE, 0),
+        note="The company’s share is the outstanding balance less the syndicators’ shares of it.",
+        synonyms="net|own|house|retained exposure|balance|outstanding,"
+        " exposure|balance|outstanding net of syndication|syndicators|participations",
     ),
     funding_field(
         "company_share",
@@ -209,80 +233,5 @@ FUNDING_FIELDS = (
         label="that are syndicated",
         negated_label="that are not syndicated",
         expression=has_row(Syndication),
-    ),
-    payment_field(
-        "payment_amount",
-        type=FieldType.MONEY,
-        label="Amount",
-        expression=Payment.amount,
-        aggregation=Aggregation.SUM,
-    ),
-    payment_field(
-        "payment_status",
-        type=FieldType.CHOICE,
-        label="Payment status",
-        expression=Payment.status,
-        choices={status: Choice(status.capitalize()) for status in PaymentStatus},
-    ),
-    payment_field(
-        "return_code",
-        type=FieldType.CHOICE,
-        label="Return code",
-        expression=Payment.return_code,
-        choices=RETURN_CODE_CHOICES,
-        subject="returns",
-        synonyms="return|reason|are? code",
-    ),
-    payment_field("due_on", type=FieldType.DATE, label="Due", expression=Payment.due_date),
-    payment_field(
-        "cleared_at", type=FieldType.TIME, label="Cleared", expression=Payment.cleared_at
-    ),
-    payment_field(
-        "returned_at", type=FieldType.TIME, label="Returned", expression=Payment.returned_at
-    ),
-    payment_field(
-        "is_owed",
-        type=FieldType.FLAG,
-        label="that are owed",
-        negated_label="left in the schedule of a deal that is paid off",
-        expression=expressions.IS_ACTIVE | (Payment.status != PaymentStatus.SCHEDULED),
-    ),
-    payment_field(
-        "return_rate",
-        type=FieldType.RATE,
-        label="Return rate",
-        expression=Payment.status == PaymentStatus.RETURNED,
-        subject="settled_payments",
-        is_adverse=True,
-        synonyms="ach? return|bounce|failure rate|ratio|percent",
-        note="Return rate is returned payments ÷ payments that cleared or were returned.",
-    ),
-    syndication_field(
-        "syndicator",
-        type=FieldType.NAME,
-        label="Syndicator",
-        expression=Syndication.participant_name,
-        synonyms="syndicator, investor, syndication|syndicate? participant, co funder,"
-        " syndication|syndicate partner",
-    ),
-    syndication_field(
-        "share",
-        type=FieldType.PERCENT,
-        label="Share",
-        expression=Syndication.share_pct,
-        synonyms="share, stake, piece",
-    ),
-    syndication_total(
-        "invested",
-        label="Invested",
-        expression=Syndication.invested_amount,
-        synonyms="invested, invest, investment, put in|up, contributed",
-    ),
-    syndication_total("collected", label="Collected", expression=Syndication.collected_amount),
-    syndication_total(
-        "balance",
-        label="Outstanding share",
-        expression=func.greatest(Syndication.outstanding_amount, 0),
-        note="A syndicator’s amounts are its gross share of each deal.",
     ),
 )

@@ -1,20 +1,27 @@
 """Looks up subjects and fields, and the permission that each needs."""
 
 from tranche.assistant.catalog.deal_fields import DEAL_FIELDS
+from tranche.assistant.catalog.decision_fields import DECISION_FIELDS
 from tranche.assistant.catalog.definitions import Entity, Field, Subject
 from tranche.assistant.catalog.file_fields import DOCUMENT_FIELDS, OFFER_FIELDS, THREAD_FIELDS
 from tranche.assistant.catalog.funding_fields import FUNDING_FIELDS
+from tranche.assistant.catalog.payment_fields import PAYMENT_FIELDS, SYNDICATION_FIELDS
+from tranche.assistant.catalog.position_fields import POSITION_FIELDS
 from tranche.assistant.catalog.subjects import SUBJECT_LIST
 from tranche.assistant.catalog.underwriting_fields import UNDERWRITING_FIELDS
 from tranche.core.permissions import Permission
 
 FIELD_LIST = (
     *DEAL_FIELDS,
+    *DECISION_FIELDS,
     *UNDERWRITING_FIELDS,
+    *POSITION_FIELDS,
     *OFFER_FIELDS,
     *DOCUMENT_FIELDS,
     *THREAD_FIELDS,
     *FUNDING_FIELDS,
+    *PAYMENT_FIELDS,
+    *SYNDICATION_FIELDS,
 )
 FIELDS = {(field.entity, field.name): field for field in FIELD_LIST}
 SUBJECTS = {subject.name: subject for subject in SUBJECT_LIST}
@@ -59,6 +66,10 @@ def get_field(entity: Entity, name: str) -> Field:
 
 def get_amount_field(entity: Entity) -> str:
     return AMOUNT_FIELDS.get(entity, "amount_requested")
+
+
+def get_weight_field(entity: Entity, field: Field) -> Field:
+    return get_field(entity, field.weight or get_amount_field(entity))
 
 
 def get_home_subject(field: Field) -> Subject:

@@ -1,36 +1,30 @@
-"""Fields of bank statements and positions, by row and summarized for each deal."""
+"""Fields of bank statements, by row and summarized for each deal, and the risk flags."""
 
 from collections.abc import Callable
 from functools import partial
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Subquery, case, false, func, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Subquery, false, func, or_, select
 from sqlalchemy.orm import aliased
 
-from tranche.assistant.catalog.deal_fields import deal_field, has_row, select_for_deal
-from tranche.assistant.catalog.definitions import Choice, Entity, Field, FieldType, Scope
+from tranche.assistant.catalog.deal_fields import deal_field
+from tranche.assistant.catalog.definitions import Entity, Field, FieldType, Scope
+from tranche.assistant.catalog.subqueries import has_row, select_for_deal
 from tranche.assistant.query import Aggregation
-from tranche.offers.repayment import BANKING_DAYS_PER_WEEK
 from tranche.underwriting.averages import AVERAGE_MONTH_COUNT
-from tranche.underwriting.models import BankAnalysis, PaymentFrequency, Position
+from tranche.underwriting.models import BankAnalysis
 from tranche.underwriting.models import UnderwritingSummary as Summary
 from tranche.underwriting.risk_flags import MAX_FALLING_MONTH_COUNT, RECENT_MONTH_COUNT
 from tranche.workspaces.models import Workspace
 
-FREQUENCY_CHOICES: dict[str, Choice] = {
-    PaymentFrequency.DAILY: Choice("Daily"),
-    PaymentFrequency.WEEKLY: Choice("Weekly"),
-}
 AVERAGE_NOTE = "Averages use a deal’s latest {average_month_count} complete statements, at most."
 RECENT_NOTE = (
     "NSFs and negative days cover a deal’s latest {recent_month_count} complete statements."
 )
-DAILY_NOTE = f"A weekly payment counts as {BANKING_DAYS_PER_WEEK} daily ones."
 
 Builder = Callable[[Scope], SQLColumnExpression[Any]]
 
 Statement = aliased(BankAnalysis, name="statement")
-Advance = aliased(Position, name="advance")
 
 
 def select_latest_statements(month_count: int, column: SQLColumnExpression[Any]) -> Subquery:
@@ -61,15 +55,6 @@ def build_total(stored: SQLColumnExpression[Any], column: SQLColumnExpression[An
     return select_recent_total
 
 
-def build_daily_payment(position: type[Position]) -> ColumnElement[Any]:
-    is_daily = position.frequency == PaymentFrequency.DAILY
-    return case((is_daily, position.payment), else_=position.payment / BANKING_DAYS_PER_WEEK)
-
-
-POSITION_COUNT = func.coalesce(Summary.position_count, 0)
-DAILY_PAYMENTS = select_for_deal(
-    Advance, func.coalesce(func.sum(build_daily_payment(Advance)), 0)
-).scalar_subquery()
 HAS_FALLING_DEPOSITS = func.coalesce(Summary.falling_month_count, 0) > MAX_FALLING_MONTH_COUNT
 
 
@@ -88,7 +73,6 @@ def build_has_risk_flag(scope: Scope) -> ColumnElement[bool]:
 
 
 statement_field = partial(Field, entity=Entity.STATEMENT)
-position_field = partial(Field, entity=Entity.POSITION, aggregation=Aggregation.SUM)
 
 UNDERWRITING_FIELDS = (
     deal_field(
@@ -142,40 +126,6 @@ UNDERWRITING_FIELDS = (
         type=FieldType.COUNT,
         label=f"Negative days in up to {AVERAGE_MONTH_COUNT} months",
         expression=select_total(Statement.negative_days, AVERAGE_MONTH_COUNT),
-    ),
-    deal_field(
-        "position_count",
-        type=FieldType.COUNT,
-        label="Positions",
-        expression=POSITION_COUNT,
-        is_adverse=True,
-    ),
-    deal_field(
-        "daily_payment",
-        type=FieldType.MONEY,
-        label="Daily payments",
-        expression=DAILY_PAYMENTS,
-        subject="positions",
-        note=DAILY_NOTE,
-    ),
-    deal_field(
-        "payment_load",
-        type=FieldType.PERCENT,
-        label="Payment load",
-        expression=Summary.payment_load_pct,
-        is_adverse=True,
-        companions=("deposits",),
-        note="Payment load is the monthly cost of all positions ÷ average monthly deposits.",
-        synonyms="payment|debt? load|burden, leverage, leveraged, holdback, withhold|withholding",
-    ),
-    deal_field(
-        "is_stacked",
-        type=FieldType.FLAG,
-        label="with positions",
-        negated_label="with no positions",
-        expression=POSITION_COUNT > 0,
-        companions=("position_count",),
-        synonyms="stacked, stacking, stacker",
     ),
     deal_field(
         "has_statements",
@@ -243,37 +193,5 @@ UNDERWRITING_FIELDS = (
         expression=BankAnalysis.negative_days,
         aggregation=Aggregation.SUM,
         is_adverse=True,
-    ),
-    position_field(
-        "funder",
-        type=FieldType.NAME,
-        label="Funder",
-        expression=Position.funder_name,
-        synonyms="other|competing|existing? funder|lender, competitor",
-    ),
-    position_field("payment", type=FieldType.MONEY, label="Payment", expression=Position.payment),
-    position_field(
-        "daily_payment",
-        type=FieldType.MONEY,
-        label="Daily payments",
-        expression=build_daily_payment(Position),
-        note=DAILY_NOTE,
-    ),
-    deal_field(
-        "monthly_cost",
-        type=FieldType.MONEY,
-        label="Monthly cost of positions",
-        expression=func.coalesce(Summary.monthly_cost, 0),
-        synonyms="monthly cost|obligation, debt service",
-    ),
-    position_field(
-        "balance", type=FieldType.MONEY, label="Est. balance", expression=Position.est_balance
-    ),
-    position_field(
-        "frequency",
-        type=FieldType.CHOICE,
-        label="Frequency",
-        expression=Position.frequency,
-        choices=FREQUENCY_CHOICES,
     ),
 )

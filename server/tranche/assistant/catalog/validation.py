@@ -111,7 +111,9 @@ def is_valid_value(field: Field, value: str) -> bool:
 def validate_filter(field: Field, item: Filter) -> None:
     is_valid = all(is_valid_value(field, value) for value in item.values)
     require(is_valid, f"The filter on {item.field} has an invalid value: {item.values}.")
-    if item.operator in MEMBERSHIP_OPERATORS:
+    if item.operator == Operator.CONTAINS:
+        is_supported = field.type == FieldType.TEXT
+    elif item.operator in MEMBERSHIP_OPERATORS:
         is_supported = field.type not in DATE_TYPES
         is_supported &= field.type != FieldType.FLAG or item.operator == Operator.IN
         is_supported &= field.type != FieldType.FLAG or len(item.values) == 1
@@ -174,6 +176,7 @@ def validate_shape(query: Query) -> None:
         require(query.subject in {item.subject for item in query.measures}, "Unmeasured subject.")
         require(not (query.order and query.order.field), "An aggregate sorts by its first measure.")
         require(query.group_by or not (query.limit or query.order), "One row has no order.")
+    require(not query.offset or (query.order and query.limit == 1), "An offset selects one rank.")
     if query.measure_filter:
         require(query.group_by, "measure_filter needs group_by.")
         validate_filter(HOME_FIELDS["amount_requested"], query.measure_filter)
@@ -185,9 +188,9 @@ def validate_shape(query: Query) -> None:
             require(period.start <= period.end, f"The period ends before {period.start}.")
     if query.type not in (QueryType.AGGREGATE, QueryType.LIST):
         name_field = NAME_FIELDS_BY_TYPE.get(query.type, "merchant")
-        shapes = [(item.field, item.operator, len(item.values)) for item in query.filters]
+        shapes = [(item.field, item.has_single_value) for item in query.filters]
         is_optional = query.type == QueryType.OFFER_WHAT_IF and not shapes
-        require(is_optional or shapes == [(name_field, Operator.IN, 1)], f"Name one {name_field}.")
+        require(is_optional or shapes == [(name_field, True)], f"Name one {name_field}.")
         require(query.type == QueryType.BROKER_SCORECARD or not query.period, "Unexpected period.")
 
 

@@ -25,7 +25,7 @@ from tranche.assistant.catalog.definitions import (
     Scope,
     Subject,
 )
-from tranche.assistant.catalog.registry import SUBJECTS, get_field
+from tranche.assistant.catalog.registry import SUBJECTS, get_field, get_weight_field
 from tranche.assistant.catalog.validation import DATE_UNITS
 from tranche.assistant.execution.layout import get_row_order, list_column_fields
 from tranche.assistant.execution.rows import (
@@ -83,13 +83,20 @@ def compile_list(query: Query, scope: Scope, row_count: int) -> AnySelect:
         statement = statement.where(key.is_not(None))
     primary_key = MODELS[subject.entity].__mapper__.primary_key[1:]
     ordering = key.desc().nulls_last() if descending else key.asc()
-    return statement.order_by(ordering, *primary_key).limit(row_count)
+    return statement.order_by(ordering, *primary_key).offset(query.offset or None).limit(row_count)
 
 
 def build_aggregate(measure: Measure, scope: Scope) -> Any:
     if measure.field is None:
         return func.count()
-    value = get_field(SUBJECTS[measure.subject].entity, measure.field).build_expression(scope)
+    entity = SUBJECTS[measure.subject].entity
+    field = get_field(entity, measure.field)
+    value = field.build_expression(scope)
+    if measure.aggregation == Aggregation.WEIGHTED_AVERAGE:
+        weight = get_weight_field(entity, field).build_expression(scope)
+        return func.sum(value * weight) / func.nullif(
+            func.sum(weight).filter(value.is_not(None)), 0
+        )
     if measure.aggregation == Aggregation.COUNT:
         return func.count(value.distinct())
     if measure.aggregation == Aggregation.MEDIAN:
@@ -140,12 +147,11 @@ def select_idle_brokers(query: Query, scope: Scope) -> list[AnySelect]:
     """Give a row to a broker with nothing to count, where the question could be about those."""
     is_ascending = query.order is not None and not query.order.descending
     has_zero = query.measures[0].aggregation in (Aggregation.COUNT, Aggregation.SUM)
-    is_narrowed = any(item.field == "broker" for item in query.filters)
+    filters = [item for item in query.filters if item.field == "broker" and not item.is_alternative]
     is_roster = query.subject == "deals" and not (query.filters or query.period)
-    is_relevant = is_ascending or query.measure_filter or is_narrowed or is_roster
+    is_relevant = is_ascending or query.measure_filter or filters or is_roster
     if query.group_by != "broker" or not has_zero or not is_relevant or query.share_filters:
         return []
-    filters = [item for item in query.filters if item.field == "broker"]
     empty_figures = (cast(null(), Numeric()) for _ in FIGURES)
     statement = select(Broker.name, literal(-1), *empty_figures)
     return [statement.where(*match_filters(Entity.DEAL, filters, scope))]
@@ -177,4 +183,5 @@ def compile_aggregate(
         return statement.order_by(rows.c.group_key.desc()).limit(row_count)
     is_ascending = query.order is not None and not query.order.descending
     ordering = figures[0].asc() if is_ascending else figures[0].desc().nulls_last()
-    return statement.order_by(ordering, figures[2].desc(), rows.c.group_key).limit(row_count)
+    statement = statement.order_by(ordering, figures[2].desc(), rows.c.group_key)
+    return statement.offset(query.offset or None).limit(row_count)

@@ -2,7 +2,7 @@
 
 from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Entity, Field, FieldType
 from tranche.assistant.catalog.registry import SUBJECTS, find_field, get_amount_field, get_field
-from tranche.assistant.query import Operator, Query
+from tranche.assistant.query import Query
 
 MAX_DEFAULT_COLUMN_COUNT = 4
 
@@ -10,7 +10,7 @@ MAX_DEFAULT_COLUMN_COUNT = 4
 def get_single_value(query: Query, field_name: str) -> str | None:
     """Return the one value to which the filters restrict a field."""
     for item in query.filters:
-        if (item.field, item.operator, len(item.values)) == (field_name, Operator.IN, 1):
+        if item.field == field_name and item.has_single_value:
             return item.values[0]
     return None
 

@@ -19,7 +19,6 @@ from sqlalchemy import (
 )
 
 from tranche.activity.models import Comment
-from tranche.assistant.catalog.deal_fields import match_deal
 from tranche.assistant.catalog.definitions import (
     DATE_TYPES,
     NUMERIC_TYPES,
@@ -30,6 +29,7 @@ from tranche.assistant.catalog.definitions import (
     Subject,
 )
 from tranche.assistant.catalog.registry import find_field, get_field, list_lineage
+from tranche.assistant.catalog.subqueries import match_deal
 from tranche.assistant.catalog.underwriting_fields import Statement, select_latest_statements
 from tranche.assistant.dates import ONE_DAY
 from tranche.assistant.query import Filter, Operator, Period, Query, QueryType
@@ -131,6 +131,8 @@ def match_filter(field: Field, item: Filter, scope: Scope) -> ColumnElement[bool
     expression = field.build_expression(scope)
     if field.type == FieldType.FLAG:
         return expression if item.values == ("true",) else ~expression
+    if item.operator == Operator.CONTAINS:
+        return or_(*(expression.icontains(value, autoescape=True) for value in item.values))
     values: Sequence[Any] = item.values
     if field.type in NUMERIC_TYPES:
         values = bind_numbers(item.values)
@@ -150,15 +152,20 @@ def match_filters(
     """Filters on a related entity hold for one row of it; a negated one holds for none."""
     conditions: list[ColumnElement[bool]] = []
     related: dict[Entity, list[ColumnElement[bool]]] = {}
+    alternatives: list[ColumnElement[bool]] = []
     for item in filters:
         field = get_field(entity, item.field)
-        if find_field(entity, item.field):
+        if item.is_alternative:
+            required = item.model_copy(update={"is_alternative": False})
+            alternatives += match_filters(entity, [required], scope)
+        elif find_field(entity, item.field):
             conditions.append(match_filter(field, item, scope))
         elif item.operator == Operator.NOT_IN:
             positive = item.model_copy(update={"operator": Operator.IN})
             conditions.append(~has_related_row(field.entity, match_filter(field, positive, scope)))
         else:
             related.setdefault(field.entity, []).append(match_filter(field, item, scope))
+    conditions += [or_(*alternatives)] if alternatives else []
     return conditions + [has_related_row(other, *items) for other, items in related.items()]
 
 

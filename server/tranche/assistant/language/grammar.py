@@ -1,43 +1,14 @@
-"""Phrases that shape a query, and values whose field depends on the subject."""
+"""Phrases that shape a query."""
 
-from tranche.assistant.catalog.deal_fields import OPEN_STATUSES
 from tranche.assistant.language.terms import (
     AggregationTerm,
-    AmbiguousTerm,
     ComparatorTerm,
     Cue,
-    FieldTerm,
     RankBasis,
     RankTerm,
     Term,
-    ValueTerm,
 )
-from tranche.assistant.query import Aggregation, Filter, Operator
-
-AMOUNT = "amount"
-"""Stands for the main dollar amount of whichever subject the question has."""
-
-
-def build_value(**values_by_field: str) -> ValueTerm:
-    return ValueTerm(
-        tuple(
-            Filter(field=name, values=tuple(values.split()))
-            for name, values in values_by_field.items()
-        )
-    )
-
-
-OPEN = build_value(
-    status=" ".join(OPEN_STATUSES), offer_status="sent", is_active="true", needs_reply="true"
-)
-UNDECIDED = build_value(status="new in_review")
-PENDING = build_value(
-    status="new in_review", offer_status="sent", payment_status="pending", needs_reply="true"
-)
-SCHEDULED = build_value(payment_status="scheduled")
-UPCOMING = build_value(payment_status="scheduled pending")
-INSUFFICIENT_FUNDS = build_value(return_code="R01 R09")
-SENT = build_value(offer_status="sent")
+from tranche.assistant.query import Aggregation, Operator
 
 CUES: dict[Term, str] = {
     Cue.AND: "and, plus, as well as, along with",
@@ -140,86 +111,4 @@ OPERATIONS: dict[Term, str] = {
     ComparatorTerm(
         Operator.AT_MOST, is_postfix=True
     ): "or|and less|fewer|under|below|lower|smaller, or shorter",
-}
-
-GENERIC_FIELDS: dict[Term, str] = {
-    FieldTerm(AMOUNT): "amount, volume, size, dollar amount|volume|value?, value, worth, money,"
-    " ticket size?, capital, cash, paper",
-    FieldTerm("day"): "day, daily, day by|over day",
-    FieldTerm("week"): "week, weekly, week by week",
-    FieldTerm("month"): "month, monthly, month by|to month",
-    FieldTerm("quarter"): "quarter, quarterly",
-    FieldTerm("year"): "year, yearly, annual, annually",
-    FieldTerm("duration"): "how long|fast|quickly|quick, how many days",
-}
-
-VALUES: dict[Term, str] = {
-    OPEN: "open, active, live, in progress|play|flight|process|works, ongoing, on books|board",
-    UNDECIDED: "undecided, backlog,"
-    " pending|awaiting|need|needing review|decision|underwriting|approval,"
-    " waiting on|for review|decision|underwriting|approval, need|needing|waiting to be? reviewed,"
-    " to review|underwrite, queue, plate, desk, workload, to do list?, todo, worklist",
-    PENDING: "pending, processing, in transit",
-    SCHEDULED: "scheduled",
-    UPCOMING: "upcoming, expected, expect, expecting, coming up|due",
-    SENT: "sent|send|sending|sends out|in|over|us?, out, went|go|gone out, issued, extended",
-    INSUFFICIENT_FUNDS: "insufficient|uncollected funds, insufficient",
-    build_value(return_code="R08"): "stop|stopped pay|payment, payment stopped|stop, stoppay",
-    build_value(return_code="R02"): "closed bank? account, account is|was? closed,"
-    " closed their bank? account",
-    build_value(return_code="R16"): "frozen bank? account?, account is|was? frozen",
-    build_value(return_code="R03 R04"): "invalid|bad|wrong account number?, no such account",
-    build_value(return_code="R05 R07 R10 R29"): "unauthorized, not authorized, unauth",
-    build_value(return_code="R07"): "revoked authorization?, authorization revoked",
-    AmbiguousTerm(("in arrears", "in returns")): "in? default, defaulted, defaulting,"
-    " non performing, nonperforming, in trouble, in collections status?",
-    AmbiguousTerm(("fund", "move to closed")): "close",
-}
-
-# Idioms are read as the words on the right.
-IDIOMS = {
-    "month over month, mom": "this month versus last month",
-    "week over week, wow": "this week versus last week",
-    "quarter over quarter, qoq": "this quarter versus last quarter",
-    "year over year, yoy": "this year versus last year",
-    "stale, gone cold|quiet": "open idle over 7 days",
-    "multiple, several": "over 1",
-    "first|1st position": "0 positions",
-    "second|2nd position, 2nds": "exactly 1 positions",
-    "third|3rd position, 3rds": "exactly 2 positions",
-    "fourth|4th position": "exactly 3 positions",
-    "unstacked": "not stacked",
-    "unfunded": "not funded",
-    "unapproved": "not approved",
-    "unsyndicated": "not syndicated",
-    "almost|nearly paid|done off?, close|about to paying|pay|payoff off?": "over 80% paid",
-    "didnt|not pay|clear, didnt|not go through": "bounced",
-    "pay|paying? on time, up to date, current on payments, caught up,"
-    " in good standing": "active not behind",
-    "range": "min and max",
-    "clean": "with bank analysis not flagged",
-    "killing|crushing it": "best broker",
-    "slacking, underperforming, lagging": "worst",
-    "put on street|books": "funded",
-    "do|doing|make|making|gross|grossing|pull|pulling in? per|a month,"
-    " do|doing|make|making monthly": "deposits",
-    "need|needing my? attention, need|have to do|work|action, on my list": "my queue",
-    "ready to|for be? fund|funded|funding, about to fund": "contracts out",
-    "how big is book|portfolio, book|portfolio size, size of book|portfolio": "total balance",
-    "we bring|brought|take|took in, did we pull, we pulled": "collected",
-    "oldest to newest|latest": "oldest first",
-    "newest|latest to oldest": "newest first",
-    "approved or declined|denied, declined|denied or approved": "decided",
-    "time|day spent? in review|underwriting|uw": "days in status in review",
-    "havent|not been? looked at, nobody has? looked at": "unreviewed",
-    "deals did|have we do|write|done|written, deals we did|wrote": "deals funded",
-    "how much business? did|have we do|write|done|written": "how much funded",
-    "volume did|have we do|write|done|written": "volume funded",
-    "we working on?, were working on": "open",
-    "overnight": "since yesterday",
-    "work on, look at next": "queue",
-    "closest to payoff|paying off?, closest to being? paid off": "active highest percent paid",
-    "bigger|larger|higher first": "biggest first",
-    "new business": "new deals",
-    "top|best|biggest producer": "top broker",
 }

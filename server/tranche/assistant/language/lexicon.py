@@ -2,10 +2,12 @@
 
 from collections.abc import Iterator, Sequence
 
+from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.catalog.registry import FIELD_LIST
 from tranche.assistant.catalog.subjects import SUBJECT_LIST
-from tranche.assistant.language import grammar
+from tranche.assistant.language import grammar, values
 from tranche.assistant.language.fillers import FILLERS
+from tranche.assistant.language.idioms import IDIOMS
 from tranche.assistant.language.numbers import NUMBER_WORDS
 from tranche.assistant.language.periods import PERIOD_WORDS
 from tranche.assistant.language.phrases import Phrase, expand_phrases, list_words
@@ -22,18 +24,17 @@ Meaning = Term | str | None
 def iterate_definitions() -> Iterator[tuple[Meaning, str]]:
     """A later definition of a phrase replaces an earlier one."""
     yield None, FILLERS
-    for terms in (grammar.CUES, grammar.OPERATIONS, grammar.GENERIC_FIELDS, grammar.VALUES):
+    for terms in (grammar.CUES, grammar.OPERATIONS, values.GENERIC_FIELDS, values.VALUES):
         yield from terms.items()
     for subject in SUBJECT_LIST:
         yield SubjectTerm(subject.name), subject.synonyms
     for field in FIELD_LIST:
         yield FieldTerm(field.name), field.synonyms
-        if field.name != "new_status":
+        if field.entity != Entity.STATUS_CHANGE:
             for value, choice in field.choices.items():
-                yield grammar.build_value(**{field.name: value}), choice.synonyms
+                yield values.build_value(**{field.name: value}), choice.synonyms
     yield from REFUSALS.items()
-    for synonyms, replacement in grammar.IDIOMS.items():
-        yield replacement, synonyms
+    yield from IDIOMS.items()
 
 
 MEANINGS: dict[Phrase, Meaning] = {

@@ -6,7 +6,6 @@ from datetime import date
 from itertools import pairwise
 
 from tranche.assistant.language.fillers import SHORT_CORRECTIONS
-from tranche.assistant.language.grammar import build_value
 from tranche.assistant.language.lexicon import (
     MEANINGS,
     SPELLINGS,
@@ -39,6 +38,7 @@ from tranche.assistant.language.tokens import (
     normalize_question,
     split_tokens,
 )
+from tranche.assistant.language.values import build_value
 
 RETURN_CODE_PATTERN = re.compile(r"r(\d\d?)")
 FUTURE_WORDS = frozenset(list_words("due scheduled upcoming expected expect expecting will"))

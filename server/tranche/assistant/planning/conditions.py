@@ -5,7 +5,6 @@ from decimal import Decimal
 
 from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Entity, FieldType
 from tranche.assistant.catalog.registry import find_field
-from tranche.assistant.language.grammar import AMOUNT
 from tranche.assistant.language.sentence import EDGE, AnyTag, Sentence, Tag
 from tranche.assistant.language.terms import (
     AggregationTerm,
@@ -18,6 +17,7 @@ from tranche.assistant.language.terms import (
     RankTerm,
     SubjectTerm,
 )
+from tranche.assistant.language.values import AMOUNT
 from tranche.assistant.planning.draft import Draft, get_tag_field, get_tag_subject
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.query import MAX_ROW_COUNT, Filter, Operator

@@ -4,8 +4,7 @@ Each rule replaces the term of a tag, so that the later passes need no special c
 """
 
 from tranche.assistant.catalog.definitions import Entity
-from tranche.assistant.language import grammar
-from tranche.assistant.language.grammar import AMOUNT, build_value
+from tranche.assistant.language import values
 from tranche.assistant.language.refusals import PREDICTION, RENEWAL
 from tranche.assistant.language.sentence import Sentence
 from tranche.assistant.language.terms import (
@@ -18,6 +17,7 @@ from tranche.assistant.language.terms import (
     SubjectTerm,
     ValueTerm,
 )
+from tranche.assistant.language.values import AMOUNT, build_value
 from tranche.assistant.planning.draft import Draft, get_tag_field
 from tranche.assistant.planning.errors import RefusalError, UnreadableError
 from tranche.assistant.planning.payment_words import (
@@ -150,7 +150,7 @@ def resolve_documents(draft: Draft) -> None:
         is_mail = is_about(draft, Entity.THREAD) or sentence.has_cue(Cue.WHO)
         is_mail |= bool(sentence.find_fields("broker") or draft.find_name("broker"))
         if tag.text.endswith((" me", " us")) and not is_mail:
-            tag.replace_term(grammar.UNDECIDED)
+            tag.replace_term(values.UNDECIDED)
             if tag.text.endswith("me"):
                 sentence.insert_term(tag, Cue.ME)
 
@@ -188,7 +188,7 @@ def resolve_postposed_values(sentence: Sentence) -> None:
         value = sentence.get_next(tag)
         is_negated = sentence.get_previous(tag).term == Cue.NOT
         if is_negated and isinstance(value.term, ValueTerm) and not value.lead:
-            if value.term == grammar.SENT:
+            if value.term == values.SENT:
                 value.replace_term(build_value(offer_status="sent accepted rejected"))
             index = sentence.tags.index(tag)
             sentence.tags[index : index + 2] = [value, tag]

@@ -7,9 +7,9 @@ from enum import Enum, auto
 from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Entity, Field, Subject
 from tranche.assistant.catalog.registry import HOME_FIELDS, SUBJECTS, find_field, get_amount_field
 from tranche.assistant.execution.layout import list_column_fields
-from tranche.assistant.language.grammar import AMOUNT
 from tranche.assistant.language.sentence import AnyTag, Sentence
 from tranche.assistant.language.terms import FieldTerm, KnownName, NameTerm, SubjectTerm
+from tranche.assistant.language.values import AMOUNT
 from tranche.assistant.query import Filter, Measure, Order, Period, Query
 from tranche.core.permissions import Permission
 

@@ -20,7 +20,7 @@ from tranche.assistant.language.terms import (
 )
 from tranche.assistant.planning.draft import Draft, Link, get_tag_field
 from tranche.assistant.planning.errors import AmbiguityError
-from tranche.assistant.query import Filter, Operator, Query, QueryType
+from tranche.assistant.query import Filter, Query, QueryType
 
 FOCUS_FIELDS = ("merchant", "broker", "syndicator", "assignee")
 PLURAL_PRONOUNS = ("those", "these", "them", "ones", "one", "their")
@@ -33,7 +33,7 @@ def find_focus(previous: Query) -> Filter | None:
         item
         for name in FOCUS_FIELDS
         for item in (previous.focus, *previous.filters)
-        if item and (item.field, item.operator, len(item.values)) == (name, Operator.IN, 1)
+        if item and item.field == name and item.has_single_value
     ]
     return named[0] if named else None
 

@@ -9,13 +9,13 @@ from tranche.assistant.catalog.registry import (
     get_home_subject,
 )
 from tranche.assistant.catalog.validation import DATE_UNITS
-from tranche.assistant.language.grammar import AMOUNT
 from tranche.assistant.language.terms import (
     FieldTerm,
     RankBasis,
     RankTerm,
     SubjectTerm,
 )
+from tranche.assistant.language.values import AMOUNT
 from tranche.assistant.planning.conditions import MEASURE
 from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.errors import UnreadableError

@@ -3,8 +3,7 @@
 from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.catalog.registry import SUBJECTS
 from tranche.assistant.dates import DateUnit
-from tranche.assistant.language import grammar
-from tranche.assistant.language.grammar import build_value
+from tranche.assistant.language import values
 from tranche.assistant.language.terms import (
     AggregationTerm,
     AmbiguousTerm,
@@ -17,6 +16,7 @@ from tranche.assistant.language.terms import (
     SubjectTerm,
     ValueTerm,
 )
+from tranche.assistant.language.values import build_value
 from tranche.assistant.planning.draft import Draft, get_tag_subject
 from tranche.assistant.planning.topics import DEALS, has_period, is_about
 from tranche.assistant.query import Aggregation
@@ -111,8 +111,8 @@ def resolve_payments(draft: Draft) -> None:
         elif is_regular and (draft.find_name("merchant") or is_about(draft, Entity.FUNDING)):
             tag.replace_term(FieldTerm("payment"))
         elif previous.text == "next":
-            sentence.insert_term(tag, grammar.UPCOMING)
-    if sentence.find_terms(grammar.UPCOMING, grammar.SCHEDULED):
+            sentence.insert_term(tag, values.UPCOMING)
+    if sentence.find_terms(values.UPCOMING, values.SCHEDULED):
         for tag in sentence.find_subjects("collections", "submissions"):
             tag.replace_term(SubjectTerm("payments"))
     if sentence.has_word("money", "cash") and not sentence.find_terms(DEALS):
@@ -130,6 +130,6 @@ def resolve_nsfs(draft: Draft) -> None:
         is_dated &= not sentence.has_type(NumberTerm)
         is_short = is_dated and periods[0].term.unit in (DateUnit.DAY, DateUnit.WEEK)
         if is_about(draft, Entity.PAYMENT) or (is_short and periods[0].term.unit_count < 28):
-            tag.replace_term(grammar.INSUFFICIENT_FUNDS)
+            tag.replace_term(values.INSUFFICIENT_FUNDS)
         elif is_dated and has_both_meanings and not periods[0].term.is_rolling:
             tag.replace_term(AmbiguousTerm(("NSF returns", "bank statement NSFs")))

@@ -153,9 +153,7 @@ def build_query(draft: Draft) -> Query:
     )
     if measures and draft.columns:
         raise UnreadableError
-    is_one_broker = [(item.field, item.operator.value, len(item.values)) for item in filters] == [
-        ("broker", "in", 1)
-    ]
+    is_one_broker = [(item.field, item.has_single_value) for item in filters] == [("broker", True)]
     if (
         measures == SCORECARD_MEASURES
         and is_one_broker

@@ -4,7 +4,6 @@ from decimal import Decimal
 
 from tranche.assistant.catalog.deal_fields import OPEN_STATUSES
 from tranche.assistant.catalog.subjects import SCORECARD_MEASURES
-from tranche.assistant.language.grammar import SENT
 from tranche.assistant.language.phrases import list_words
 from tranche.assistant.language.sentence import Sentence, Tag
 from tranche.assistant.language.terms import (
@@ -21,6 +20,7 @@ from tranche.assistant.language.terms import (
     SubjectTerm,
     ValueTerm,
 )
+from tranche.assistant.language.values import SENT
 from tranche.assistant.planning.conditions import convert_number
 from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.errors import AmbiguityError, UnreadableError

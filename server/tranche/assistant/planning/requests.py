@@ -6,7 +6,6 @@ from tranche.assistant.catalog.definitions import Subject
 from tranche.assistant.catalog.registry import (
     SUBJECTS,
 )
-from tranche.assistant.language.grammar import AMOUNT
 from tranche.assistant.language.sentence import Tag
 from tranche.assistant.language.terms import (
     AggregationTerm,
@@ -14,6 +13,7 @@ from tranche.assistant.language.terms import (
     FieldTerm,
     SubjectTerm,
 )
+from tranche.assistant.language.values import AMOUNT
 from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.filters import is_implied
 from tranche.assistant.planning.subject_selection import CONNECTORS

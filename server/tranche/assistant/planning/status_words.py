@@ -2,8 +2,7 @@
 
 from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.execution.layout import get_single_value
-from tranche.assistant.language import grammar
-from tranche.assistant.language.grammar import build_value
+from tranche.assistant.language import values
 from tranche.assistant.language.sentence import AnyTag, Sentence
 from tranche.assistant.language.terms import (
     AggregationTerm,
@@ -15,6 +14,7 @@ from tranche.assistant.language.terms import (
     SubjectTerm,
     ValueTerm,
 )
+from tranche.assistant.language.values import build_value
 from tranche.assistant.planning.draft import Draft, Link, get_tag_field, get_tag_subject
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.screening import has_aggregation
@@ -35,8 +35,8 @@ NOT_DRAFT = ValueTerm((Filter(field="offer_status", operator=Operator.NOT_IN, va
 def get_status(tag: AnyTag) -> str | None:
     """Return the one deal status that `tag` names."""
     if isinstance(tag.term, ValueTerm) and tag.term.alternatives[0].field == "status":
-        values = tag.term.alternatives[0].values
-        return values[0] if len(values) == 1 else None
+        statuses = tag.term.alternatives[0].values
+        return statuses[0] if len(statuses) == 1 else None
     return None
 
 
@@ -120,7 +120,7 @@ def resolve_statuses(draft: Draft) -> None:
 def resolve_sent(draft: Draft) -> None:
     """ "Sent" is a submission for a deal, and for an offer either its status or "not a draft"."""
     sentence = draft.sentence
-    for tag in sentence.find_terms(grammar.SENT):
+    for tag in sentence.find_terms(values.SENT):
         if is_about(draft, Entity.OFFER):
             is_verb = tag.follows_word("we", "weve", "did", "were", "been") or has_period(sentence)
             if is_verb and not sentence.has_cue(Cue.NOW, Cue.COMPARE):
@@ -134,11 +134,11 @@ def resolve_sent(draft: Draft) -> None:
             tag.replace_term(SubjectTerm("submissions"))
     for tag in sentence.find_fields("needs_reply"):
         if is_about(draft, Entity.OFFER):
-            tag.replace_term(grammar.SENT)
+            tag.replace_term(values.SENT)
     is_bank = draft.find_name("merchant") and not is_about(draft, Entity.POSITION)
     for tag in sentence.find_fields("balance"):
         if tag.text == "outstanding" and is_about(draft, Entity.OFFER):
-            tag.replace_term(grammar.SENT)
+            tag.replace_term(values.SENT)
         elif tag.text == "balance" and sentence.get_previous(tag).term == AVERAGE and is_bank:
             tag.replace_term(FieldTerm("daily_balance"))
 
@@ -158,19 +158,19 @@ def resolve_waiting(draft: Draft) -> None:
         is_placed = sentence.find_all(ValueTerm) or sentence.find_subjects(*STATUSES_BY_SUBJECT)
         if is_placed or is_about(draft, Entity.THREAD):
             if tag.text == "waiting" and is_about(draft, Entity.THREAD, Entity.OFFER):
-                tag.replace_term(grammar.PENDING)
+                tag.replace_term(values.PENDING)
             elif tag.text not in ("stuck", "stalled") or has_aggregation(sentence):
                 sentence.remove_tag(tag)
         elif tag.text in ("stuck", "stalled"):
-            sentence.insert_term(tag, grammar.OPEN)
+            sentence.insert_term(tag, values.OPEN)
         else:
-            tag.replace_term(grammar.UNDECIDED)
+            tag.replace_term(values.UNDECIDED)
 
 
 def resolve_activity(draft: Draft) -> None:
     """An "active deal" is in the pipeline for sales, and still paying for collections."""
     sentence, asker = draft.sentence, draft.asker
-    for tag in sentence.find_terms(grammar.OPEN):
+    for tag in sentence.find_terms(values.OPEN):
         is_bare = all(item.term == DEALS for item in sentence.find_all(SubjectTerm))
         is_bare &= not any(get_tag_field(item) for item in sentence.tags)
         if tag.text in ("active", "live") and is_bare and asker.can_access_funding:
@@ -195,5 +195,5 @@ def resolve_needs(sentence: Sentence) -> None:
         if not sentence.has_type(ValueTerm) and not sentence.find_subjects("approvals"):
             is_funding = tag.term.name == "fundings"
             sentence.insert_term(
-                tag, build_value(status="contracts_out") if is_funding else grammar.OPEN
+                tag, build_value(status="contracts_out") if is_funding else values.OPEN
             )

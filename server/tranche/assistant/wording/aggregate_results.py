@@ -85,12 +85,13 @@ def build_aggregate_result(query: Query, groups: list[Group]) -> AnswerResult:
         and len({item.subject for item in query.measures}) == 1
     )
     first = query.measures[0]
-    if (
-        len(columns) == 1
-        and columns[0].type == ColumnType.PERCENT
-        and first.field
-        and not query.share_filters
-    ):
+    if len(columns) == 1 and query.share_filters:
+        part_type = ColumnType.MONEY if first.aggregation == Aggregation.SUM else ColumnType.NUMBER
+        columns += [ResultColumn(label=label, type=part_type) for label in ("Matching", "Out of")]
+        for cells, group in zip(rows, groups, strict=True):
+            figure = group.figures[0]
+            cells += [build_cell(value, part_type) for value in (figure.part, figure.base)]
+    elif len(columns) == 1 and columns[0].type == ColumnType.PERCENT and first.field:
         label = capitalize_first(SUBJECTS[first.subject].plural)
         columns.append(ResultColumn(label=label, type=ColumnType.NUMBER))
         for cells, group in zip(rows, groups, strict=True):

@@ -14,6 +14,7 @@ from tranche.assistant.wording.formats import (
     count_noun,
     emphasize,
     format_period,
+    format_rank,
     format_value,
     join_words,
     lower_first,
@@ -160,6 +161,8 @@ def describe_ranking(
     verb = "is lowest" if is_ascending else "leads"
     if len(leaders) > 1:
         verb = "tie for lowest" if is_ascending else "tie for the lead"
+    if query.offset:
+        verb = f"is {format_rank(query.offset)}{'lowest' if is_ascending else 'highest'}"
     leader = f"{capitalize_first(join_words(names))} {verb}"
     if query.comparison:
         sentences = [describe_totals(query, totals)]
@@ -175,7 +178,7 @@ def describe_ranking(
         and not (query.filters or query.period)
     ):
         sentences.insert(0, f"You have {emphasize(count_noun(group_count, 'broker'))}.")
-    if group_count > len(groups):
+    if group_count > len(groups) and not query.offset:
         sentences.append(f"Showing {len(groups)} of {group_count:,}.")
     return " ".join(sentences)
 
@@ -185,6 +188,8 @@ def describe_groups(
 ) -> str:
     if query.measure_filter:
         return describe_matches(query, query.measure_filter, groups, group_count)
+    if not groups and query.offset:
+        return f"There are fewer than {query.offset + 1} to rank."
     if not groups:
         return f"There are no {describe_rows(query, SUBJECTS[query.subject])}."
     if query.group_by in DATE_UNITS and not query.order:

@@ -88,6 +88,13 @@ def format_period(period: Period) -> str:
     return f"{first} – {format_date(end)}"
 
 
+def format_rank(offset: int) -> str:
+    """Return the prefix of a superlative: "" for `offset` 0, and "2nd " for 1."""
+    rank = offset + 1
+    suffix = "th" if 11 <= rank <= 13 else {1: "st", 2: "nd", 3: "rd"}.get(rank % 10, "th")
+    return f"{rank}{suffix} " if offset else ""
+
+
 def emphasize(text: object) -> str:
     """Asterisks in a user's own text would be read as markup."""
     return f"**{str(text).replace('*', '')}**"

@@ -12,7 +12,7 @@ from tranche.assistant.catalog.definitions import (
     FieldType,
     Subject,
 )
-from tranche.assistant.catalog.registry import SUBJECTS, find_field, get_field
+from tranche.assistant.catalog.registry import SUBJECTS, find_field, get_field, get_weight_field
 from tranche.assistant.catalog.validation import (
     DATE_UNITS,
     iterate_fields,
@@ -25,6 +25,7 @@ from tranche.assistant.query import Aggregation, Filter, Measure, Operator, Quer
 from tranche.assistant.wording.formats import (
     capitalize_first,
     format_period,
+    format_rank,
     format_value,
     get_column_type,
     get_display_value,
@@ -58,6 +59,7 @@ PREPOSITIONS = {
 AGGREGATION_WORDS = {
     Aggregation.SUM: "Total",
     Aggregation.AVERAGE: "Average",
+    Aggregation.WEIGHTED_AVERAGE: "Weighted average",
     Aggregation.MEDIAN: "Median",
     Aggregation.MINIMUM: "Lowest",
     Aggregation.MAXIMUM: "Highest",
@@ -83,6 +85,9 @@ def describe_filter(entity: Entity, item: Filter) -> str:
         return f"{label} {format_period(convert_to_period(item))}"
     if field.type in NUMERIC_TYPES:
         return f"with {describe_comparison(item, get_column_type(field))} {label}"
+    if item.operator == Operator.CONTAINS:
+        quoted = join_words([f"“{value}”" for value in item.values], "or")
+        return f"whose {label} mentions {quoted}"
     values = join_words([str(get_display_value(field, value)) for value in item.values], "or")
     is_negated = item.operator == Operator.NOT_IN
     if field.name == "offer_status" and find_field(entity, field.name) is None:
@@ -95,7 +100,10 @@ def describe_filter(entity: Entity, item: Filter) -> str:
 
 
 def describe_filters(entity: Entity, filters: tuple[Filter, ...]) -> str:
-    return ", ".join(describe_filter(entity, item) for item in filters)
+    phrases = [describe_filter(entity, item) for item in filters if not item.is_alternative]
+    if alternatives := [describe_filter(entity, item) for item in filters if item.is_alternative]:
+        phrases.append(f"either {' or '.join(alternatives)}")
+    return ", ".join(phrases)
 
 
 def describe_rows(query: Query, subject: Subject, count: str | None = None) -> str:
@@ -137,7 +145,7 @@ def get_measure_label(measure: Measure) -> str:
             if not field.label.endswith(("s", " by", " to"))
             else "Distinct values"
         )
-    if field.type == FieldType.RATE:
+    if field.type == FieldType.RATE or (field.weight and measure.aggregation == field.aggregation):
         return field.label
     label = lower_first(field.label.removeprefix("Avg "))
     if field.name == "payment_amount":
@@ -200,12 +208,18 @@ def describe_order(query: Query) -> str:
         label = "" if field.type in DATE_TYPES else f" {lower_first(field.label)}"
     else:
         label = f" {lower_first(get_measure_label(query.measures[0]))}" if query.measures else ""
-    return f", {words[not query.order.descending]}{label} first"
+    extreme = f"{words[not query.order.descending]}{label}"
+    return f", the {format_rank(query.offset)}{extreme}" if query.offset else f", {extreme} first"
 
 
 def list_notes(query: Query, permissions: frozenset[Permission]) -> list[str]:
     subjects = list_subjects(query)
     notes = [field.note for field in iterate_fields(query)] + [item.note for item in subjects]
+    for measure in query.measures:
+        field = get_measure_field(measure)
+        if field and measure.aggregation == Aggregation.WEIGHTED_AVERAGE and not field.weight:
+            weight = get_weight_field(SUBJECTS[measure.subject].entity, field)
+            notes.append(f"Weighted by {lower_first(weight.label)}.")
     if any(subject.entity == Entity.STATEMENT for subject in subjects):
         if query.statement_month_count:
             notes.append(f"Each deal’s latest {query.statement_month_count} complete statements.")

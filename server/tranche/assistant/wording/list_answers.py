@@ -11,6 +11,7 @@ from tranche.assistant.wording.formats import (
     build_cell,
     count_noun,
     emphasize,
+    format_rank,
     format_value,
     get_column_type,
     get_display_value,
@@ -77,13 +78,14 @@ def describe_leader(query: Query, rows: list[ListedRow], count: int) -> str:
     value = emphasize(format_field(field, rows[0].values[index]))
     among = describe_rows(query, subject, f"{count:,}")
     name = emphasize(rows[0].merchant_name or NO_DEAL)
+    rank = format_rank(query.offset)
     if field.type in DATE_TYPES:
-        extreme = "latest" if descending else "earliest"
+        extreme = rank + ("latest" if descending else "earliest")
         if get_single_value(query, "merchant"):
             return f"The {extreme} of {among}. {describe_values(query, rows[0])}"
         return f"The {extreme} of {among} is for {name}, {lower_first(field.label)} {value}."
-    text = f"{name} has the {'highest' if descending else 'lowest'} {lower_first(field.label)},"
-    text += f" {value}, of {among}."
+    extreme = rank + ("highest" if descending else "lowest")
+    text = f"{name} has the {extreme} {lower_first(field.label)}, {value}, of {among}."
     if len(rows) > 1 and rows[1].values[index] == rows[0].values[index]:
         text += f" {emphasize(rows[1].merchant_name or NO_DEAL)} has the same."
     return text
@@ -96,6 +98,8 @@ def describe_list(
     subject = SUBJECTS[query.subject]
     (_, count_figure), *sums = totals.items()
     count = int(count_figure.value or 0)
+    if not rows and count:
+        return f"There {'is' if count == 1 else 'are'} only {describe_rows(query, subject, f'{count:,}')}."
     if not rows:
         return f"There are no {describe_rows(query, subject)}."
     if get_single_value(query, "merchant"):
