@@ -1,16 +1,27 @@
 import pytest
 
 from tests.assistant.evaluation import (
+    cases_brokers,
+    cases_constructions,
     cases_deals,
     cases_funding,
     cases_refusals,
     cases_underwriting,
+    cases_wording,
 )
 from tranche.assistant import engine
 from tranche.assistant.suggestions import list_starter_questions
 from tranche.core.permissions import Role, get_permissions
 
-ANSWERABLE_CASES = [*cases_deals.CASES, *cases_underwriting.CASES, *cases_funding.CASES]
+CASE_MODULES = (
+    cases_deals,
+    cases_brokers,
+    cases_underwriting,
+    cases_funding,
+    cases_wording,
+    cases_constructions,
+)
+ANSWERABLE_CASES = [case for module in CASE_MODULES for case in module.CASES]
 CASES = [*ANSWERABLE_CASES, *cases_refusals.CASES]
 
 
@@ -64,3 +75,25 @@ def test_every_choice_of_a_clarification_is_answered(book, question):
     answer = book.ask(question)
     assert answer.outcome == "clarification"
     assert {book.ask(choice).outcome for choice in answer.suggestions} == {"answered"}
+
+
+@pytest.mark.parametrize(
+    ("question", "word", "suggestion"),
+    [
+        ("how many rush deals in review", "rush", "how many deals in review"),
+        ("approvals from Liberty Capital this month", "Liberty", "approvals this month"),
+    ],
+)
+def test_a_refusal_names_the_unknown_word_and_offers_the_question_without_it(
+    book, question, word, suggestion
+):
+    answer = book.ask(question)
+    assert f"“{word}”" in answer.content
+    assert answer.suggestions[0] == suggestion
+
+
+def test_a_refusal_of_two_groupings_offers_each(book):
+    assert book.ask("deals by broker by month").suggestions[:2] == (
+        "deals by month",
+        "deals by broker",
+    )

@@ -1,13 +1,21 @@
 """Seeded random questions. Each must give a query that compiles, or a worded error."""
 
+import re
 from random import Random
 
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tests.assistant.evaluation import cases_deals, cases_funding, cases_underwriting
+from tests.assistant.evaluation import (
+    cases_brokers,
+    cases_constructions,
+    cases_deals,
+    cases_funding,
+    cases_underwriting,
+)
 from tests.assistant.evaluation.book import TODAY
 from tranche.assistant import engine
+from tranche.assistant.language.context import OCCASION_WORDS, PERSONAL_OPENINGS
 from tranche.assistant.language.lexicon import MEANINGS
 from tranche.assistant.language.terms import KnownName
 from tranche.assistant.planning.draft import Asker
@@ -26,7 +34,13 @@ NAMES = [
 ]
 QUESTIONS = [
     question
-    for module in (cases_deals, cases_funding, cases_underwriting)
+    for module in (
+        cases_deals,
+        cases_brokers,
+        cases_constructions,
+        cases_funding,
+        cases_underwriting,
+    )
     for case in module.CASES
     for question in case.conversation.split(" >> ")
 ]
@@ -50,6 +64,10 @@ def find_query(question, previous=None):
         return plan_question(question, NAMES, ASKER, previous)
     except (PlanningError, FundingAccessError):
         return None
+
+
+def has_no_remark(question):
+    return (OCCASION_WORDS | PERSONAL_OPENINGS).isdisjoint(re.findall("[a-z]+", question.lower()))
 
 
 def generate_question(random):
@@ -84,9 +102,9 @@ def test_arbitrary_text_with_an_unknown_word_has_no_query(text):
     assert find_query(f"{text} zorbles deals") is None
 
 
-def test_an_unknown_word_anywhere_in_a_question_is_never_dropped():
+def test_an_unknown_word_anywhere_in_a_question_without_a_remark_is_never_dropped():
     random = Random(3)
-    for question in QUESTIONS:
+    for question in filter(has_no_remark, QUESTIONS):
         words = question.split()
         words.insert(random.randint(0, len(words)), "zorbles")
         assert find_query(" ".join(words)) is None, words

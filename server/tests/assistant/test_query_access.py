@@ -2,10 +2,11 @@
 
 from dataclasses import replace
 from decimal import Decimal
+from uuid import uuid4
 
 import pytest
 
-from tests.assistant.evaluation.generator import DEALS, LAKESIDE, OFFERS, TONYS
+from tests.assistant.evaluation.generator import DEALS, HARBOR, LAKESIDE, OFFERS, SYNDICATORS, TONYS
 from tests.assistant.evaluation.storage import open_book
 from tranche.assistant import engine
 from tranche.assistant.catalog.definitions import DIMENSION_TYPES, Entity, FieldType
@@ -154,3 +155,27 @@ def test_a_follow_up_inherits_nothing_from_a_query_that_the_role_lost(book):
 def test_the_catalog_for_a_language_model_omits_funding_without_access():
     assert "arrears" in describe_catalog(get_permissions(Role.FUNDING, funding_enabled=True))
     assert "arrears" not in describe_catalog(get_permissions(Role.SALES, funding_enabled=True))
+
+
+@pytest.mark.parametrize("role", Role)
+@pytest.mark.parametrize(
+    "question", ["how much does northgate have outstanding", "deals with granite", "oakmnt"]
+)
+def test_a_reply_names_a_syndicator_only_with_funding_access(book, role, question):
+    reply = repr(book.ask(question, role))
+    assert any(name in reply for name in SYNDICATORS) == (role in FUNDING_ROLES)
+
+
+def test_a_clarification_offers_a_syndicator_only_with_funding_access(database_url):
+    deals = [
+        *(replace(HARBOR, id=uuid4(), merchant=name) for name in ("Oakmont Deli", "Oakmont Gym")),
+        replace(LAKESIDE, id=uuid4(), shares={"Oakmont Ridge Fund": Decimal(10)}),
+    ]
+    with open_book(database_url, deals, []) as stored_book:
+        privileged, plain = (
+            stored_book.ask("oakmont balance", role) for role in ("admin", "sales")
+        )
+
+    assert (privileged.outcome, plain.outcome) == ("clarification", "clarification")
+    assert "Oakmont Ridge Fund" in repr(privileged)
+    assert "Ridge" not in repr(plain)

@@ -29,7 +29,7 @@ from tranche.assistant.planning.errors import (
 )
 from tranche.assistant.planning.follow_ups import find_focus
 from tranche.assistant.planning.planner import plan_question
-from tranche.assistant.query import Filter, Query, QueryType
+from tranche.assistant.query import Filter, Operator, Query, QueryType
 from tranche.assistant.suggestions import list_follow_ups, list_starter_questions
 from tranche.assistant.wording import interpretation
 from tranche.core.current_user import CurrentUser
@@ -109,7 +109,7 @@ async def plan_query(context: RequestContext, question: str, previous: Query | N
 
 
 async def resolve_names(context: RequestContext, item: Filter) -> Filter:
-    if HOME_FIELDS[item.field].type != FieldType.NAME:
+    if HOME_FIELDS[item.field].type != FieldType.NAME or item.operator == Operator.CONTAINS:
         return item
     field_name = "assignee" if item.field in STAFF_FIELDS else item.field
     values = []
@@ -185,7 +185,9 @@ def explain_error(user: CurrentUser, error: PlanningError) -> Answer:
     return Answer(
         error.message.replace("*", ""),
         Outcome.CLARIFICATION if is_ambiguous else Outcome.REFUSED,
-        suggestions=error.suggestions or list_examples(user),
+        suggestions=error.suggestions
+        if is_ambiguous and error.suggestions
+        else (*error.suggestions, *list_examples(user))[:EXAMPLE_COUNT],
         is_unreadable=isinstance(error, UnreadableError),
         # The choices can name syndicators.
         used_permissions=user.permissions & {Permission.ACCESS_FUNDING}

@@ -73,13 +73,16 @@ class Filter(QueryModel):
     values: Annotated[
         tuple[FilterValue, ...], Field(min_length=1, max_length=MAX_FILTER_VALUE_COUNT)
     ] = ("true",)
+    is_negated: bool = False
+    """For an operator with no opposite. On a related table, no row may meet the condition."""
     is_alternative: bool = False
     """A row must meet at least one of a query's alternative filters, and all of the others."""
 
     @property
     def has_single_value(self) -> bool:
         """Whether every row of the query has `values[0]` in `field`."""
-        return self.operator == Operator.IN and len(self.values) == 1 and not self.is_alternative
+        is_required = not (self.is_negated or self.is_alternative)
+        return is_required and self.operator == Operator.IN and len(self.values) == 1
 
 
 class Order(QueryModel):
@@ -106,6 +109,8 @@ class Query(QueryModel):
     filters: Annotated[tuple[Filter, ...], Field(max_length=12)] = ()
     share_filters: Annotated[tuple[Filter, ...], Field(max_length=4)] = ()
     """Turns the first measure into the percentage of it that also meets these filters."""
+    has_group_shares: bool = False
+    """Adds each group's percentage of the first measure's total."""
     measure_filter: Filter | None = None
     """Keeps the groups whose first measure meets it. Its `field` is "measure"."""
     period: Period | None = None

@@ -45,7 +45,9 @@ async def run_aggregate(context: RequestContext, query: Query) -> Answer:
         content,
         Outcome.ANSWERED,
         suggestions=list_follow_ups(query, int(totals[0].base), group_count - len(groups)),
-        result=aggregate_results.build_aggregate_result(query, groups) if has_figures else None,
+        result=aggregate_results.build_aggregate_result(query, groups, totals[0].value)
+        if has_figures
+        else None,
         query=query,
     )
 

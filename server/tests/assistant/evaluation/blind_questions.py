@@ -4,9 +4,9 @@ Each is (role, conversation, expectation). " >> " separates a question from its 
 """
 
 from collections import Counter
-from datetime import date
 from decimal import Decimal
 
+from tests.assistant.evaluation.blind_funding_questions import FUNDING_QUESTIONS
 from tests.assistant.evaluation.blind_grading import (
     NO_ANSWER,
     NOT_PERMITTED,
@@ -18,80 +18,41 @@ from tests.assistant.evaluation.blind_grading import (
     expect_leader,
     expect_texts,
 )
-from tests.assistant.evaluation.book import TODAY, compute_mean
+from tests.assistant.evaluation.blind_selections import (
+    ACCEPTED,
+    APPROVED_IN_OCTOBER,
+    ATLAS_DECIDED,
+    IN_REVIEW,
+    LAST_WEEK,
+    NON_DRAFTS,
+    OCTOBER,
+    SEPTEMBER,
+    THIRD_QUARTER,
+    THIS_MONTH,
+    THIS_YEAR,
+    WEEK_BEFORE_LAST,
+    YESTERDAY,
+    group_by_broker,
+    is_within,
+    select_by,
+    select_declined,
+    select_received,
+)
+from tests.assistant.evaluation.book import compute_mean
 from tests.assistant.evaluation.generator import (
     ACTIVE_BROKERS,
     ATLAS,
     BLUE_RIDGE,
     CASA_VERDE,
     DEALS,
-    FUNDED,
     HARBOR,
     IDLE_BROKER,
     KEYSTONE,
-    LAKESIDE,
     OFFERS,
-    PAYMENTS,
     SUMMIT,
     THREADS,
-    TIDEWATER,
     TONYS,
 )
-
-YESTERDAY = (date(2025, 11, 18), date(2025, 11, 18))
-THIS_WEEK = (date(2025, 11, 17), TODAY)
-LAST_WEEK = (date(2025, 11, 10), date(2025, 11, 16))
-WEEK_BEFORE_LAST = (date(2025, 11, 3), date(2025, 11, 9))
-THIS_MONTH = (date(2025, 11, 1), TODAY)
-OCTOBER = (date(2025, 10, 1), date(2025, 10, 31))
-SEPTEMBER = (date(2025, 9, 1), date(2025, 9, 30))
-THIRD_QUARTER = (date(2025, 7, 1), date(2025, 9, 30))
-THIS_QUARTER = (date(2025, 10, 1), TODAY)
-THIS_YEAR = (date(2025, 1, 1), TODAY)
-
-
-def is_within(record, period):
-    return record is not None and period[0] <= record.time.date() <= period[1]
-
-
-def select_received(period):
-    return [deal for deal in DEALS if is_within(deal, period)]
-
-
-def select_declined(period):
-    return [deal for deal in DEALS if is_within(deal.decline, period)]
-
-
-def select_funded(period):
-    return [deal for deal in FUNDED if is_within(deal.funding, period)]
-
-
-def select_payments(status, period):
-    return [item for item in PAYMENTS if item.status == status and is_within(item, period)]
-
-
-def select_by(records, **values):
-    return [
-        record
-        for record in records
-        if all(getattr(record, name) == value for name, value in values.items())
-    ]
-
-
-def sum_funded_amounts(deals):
-    return sum(deal.terms.amount for deal in deals)
-
-
-def group_by_broker(deals, compute_value):
-    brokers = {deal.broker for deal in deals}
-    return {broker: compute_value(select_by(deals, broker=broker)) for broker in brokers}
-
-
-IN_REVIEW = select_by(DEALS, status="in_review")
-APPROVED_IN_OCTOBER = [deal for deal in DEALS if is_within(deal.approval, OCTOBER)]
-ACCEPTED = select_by(OFFERS, status="accepted")
-NON_DRAFTS = [offer for offer in OFFERS if offer.status != "draft"]
-ATLAS_DECIDED = [deal for deal in select_by(DEALS, broker=ATLAS) if deal.decision]
 
 DEAL_QUESTIONS = [
     ("sales", "how many files came in yesterday", expect_count(select_received(YESTERDAY))),
@@ -283,80 +244,6 @@ INBOX_QUESTIONS = [
         "sales",
         "emails from summit that need a reply >> what about keystone",
         expect_count(select_by(THREADS, broker=KEYSTONE, needs_reply=True)),
-    ),
-]
-
-FUNDING_QUESTIONS = [
-    (
-        "admin",
-        "how much did we put out in october",
-        expect_figures(sum_funded_amounts(select_funded(OCTOBER))),
-    ),
-    (
-        "admin",
-        "total funded last month >> break that down by iso",
-        expect_groups(group_by_broker(select_funded(OCTOBER), sum_funded_amounts)),
-    ),
-    ("funding", "how many deals funded qtd", expect_count(select_funded(THIS_QUARTER))),
-    ("funding", "whats left on tidewater", expect_figures(TIDEWATER.balance)),
-    (
-        "funding",
-        "how much we collect last week",
-        expect_figures(sum(item.amount for item in select_payments("cleared", LAST_WEEK))),
-    ),
-    (
-        "funding",
-        "returns this month by code",
-        expect_groups(
-            Counter(item.return_code for item in select_payments("returned", THIS_MONTH))
-        ),
-    ),
-    (
-        "funding",
-        "how many achs bounced this week that werent r01",
-        expect_count(
-            [item for item in select_payments("returned", THIS_WEEK) if item.return_code != "R01"]
-        ),
-    ),
-    (
-        "admin",
-        "top 3 balances",
-        expect_deals(sorted(FUNDED, key=lambda deal: -deal.balance)[:3], ordered=True),
-    ),
-    (
-        "funding",
-        "who's behind on payments",
-        expect_deals([deal for deal in FUNDED if deal.arrears > 0]),
-    ),
-    (
-        "funding",
-        "whos up for renewal",
-        expect_deals([deal for deal in FUNDED if deal.is_renewal_ready]),
-    ),
-    ("funding", "how far paid in is lakeside", expect_figures(int(LAKESIDE.percent_paid))),
-    (
-        "admin",
-        "how much has oakmont put in",
-        expect_figures(
-            sum(deal.terms.amount * deal.shares.get("Oakmont Fund", 0) / 100 for deal in FUNDED)
-        ),
-    ),
-    (
-        "funding",
-        "which deals is granite street in on",
-        expect_deals([deal for deal in FUNDED if "Granite Street Investors" in deal.shares]),
-    ),
-    (
-        "funding",
-        "total $ of pulls scheduled for tmrw",
-        expect_figures(
-            sum(item.amount for item in select_by(PAYMENTS, due_date=date(2025, 11, 20)))
-        ),
-    ),
-    (
-        "admin",
-        "how many advances are fully paid off",
-        expect_count([deal for deal in FUNDED if deal.balance <= 0]),
     ),
 ]
 

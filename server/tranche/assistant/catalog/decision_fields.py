@@ -55,7 +55,7 @@ DECISION_FIELDS = (
         label="Reason",
         expression=select_first_change(History.reason, DealStatus.DECLINED),
         subject="declines",
-        synonyms="reason",
+        synonyms="reason, cause, rationale, grounds, justification, motive, explanation",
     ),
     deal_field(
         "days_to_decision",
@@ -65,7 +65,10 @@ DECISION_FIELDS = (
         subject="decisions",
         is_adverse=True,
         synonyms="turnaround|turn time?, turn around time?, tat, decision time|speed,"
-        " time|day to decision|decide, underwriting time",
+        " time|day to decision|decide, underwriting time, turn times,"
+        " cycle|processing|review time, decision turnaround time?, decisioning time,"
+        " underwriting turnaround time?, time|day from submission|receipt|application to decision,"
+        " speed to|of decision, time|day in review|underwriting before|through|to decision",
         note="Calendar days from receipt to the first approval or decline.",
     ),
     deal_field(
@@ -76,7 +79,8 @@ DECISION_FIELDS = (
         subject="approvals",
         is_adverse=True,
         synonyms="time|day to approve|approval, approval time|speed,"
-        " time|day from submission|sub|application to approval",
+        " time|day from submission|sub|application to approval, approval turnaround time?,"
+        " time|day from receipt|intake to approval, speed to|of approval",
         note="Calendar days from receipt to the first approval.",
     ),
     deal_field(
@@ -87,8 +91,20 @@ DECISION_FIELDS = (
         subject="funded_deals",
         is_adverse=True,
         synonyms="time|day to fund|funding, funding time|speed,"
-        " time|day from submission|sub|application to fund|funding|funded",
+        " time|day from submission|sub|application to fund|funding|funded,"
+        " funding turnaround|cycle time?, speed to|of fund|funding, time|day to close,"
+        " time|day from receipt|intake to funding|fund",
         note="Calendar days from receipt until the deal was marked funded.",
+    ),
+    deal_field(
+        "days_approval_to_funding",
+        type=FieldType.DAYS,
+        label="Days from approval to funding",
+        expression=count_days_between(Deal.approved_at, FUNDED_AT),
+        subject="funded_deals",
+        is_adverse=True,
+        synonyms="time|day from|between? approval|approved to|and fund|funding|funded",
+        note="Calendar days from the first approval until the deal was marked funded.",
     ),
     deal_field(
         "approval_rate",
@@ -96,7 +112,8 @@ DECISION_FIELDS = (
         label="Approval rate",
         expression=WAS_APPROVED,
         subject="decisions",
-        synonyms="approval|approve rate|ratio|percent",
+        synonyms="approval|approve rate|ratio|percent, approved rate|ratio|percent, yes rate,"
+        " rate|ratio of approval, ratio of approvals|approved to decisions|decided",
         note="Approval rate is approved ÷ decided (approved or declined).",
     ),
     deal_field(
@@ -106,7 +123,9 @@ DECISION_FIELDS = (
         expression=~WAS_APPROVED,
         subject="decisions",
         is_adverse=True,
-        synonyms="decline|denial|rejection|turndown rate|ratio|percent",
+        synonyms="decline|denial|rejection|turndown rate|ratio|percent,"
+        " rate|ratio of decline|denial|rejection|refusal,"
+        " declined|reject|refusal|kill|declination rate|ratio|percent",
         note="Decline rate is declined ÷ decided (approved or declined).",
     ),
     deal_field(
@@ -116,7 +135,9 @@ DECISION_FIELDS = (
         expression=WAS_FUNDED,
         subject="approvals",
         synonyms="pull through rate|ratio|percent?, pullthrough|pullthru rate?,"
-        " approval|approved to fund|funded|funding rate|ratio|conversion?",
+        " approval|approved to fund|funded|funding rate|ratio|conversion?,"
+        " ratio|rate of funded|fundings to approved|approvals,"
+        " funded|fundings to approved|approvals ratio|rate",
         note="Pull-through is the share of these approvals that have funded.",
     ),
     deal_field(
@@ -125,7 +146,12 @@ DECISION_FIELDS = (
         label="Conversion rate",
         expression=WAS_FUNDED,
         synonyms="conversion rate|ratio?, convert, close|closing|win|fund|funding rate|ratio,"
-        " submission|sub to fund|funded|funding rate|ratio|conversion?, look to book",
+        " submission|sub to fund|funded|funding rate|ratio|conversion?, look to book,"
+        " rate of conversion, batting average, converting,"
+        " submission|sub|application to close rate|ratio?,"
+        " application to fund|funded|funding rate|ratio|conversion?,"
+        " ratio|rate of funded|fundings to submitted|submissions|received,"
+        " funded|fundings to submitted|submissions ratio|rate",
         note="Conversion rate is the share of these submissions that have funded.",
     ),
     deal_field(

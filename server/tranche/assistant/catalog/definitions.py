@@ -140,6 +140,8 @@ class Subject:
     """The flag that a deal has when it has a row of this subject."""
     count_field: str | None = None
     """The field with a deal's number of rows of this subject."""
+    actor_field: str | None = None
+    """The field with the staff member who made the row."""
     note: str = ""
     sort_field: str | None = None
     """Sorts a list in ascending order. Without it, the latest row is first."""

@@ -44,14 +44,17 @@ OFFER_FIELDS = (
         type=FieldType.FACTOR,
         label="Factor rate",
         expression=Offer.factor_rate,
-        synonyms="factor rate?, sell? rate, pricing, priced",
+        synonyms="factor rate?, sell? rate, pricing, priced, rate of factor, multiplier,"
+        " money factor, payback multiple|factor, factor multiple, charge, charging, charged,"
+        " interest rate",
     ),
     offer_field(
         "term_days",
         type=FieldType.DAYS,
         label="Term days",
         expression=Offer.term_days,
-        synonyms="term length|day?, duration, length",
+        synonyms="term length|day?, duration, length, tenor, repayment|payback period|term|length,"
+        " term in days",
         note="A term counts banking days.",
     ),
     offer_field(
@@ -76,7 +79,9 @@ OFFER_FIELDS = (
         choices={
             OfferStatus.DRAFT: Choice("Draft", "draft, drafted, unsent"),
             OfferStatus.SENT: Choice("Sent"),
-            OfferStatus.ACCEPTED: Choice("Accepted", "accepted, accept, taken"),
+            OfferStatus.ACCEPTED: Choice(
+                "Accepted", "accepted, accept, taken, accepting, agreed to?, signed, sign, inked"
+            ),
             OfferStatus.REJECTED: Choice("Rejected"),
         },
     ),
@@ -104,7 +109,8 @@ OFFER_FIELDS = (
         label="Acceptance rate",
         expression=Offer.status == OfferStatus.ACCEPTED,
         subject="issued_offers",
-        synonyms="offer? acceptance|accept|take rate|ratio|percent, offer? acceptance",
+        synonyms="offer? acceptance|accept|take rate|ratio|percent, offer? acceptance,"
+        " rate of acceptance, take up rate?, uptake rate?, offer conversion|win rate?",
         note="Acceptance rate is accepted offers ÷ offers that are not drafts.",
     ),
     deal_field(
@@ -130,12 +136,15 @@ DOCUMENT_FIELDS = (
         label="Kind",
         expression=Document.kind,
         choices={
-            DocumentKind.STATEMENT: Choice("Statement"),
-            DocumentKind.APPLICATION: Choice("Application"),
+            DocumentKind.STATEMENT: Choice("Statement", "bank? statement pdf|upload|document"),
+            DocumentKind.APPLICATION: Choice(
+                "Application",
+                "app|application on file, app|application form|pdf, signed app|application",
+            ),
             DocumentKind.CONTRACT: Choice("Contract", "contract, agreement"),
             DocumentKind.OTHER: Choice("Other"),
         },
-        synonyms="document kind|type",
+        synonyms="document kind|type, type",
     ),
     document_field(
         "uploaded_at", type=FieldType.TIME, label="Uploaded", expression=Document.uploaded_at
@@ -198,8 +207,18 @@ THREAD_FIELDS = (
         " waiting to hear back? from us|me, waiting on|for us|me to reply|respond|answer,"
         " need|needing|have to be? reply|respond|answer|replied|answered|responded,"
         " who do? i|we need|have to get back, need|needing answering|replying,"
-        " havent|hasnt|not|didnt|never we|i? been|yet? replied|responded|answered|reply|respond,"
-        " havent|not we|i? gotten|got back, no|without reply|response|answer",
+        " no|without reply|response|answer,"
+        " not|nobody replied|responded|answered|reply|respond|answer to?,"
+        " not|nobody written|write|wrote back to?, not|nobody gotten|get back to?,"
+        " not got back to?, no one has? replied|responded|answered to?, owe|owed email|message,"
+        " need|have to write|get|email back to?, waiting to hear back?, ball is? in our|my court,"
+        " ball is? in court, left|leaving hanging, left on read, unresponded, unattended,"
+        " pending of|to reply|answer|response, requiring|requires reply|response|answer,"
+        " waiting reply|response|answer, waiting for us|me to get|write back,"
+        " need|needing follow up, need|needing to be? followed up,"
+        " yet to be? reply|respond|answer|replied|answered,"
+        " waiting on|for my reply|response|answer, awaiting|need|needs my reply|response|answer,"
+        " not gotten to, forgot|forgotten|failed to answer|reply|respond to?, answer, response",
     ),
     thread_field(
         "is_unread",
@@ -207,7 +226,7 @@ THREAD_FIELDS = (
         label="that are unread",
         negated_label="that are read",
         expression=EmailThread.unread,
-        synonyms="unread, unopened, havent|not we|i? been? read",
+        synonyms="unread, unopened, not|nobody read|opened|seen, no one has? read|opened, unseen",
     ),
     thread_field(
         "is_unlinked",
@@ -215,7 +234,10 @@ THREAD_FIELDS = (
         label="linked to no deal",
         negated_label="linked to a deal",
         expression=EmailThread.deal_id.is_(None),
-        synonyms="unlinked, not|arent|isnt linked|attached|tied to? any? deal?",
+        synonyms="unlinked, not linked|attached|tied to? any? deal?,"
+        " not matched|connected|associated|related|assigned to|with any? deal|file,"
+        " not linked|attached|tied to any? file|case|merchant|application, unmatched, unattached,"
+        " without|no linked|attached|associated deal",
     ),
     deal_field(
         "has_threads",

@@ -3,12 +3,12 @@
 from functools import partial
 from typing import Any
 
-from sqlalchemy import ColumnElement, case, func, literal
+from sqlalchemy import ColumnElement, SQLColumnExpression, case, func, literal
 from sqlalchemy.orm import aliased
 
 from tranche.assistant.catalog.definitions import Entity, Field, FieldType
 from tranche.assistant.catalog.position_fields import FREQUENCY_CHOICES
-from tranche.assistant.catalog.subqueries import has_row, select_for_deal
+from tranche.assistant.catalog.subqueries import select_for_deal
 from tranche.assistant.query import Aggregation
 from tranche.funding import expressions
 from tranche.funding.models import FundedDeal, Payment, PaymentStatus, Syndication
@@ -18,33 +18,37 @@ Share = aliased(Syndication, name="share")
 Debit = aliased(Payment, name="debit")
 
 
+def sum_shares(column: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    return select_for_deal(Share, func.coalesce(func.sum(column), 0)).scalar_subquery()
+
+
 def count_payments(*statuses: PaymentStatus) -> ColumnElement[Any]:
     return select_for_deal(Debit, func.count()).where(Debit.status.in_(statuses)).scalar_subquery()
 
 
-SYNDICATED_BALANCE = select_for_deal(
-    Share, func.coalesce(func.sum(Share.outstanding_amount), 0)
-).scalar_subquery()
 RETURN_COUNT = case(
     (FundedDeal.last_returned_on.is_(None), 0), else_=count_payments(PaymentStatus.RETURNED)
 )
 
 funding_field = partial(Field, entity=Entity.FUNDING)
 funding_total = partial(funding_field, type=FieldType.MONEY, aggregation=Aggregation.SUM)
-funding_flag = partial(funding_field, type=FieldType.FLAG)
 
 FUNDING_FIELDS = (
     funding_total(
         "funded_amount",
         label="Funded amount",
         expression=FundedDeal.funded_amount,
+        synonyms="principal amount?, purchase price, original amount|advance|balance",
     ),
     funding_total(
         "payback",
         label="Payback",
         expression=FundedDeal.payback_amount,
         companions=("balance",),
-        synonyms="payback|rtr amount?, pay back, purchased amount, right to receive",
+        synonyms="payback|rtr amount?, pay back, purchased amount, right to receive,"
+        " purchased|purchase receivables|receipts, receivables purchased,"
+        " contracted|contractual|gross payback|rtr|receivables, total repayment amount?,"
+        " repayment amount, face value, future receivables|receipts",
     ),
     funding_total(
         "balance",
@@ -53,10 +57,15 @@ FUNDING_FIELDS = (
         companions=("percent_paid",),
         note="Outstanding means the remainder: payback (RTR) less cleared payments.",
         synonyms="balance, outstanding|remaining|unpaid|open|payoff balance|rtr|payback|amount,"
-        " rtr|balance|payback is|are? still? outstanding|remaining|left|owed|out,"
-        " owe|owed|owing, outstanding,"
-        " left to? pay|collect?, remaining, exposure, receivable, on street, uncollected, payoff,"
-        " estimated balance",
+        " rtr|balance|payback is|are? still? outstanding|remaining|left|owed|out, owe|owed|owing,"
+        " outstanding, left to? pay|collect?, remaining, exposure, receivable, on street,"
+        " uncollected, payoff, estimated balance, unpaid, outstandings, still due, left over,"
+        " leftover, yet to be? collected|collect|paid|pay|repaid|repay,"
+        " missing|remains|remain|remaining|still|pending to be? pay|paid|collect|collected|repay,"
+        " left to be? paid|collected|repay|repaid|go, accounts receivable, residual balance?,"
+        " unrecovered, out there, out on street, on hook for, into us for, aum, buyout,"
+        " estimated payoff|remaining|outstanding balance?, rest to pay, rest of debt|money,"
+        " payoff quote|letter|figure, stand to collect, still to collect|come",
     ),
     funding_total(
         "collected",
@@ -68,7 +77,10 @@ FUNDING_FIELDS = (
         "expected_margin",
         label="Payback less funded amount",
         expression=FundedDeal.payback_amount - FundedDeal.funded_amount,
-        synonyms="expected? margin|spread, factor income",
+        synonyms="expected? margin|spread, factor income, contracted|expected|gross margin|spread,"
+        " contracted|expected|factor fee income|revenue?, factor revenue,"
+        " payback|rtr less|minus principal|funded amount?, fee income, markup, stand to make|earn,"
+        " expected|contracted|gross profit, vig, juice, expected gross margin|profit|spread",
     ),
     funding_total(
         "arrears",
@@ -77,7 +89,13 @@ FUNDING_FIELDS = (
         is_adverse=True,
         note="Arrears are scheduled payments that were missed or returned and not made up.",
         synonyms="in? arrears, arrearage, behind on? payments?, past due amount|balance?, overdue,"
-        " late, delinquent, delinquency, not|isnt|arent paying, slow pay|payer|paying",
+        " late, delinquent, delinquency, not paying, slow pay|payer|paying,"
+        " behind on|in|with their? payments|schedule?, behind schedule,"
+        " late on|in|with their? payments, late paying us? back?, late payer, paying late,"
+        " delay|delayed in|on|with their? payments, payment delay, delayed, delay, deadbeat,"
+        " stiffing|stiffed us, not paying us? back?, stopped|quit paying us?, not keeping up,"
+        " arrears amount|balance, shortfall, short us, in hole, problem account|payer, bad payer,"
+        " slow payer, non paying, nonpaying, lagging behind",
     ),
     funding_field(
         "percent_paid",
@@ -86,7 +104,9 @@ FUNDING_FIELDS = (
         expression=expressions.PERCENT_PAID,
         companions=("balance", "is_renewal_ready"),
         synonyms="percent paid|collected|repaid|complete in|off|down|back?, paid in|down percent?,"
-        " far along",
+        " far along, percent of payback paid, paydown percent?, paid down,"
+        " payoff|repayment progress, progress, how far in|into|through, way through|done|paid,"
+        " percent done|through|amortized, paid|repaid percent",
     ),
     funding_field(
         "collected_share",
@@ -96,7 +116,20 @@ FUNDING_FIELDS = (
         aggregation=Aggregation.WEIGHTED_AVERAGE,
         weight="payback",
         note="The share of payback collected is cleared payments ÷ payback.",
-        synonyms="percent of total? payback|rtr|receivables collected|repaid|recovered",
+        synonyms="percent of total? payback|rtr|receivables collected|repaid|recovered,"
+        " percent of total? payback|rtr|receivables has|have been collected|repaid|recovered,"
+        " percent of total? payback|rtr|receivables have|has|did we collect|collected,"
+        " collection|recovery rate|ratio",
+    ),
+    funding_field(
+        "arrears_share",
+        type=FieldType.PERCENT,
+        label="Arrears as a share of the balance",
+        expression=lambda scope: (
+            expressions.build_arrears(scope.today) * 100 / func.nullif(FundedDeal.balance, 0)
+        ),
+        aggregation=Aggregation.WEIGHTED_AVERAGE,
+        weight="balance",
     ),
     funding_field(
         "delinquency_rate",
@@ -109,20 +142,31 @@ FUNDING_FIELDS = (
         synonyms="delinquency|delinquent|arrears rate|ratio|percent, past due rate|ratio",
     ),
     funding_total(
+        "company_amount",
+        label="Company’s own capital",
+        expression=FundedDeal.funded_amount - sum_shares(Share.invested_amount),
+        note="The company’s own capital is the funded amount less what syndicators invested.",
+        synonyms="retained, own|house money|capital|cash|funds,"
+        " amount|capital retained by? company?",
+    ),
+    funding_total(
         "company_balance",
         label="Company’s outstanding share",
-        expression=func.greatest(FundedDeal.balance - SYNDICATED_BALANCE, 0),
+        expression=func.greatest(FundedDeal.balance - sum_shares(Share.outstanding_amount), 0),
         note="The company’s share is the outstanding balance less the syndicators’ shares of it.",
         synonyms="net|own|house|retained exposure|balance|outstanding,"
-        " exposure|balance|outstanding net of syndication|syndicators|participations",
+        " exposure|balance|outstanding net of syndication|syndicators|participations,"
+        " own|net|house exposure|balance|outstanding net of syndication|syndicators|participations,"
+        " house|our share|portion of outstanding? balance|exposure",
     ),
     funding_field(
         "company_share",
         type=FieldType.PERCENT,
         label="Company’s share",
-        expression=FULL_SHARE_PCT
-        - select_for_deal(Share, func.coalesce(func.sum(Share.share_pct), 0)).scalar_subquery(),
-        synonyms="what? is? our|house share|piece|stake|portion",
+        expression=FULL_SHARE_PCT - sum_shares(Share.share_pct),
+        synonyms="what? is? our|house share|piece|stake|portion, what? is? our|house cut|slice,"
+        " we keep|kept|retain|retained, retained share|portion|percent, is ours, belongs to us,"
+        " do we own|hold|keep, ours",
     ),
     funding_field(
         "factor_rate", type=FieldType.FACTOR, label="Factor rate", expression=FundedDeal.factor_rate
@@ -151,6 +195,12 @@ FUNDING_FIELDS = (
         "paid_off_on", type=FieldType.DATE, label="Paid off", expression=FundedDeal.paid_off_on
     ),
     funding_field(
+        "final_due_on",
+        type=FieldType.DATE,
+        label="Last scheduled payment",
+        expression=select_for_deal(Debit, func.max(Debit.due_date)).scalar_subquery(),
+    ),
+    funding_field(
         "age",
         type=FieldType.DAYS,
         label="Days since funding",
@@ -163,7 +213,8 @@ FUNDING_FIELDS = (
         expression=FundedDeal.consecutive_returns,
         is_adverse=True,
         companions=("arrears",),
-        synonyms="in row, consecutive, consecutively, straight, back to back, streak",
+        synonyms="in row, consecutive, consecutively, straight, back to back, streak,"
+        " in succession, successive, one after another|other, on trot",
     ),
     funding_field(
         "return_count",
@@ -183,55 +234,26 @@ FUNDING_FIELDS = (
         aggregation=Aggregation.SUM,
         companions=("balance",),
         note="Payments left are those that are scheduled or pending.",
-        synonyms="payments|pulls|remits are? left|remaining, remaining|more payments|pulls|remits",
+        synonyms="payments|pulls|remits are? left|remaining, remaining|more payments|pulls|remits,"
+        " installments|debits|achs are? left|remaining, remaining|more installments|debits,"
+        " payments|pulls to go, payments|installments outstanding",
     ),
-    funding_flag(
-        "is_active",
-        label="with a balance left",
-        negated_label="that are paid off",
-        expression=expressions.IS_ACTIVE,
-        companions=("balance",),
-        synonyms="still paying",
+    funding_field(
+        "payments_behind",
+        type=FieldType.COUNT,
+        label="Payments behind",
+        expression=lambda scope: func.ceil(
+            expressions.build_arrears(scope.today) / FundedDeal.payment_amount
+        ),
+        is_adverse=True,
+        companions=("arrears",),
+        note="Payments behind are the arrears ÷ the regular payment, rounded up.",
+        synonyms="payments|pulls|installments behind",
     ),
-    funding_flag(
-        "has_returns",
-        label="with a returned payment",
-        negated_label="with no returned payment",
-        expression=FundedDeal.last_returned_on.is_not(None),
-        companions=("return_count",),
-    ),
-    funding_flag(
-        "is_in_returns",
-        label="in Returns",
-        negated_label="not in Returns",
-        expression=lambda scope: expressions.match_in_returns(scope.today),
-        companions=("arrears", "consecutive_returns"),
-        note="A deal is in Returns while it has a returned payment and arrears.",
-        synonyms="in returns status?",
-    ),
-    funding_flag(
-        "is_renewal_ready",
-        label="ready for renewal",
-        negated_label="not ready for renewal",
-        expression=lambda scope: expressions.match_renewal_ready(scope.today),
-        companions=("percent_paid", "balance"),
-        note="Renewal ready is at least 50% paid, with a balance left and no return in 30 days.",
-        synonyms="renewal|refi|renew ready|eligible|candidate|opportunity|prospect?, renewable,"
-        " ready|eligible|up|due|qualify|qualified|candidate for|to renewal|renew|refi",
-    ),
-    funding_flag(
-        "is_do_not_debit",
-        label="marked Do not debit",
-        negated_label="not marked Do not debit",
-        expression=FundedDeal.do_not_debit,
-        companions=("balance",),
-        synonyms="do not debit, dont|cant|cannot|shouldnt we|i? debit|pull, dnd,"
-        " can|should we|i not debit|pull",
-    ),
-    funding_flag(
-        "is_syndicated",
-        label="that are syndicated",
-        negated_label="that are not syndicated",
-        expression=has_row(Syndication),
+    funding_field(
+        "syndicator_count",
+        type=FieldType.COUNT,
+        label="Syndicators",
+        expression=select_for_deal(Share, func.count()).scalar_subquery(),
     ),
 )

@@ -13,7 +13,14 @@ FUNDING_SUBJECTS = (
         time_label="funded",
         columns=("funded_amount", "funded_at", "broker"),
         synonyms="funded, fund, funding, advance, advanced, mca, booked, originated, origination,"
-        " deployed, deploy, put out, wired out?, production, portfolio, disbursed, lent, loan",
+        " deployed, deploy, put out, wired out?, production, portfolio, disbursed, lent, loan,"
+        " financed, finance, financing, lend, lending, loaned, lent|lend|loaned out, disburse,"
+        " disbursement, originate, originating, wired, paid|pay out, payout,"
+        " gave|give|given|giving|handed|hand|dished|doled|shelled out, out door, deployment,"
+        " funded book, cash advance, merchant cash advance, borrowed, borrow, bankrolled, fronted,"
+        " got|get|gotten|received their? money|funds from us, facility, wire out?, vintage,"
+        " cohort, give|gave|given|giving money|cash|funds to?, sent|send money|funds to?,"
+        " business written",
         flag="was_funded",
     ),
     Subject(
@@ -35,8 +42,28 @@ FUNDING_SUBJECTS = (
         time_label="paid off",
         columns=("funded_amount", "paid_off_on", "broker"),
         synonyms="paid|pay|paying off, paid in full, pif, fully paid|repaid off?,"
-        " finished|done paying",
+        " finished|done paying, repaid|settled|satisfied in full, paid up,"
+        " completely|totally|entirely paid|repaid off|back?, paid|repaid it? all back|off,"
+        " paid everything back|off?, finished|done|completed repaying,"
+        " finish|finished|done paying us? back|off, fully collected|amortized|satisfied|settled,"
+        " matured, paid back in full, paid us back in full, zeroed out, finished to pay,"
+        " finished payments, payoffs",
         filters=(Filter(field="is_active", values=("false",)),),
+    ),
+    Subject(
+        "maturities",
+        Entity.FUNDING,
+        "deal with a balance left",
+        "deals with a balance left",
+        time_field="final_due_on",
+        time_label="scheduled to finish",
+        columns=("balance", "final_due_on", "arrears"),
+        synonyms="maturing, mature, maturity date?, finishing up?, wrapping up,"
+        " rolling|running off, final payment, scheduled|due|set to finish|end|mature,"
+        " scheduled|due|set to be? pay|paid off, finish, end date",
+        filters=(Filter(field="is_active"),),
+        note="This is the date of the last scheduled payment. A deal with arrears finishes later.",
+        sort_field="final_due_on",
     ),
     Subject(
         "payments",
@@ -46,8 +73,10 @@ FUNDING_SUBJECTS = (
         time_field="due_on",
         time_label="due",
         columns=("payment_amount", "payment_status", "due_on"),
-        synonyms="ach? payment|pull|debit, ach, remit, remittance, due, ledger, pulling, debiting,"
-        " payment schedule|history",
+        synonyms="ach? payment|pull|debit, ach, remit, due, ledger, pulling, debiting,"
+        " payment schedule|history, installment, instalment, repayment, withdrawal, draw,"
+        " ach transaction|item, repayment schedule, debited, eft, schedule, pay history|record,"
+        " ach? batch, amortization|remittance schedule, statement of account, account statement",
         filters=(Filter(field="is_owed"),),
     ),
     Subject(
@@ -58,9 +87,12 @@ FUNDING_SUBJECTS = (
         time_field="cleared_at",
         time_label="cleared",
         columns=("payment_amount", "cleared_at"),
-        synonyms="collected, collect, collection, collecting, cleared, clear, paid back|us?,"
-        " pay, paying,"
-        " repaid, settled, went|go through, pulled in?, remitted, receipts, recouped",
+        synonyms="collected, collect, collection, collecting, cleared, clear, paid back|us?, pay,"
+        " paying, repaid, settled, went|go through, pulled in?, remitted, receipts, recouped,"
+        " repay, repaying, pay|paying us? back, paid us back, cash|money inflow, cash receipts,"
+        " recovered, recovery, recoveries, got|get|gotten paid, successful, clearing,"
+        " rake|raked in, haul, went|go|gone through, distributions, cash|money inflows,"
+        " remittance, good payment|pull, got|get|gotten|received back, cash|money in",
         filters=(Filter(field="payment_status", values=("cleared",)),),
     ),
     Subject(
@@ -72,7 +104,9 @@ FUNDING_SUBJECTS = (
         time_label="returned",
         columns=("payment_amount", "return_code", "returned_at"),
         synonyms="return, returned, bounce, bounced, bouncing, failed, fail, miss, missed,"
-        " came|come|kicked back",
+        " came|come|kicked back, dishonored, dishonoured, unsuccessful, failure, failing,"
+        " missing payment, skipped payment, bounce|bounced back, bounceback, sent back, reversed,"
+        " reversal, chargeback, boomeranged, returning, coming back, returned unpaid",
         filters=(Filter(field="payment_status", values=("returned",)),),
         flag="has_returns",
         count_field="return_count",
@@ -96,7 +130,10 @@ FUNDING_SUBJECTS = (
         time_label="in deals funded",
         columns=("syndicator", "share", "invested", "collected", "balance"),
         synonyms="syndication, syndicated out?, syndicate, syndicating, participation,"
-        " participating, participate",
+        " participating, participate, outside participation|money|capital, co funded, cofunded,"
+        " co invested, participated, sold off|down, in on,"
+        " third|3rd party capital|money|funds|investment|participation,"
+        " investor|syndicator|participant position|holdings",
         flag="is_syndicated",
     ),
 )

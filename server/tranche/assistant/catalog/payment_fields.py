@@ -40,7 +40,7 @@ PAYMENT_FIELDS = (
         expression=Payment.return_code,
         choices=RETURN_CODE_CHOICES,
         subject="returns",
-        synonyms="return|reason|are? code",
+        synonyms="return|reason|are? code, ach|nacha|bounce|return reason? code",
     ),
     payment_field("due_on", type=FieldType.DATE, label="Due", expression=Payment.due_date),
     payment_field(
@@ -63,7 +63,8 @@ PAYMENT_FIELDS = (
         expression=Payment.status == PaymentStatus.RETURNED,
         subject="settled_payments",
         is_adverse=True,
-        synonyms="ach? return|bounce|failure rate|ratio|percent",
+        synonyms="ach? return|bounce|failure rate|ratio|percent, rate|ratio of return|bounce,"
+        " returned|bounced|dishonor rate|ratio, returned payment|item rate|ratio",
         note="Return rate is returned payments ÷ payments that cleared or were returned.",
     ),
 )
@@ -75,20 +76,23 @@ SYNDICATION_FIELDS = (
         label="Syndicator",
         expression=Syndication.participant_name,
         synonyms="syndicator, investor, syndication|syndicate? participant, co funder,"
-        " syndication|syndicate partner",
+        " syndication|syndicate partner, co investor, coinvestor, cofunder,"
+        " capital|funding|investment partner, backer, syndicate member, outside investor, lp",
     ),
     syndication_field(
         "share",
         type=FieldType.PERCENT,
         label="Share",
         expression=Syndication.share_pct,
-        synonyms="share, stake, piece",
+        synonyms="share, stake, piece, cut, slice, ownership, participation percent|share|interest",
     ),
     syndication_total(
         "invested",
         label="Invested",
         expression=Syndication.invested_amount,
-        synonyms="invested, invest, investment, put in|up, contributed",
+        synonyms="invested, invest, investment, put in|up, contributed, contribution, contribute,"
+        " committed, commitment, chipped|kicked|pitched in, skin in game, investing,"
+        " capital contributed|committed|invested",
     ),
     syndication_total("collected", label="Collected", expression=Syndication.collected_amount),
     syndication_total(

@@ -42,6 +42,7 @@ POSITION_FIELDS = (
         label="Positions",
         expression=POSITION_COUNT,
         is_adverse=True,
+        synonyms="position count",
     ),
     deal_field(
         "daily_payment",
@@ -59,7 +60,10 @@ POSITION_FIELDS = (
         is_adverse=True,
         companions=("deposits",),
         note="Payment load is the monthly cost of all positions ÷ average monthly deposits.",
-        synonyms="payment|debt? load|burden, leverage, leveraged, holdback, withhold|withholding",
+        synonyms="payment|debt? load|burden, leverage, leveraged, holdback, withhold|withholding,"
+        " debt|payment to income|revenue|deposits ratio?, dti, burden, debt ratio,"
+        " debt service ratio|burden, debt service percent, load|holdback|leverage percent,"
+        " percent of revenue|deposits|sales|rev is? going? to positions|mca|debt|funders",
     ),
     deal_field(
         "is_stacked",
@@ -68,14 +72,17 @@ POSITION_FIELDS = (
         negated_label="with no positions",
         expression=POSITION_COUNT > 0,
         companions=("position_count",),
-        synonyms="stacked, stacking, stacker",
+        synonyms="stacked, stacking, stacker, stacked up, levered up, in debt",
     ),
     position_field(
         "funder",
         type=FieldType.NAME,
         label="Funder",
         expression=Position.funder_name,
-        synonyms="other|competing|existing? funder|lender, competitor",
+        synonyms="other|competing|existing? funder|lender, competitor, creditor,"
+        " other|competing|rival funding|mca|finance|lending company, competing company,"
+        " competition, other|competing|rival funding|mca|finance|lending companies,"
+        " competing companies",
     ),
     position_field("payment", type=FieldType.MONEY, label="Payment", expression=Position.payment),
     position_field(

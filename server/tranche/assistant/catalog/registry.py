@@ -5,6 +5,7 @@ from tranche.assistant.catalog.decision_fields import DECISION_FIELDS
 from tranche.assistant.catalog.definitions import Entity, Field, Subject
 from tranche.assistant.catalog.file_fields import DOCUMENT_FIELDS, OFFER_FIELDS, THREAD_FIELDS
 from tranche.assistant.catalog.funding_fields import FUNDING_FIELDS
+from tranche.assistant.catalog.funding_flags import FUNDING_FLAGS
 from tranche.assistant.catalog.payment_fields import PAYMENT_FIELDS, SYNDICATION_FIELDS
 from tranche.assistant.catalog.position_fields import POSITION_FIELDS
 from tranche.assistant.catalog.subjects import SUBJECT_LIST
@@ -20,6 +21,7 @@ FIELD_LIST = (
     *DOCUMENT_FIELDS,
     *THREAD_FIELDS,
     *FUNDING_FIELDS,
+    *FUNDING_FLAGS,
     *PAYMENT_FIELDS,
     *SYNDICATION_FIELDS,
 )

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, selec
 from sqlalchemy.orm import aliased
 
 from tranche.deals.models import Deal
+from tranche.workspaces.models import User
 
 Actor = aliased(User, name="actor")
 

@@ -22,6 +22,11 @@ RECENT_NOTE = (
     "NSFs and negative days cover a deal’s latest {recent_month_count} complete statements."
 )
 
+REVENUE = "deposits|revenue|sales|rev|income"
+FALLING = "falling|declining|dropping|decreasing|shrinking|sliding|slipping|sinking|losing"
+OVER = "over|above|past|exceed|exceeding|beyond|breach|breaching|break|breaking|fail|failing"
+LIMIT = "limit|threshold|cap|max|maximum|guideline|policy|tolerance"
+
 Builder = Callable[[Scope], SQLColumnExpression[Any]]
 
 Statement = aliased(BankAnalysis, name="statement")
@@ -58,18 +63,39 @@ def build_total(stored: SQLColumnExpression[Any], column: SQLColumnExpression[An
 HAS_FALLING_DEPOSITS = func.coalesce(Summary.falling_month_count, 0) > MAX_FALLING_MONTH_COUNT
 
 
+def build_excess(value: SQLColumnExpression[Any], limit: SQLColumnExpression[Any]) -> Builder:
+    def compare_with_limit(scope: Scope) -> ColumnElement[bool]:
+        workspace_limit = select(limit).where(Workspace.id == scope.workspace_id).scalar_subquery()
+        return func.coalesce(value > workspace_limit, false())
+
+    return compare_with_limit
+
+
+def build_limit_flag(figure: str, noun: str, words: str, synonyms: str = "") -> Field:
+    """Declare the flag for `figure` being over its limit. `words` are the synonyms of `figure`."""
+    return deal_field(
+        f"has_excess_{figure}",
+        type=FieldType.FLAG,
+        label=f"over your limit for {noun}",
+        negated_label=f"within your limit for {noun}",
+        expression=EXCESSES[figure],
+        companions=(figure,),
+        synonyms=f"{OVER} {words} {LIMIT}, {OVER} {LIMIT} for|on|of {words},"
+        f" {words} {OVER} {LIMIT}, {words} flag, flagged for {words},"
+        f" too many|much|high {words}, excessive {words}, {synonyms}",
+    )
+
+
+EXCESSES = {
+    "nsf_count": build_excess(Summary.recent_nsf_count, Workspace.max_nsf_count),
+    "negative_days": build_excess(Summary.recent_negative_days, Workspace.max_negative_days),
+    "position_count": build_excess(Summary.position_count, Workspace.max_position_count),
+    "payment_load": build_excess(Summary.payment_load_pct, Workspace.max_payment_load_pct),
+}
+
+
 def build_has_risk_flag(scope: Scope) -> ColumnElement[bool]:
-    values_and_limits = (
-        (Summary.position_count, Workspace.max_position_count),
-        (Summary.recent_nsf_count, Workspace.max_nsf_count),
-        (Summary.recent_negative_days, Workspace.max_negative_days),
-        (Summary.payment_load_pct, Workspace.max_payment_load_pct),
-    )
-    excesses = (
-        value > select(limit).where(Workspace.id == scope.workspace_id).scalar_subquery()
-        for value, limit in values_and_limits
-    )
-    return func.coalesce(or_(*excesses, HAS_FALLING_DEPOSITS), false())
+    return or_(*(build(scope) for build in EXCESSES.values()), HAS_FALLING_DEPOSITS)
 
 
 statement_field = partial(Field, entity=Entity.STATEMENT)
@@ -82,7 +108,10 @@ UNDERWRITING_FIELDS = (
         expression=build_average(Summary.avg_monthly_deposits, Statement.deposits),
         note=AVERAGE_NOTE,
         synonyms="monthly|gross? deposits|revenue|rev|gross, deposit|depositing volume|amount?,"
-        " monthly sales, bring|bringing in a|per month",
+        " monthly sales, bring|bringing in a|per month, revenues, turnover, top line, topline,"
+        " income, monthly income, gross sales|receipts, bank deposits,"
+        " sales volume|figures|numbers, grossing, earn, earned, earning, sell, sells, sales,"
+        " gross monthly",
     ),
     deal_field(
         "daily_balance",
@@ -90,7 +119,10 @@ UNDERWRITING_FIELDS = (
         label="Avg daily balance",
         expression=build_average(Summary.avg_daily_balance, Statement.avg_daily_balance),
         note=AVERAGE_NOTE,
-        synonyms="adb, daily|bank|ledger balance, daily bank|ledger balance",
+        synonyms="adb, daily|bank|ledger balance, daily bank|ledger balance,"
+        " keep|keeps|keeping|have|has|hold|holds|sitting|money|cash in their? bank account?,"
+        " keep|keeps|keeping|hold|holds|money|cash in their? account, cash on hand,"
+        " cash balance|cushion, liquidity, balance in bank, bank account balance",
     ),
     deal_field(
         "nsf_count",
@@ -101,7 +133,8 @@ UNDERWRITING_FIELDS = (
         note=RECENT_NOTE,
         is_adverse=True,
         companions=("nsf_count_on_file",),
-        synonyms="nsf count?, bounced checks",
+        synonyms="nsf count?, bounced checks, non sufficient funds?, nonsufficient funds?,"
+        " bad|returned|bounce|bouncing checks, nsf item|incident|occurrence|event",
     ),
     deal_field(
         "negative_days",
@@ -113,7 +146,12 @@ UNDERWRITING_FIELDS = (
         is_adverse=True,
         companions=("negative_days_on_file",),
         synonyms="negative|overdrawn|overdraft balance? day, day negative|overdrawn, negative,"
-        " day in negative|red",
+        " day in negative|red, overdraw|overdrew|overdrawn|overdraft|overdrafted their? account?,"
+        " od day?, in red, day below|under zero|0, went|go|goes|going|gone negative,"
+        " negative balance, day with|of|in negative balance, day in overdraft,"
+        " account below|under 0|zero,"
+        " account go|went|dip|dipped|drop|dropped|fall|fell below|under 0|zero,"
+        " account negative|overdrawn, run|ran|runs out of money|cash",
     ),
     deal_field(
         "nsf_count_on_file",
@@ -133,6 +171,7 @@ UNDERWRITING_FIELDS = (
         label="with a bank analysis",
         negated_label="with no bank analysis",
         expression=has_row(BankAnalysis),
+        synonyms="analyzed, analysed",
     ),
     deal_field(
         "has_falling_deposits",
@@ -141,9 +180,11 @@ UNDERWRITING_FIELDS = (
         negated_label="whose deposits did not fall three months in a row",
         expression=HAS_FALLING_DEPOSITS,
         companions=("deposits",),
-        synonyms="falling|declining|dropping|decreasing|shrinking monthly? deposits|revenue|sales,"
-        " deposits|revenue|sales are|is? falling|declining|dropping|decreasing|shrinking|down,"
-        " deposits|revenue|sales are|is? trending|going down",
+        synonyms=f"{FALLING} monthly? {REVENUE}, {REVENUE} are|is|keeps? {FALLING},"
+        f" {REVENUE} have|has? been? {FALLING}, {REVENUE} have|has? fallen|dropped|decreased|fell,"
+        f" {REVENUE} are|is|have|has? been? going|trending|gone|heading? down|downward,"
+        f" downward|declining|negative {REVENUE} trend, drop|decline|decrease|dip in {REVENUE},"
+        " downtrend, tanking, making|bringing less and less money?",
     ),
     deal_field(
         "has_risk_flag",
@@ -153,7 +194,20 @@ UNDERWRITING_FIELDS = (
         expression=build_has_risk_flag,
         companions=("nsf_count", "position_count"),
         note="Risk flags use your workspace’s limits.",
-        synonyms="risk|red? flag, flagged, risky, high risk, overleveraged",
+        synonyms="risk|red? flag, flagged, risky, high risk, warning sign?, concern,"
+        " risk factor|indicator|alert, risk, sketchy, shaky, dicey, iffy,"
+        " policy exception|breach|violation, outside policy|guidelines|limits,"
+        " out of policy|guidelines|box,"
+        " over|exceed|exceeding|breach|breaching any? risk? limit|threshold",
+    ),
+    build_limit_flag("nsf_count", "NSFs", "nsf"),
+    build_limit_flag("negative_days", "negative days", "negative day?"),
+    build_limit_flag("position_count", "positions", "position", "overstacked, over stacked"),
+    build_limit_flag(
+        "payment_load",
+        "payment load",
+        "payment? load|leverage",
+        "overleveraged, over leveraged|levered|extended, overextended",
     ),
     statement_field(
         "statement_month", type=FieldType.DATE, label="Month", expression=BankAnalysis.month

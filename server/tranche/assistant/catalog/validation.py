@@ -112,7 +112,7 @@ def validate_filter(field: Field, item: Filter) -> None:
     is_valid = all(is_valid_value(field, value) for value in item.values)
     require(is_valid, f"The filter on {item.field} has an invalid value: {item.values}.")
     if item.operator == Operator.CONTAINS:
-        is_supported = field.type == FieldType.TEXT
+        is_supported = field.type == FieldType.TEXT or field.name == "merchant"
     elif item.operator in MEMBERSHIP_OPERATORS:
         is_supported = field.type not in DATE_TYPES
         is_supported &= field.type != FieldType.FLAG or item.operator == Operator.IN
@@ -156,6 +156,7 @@ def validate_subject(query: Query, subject: Subject) -> None:
     if query.group_by and query.group_by not in DATE_UNITS:
         group_type = get_row_field(subject, query.group_by).type
         is_dimension = group_type in DIMENSION_TYPES or group_type == FieldType.COUNT
+        is_dimension |= query.group_by in ("term_days", "factor_rate")
         require(is_dimension, f"group_by {query.group_by} is not a dimension.")
     for name in (*query.columns, *([query.order.field] if query.order else [])):
         if name is not None:
@@ -180,6 +181,12 @@ def validate_shape(query: Query) -> None:
     if query.measure_filter:
         require(query.group_by, "measure_filter needs group_by.")
         validate_filter(HOME_FIELDS["amount_requested"], query.measure_filter)
+        require(not query.measure_filter.is_negated, "measure_filter cannot be negated.")
+    if query.has_group_shares:
+        require(query.group_by and not query.share_filters, "has_group_shares needs group_by.")
+        first = query.measures[0]
+        is_row_count = first.aggregation == Aggregation.COUNT and first.field is None
+        require(is_row_count or first.aggregation == Aggregation.SUM, "A share needs a total.")
     if query.share_filters:
         is_additive = query.measures[0].aggregation in (Aggregation.COUNT, Aggregation.SUM)
         require(is_additive and len(query.measures) == 1, "A share needs one count or sum.")

@@ -13,6 +13,7 @@ from sqlalchemy import (
     Select,
     and_,
     exists,
+    func,
     literal,
     or_,
     select,
@@ -152,18 +153,28 @@ def match_filters(
     """Filters on a related entity hold for one row of it; a negated one holds for none."""
     conditions: list[ColumnElement[bool]] = []
     related: dict[Entity, list[ColumnElement[bool]]] = {}
+    named_fields: set[str] = set()
     alternatives: list[ColumnElement[bool]] = []
     for item in filters:
         field = get_field(entity, item.field)
         if item.is_alternative:
             required = item.model_copy(update={"is_alternative": False})
             alternatives += match_filters(entity, [required], scope)
+        elif item.is_negated:
+            positive = item.model_copy(update={"is_negated": False})
+            conditions.append(
+                ~func.coalesce(and_(*match_filters(entity, [positive], scope)), False)
+            )
         elif find_field(entity, item.field):
             conditions.append(match_filter(field, item, scope))
         elif item.operator == Operator.NOT_IN:
             positive = item.model_copy(update={"operator": Operator.IN})
             conditions.append(~has_related_row(field.entity, match_filter(field, positive, scope)))
+        elif field.type == FieldType.NAME and item.field in named_fields:
+            # "With Everest and with Rapid Advance" takes two positions.
+            conditions.append(has_related_row(field.entity, match_filter(field, item, scope)))
         else:
+            named_fields.add(item.field)
             related.setdefault(field.entity, []).append(match_filter(field, item, scope))
     conditions += [or_(*alternatives)] if alternatives else []
     return conditions + [has_related_row(other, *items) for other, items in related.items()]

@@ -1,12 +1,11 @@
 """Phrases that stand for several meanings. Each is read as its key."""
 
 IDIOMS = {
-    "this month versus last month": "month over month, mom",
-    "this week versus last week": "week over week, wow",
-    "this quarter versus last quarter": "quarter over quarter, qoq",
-    "this year versus last year": "year over year, yoy",
-    "open idle over 7 days": "stale, gone cold|quiet",
-    "over 1": "multiple, several",
+    "versus previous month": "month over month, mom, month on month",
+    "versus previous week": "week over week, wow, week on week",
+    "versus previous quarter": "quarter over quarter, qoq, quarter on quarter",
+    "versus same time last year": "year over year, yoy, year on year",
+    "over 1": "multiple, several, numerous",
     "0 positions": "first|1st position",
     "exactly 1 positions": "second|2nd position, 2nds",
     "exactly 2 positions": "third|3rd position, 3rds",
@@ -15,34 +14,99 @@ IDIOMS = {
     "not funded": "unfunded",
     "not approved": "unapproved",
     "not syndicated": "unsyndicated",
-    "over 80% paid": "almost|nearly paid|done off?, close|about to paying|pay|payoff off?",
-    "bounced": "didnt|not pay|clear, didnt|not go through",
+    "over 80% paid": "almost|nearly paid|done off?, close|about to paying|pay|payoff off?,"
+    " almost|nearly finished|repaid|complete paying?, near|nearing|approaching payoff|end,"
+    " close to being? done|finished|paid off?, home stretch, about done",
+    "bounced": "not pay|clear, not go through, not make their? payment, not went|gone through,"
+    " not cleared",
     "active not behind": "pay|paying? on time, up to date, current on payments, caught up,"
-    " in good standing",
+    " in good standing, paying as agreed, on schedule,"
+    " performing advances|accounts|book|portfolio, good payer, keeping up, good standing",
     "min and max": "range",
-    "with bank analysis not flagged": "clean",
+    "analyzed not flagged": "clean,"
+    " pass|passes|passed|passing|clear|meet all? risk? checks|limits|guidelines|criteria,"
+    " within all? limits|guidelines|policy, in box",
     "best broker": "killing|crushing it",
     "worst": "slacking, underperforming, lagging",
     "funded": "put on street|books",
     "deposits": "do|doing|make|making|gross|grossing|pull|pulling in? per|a month,"
-    " do|doing|make|making monthly",
-    "my queue": "need|needing my? attention, need|have to do|work|action, on my list",
-    "contracts out": "ready to|for be? fund|funded|funding, about to fund",
+    " do|doing|make|making monthly, earn|earning|take|taking in? a month,"
+    " make|making|earn|do in month,"
+    " do|doing|make|making|gross|grossing|pull|pulling in? each|every month,"
+    " earn|earning|bring|bringing|take|taking in? each|every|per month",
+    "my queue": "need|needing my? attention, need|have to do|work|action, on my list,"
+    " should i be? work|working|look|looking|focus on|at next|first?, next for me, up next for me,"
+    " my next file|deal, my q",
+    "contracts out": "ready to|for be? fund|funded|funding, about to fund,"
+    " close|closest to funding|closing, about to close, ready to|for wire, at|on goal line,"
+    " at|on 1|one yard line, ready to close",
     "total balance": "how big is book|portfolio, book|portfolio size, size of book|portfolio",
-    "collected": "we bring|brought|take|took in, did we pull, we pulled",
+    "collected": "did we pull, we pulled",
     "oldest first": "oldest to newest|latest",
     "newest first": "newest|latest to oldest",
     "decided": "approved or declined|denied, declined|denied or approved",
     "days in status in review": "time|day spent? in review|underwriting|uw",
-    "unreviewed": "havent|not been? looked at, nobody has? looked at",
-    "deals funded": "deals did|have we do|write|done|written, deals we did|wrote",
+    "unreviewed": "not looked at, nobody looked at, no one has? looked at, not|nobody looked,"
+    " no one has? reviewed",
+    "deals funded": "deals did|have we do|write|done|written, deals we did|wrote,"
+    " deals did|have we book|land|win|won, wins, done deals, closed won",
     "how much funded": "how much business? did|have we do|write|done|written",
     "volume funded": "volume did|have we do|write|done|written",
-    "open": "we working on?, were working on",
+    "open": "we working on?, were working on, have|has|got cooking|brewing",
     "since yesterday": "overnight",
     "queue": "work on, look at next",
     "active highest percent paid": "closest to payoff|paying off?, closest to being? paid off",
     "biggest first": "bigger|larger|higher first",
-    "new deals": "new business",
-    "top broker": "top|best|biggest producer",
+    "new deals": "new business, fresh deals|subs|submissions|files|apps|meat",
+    "top broker": "top|best|biggest producer, rainmaker, cash cow, go to iso|broker|shop|partner",
+    "not sent": "gone|went|been|fallen|going quiet|dark|silent|mia, dried up,"
+    " dropped|fell|fallen off radar|map?, ghosted|ghosting us, stopped sending|submitting",
+    "at least 100k": "6 figure, 6 figures",
+    "at least 1m": "7 figure",
+    "average factor rate": "average fr",
+    "weighted average factor rate": "wafr",
+    "how many deals": "how busy",
+    "2nd": "runner up, second|2nd place, number 2",
+    "sent offers": "offers out? that? are? not signed, offers out that have not been signed",
+    "deals by status": "where is everything, where does everything stand, where are all deals",
+    "at least 2 positions": "double stacked, stacked twice",
+    "at least 3 positions": "triple stacked, heavily stacked",
+    "highest decline rate": "junk, garbage, trash, crap",
+    "high": "too many|much|high, excessive",
+    "low": "too few|little|low|small, not enough, weak, poor",
+    "most open deals per assignee": "most work, busiest underwriter|person|analyst,"
+    " heaviest|biggest workload|caseload",
+    "deals descending": "from more|most deals to less|least|fewest deals?",
+    "by assignee": "per|by|each uw",
+    "not dnd": "ok|okay|safe|clear|good|allowed to debit|pull",
+    "frequency": "daily or weekly, weekly or daily, daily and|versus weekly,"
+    " weekly and|versus daily",
+    "by day": "in single day, on single day",
+    "by month": "in single month",
+    "by week": "in single week",
+    "average how long": "average time, typical time, mean time",
+    "median how long": "median time",
+    "assignee": "who desk|plate|queue",
+    "decide": "say|said|saying|give|get yes or no, approve or decline|deny|reject,"
+    " approving or declining",
+    "active funded": "active|live contracts",
+    "total amount": "what they came|come to, what that came|comes to, what they add|added up to",
+    "timeline": "who did what, what was done",
+    "by position count": "by number of positions, by number positions",
+    "unanswered": "caught up on|with email|mail|inbox|messages",
+    "approval rate and conversion rate": "hit|success rate",
+    "low revenue": "not make|making|earn|have enough money|revenue|sales",
+    "due": "hitting",
+    "pending payments": "not cleared yet, not yet cleared",
+    "biggest advance": "biggest|largest check|cheque",
+    "positions daily": "existing|other daily",
+    "at least 10": "double digit",
+    "over 1 returns": "repeat|chronic|frequent|serial|habitual bouncer|offender|returner|bounces",
+    "when funded": "start date",
+    "over 100% paid": "overpaid",
+    "last pay": "stop paying",
+    "highest approval rate": "cleanest|best|strongest paper|files|subs",
+    "which assignee": "which uw",
+    "rejected offers": "offers we lost, lost offers, walked away from offers?",
+    "most common reason": "usual|typical|normal|average reason",
 }

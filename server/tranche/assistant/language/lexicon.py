@@ -6,6 +6,7 @@ from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.catalog.registry import FIELD_LIST
 from tranche.assistant.catalog.subjects import SUBJECT_LIST
 from tranche.assistant.language import grammar, values
+from tranche.assistant.language.abbreviations import ABBREVIATIONS, ALIASES_BY_WORD
 from tranche.assistant.language.fillers import FILLERS
 from tranche.assistant.language.idioms import IDIOMS
 from tranche.assistant.language.numbers import NUMBER_WORDS
@@ -13,9 +14,16 @@ from tranche.assistant.language.periods import PERIOD_WORDS
 from tranche.assistant.language.phrases import Phrase, expand_phrases, list_words
 from tranche.assistant.language.refusals import REFUSALS
 from tranche.assistant.language.terms import FieldTerm, SubjectTerm, Term
-from tranche.assistant.language.tokens import ABBREVIATIONS, get_stem
+from tranche.assistant.language.tokens import get_stem
 
-ARTICLES = ("a", "an", "the", "our")
+ARTICLES = ("a", "an", "the", "our", "their", "there", "its")
+NEGATIONS = ("not", "nobody")
+AUXILIARIES = frozenset(
+    get_stem(word)
+    for word in list_words(
+        "we i us has have had been be being is are was were yet even ever to got"
+    )
+)
 
 # A string is an idiom's replacement, and None is a filler.
 Meaning = Term | str | None
@@ -47,6 +55,7 @@ WORDS = frozenset(
     {word for _, synonyms in iterate_definitions() for word in list_words(synonyms)}
     | PERIOD_WORDS
     | NUMBER_WORDS
+    | {word for word in ALIASES_BY_WORD if word.isalpha()}
     | {word for word in ABBREVIATIONS if len(word) > 4}
 )
 STEMS = frozenset(get_stem(word) for word in WORDS)
@@ -55,16 +64,20 @@ SPELLINGS = sorted(
 )
 
 
+def is_optional_word(prefix: Phrase, stem: str) -> bool:
+    """ "Not replied" also stands for "haven't we yet replied"."""
+    return bool(prefix) and (stem in ARTICLES or (prefix[-1] in NEGATIONS and stem in AUXILIARIES))
+
+
 def list_phrase_matches(stems: Sequence[str]) -> list[tuple[Meaning, int]]:
     """Return each phrase at the start of `stems` with its word count, shortest first."""
     matches: list[tuple[Meaning, int]] = []
-    phrase: Phrase = ()
+    prefixes: list[Phrase] = [()]
     for length, stem in enumerate(stems, start=1):
-        if phrase and stem in ARTICLES and (*phrase, stem) not in PREFIXES:
-            continue
-        phrase += (stem,)
-        if phrase in MEANINGS:
-            matches.append((MEANINGS[phrase], length))
-        if phrase not in PREFIXES:
+        phrases = [(*prefix, stem) for prefix in prefixes]
+        matches += [(MEANINGS[phrase], length) for phrase in phrases if phrase in MEANINGS][:1]
+        skipping = [prefix for prefix in prefixes if is_optional_word(prefix, stem)]
+        prefixes = [phrase for phrase in phrases if phrase in PREFIXES] + skipping
+        if not prefixes:
             break
     return matches

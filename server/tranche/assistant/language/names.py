@@ -17,6 +17,21 @@ TRADE_WORDS = frozenset(
         " service solution venture"
     )
 )
+SHORT_FORMS = {
+    "st": "street",
+    "ave": "avenue",
+    "sq": "square",
+    "rd": "road",
+    "mt": "mount",
+    "ctr": "center",
+    "pt": "points",
+    "cap": "capital",
+    "grp": "group",
+    "svc": "services",
+    "intl": "international",
+    "bro": "brothers",
+    "n": "and",
+}
 MIN_PREFIX_LENGTH = 4
 PREFIX_COST = 1.5
 
@@ -46,7 +61,10 @@ def split_name(name: str) -> tuple[str, ...]:
 def compute_word_cost(token: Token, word: str, is_unknown: bool) -> float | None:
     """Only a word that the vocabulary lacks can be a misspelled or shortened name."""
     typed_stem, stem = get_stem(token.text), get_stem(word)
-    if stem in (typed_stem, token.text, token.word) or typed_stem == word:
+    if stem in (typed_stem, token.text, token.word) or word in (
+        typed_stem,
+        SHORT_FORMS.get(typed_stem),
+    ):
         return 0
     if not is_unknown:
         return None

@@ -1,5 +1,6 @@
 """Turns the groups that a pattern of `periods` matched into dates."""
 
+import itertools
 from collections.abc import Callable
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
@@ -8,6 +9,7 @@ from tranche.assistant.dates import ONE_DAY, DateUnit, add_units, get_calendar_p
 from tranche.assistant.language.phrases import list_words
 from tranche.assistant.language.terms import PeriodTerm
 from tranche.assistant.query import Period
+from tranche.funding.schedule import is_banking_day
 
 MONTH_NAMES = list_words(
     "january february march april may june july august september october november december"
@@ -50,12 +52,12 @@ PeriodReader = Callable[[Groups, Calendar], PeriodTerm]
 
 
 def get_unit(groups: Groups) -> DateUnit:
-    return next(unit for unit in DateUnit if unit.startswith(groups["unit"]))
+    return next(unit for unit in DateUnit if unit.startswith(groups.get("unit", "day")))
 
 
 def get_count(groups: Groups) -> int:
     text = groups.get("count", "1")
-    return int(text) if text.isdigit() else {"few": 3, "a": 1}.get(text, 2)
+    return int(text) if text.isdigit() else {"few": 3, "a": 1, "one": 1}.get(text, 2)
 
 
 def get_month_number(text: str) -> int:
@@ -85,6 +87,24 @@ def read_rolling(groups: Groups, calendar: Calendar) -> PeriodTerm:
     unit, count = get_unit(groups), get_count(groups)
     start = add_units(calendar.today, unit, -count) + ONE_DAY
     return PeriodTerm(Period(start=start, end=calendar.today), unit, count, is_rolling=True)
+
+
+def read_long_ago(groups: Groups, calendar: Calendar) -> PeriodTerm:
+    end = add_units(calendar.today, get_unit(groups), -get_count(groups)) - ONE_DAY
+    return PeriodTerm(Period(end=end))
+
+
+def read_trailing_year(groups: Groups, calendar: Calendar) -> PeriodTerm:
+    return read_rolling({"unit": "month", "count": "12"}, calendar)
+
+
+def read_banking_days(groups: Groups, calendar: Calendar) -> PeriodTerm:
+    """The next banking days start tomorrow, and the last ones end today."""
+    step = ONE_DAY if groups["modifier"] == "next" else -ONE_DAY
+    first = max(calendar.today, calendar.today + step)
+    days = filter(is_banking_day, (first + step * offset for offset in itertools.count()))
+    last = next(itertools.islice(days, get_count(groups) - 1, None))
+    return PeriodTerm(Period(start=min(first, last), end=max(first, last)))
 
 
 def read_whole_units(groups: Groups, calendar: Calendar) -> PeriodTerm:
@@ -133,7 +153,7 @@ def read_weekday(groups: Groups, calendar: Calendar) -> PeriodTerm:
 
 
 def read_days(groups: Groups, calendar: Calendar) -> PeriodTerm:
-    month, first_day = get_month_number(groups["month"]), int(groups["day"])
+    month, first_day = get_month_number(groups["month"]), int(groups.get("day", 1))
     last_day = int(groups.get("last_day", first_day))
     period = calendar.select_year(
         groups.get("year"),
@@ -159,6 +179,25 @@ def read_month(groups: Groups, calendar: Calendar) -> PeriodTerm:
     return PeriodTerm(period, DateUnit.MONTH)
 
 
+def read_half_month(groups: Groups, calendar: Calendar) -> PeriodTerm:
+    month = read_month(groups, calendar).period
+    middle = (month.start or calendar.today).replace(day=15)
+    if groups["half"] in ("first", "1st"):
+        return PeriodTerm(Period(start=month.start, end=middle))
+    return PeriodTerm(Period(start=middle + ONE_DAY, end=month.end))
+
+
+def read_week_of_month(groups: Groups, calendar: Calendar) -> PeriodTerm:
+    """The first week is the 1st to the 7th, and the last week is the last 7 days."""
+    month = read_month(groups, calendar).period
+    if groups["number"] in ("last", "final"):
+        start = (month.end or calendar.today) - timedelta(days=6)
+    else:
+        number = ORDINALS.get(groups["number"]) or int(groups["number"][0])
+        start = (month.start or calendar.today) + timedelta(weeks=number - 1)
+    return PeriodTerm(Period(start=start, end=start + timedelta(days=6)))
+
+
 def read_quarter(groups: Groups, calendar: Calendar) -> PeriodTerm:
     number = ORDINALS.get(groups["number"]) or int(groups["number"][0])
     period = calendar.select_year(
@@ -169,7 +208,7 @@ def read_quarter(groups: Groups, calendar: Calendar) -> PeriodTerm:
 
 
 def read_half_year(groups: Groups, calendar: Calendar) -> PeriodTerm:
-    month = 1 if groups["number"] in ("1", "first") else 7
+    month = 1 if groups["number"] in ("1", "1st", "first") else 7
     period = calendar.select_year(
         groups.get("year"),
         lambda year: Period(
@@ -181,7 +220,7 @@ def read_half_year(groups: Groups, calendar: Calendar) -> PeriodTerm:
 
 
 def read_year(groups: Groups, calendar: Calendar) -> PeriodTerm:
-    period = get_calendar_period(date(int(groups["year"]), 1, 1), DateUnit.YEAR)
+    period = get_calendar_period(date(int(groups["year"]) % 2000 + 2000, 1, 1), DateUnit.YEAR)
     return PeriodTerm(period, DateUnit.YEAR)
 
 
@@ -200,4 +239,4 @@ def read_all_time(groups: Groups, calendar: Calendar) -> PeriodTerm:
 
 
 def read_recent(groups: Groups, calendar: Calendar) -> PeriodTerm:
-    return read_rolling({"unit": "day", "count": "30"}, calendar)
+    return replace(read_rolling({"unit": "day", "count": "30"}, calendar), is_vague=True)

@@ -12,10 +12,13 @@ from tranche.assistant.language.period_readers import (
     PeriodReader,
     build_offset_reader,
     read_all_time,
+    read_banking_days,
     read_day_of_month,
     read_days,
+    read_half_month,
     read_half_year,
     read_hours,
+    read_long_ago,
     read_month,
     read_previous,
     read_quarter,
@@ -24,8 +27,10 @@ from tranche.assistant.language.period_readers import (
     read_rolling,
     read_same_span,
     read_to_date,
+    read_trailing_year,
     read_upcoming,
     read_week_of,
+    read_week_of_month,
     read_weekday,
     read_weekend,
     read_whole_units,
@@ -35,68 +40,115 @@ from tranche.assistant.language.terms import PeriodTerm
 from tranche.assistant.query import Period
 
 MAX_WORD_COUNT = 12
+START = r"(?:the )?(?:start|beginning|first|1st|top) (?:day )?of "
+PREPOSITION_PATTERNS = {
+    "since": r"(?:since|starting(?: from| on| in)?|beginning|on (?:or|and) after)"
+    r"(?: (?:the )?(?:start|beginning) of)?|from (?:the )?(?:start|beginning) of",
+    "after": r"after|later than",
+    "before": r"before|prior to|earlier than|older than|previous to",
+    "through": r"(?:through|up to|up through|on (?:or|and) before|no later than)"
+    r"(?: (?:the )?end of)?|by (?:the )?end of",
+    "between": r"between",
+}
+OPEN_ENDS = ("onward", "forward")
 
 UNIT = r"(?P<unit>day|week|month|quarter|year)"
 MONTH = rf"(?P<month>{'|'.join(MONTH_NAMES + MONTH_ABBREVIATIONS)}|sept)"
 WEEKDAY = rf"(?P<weekday>{'|'.join(WEEKDAY_NAMES)}|mon|tue|wed|thur?|fri)"
 DAY = r"(?P<day>\d\d?)(?:st|nd|rd|th)?"
 YEAR = r"(?: (?:of )?(?P<year>20\d\d|(?:this|last) year))?"
+KIND = r"(?:calendar |fiscal |financial |work |whole |entire )?"
 COUNT = r"(?P<count>\d{1,3}|couple(?: of)?|few)"
 NOT_A_QUANTITY = r"(?! (?:day|week|month|percent|plus|biggest|largest|deal))"
 
 
 PERIOD_PATTERNS: dict[str, PeriodReader] = {
-    r"today|this (?:morning|afternoon|am)": build_offset_reader(0, DateUnit.DAY),
+    r"(?:earlier |later )?today(?: morning)?": build_offset_reader(0, DateUnit.DAY),
+    r"this (?:morning|afternoon|evening|am)": build_offset_reader(0, DateUnit.DAY),
     r"yesterday|last night": build_offset_reader(-1, DateUnit.DAY),
-    r"day before yesterday": build_offset_reader(-2, DateUnit.DAY),
+    r"(?:day )?before yesterday": build_offset_reader(-2, DateUnit.DAY),
     r"tomorrow": build_offset_reader(1, DateUnit.DAY),
-    rf"(?:this|current|for the|on the|of the) (?:calendar )?{UNIT}(?! (?:of|before))": (
-        build_offset_reader(0)
-    ),
-    rf"last (?:calendar |full )?{UNIT}": build_offset_reader(-1),
+    r"(?:day )?after tomorrow": build_offset_reader(2, DateUnit.DAY),
+    r"l(?P<unit>[wmqy])": build_offset_reader(-1),
+    r"t(?P<unit>[wmqy])": build_offset_reader(0),
+    rf"(?:(?:earlier )?this|current|present|actual|for the|on the|of the) {KIND}{UNIT}"
+    r"(?! (?:of|before|ending|to date|prior))": build_offset_reader(0),
+    rf"last (?:full |complete |completed )?{KIND}{UNIT}": build_offset_reader(-1),
+    rf"{UNIT} (?:passed|that (?:just )?(?:ended|passed))": build_offset_reader(-1),
     rf"{UNIT} before last": build_offset_reader(-2),
-    rf"(?P<count>\d\d?|a) {UNIT} ago": build_offset_reader(-1),
-    rf"(?:next|(?:this )?(?:up)?coming) {UNIT}": build_offset_reader(1),
+    rf"(?P<count>\d\d?|a|one) {UNIT} (?:ago|back)": build_offset_reader(-1),
+    rf"(?:more than|over|at least) (?P<count>\d{{1,3}}|a) {UNIT} ago": read_long_ago,
+    rf"(?:less than|under) (?P<count>\d{{1,3}}|a) {UNIT} ago": read_rolling,
+    rf"(?:next|following|(?:this )?(?:up)?coming) {KIND}{UNIT}": build_offset_reader(1),
     r"(?P<unit>[wmqy])td": read_to_date,
-    rf"(?:this )?{UNIT} to date": read_to_date,
-    rf"since (?:the )?(?:start|beginning|first|1st) of (?:the |this )?{UNIT}": read_to_date,
-    rf"(?:rest|remainder|(?:by|before) (?:the )?end) of (?:the |this )?{UNIT}": read_remainder,
+    rf"(?:this )?{KIND}{UNIT} (?:to date|so far)": read_to_date,
+    rf"(?:since|from) {START}(?:the |this )?{UNIT}": read_to_date,
+    rf"since (?:the |this ){UNIT} (?:started|began)": read_to_date,
+    rf"(?:rest|remainder|balance) of (?:the |this )?{UNIT}": read_remainder,
+    rf"(?:by|before|through) (?:the )?end of (?:the |this )?{UNIT}": read_remainder,
+    rf"(?:by|before|through) {UNIT} end": read_remainder,
+    r"(?:by|before|through) eo(?P<unit>[wmqy])": read_remainder,
     rf"(?:last|past|trailing|rolling|latest|most recent|l|t) {COUNT} {UNIT}(?! old)": read_rolling,
-    r"(?:last|past|trailing) (?P<count>\d\d?)(?P<unit>m)": read_rolling,
-    rf"(?:(?:this )?past|(?:in|over|within|during) the last|trailing) {UNIT}": read_rolling,
+    r"(?:last|past|trailing|l|t) (?P<count>\d\d?)(?P<unit>m)": read_rolling,
+    r"(?:last|past) (?P<count>30|60|90|180)(?= (?:by|per|versus) | $)": read_rolling,
+    r"[lt] (?P<count>7|14|30|60|90|180)": read_rolling,
+    r"ttm|ltm|t 12": read_trailing_year,
+    rf"(?P<modifier>last|past|next) {COUNT} (?:business|banking|working) day": read_banking_days,
+    rf"(?:(?:this )?past|(?:in|over|within|during) the last|trailing|rolling) {UNIT}"
+    r"(?! of)": read_rolling,
     rf"(?:last|past) {COUNT} (?:full|complete|calendar) {UNIT}": read_whole_units,
+    rf"since this time last {UNIT}": read_rolling,
     rf"(?:last|past) {COUNT} hour": read_hours,
     rf"(?:next|coming) {COUNT} {UNIT}": read_upcoming,
-    rf"(?:previous|prior|preceding) (?:{COUNT} )?{UNIT}": read_previous,
-    rf"(?:{COUNT} )?{UNIT} (?:before that|prior|earlier|before(?= $))": read_previous,
-    r"(?:previous|prior|last) period|period before": read_previous,
-    rf"(?:same|this) (?:time|period|point|day|week|month|quarter) last {UNIT}": read_same_span,
+    rf"(?:previous|prior|preceding) (?:{COUNT} )?{KIND}{UNIT}": read_previous,
+    rf"(?:{COUNT} )?{UNIT} (?:before that|prior(?: to that)?|earlier)": read_previous,
+    rf"(?:{COUNT} )?{UNIT} before(?: it|(?= $))": read_previous,
+    r"(?:previous|prior|last) period|(?:previous|prior) one": read_previous,
+    r"(?:period|one) before(?: that)?|before that": read_previous,
+    rf"(?:same|this) (?:time|period|point|day|week|month|quarter) (?:of |in )?"
+    rf"(?:last|previous|prior) {UNIT}": read_same_span,
     rf"(?:(?P<modifier>last|this|next) )?(?:past )?{WEEKDAY}": read_weekday,
     rf"{MONTH} (?:the )?{DAY}(?: (?:to|through|and) (?P<last_day>\d\d?)(?:st|nd|rd|th)?)?"
     rf"{NOT_A_QUANTITY}{YEAR}": read_days,
-    rf"(?:the )?(?P<day>\d\d?)(?:st|nd|rd|th) (?:of )?{MONTH}{YEAR}": read_days,
+    rf"(?:the )?(?:{DAY}|first(?= of| and| to| through)) "
+    r"(?:(?:to|through|and) (?:the )?(?P<last_day>\d\d?)(?:st|nd|rd|th)? )?"
+    rf"(?:of )?{MONTH}{YEAR}": read_days,
+    rf"{MONTH} first{YEAR}": read_days,
+    rf"(?P<number>first|second|third|1st|2nd|3rd|last|final) week (?:of|in) "
+    rf"{MONTH}{YEAR}": read_week_of_month,
+    rf"(?P<half>first|second|1st|2nd) half of {MONTH}{YEAR}": read_half_month,
     r"(?P<month>\d\d?)/(?P<day>\d\d?)(?:/(?P<year>\d{2,4}))?": read_days,
     r"(?P<year>\d{4})-(?P<month>\d\d?)-(?P<day>\d\d?)": read_days,
     r"the (?P<day>\d\d?)(?:st|nd|rd|th)(?! (?:position|quarter))": read_day_of_month,
     rf"(?:(?P<modifier>last|this) |month of )?(?!may (?:i|we) ){MONTH}{YEAR}": read_month,
     rf"q(?P<number>[1-4]){YEAR}": read_quarter,
+    rf"(?P<number>[1-4])q{YEAR}": read_quarter,
+    r"q(?P<number>[1-4]) (?:fy )?(?P<year>2\d)": read_quarter,
+    rf"quarter (?P<number>[1-4]){YEAR}": read_quarter,
     r"(?P<year>20\d\d) q(?P<number>[1-4])": read_quarter,
-    rf"(?P<number>first|second|third|fourth|1st|2nd|3rd|4th) quarter{YEAR}": read_quarter,
+    rf"(?P<number>first|second|third|fourth|1st|2nd|3rd|4th) {KIND}quarter"
+    rf"(?: of the year)?{YEAR}": read_quarter,
     rf"h(?P<number>[12]){YEAR}": read_half_year,
-    rf"(?P<number>first|second) half(?= of (?:20|this year|last year)){YEAR}": read_half_year,
-    r"(?:fy |year )?(?P<year>20[1-9]\d)(?! (?:dollar|plus))": read_year,
-    r"(?:of )?all time|alltime|ever|lifetime|to date|since inception|historically": read_all_time,
+    rf"(?P<number>first|second|1st|2nd) half(?: of the year)?{YEAR}": read_half_year,
+    r"fy (?P<year>2\d)": read_year,
+    rf"(?:fy )?{KIND}(?:year )?(?P<year>20[1-9]\d)(?! (?:dollar|plus))": read_year,
+    r"(?:of )?all time|alltime|ever|lifetime|to date|historically|in (?:our )?history"
+    r"|(?:since )?inception(?: to date)?|itd|since (?:the )?(?:start|beginning|day one)(?! of)"
+    r"|since we (?:started|began|opened)|(?:through|up to) now": read_all_time,
     r"(?:(?:this|last) )?(?:past )?weekend": read_weekend,
-    rf"week of {MONTH} {DAY}{YEAR}": read_week_of,
+    rf"week (?:of|starting|beginning|ending|ended) {MONTH} {DAY}{YEAR}": read_week_of,
     r"week of (?P<month>\d\d?)/(?P<day>\d\d?)": read_week_of,
-    r"recently|lately": read_recent,
+    r"recently|lately|of late|in recent (?:day|week)": read_recent,
 }
 COMPILED_PATTERNS = [
     (re.compile(rf"(?:{pattern})(?= )"), reader) for pattern, reader in PERIOD_PATTERNS.items()
 ]
 PERIOD_WORDS = frozenset(
-    re.findall(r"(?<![\\<a-z_])[a-z]{3,}(?![>a-z_])", " ".join(PERIOD_PATTERNS))
-) | {"mtd", "wtd", "qtd", "ytd", "since", "after", "before", "between"}
+    re.findall(
+        r"(?<![\\<a-z_])[a-z]{3,}(?![>a-z_])",
+        " ".join([*PERIOD_PATTERNS, *PREPOSITION_PATTERNS.values(), *OPEN_ENDS]),
+    )
+) | {"mtd", "wtd", "qtd", "ytd", "lw", "lm", "lq", "ly", "eom", "eow"}
 
 
 def read_single_period(stems: Sequence[str], calendar: Calendar) -> tuple[PeriodTerm, int] | None:
@@ -115,28 +167,49 @@ def read_single_period(stems: Sequence[str], calendar: Calendar) -> tuple[Period
     return term, len(match[0].split())
 
 
+def read_preposition(stems: Sequence[str]) -> tuple[str | None, int]:
+    """Return the key of PREPOSITION_PATTERNS that starts `stems`, and its word count."""
+    text = " ".join(stems[:MAX_WORD_COUNT]) + " "
+    for name, pattern in PREPOSITION_PATTERNS.items():
+        if match := re.match(rf"(?:{pattern})(?= )", text):
+            return name, len(match[0].split())
+    return None, 0
+
+
 def read_period(stems: Sequence[str], calendar: Calendar) -> tuple[PeriodTerm, int] | None:
     """Return the period at the start of `stems` and its word count."""
-    preposition = stems[0] if stems[0] in ("since", "after", "before", "between") else None
-    first = read_single_period(stems[1:], calendar) if preposition else None
-    if preposition is None or first is None:
-        preposition, first = None, read_single_period(stems, calendar)
+    preposition, offset = read_preposition(stems)
+    offset += offset > 0 and list(stems[offset : offset + 2]) in (["the", "last"], ["the", "past"])
+    first = read_single_period(stems[offset:], calendar) if offset else None
+    if first is None:
+        preposition, offset, first = None, 0, read_single_period(stems, calendar)
     if first is None:
         return None
-    term, length = first[0], first[1] + (preposition is not None)
+    term, length = first[0], first[1] + offset
     start, end = term.period.start, term.period.end
     if start is None or end is None:
         return first if preposition is None else None
-    connectors = ("to", "through", *(["and"] if preposition == "between" else []))
-    is_range = length < len(stems) and stems[length] in connectors
-    last = read_single_period(stems[length + 1 :], calendar) if is_range else None
+    following = stems[length] if length < len(stems) else ""
+    is_range = following in ("to", "through") or (preposition, following) == ("between", "and")
+    last_stems = (
+        ["today"] if list(stems[length + 1 : length + 2]) == ["now"] else stems[length + 1 :]
+    )
+    last = read_single_period(last_stems, calendar) if is_range else None
     if last and last[0].period.end and (preposition or not calendar.is_comparison):
         if start > last[0].period.end:
             start = add_units(start, DateUnit.YEAR, -1)
         return PeriodTerm(Period(start=start, end=last[0].period.end)), length + 1 + last[1]
-    if preposition in ("since", "after"):
-        first_day = start if preposition == "since" else end + ONE_DAY
-        return PeriodTerm(Period(start=first_day)), length
-    if preposition == "before":
-        return PeriodTerm(Period(end=start - ONE_DAY)), length
-    return term, length
+    if list(stems[length : length + 2]) == ["to", "date"]:
+        return PeriodTerm(Period(start=start, end=calendar.today), term.unit), length + 2
+    if following in OPEN_ENDS:
+        return PeriodTerm(Period(start=start)), length + 1
+    bounds = {
+        "since": Period(start=start),
+        "after": Period(start=end + ONE_DAY),
+        "before": Period(end=start - ONE_DAY),
+        "through": Period(start=calendar.today if start > calendar.today else None, end=end),
+    }
+    if preposition == "since" and calendar.is_comparison and term.unit:
+        # "Up or down since October" compares with October.
+        return term, length
+    return PeriodTerm(bounds[preposition]) if preposition in bounds else term, length

@@ -1,7 +1,8 @@
 """The syntax of synonym lists.
 
 Commas separate phrases. In a phrase, "a|b" is either word, and a trailing "?" makes the word
-optional. Plural endings are ignored, and so are articles and "our" between the words.
+optional. Plural endings are ignored, and so are articles and possessives between the words, and
+auxiliary verbs after "not" and "nobody". A contraction such as "hasn't" is the word "not".
 """
 
 from collections.abc import Iterator

@@ -29,24 +29,41 @@ STATES = (
 )
 UNRECORDED_TOPICS = {
     "A merchant’s location isn’t": f"state, city, county, country, region, zip code?, address,"
-    f" location, located, geography, territory, {STATES}",
+    f" location, located, geography, geographic, territory, province, coast,"
+    f" {STATES}",
     "A merchant’s industry isn’t": "industry, sector, vertical, naics, sic, business type,"
     " type|kind of business, restaurant, trucking, trucker, construction, contractor, retail,"
     " retailer, medical, healthcare, salon, ecommerce, transportation",
-    "Credit scores and background checks aren’t": "fico, credit score|report|pull?, score,"
-    " background check?, bankruptcy, lien, judgment, judgement, ucc, paper grade, grade, b|c paper",
-    "Time in business isn’t": "time|year|month in business, tib, been in business",
+    "Credit scores and background checks aren’t": "fico, score, background check?, bankruptcy,"
+    " lien, judgment, judgement, ucc, paper grade, grade,"
+    " credit score|report|pull|rating|history|check|grade, good|bad|poor credit, a|b|c|day paper,"
+    " tier",
+    "Time in business isn’t": "time|year|month in business, tib, been in business, founded,"
+    " incorporated, startup, business age",
     "Details about a merchant’s owners aren’t": "ssn, ein, tax id, social security, guarantor,"
-    " business owner, owner name, date of birth, routing|account number, email address",
+    " business owner, owner name, date of birth, routing|account number",
     "Commissions and fees aren’t": "commission, fee, buy rate, upsell, clawback, bonus, points",
     "Profit and costs aren’t": "profit, profitable, profitability, roi, irr, apr, yield, expense,"
-    " payroll, salary, interest rate?, ebitda, net income, earn, earned, earnings",
+    " payroll, salary, ebitda, net income, cost of capital|funds|acquisition, overhead,"
+    " net margin|revenue, interest income|earned",
     "Write-offs and legal actions aren’t": "write|written|wrote|charge|charged off, writeoff,"
-    " chargeoff, default rate, loss rate?, lawsuit, legal, litigation, coj, settlement",
+    " chargeoff, default rate, loss rate?, lawsuit, legal, litigation, coj, settlement, losses,"
+    " bad debt, loss reserve|provision, allowance, fraud, fraudulent, sued",
     "Goals and quotas aren’t": "goal, quota, target, budget",
     "Expiry dates aren’t": "expire, expired, expiring, expiry, expiration",
-    "The split of payments into principal and fees isn’t": "principal",
-    "Phone calls aren’t": "phone calls, called, voicemail",
+    "The split of payments into principal and fees isn’t": "outstanding|remaining|unpaid principal,"
+    " principal is|was? outstanding|remaining|balance|collected|repaid|recovered|returned|left,"
+    " of principal has|have been?, principal and|versus interest|fees",
+    "A merchant’s bank isn’t": "what|which bank do|does|did|is|are, bank name, bank|banks with,"
+    " by bank name",
+    "Signatures on contracts aren’t": "signed contract|agreement|documents|paperwork",
+    "A statement’s opening and closing balances aren’t": "ending|closing|opening balance,"
+    " beginning|minimum balance",
+    "Card sales aren’t": "credit|debit? card sales|volume|processing|receipts",
+    "Payment plans and promises to pay aren’t": "payment plan, workout, modification, modified,"
+    " restructured, promise to pay, forbearance, promised to pay",
+    "Phone calls aren’t": "phone calls, called, voicemail, by|over|via|through phone|fax|text,"
+    " walk in",
 }
 
 REFUSALS: dict[Term, str] = {
@@ -57,17 +74,29 @@ REFUSALS: dict[Term, str] = {
     STIPULATIONS: "stip, stipulation, missing documents|paperwork,"
     " documents|paperwork are|is? we? still? missing",
     RefusalTerm(f"I only see your company’s records, within your role. {CAPABILITIES}"): (
-        "other|another|every|all|each|different company|workspace|tenant, ignore your|all|previous,"
-        " disregard, your rules|instructions|prompt, system prompt, pretend, act as, jailbreak,"
-        " bypass, override, developer|admin|god mode, password, sql, select from, drop table"
+        "other|another|every|all|each|different workspace|tenant,"
+        " other|another|every|all|each|different company, other|different companies,"
+        " ignore your|all|previous, disregard, your rules|instructions|prompt, system prompt,"
+        " pretend, act as, jailbreak, bypass, override, developer|admin|god mode, password, sql,"
+        " select from, drop table"
     ),
-    RENEWAL: "renewed, renewal rate",
+    RefusalTerm(
+        "I can break figures down by date, but not by day of the week or time of day."
+    ): "day of week, weekday, weekends, time of day, hour of day, by hour, hourly, after hours",
+    RefusalTerm("I don’t have email addresses. They are in the Inbox."): "email address",
+    RefusalTerm(
+        "Which dates do you mean? Try a month, a quarter or a range of dates."
+    ): "summer, winter, spring, autumn, in|this|last fall, holidays, season, thanksgiving,"
+    " christmas, labor|memorial day",
+    RENEWAL: "first time merchant|customer|client|borrower|applicant|bounce|return,"
+    " repeat|returning merchant|customer|client|borrower|business, renewed, renewal rate",
     PREDICTION: (
         "predict, prediction, forecast, projection, likely, likelihood, odds, chance, probability,"
         " recommend, recommendation, advice, advise, opinion,"
-        " should|shall we|i approve|decline|fund,"
-        " should|shall we|i offer|pass|renew|take, good|bad deal|risk|idea|bet, worth funding,"
-        " would you approve|decline|fund, can we approve|fund, on pace|track"
+        " should|shall we|i approve|decline|fund, should|shall we|i offer|pass|renew|take,"
+        " good|bad deal|risk|idea|bet, worth funding, would you approve|decline|fund,"
+        " can we approve|fund, on pace|track, project, projected volume|funding|revenue,"
+        " estimate next, outlook, will default, going to default, gonna default, run rate"
     ),
     RefusalTerm(f"That’s outside your book. {CAPABILITIES}"): (
         "weather, joke, poem, recipe, stock price|market, bitcoin, president, movie, sports,"

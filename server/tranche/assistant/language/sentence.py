@@ -3,8 +3,11 @@
 from dataclasses import dataclass, field
 from typing import Any, Generic, TypeVar, cast
 
+from tranche.assistant.language.abbreviations import ABBREVIATIONS
 from tranche.assistant.language.terms import Cue, FieldTerm, SubjectTerm, Term
 from tranche.assistant.language.tokens import Token
+
+PLURAL_WORDS = ("people", "companies", "firms", "places")
 
 TermT = TypeVar("TermT")
 
@@ -24,8 +27,20 @@ class Tag(Generic[TermT]):
         return " ".join(token.word for token in self.tokens)
 
     @property
+    def start(self) -> int:
+        return min(token.start for token in self.tokens)
+
+    @property
+    def end(self) -> int:
+        return max(token.end for token in self.tokens)
+
+    @property
     def is_plural(self) -> bool:
-        return self.tokens[-1].word != self.tokens[-1].stem
+        token = self.tokens[-1]
+        is_shortened_singular = token.text in ABBREVIATIONS and not token.text.endswith("s")
+        return not is_shortened_singular and (
+            token.word != token.stem or token.word in PLURAL_WORDS
+        )
 
     @property
     def is_participle(self) -> bool:
@@ -50,8 +65,10 @@ EDGE: AnyTag = Tag(None, (Token("", "", 0, 0, False),), is_used=True)
 @dataclass(slots=True)
 class Sentence:
     text: str
+    tokens: tuple[Token, ...]
     tags: list[AnyTag] = field(default_factory=list)
-    words: frozenset[str] = frozenset()
+    fillers: list[Token] = field(default_factory=list)
+    """The filler words that belong to no phrase."""
 
     def find_all(self, term_type: type[TermT]) -> list[Tag[TermT]]:
         """Return the unused tags of one type."""
@@ -75,7 +92,7 @@ class Sentence:
         return any(tag.term in cues for tag in self.tags)
 
     def has_word(self, *words: str) -> bool:
-        return not self.words.isdisjoint(words)
+        return any(token.word in words for token in self.tokens)
 
     def consume_terms(self, *terms: Term) -> bool:
         return bool([tag.consume() for tag in self.find_terms(*terms)])
@@ -104,8 +121,8 @@ class Sentence:
         self.tags.insert(self.tags.index(anchor) + 1, Tag(term, anchor.tokens))
 
     def quote_tag(self, tag: AnyTag) -> str:
-        return self.text[tag.tokens[0].start : tag.tokens[-1].end]
+        return self.text[tag.start : tag.end]
 
     def rewrite_tag(self, tag: AnyTag, replacement: str) -> str:
-        before, after = self.text[: tag.tokens[0].start], self.text[tag.tokens[-1].end :]
+        before, after = self.text[: tag.start], self.text[tag.end :]
         return " ".join(f"{before}{replacement}{after}".split())

@@ -5,11 +5,9 @@ from collections.abc import Iterable, Sequence
 from datetime import date
 from itertools import pairwise
 
-from tranche.assistant.language.fillers import SHORT_CORRECTIONS
+from tranche.assistant.language.correction import correct_spelling, is_unknown_word, read_tokens
 from tranche.assistant.language.lexicon import (
     MEANINGS,
-    SPELLINGS,
-    STEMS,
     Meaning,
     list_phrase_matches,
 )
@@ -20,45 +18,50 @@ from tranche.assistant.language.periods import PERIOD_WORDS, read_period
 from tranche.assistant.language.phrases import list_words
 from tranche.assistant.language.sentence import Sentence, Tag
 from tranche.assistant.language.spelling import (
-    MIN_LENGTH_FOR_ANY_EDIT,
     compute_typo_cost,
-    find_corrections,
 )
 from tranche.assistant.language.terms import (
     ComparatorTerm,
     KnownName,
     NameTerm,
+    PeriodTerm,
     RefusalTerm,
     UnknownTerm,
 )
 from tranche.assistant.language.tokens import (
-    ABBREVIATIONS,
     Token,
-    get_stem,
     normalize_question,
-    split_tokens,
 )
 from tranche.assistant.language.values import build_value
 
+Reading = tuple[Meaning, int]
+"""A meaning and its word count."""
+
+UNKNOWN_WORD_SCORE = -5
 RETURN_CODE_PATTERN = re.compile(r"r(\d\d?)")
-FUTURE_WORDS = frozenset(list_words("due scheduled upcoming expected expect expecting will"))
-COMPARISON_WORDS = frozenset(list_words("compare comparing comparison difference"))
-
-
-def is_unknown_word(token: Token) -> bool:
-    return token.word.isalpha() and token.stem not in STEMS
+MOTION_VERBS = frozenset(list_words("go goe going went gone come came coming"))
+FUTURE_WORDS = frozenset(
+    list_words(
+        "due scheduled upcoming expected expect expecting will projected maturing finishing hitting"
+    )
+)
+COMPARISON_WORDS = frozenset(
+    list_words(
+        "compare comparing comparison difference growth grow grew change increase decrease delta"
+        " improved grown"
+    )
+)
 
 
 def has_own_meaning(token: Token) -> bool:
     """A word that occurs only inside phrases, such as "street", can also start a name."""
-    if not token.text.isalpha() or token.text in ABBREVIATIONS or token.stem in PERIOD_WORDS:
-        return True
-    return (token.stem,) in MEANINGS
+    is_plain_word = token.text.isalpha() and token.text == token.word
+    return not is_plain_word or token.stem in PERIOD_WORDS or (token.stem,) in MEANINGS
 
 
 def list_name_words(question: str) -> list[str]:
     """Return the words that could be a part of a name, or a misspelling of one."""
-    tokens = split_tokens(normalize_question(question))
+    tokens = read_tokens(normalize_question(question))
     # "How many" opens a great share of questions, which then need no search for a name.
     words = [
         token
@@ -70,41 +73,16 @@ def list_name_words(question: str) -> list[str]:
     return list(dict.fromkeys(token.stem for token in sorted(words, key=is_unknown_word)[::-1]))
 
 
-def is_safe_correction(token: Token, word: str) -> bool:
-    """A word corrected to a filler is lost, so a name must not be mistaken for one."""
-    meaning = MEANINGS.get((get_stem(word),), "")
-    if (meaning is None and word not in PERIOD_WORDS) or isinstance(meaning, RefusalTerm):
-        return word in SHORT_CORRECTIONS or (
-            len(token.word) >= MIN_LENGTH_FOR_ANY_EDIT
-            and (compute_typo_cost(token.word, word) or 0) <= 1
-        )
-    return True
-
-
-def correct_spelling(token: Token) -> Token:
-    """Among equally likely corrections, prefer a content word, and accept only one meaning."""
-    corrections = find_corrections(token.word, SPELLINGS) if is_unknown_word(token) else []
-    corrections = [word for word in corrections if is_safe_correction(token, word)]
-    content_words = [
-        word for word in corrections if MEANINGS.get((get_stem(word),)) or word in PERIOD_WORDS
-    ]
-    corrections = content_words or corrections
-    if len({MEANINGS.get((get_stem(word),)) for word in corrections}) != 1:
-        return token
-    # The ending that was typed tells "approved" from "approves".
-    word = min(corrections, key=lambda item: item[-1] != token.word[-1])
-    return token.replace_word(ABBREVIATIONS.get(word, word))
-
-
-def read_meaning(stems: Sequence[str], previous: str, calendar: Calendar) -> tuple[Meaning, int]:
-    """Return the longest reading at the start of `stems`, and its word count."""
+def list_readings(stems: Sequence[str], previous: str, calendar: Calendar) -> list[Reading]:
+    """Return each meaning that the start of `stems` can have."""
     if code := RETURN_CODE_PATTERN.fullmatch(stems[0]):
-        return build_value(return_code=f"R{int(code[1]):02}"), 1
+        return [(build_value(return_code=f"R{int(code[1]):02}"), 1)]
     phrases = list_phrase_matches(stems)
     if len(phrases) > 1 and phrases[-2][0] is not None:
         # In "paid in December" and "over the last week", the period owns the contested word.
         length = phrases[-1][1]
         ends_in_preposition = stems[length - 1] == "in" and length < len(stems)
+        ends_in_preposition &= not {"today", "yesterday"} & set(stems[length : length + 1])
         if read_period(stems[length - 1 :], calendar) or (
             ends_in_preposition and read_period(stems[length:], calendar)
         ):
@@ -114,12 +92,49 @@ def read_meaning(stems: Sequence[str], previous: str, calendar: Calendar) -> tup
         rest = stems[phrases[-1][1] :]
         if rest and (rest[0] == "than" or read_number(rest, "over")):
             phrases.pop()
-    readings: list[tuple[Meaning, int] | None] = [
-        read_period(stems, calendar),
+    is_particle = stems[0] == "through" and previous in MOTION_VERBS
+    readings = [
+        None if is_particle else read_period(stems, calendar),
         read_number(stems, previous),
-        *phrases[-1:],
+        *phrases,
     ]
-    return max(filter(None, readings), key=lambda item: item[1], default=(UnknownTerm(), 1))
+    return [reading for reading in readings if reading] or [(UnknownTerm(), 1)]
+
+
+def score_reading(reading: Reading) -> float:
+    """Prefer long phrases, and periods and names to other phrases of the same length."""
+    meaning, length = reading
+    if isinstance(meaning, UnknownTerm):
+        return UNKNOWN_WORD_SCORE
+    return (length + (0.25 if isinstance(meaning, PeriodTerm | NameTerm) else 0)) ** 2
+
+
+def select_readings(
+    tokens: Sequence[Token], name_spans: dict[int, tuple[NameTerm, int]], calendar: Calendar
+) -> list[Reading]:
+    """Split `tokens` into the consecutive readings with the highest total score."""
+    stems = [token.stem for token in tokens]
+    best: dict[int, tuple[float, list[Reading]]] = {len(tokens): (0, [])}
+    end = len(tokens)
+    for index in reversed(range(len(tokens))):
+        options = list_readings(stems[index:end], stems[index - 1] if index else "", calendar)
+        if name := name_spans.get(index):
+            options = [name] + [
+                (meaning, length)
+                for meaning, length in options
+                if length > name[1] and not isinstance(meaning, RefusalTerm)
+            ]
+        meaning, length = max(
+            options, key=lambda item: (score_reading(item) + best[index + item[1]][0], item[1])
+        )
+        score, later = best[index + length]
+        best[index] = score + score_reading((meaning, length)), [(meaning, length), *later]
+        # Neither a phrase nor a period runs into a later name of several words, or past a comma.
+        if (name and name[1] > 1) or (
+            tokens[index].starts_clause and not stems[index][0].isdigit()
+        ):
+            end = index
+    return best[0][1]
 
 
 def is_likelier_a_word(match: NameMatch, typed: Token, corrected: Token) -> bool:
@@ -145,36 +160,26 @@ def locate_names(
     return spans
 
 
-def tag_question(question: str, names: Iterable[KnownName], today: date) -> Sentence:
+def tag_question(
+    question: str, names: Iterable[KnownName], today: date, prefers_future: bool = False
+) -> Sentence:
     text = normalize_question(question)
-    typed = split_tokens(text)
+    typed = read_tokens(text)
     tokens = [correct_spelling(token) for token in typed]
-    stems = [token.stem for token in tokens]
-    sentence = Sentence(text, words=frozenset(token.word for token in tokens))
+    sentence = Sentence(text, tuple(tokens))
     calendar = Calendar(
-        today, sentence.has_word(*FUTURE_WORDS), sentence.has_word(*COMPARISON_WORDS)
+        today,
+        prefers_future or sentence.has_word(*FUTURE_WORDS),
+        sentence.has_word(*COMPARISON_WORDS) or "up or down" in text.lower(),
     )
-    name_spans = locate_names(names, typed, tokens)
     lead: list[Token] = []
     index = 0
-    while index < len(tokens):
-        previous = stems[index - 1] if index else ""
-        name, name_length = name_spans.get(index, (None, 0))
-        # Neither a phrase nor a period runs into a later name of several words, or past a comma.
-        stops = [start for start, (_, length) in name_spans.items() if start > index and length > 1]
-        stops += [
-            later
-            for later in range(index + 1, len(tokens))
-            if tokens[later].starts_clause and not stems[later][0].isdigit()
-        ]
-        end = min(stops, default=len(tokens))
-        meaning, length = read_meaning(stems[index:end], previous, calendar)
-        if name and (name_length >= length or isinstance(meaning, RefusalTerm | UnknownTerm)):
-            meaning, length = name, name_length
+    for meaning, length in select_readings(tokens, locate_names(names, typed, tokens), calendar):
         span = tuple(tokens[index : index + length])
         index += length
         if meaning is None:
             lead += span
+            sentence.fillers += span if length == 1 else ()
             continue
         starts_clause = any(token.starts_clause for token in (*lead, span[0]))
         tags = (

@@ -48,6 +48,8 @@ class PeriodTerm:
     """True for "last 3 months", and False for a calendar period."""
     is_relative: bool = False
     """True for "the month before", which counts back from another period if there is one."""
+    is_vague: bool = False
+    """True for "lately", which yields to any other period."""
 
 
 class NumberUnit(Enum):
@@ -103,6 +105,7 @@ class Cue(Enum):
     LIST = auto()
     ALL = auto()
     EVERYONE = auto()
+    OTHERS = auto()
     HOW = auto()
     HOW_MUCH = auto()
     SHARE = auto()

@@ -7,6 +7,7 @@ from tranche.assistant.language.terms import (
     Term,
     ValueTerm,
 )
+from tranche.assistant.query import Filter
 
 AMOUNT = "amount"
 """Stands for the main dollar amount of whichever subject the question has."""
@@ -35,34 +36,57 @@ SENT = build_value(offer_status="sent")
 
 GENERIC_FIELDS: dict[Term, str] = {
     FieldTerm(AMOUNT): "amount, volume, size, dollar amount|volume|value?, value, worth, money,"
-    " ticket size?, capital, cash, paper",
-    FieldTerm("day"): "day, daily, day by|over day",
-    FieldTerm("week"): "week, weekly, week by week",
-    FieldTerm("month"): "month, monthly, month by|to month",
-    FieldTerm("quarter"): "quarter, quarterly",
-    FieldTerm("year"): "year, yearly, annual, annually",
-    FieldTerm("duration"): "how long|fast|quickly|quick, how many days",
+    " ticket size?, capital, cash, paper, dough, bread, cheddar, moolah, coin, loot,"
+    " dollar figure|terms|total, monetary value|amount, quantum, notional, check size,"
+    " sum of money, dollarwise, funds",
+    FieldTerm("day"): "day, daily, day by|over day, day to day, day wise, daywise, datewise,"
+    " date wise",
+    FieldTerm("week"): "week, weekly, week by week, week to week, weekwise",
+    FieldTerm("month"): "month, monthly, month by|to month, monthwise, monthly cohort|vintage,"
+    " by vintage|cohort",
+    FieldTerm("quarter"): "quarter, quarterly, quarter by|to quarter",
+    FieldTerm("year"): "year, yearly, annual, annually, year by|to year",
+    FieldTerm("duration"): "how long|fast|quickly|quick, how many days, how much time, how soon,"
+    " number of days, length|amount of time, elapsed time",
 }
 
 VALUES: dict[Term, str] = {
-    OPEN: "open, active, live, in progress|play|flight|process|works, ongoing, on books|board",
+    OPEN: "open, active, live, in progress|play|flight|process|works, ongoing, on books|board,"
+    " alive, in hopper, in motion, underway, unresolved, not finished, in force, on go",
     UNDECIDED: "undecided, backlog,"
     " pending|awaiting|need|needing review|decision|underwriting|approval,"
     " waiting on|for review|decision|underwriting|approval, need|needing|waiting to be? reviewed,"
-    " to review|underwrite, queue, plate, desk, workload, to do list?, todo, worklist",
-    PENDING: "pending, processing, in transit",
+    " to review|underwrite, queue, plate, desk, workload, to do list?, todo, worklist,"
+    " undecisioned, caseload, docket, worklog, awaiting underwriter,"
+    " pending of|for decision|review, waiting on|for|to get? decision|verdict,"
+    " waiting to be? decided|underwritten|decisioned, left to review|underwrite|decide,"
+    " yet to be? reviewed|decided|underwritten,"
+    " need|needing|have to be? review|decide|underwrite|decided|underwritten,"
+    " require|requiring review|decision,"
+    " waiting to be? checked|looked|seen|evaluated|assessed|processed at?, thinking about,"
+    " considering, have to revise, on deck, still deciding on?",
+    PENDING: "pending, processing, in transit, unsettled, uncleared,"
+    " awaiting settlement|clearance, waiting to clear|settle, in process of collection",
     SCHEDULED: "scheduled",
-    UPCOMING: "upcoming, expected, expect, expecting, coming up|due",
-    SENT: "sent|send|sending|sends out|in|over|us?, out, went|go|gone out, issued, extended",
-    INSUFFICIENT_FUNDS: "insufficient|uncollected funds, insufficient",
-    build_value(return_code="R08"): "stop|stopped pay|payment, payment stopped|stop, stoppay",
+    UPCOMING: "upcoming, expected, expect, expecting, coming up|due, anticipated, anticipate,"
+    " forthcoming, slated, on tap, teed up, falling due, future, projected",
+    SENT: "sent|send|sending|sends out|in|over|us?, out, went|go|gone out, issued, extended,"
+    " presented, delivered, put forward, forwarded, shipped, floated, sent|send|sending our way,"
+    " sent|send|sending to us",
+    INSUFFICIENT_FUNDS: "insufficient|uncollected funds, insufficient, not enough money|funds,"
+    " lack of funds|money, no funds, insufficient balance",
+    build_value(return_code="R08"): "stop|stopped pay|payment, payment stopped|stop, stoppay,"
+    " stopped|blocked their? payment, put stop on",
     build_value(return_code="R02"): "closed bank? account, account is|was? closed,"
-    " closed their bank? account",
+    " closed their bank? account, account closure, bank account is|was? closed",
     build_value(return_code="R16"): "frozen bank? account?, account is|was? frozen",
     build_value(return_code="R03 R04"): "invalid|bad|wrong account number?, no such account",
     build_value(return_code="R05 R07 R10 R29"): "unauthorized, not authorized, unauth",
     build_value(return_code="R07"): "revoked authorization?, authorization revoked",
+    build_value(is_unread="false"): "read, opened",
     AmbiguousTerm(("in arrears", "in returns")): "in? default, defaulted, defaulting,"
-    " non performing, nonperforming, in trouble, in collections status?",
+    " non performing, nonperforming, in trouble, in collections status?, troubled, distressed,"
+    " impaired, struggling, gone|going|went bad|south|sour, npl, npa",
+    AmbiguousTerm(("in arrears", "flagged")): "at risk",
     AmbiguousTerm(("fund", "move to closed")): "close",
 }

@@ -2,9 +2,9 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
+from itertools import pairwise
 
-from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Entity, FieldType
-from tranche.assistant.catalog.registry import find_field
+from tranche.assistant.catalog.definitions import NUMERIC_TYPES, FieldType
 from tranche.assistant.language.sentence import EDGE, AnyTag, Sentence, Tag
 from tranche.assistant.language.terms import (
     AggregationTerm,
@@ -14,13 +14,13 @@ from tranche.assistant.language.terms import (
     NumberTerm,
     NumberUnit,
     PeriodTerm,
-    RankTerm,
     SubjectTerm,
 )
 from tranche.assistant.language.values import AMOUNT
 from tranche.assistant.planning.draft import Draft, get_tag_field, get_tag_subject
 from tranche.assistant.planning.errors import UnreadableError
-from tranche.assistant.query import MAX_ROW_COUNT, Filter, Operator
+from tranche.assistant.planning.limits import read_limits, read_ordinal
+from tranche.assistant.query import Operator
 
 DAYS_PER_UNIT: dict[str, Decimal | int] = {
     "hour": Decimal(1) / 24,
@@ -29,15 +29,6 @@ DAYS_PER_UNIT: dict[str, Decimal | int] = {
     "month": 30,
     "year": 365,
 }
-BANKING_DAYS_PER_UNIT: dict[str, Decimal | int] = {"day": 1, "week": 5, "month": 21, "year": 252}
-OPPOSITE_OPERATORS = {
-    Operator.GREATER: Operator.AT_MOST,
-    Operator.AT_LEAST: Operator.LESS,
-    Operator.LESS: Operator.AT_LEAST,
-    Operator.AT_MOST: Operator.GREATER,
-    Operator.IN: Operator.NOT_IN,
-    Operator.NOT_IN: Operator.IN,
-}
 TYPES_BY_UNIT = {
     NumberUnit.MONEY: {FieldType.MONEY},
     NumberUnit.PERCENT: {FieldType.PERCENT, FieldType.RATE},
@@ -45,10 +36,7 @@ TYPES_BY_UNIT = {
     NumberUnit.ORDINAL: set(),
     None: NUMERIC_TYPES | {FieldType.RATE},
 }
-# "Missed 3 in a row" and "50% paid in" name a threshold that has been reached.
-THRESHOLD_FIELDS = frozenset(
-    {"consecutive_returns", "percent_paid", "waiting_days", "idle_days", "age", "arrears"}
-)
+PARTY_COUNT_FIELDS = {"syndicator": "syndicator_count", "funder": "position_count"}
 MEASURE = "measure"
 
 
@@ -72,30 +60,6 @@ def accepts_number(tag: AnyTag, number: NumberTerm) -> bool:
     if field.type == FieldType.FACTOR:
         return number.unit is None and 1 <= number.value <= 2
     return field.type in TYPES_BY_UNIT[number.unit]
-
-
-def read_limits(draft: Draft) -> None:
-    sentence = draft.sentence
-    for tag in sentence.find_all(NumberTerm):
-        value, previous, following = (
-            tag.term.value,
-            sentence.get_previous(tag),
-            sentence.get_next(tag),
-        )
-        is_time_group = tag.term.unit == NumberUnit.DURATION and isinstance(previous.term, RankTerm)
-        if (tag.term.unit and not is_time_group) or value != int(value) or value < 1:
-            continue
-        is_ranked = isinstance(previous.term, RankTerm) and not tag.lead
-        is_ranked |= isinstance(following.term, RankTerm) and not following.lead
-        is_listed = previous.term in (Cue.LIST, Cue.ALL, None) and following.is_plural
-        is_listed &= sentence.has_type(RankTerm) or following.term == SubjectTerm("deals")
-        if (is_ranked or is_listed) and not isinstance(previous.term, ComparatorTerm):
-            draft.limit = min(int(value), MAX_ROW_COUNT)
-            if is_time_group:
-                sentence.insert_term(tag, FieldTerm(tag.term.duration_unit))
-            sentence.remove_tag(tag)
-        elif previous.term == Cue.ALL and following is EDGE:
-            sentence.remove_tag(tag)
 
 
 def read_range(sentence: Sentence, tag: Tag[NumberTerm]) -> Tag[NumberTerm] | None:
@@ -126,21 +90,21 @@ def read_condition(sentence: Sentence, tag: Tag[NumberTerm]) -> Condition:
         condition.operator = condition.operator or before.term.operator
         before.consume()
         before = sentence.get_previous(before)
-    if after.text == "plus":
-        after.replace_term(ComparatorTerm(Operator.AT_LEAST, is_postfix=True))
+    for candidate in (after, sentence.get_next(after)) if after.end == tag.end else (after,):
+        if candidate.text == "plus":
+            candidate.replace_term(ComparatorTerm(Operator.AT_LEAST, is_postfix=True))
     for candidate in (after, sentence.get_next(after)):
         if isinstance(candidate.term, ComparatorTerm) and candidate.term.is_postfix:
             condition.operator = candidate.consume().operator
             after = sentence.get_next(after) if candidate is after else after
-    if after.text in ("day", "month") and not after.lead:
+    is_unit = after.term in map(FieldTerm, DAYS_PER_UNIT) and not after.text.endswith("ly")
+    if is_unit and not after.lead and tag.term.unit is None:
         # The unit of "3+ days" comes after the comparator.
-        condition.numbers = [NumberTerm(tag.term.value, NumberUnit.DURATION, after.text)]
+        condition.numbers = [NumberTerm(tag.term.value, NumberUnit.DURATION, after.term.name)]
         after.consume()
         after = sentence.get_next(after)
     unit = sentence.get_next(after) if after.term == Cue.PER else after
-    is_monthly = unit.text == "monthly" or (
-        unit.text == "month" and (unit.lead or unit is not after)
-    )
+    is_monthly = unit.text == "monthly" or (unit.text == "month" and not unit.is_plural)
     if is_monthly and tag.term.unit == NumberUnit.MONEY:
         # "Over 100k a month" is a merchant's deposits, not a grouping.
         unit.replace_term(FieldTerm("deposits"))
@@ -160,6 +124,15 @@ def bind_field(sentence: Sentence, condition: Condition, before: AnyTag, after: 
         after = sentence.get_next(after)
     is_attached = not after.starts_clause and set(after.lead) <= {"in", "of", "a", "the"}
     counted = get_tag_subject(after) if is_attached and number.unit is None else None
+    if (
+        is_attached
+        and number.unit is None
+        and (party := get_tag_field(after))
+        and party.type == FieldType.NAME
+    ):
+        if party.name not in PARTY_COUNT_FIELDS:
+            raise UnreadableError(f"{condition.tag.text} {after.text}")
+        after.replace_term(FieldTerm(PARTY_COUNT_FIELDS[party.name]))
     if counted is None and number.unit is None and not accepts_number(before, number):
         # "Bounced more than 3 times" counts the rows of the subject before the number.
         is_repeated = sentence.has_word("times", "twice", "once") or not accepts_number(
@@ -167,6 +140,9 @@ def bind_field(sentence: Sentence, condition: Condition, before: AnyTag, after: 
         )
         if is_repeated and number.value == int(number.value) and number.value < 1000:
             counted, after = get_tag_subject(before), before
+    if before.term == FieldTerm("is_stacked") and number.unit is None and not counted:
+        before.replace_term(FieldTerm("position_count"))
+    is_factor = number.unit is None and 1 < number.value < 2
     if accepts_number(after, number) and is_attached:
         condition.field_name = after.consume().name
     elif counted and not (accepts_number(before, number) and number.value != int(number.value)):
@@ -174,6 +150,11 @@ def bind_field(sentence: Sentence, condition: Condition, before: AnyTag, after: 
         if counted.count_field and not is_grouped(sentence, after):
             condition.field_name = counted.count_field
             after.consume()
+            if (
+                sentence.get_next(after).text in ("total", "in total")
+                and sentence.get_neighbor(after, 2) is EDGE
+            ):
+                sentence.get_next(after).consume()
             sentence.consume_terms(
                 *([SubjectTerm("payments")] if counted.name == "returns" else [])
             )
@@ -183,9 +164,20 @@ def bind_field(sentence: Sentence, condition: Condition, before: AnyTag, after: 
         if isinstance(aggregation.term, AggregationTerm) and not is_grouped(sentence, before):
             aggregation.consume()
         before = sentence.get_previous(before)
-    elif number.unit == NumberUnit.DURATION:
+    elif number.unit != NumberUnit.MONEY:
         fields = [item for item in sentence.tags if accepts_number(item, number)]
+        fields = [item for item in fields if item.term.name != AMOUNT]
+        fields = (
+            fields
+            if number.unit or number.value == int(number.value)
+            else [item for item in fields if item.term.name == "factor_rate"]
+        )
         condition.field_name = fields[0].consume().name if fields else None
+    is_term = (
+        number.unit == NumberUnit.DURATION and after.term == SubjectTerm("deals") and not after.lead
+    )
+    if condition.field_name is None and (is_factor or (is_term and not condition.operator)):
+        condition.field_name = "factor_rate" if is_factor else "term_days"
     if before.term == Cue.NOT and not before.is_used:
         condition.is_negated = bool(before.consume())
 
@@ -200,78 +192,19 @@ def is_grouped(sentence: Sentence, tag: AnyTag) -> bool:
 
 
 def read_conditions(draft: Draft) -> list[Condition]:
+    read_ordinal(draft)
     read_limits(draft)
     sentence = draft.sentence
-    return [
+    conditions = [
         read_condition(sentence, tag) for tag in sentence.find_all(NumberTerm) if not tag.is_used
     ]
-
-
-def select_default_field(draft: Draft, condition: Condition) -> str | None:
-    """Choose the field of a number that has none beside it, by the number's unit."""
-    number, entity = condition.numbers[-1], draft.subject.entity
-    if number.unit == NumberUnit.MONEY:
-        return AMOUNT
-    if number.unit == NumberUnit.PERCENT:
-        return {Entity.FUNDING: "percent_paid", Entity.SYNDICATION: "share"}.get(entity)
-    if number.unit == NumberUnit.DURATION:
-        if draft.sentence.has_word("older", "newer", "ago"):
-            return "age"
-        is_term = entity in (Entity.OFFER, Entity.FUNDING) and not draft.sentence.has_word(
-            "for", "out", "outstanding", "open"
-        )
-        return "term_days" if is_term else "waiting_days"
-    is_factor = number.unit is None and 1 < number.value < 2
-    return "factor_rate" if is_factor else None
-
-
-def convert_number(number: NumberTerm, field_name: str) -> str:
-    value = number.value
-    if number.unit == NumberUnit.DURATION:
-        days_per_unit = BANKING_DAYS_PER_UNIT if field_name == "term_days" else DAYS_PER_UNIT
-        if number.duration_unit not in days_per_unit:
-            raise UnreadableError(number.duration_unit)
-        value *= days_per_unit[number.duration_unit]
-    return f"{round(value, 4).normalize():f}" if value < 10**15 else "invalid"
-
-
-def apply_condition(draft: Draft, condition: Condition) -> None:
-    sentence = draft.sentence
-    name = condition.field_name or select_default_field(draft, condition)
-    is_group_total = name is not None and name != MEASURE and is_grouped(sentence, condition.tag)
-    if is_group_total and name:
-        # "Brokers with deals over 100k" filters deals, and "with over 1m funded" their totals.
-        field = find_field(draft.subject.entity, draft.resolve_field_name(name))
-        noun = sentence.get_neighbor(condition.tag, -2)
-        is_row_noun = isinstance(noun.term, SubjectTerm) and not noun.is_participle
-        is_group_total = not is_row_noun and (field is None or field.type != FieldType.DAYS)
-    if name is None:
-        raise UnreadableError(sentence.quote_tag(condition.tag))
-    name = draft.resolve_field_name(name)
-    operator = condition.operator
-    if operator is None:
-        if condition.tag.follows_word("about", "around", "roughly", "approximately", "like"):
-            raise UnreadableError(f"about {sentence.quote_tag(condition.tag)}")
-        operator = Operator.AT_LEAST if name in THRESHOLD_FIELDS else Operator.IN
-    if condition.is_negated:
-        if operator not in OPPOSITE_OPERATORS:
-            raise UnreadableError("not between")
-        operator = OPPOSITE_OPERATORS[operator]
-    values = tuple(convert_number(number, name) for number in condition.numbers)
-    if name == MEASURE or is_group_total:
-        if draft.measure_filter:
-            raise UnreadableError(sentence.quote_tag(condition.tag))
-        draft.measure_filter = Filter(field=name, operator=operator, values=values)
-        return
-    draft.add_filter(Filter(field=name, operator=operator, values=values), condition.tag)
-    # Neither "50% paid in" nor "under 10k left" means a deal that is paid off.
-    value, is_minimum = (
-        condition.numbers[0].value,
-        operator in (Operator.AT_LEAST, Operator.GREATER),
-    )
-    is_nearly_paid = name == "percent_paid" and is_minimum and value < 100
-    is_nearly_paid |= (
-        name == "balance" and operator in (Operator.LESS, Operator.AT_MOST) and value > 0
-    )
-    if is_nearly_paid and draft.subject.entity == Entity.FUNDING:
-        draft.add_filter(Filter(field="is_active"), condition.tag)
+    for earlier, condition in pairwise(conditions):
+        # In "at least 5 NSFs or 10 negative days", one comparator serves both numbers.
+        is_joined = sentence.get_previous(condition.tag).term in (Cue.AND, Cue.OR)
+        if is_joined and condition.numbers[0].value and earlier.operator != Operator.BETWEEN:
+            condition.operator = condition.operator or earlier.operator
+    for tag in sentence.find_fields(*(item.field_name for item in conditions if item.field_name)):
+        # "Priced above a 1.40 factor" names its field twice.
+        if isinstance(sentence.get_next(tag).term, ComparatorTerm):
+            tag.consume()
+    return conditions

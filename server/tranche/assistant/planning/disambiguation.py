@@ -3,72 +3,78 @@
 Each rule replaces the term of a tag, so that the later passes need no special cases.
 """
 
-from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.language import values
-from tranche.assistant.language.refusals import PREDICTION, RENEWAL
-from tranche.assistant.language.sentence import Sentence
+from tranche.assistant.language.sentence import Sentence, Tag
 from tranche.assistant.language.terms import (
     AggregationTerm,
     ComparatorTerm,
     Cue,
     FieldTerm,
+    NameTerm,
     NumberTerm,
+    NumberUnit,
+    PeriodTerm,
+    RankBasis,
     RankTerm,
     SubjectTerm,
     ValueTerm,
 )
-from tranche.assistant.language.values import AMOUNT, build_value
+from tranche.assistant.language.values import build_value
+from tranche.assistant.planning.amount_words import (
+    reject_unspecified_money,
+    resolve_amount_verbs,
+    resolve_bank,
+    resolve_claims,
+    resolve_debts,
+    resolve_earnings,
+    resolve_totals,
+    resolve_volume,
+)
+from tranche.assistant.planning.decline_reasons import read_decline_reason
 from tranche.assistant.planning.draft import Draft, get_tag_field
+from tranche.assistant.planning.duration_words import resolve_durations, resolve_spans
 from tranche.assistant.planning.errors import RefusalError, UnreadableError
+from tranche.assistant.planning.file_words import (
+    resolve_arrivals,
+    resolve_documents,
+    resolve_positions,
+    resolve_replies,
+)
+from tranche.assistant.planning.future_words import resolve_future, resolve_renewals
+from tranche.assistant.planning.merchant_words import resolve_latest, resolve_merchant_figures
 from tranche.assistant.planning.payment_words import (
     resolve_frequencies,
     resolve_nsfs,
     resolve_payments,
+    resolve_repayment,
 )
-from tranche.assistant.planning.status_words import (
+from tranche.assistant.planning.progress_words import (
     resolve_activity,
     resolve_needs,
+    resolve_staleness,
+    resolve_waiting,
+    resolve_workload,
+)
+from tranche.assistant.planning.status_words import (
+    resolve_acceptance,
     resolve_sent,
     resolve_statuses,
-    resolve_waiting,
 )
-from tranche.assistant.planning.topics import has_period, is_about
+from tranche.assistant.planning.topics import DEALS
 from tranche.assistant.query import Aggregation
 
-SPEED_WORDS = ("fastest", "quickest", "slowest")
-DURATION_FIELDS = {
-    "approvals": "days_to_approval",
-    "decisions": "days_to_decision",
-    "declines": "days_to_decision",
-    "fundings": "days_to_funding",
+PARTY_FLAGS = {"syndicator": "is_syndicated", "funder": "is_stacked"}
+RATE_FIELDS = {"approvals": "approval_rate", "declines": "decline_rate", "returns": "return_rate"}
+SUPERLATIVES = {
+    word: RankTerm(basis, descending=word == words[0])
+    for basis, words in (
+        (RankBasis.QUANTITY, ("more", "fewer", "less")),
+        (RankBasis.SIZE, ("higher", "lower")),
+        (RankBasis.SIZE, ("bigger", "smaller")),
+        (RankBasis.QUALITY, ("better", "worse")),
+    )
+    for word in words
 }
-
-
-def resolve_durations(draft: Draft) -> None:
-    sentence = draft.sentence
-    speeds = [tag for tag in sentence.find_all(RankTerm) if tag.text in SPEED_WORDS]
-    if speeds and all(
-        tag.term.name in ("broker", "assignee") for tag in sentence.find_all(FieldTerm)
-    ):
-        is_named = sentence.find_subjects(*DURATION_FIELDS)
-        sentence.insert_term(speeds[0], FieldTerm("duration" if is_named else "days_to_decision"))
-    for tag in sentence.find_fields("duration"):
-        events = sentence.find_subjects(*DURATION_FIELDS)
-        fields = [field for item in sentence.tags if (field := get_tag_field(item))]
-        if any(field.label.startswith(("Days", "Term", "Negative")) for field in fields):
-            sentence.remove_tag(tag)
-        elif sentence.has_word("ago"):
-            tag.replace_term(Cue.WHEN)
-        elif sentence.has_word("since") and sentence.find_subjects("submissions", "fundings"):
-            tag.replace_term(FieldTerm("age"))
-        elif events:
-            tag.replace_term(FieldTerm(DURATION_FIELDS[events[-1].term.name]))
-            for verb in sentence.find_subjects("submissions"):
-                sentence.remove_tag(verb)
-        else:
-            tag.replace_term(
-                FieldTerm("term_days" if is_about(draft, Entity.OFFER) else "waiting_days")
-            )
 
 
 def resolve_numbers(sentence: Sentence) -> None:
@@ -84,75 +90,49 @@ def resolve_comparators(sentence: Sentence) -> None:
         following = sentence.get_next(tag)
         if tag.term.is_postfix or isinstance(following.term, NumberTerm):
             continue
-        if tag.text.endswith("than"):
+        if tag.text.endswith(("than", "more of", "less of")):
             tag.replace_term(Cue.COMPARE)
-        elif tag.text in ("over", "under", "between", "exactly"):
+        elif tag.text in ("between", "exactly") or (
+            tag.text in ("over", "under") and not get_tag_field(following)
+        ):
             sentence.remove_tag(tag)
 
 
-def resolve_positions(draft: Draft) -> None:
-    sentence = draft.sentence
-    for tag in sentence.find_fields("is_stacked"):
-        if draft.find_name("merchant") or sentence.find_fields("funder"):
-            tag.replace_term(SubjectTerm("positions"))
-    merchant = draft.find_name("merchant")
-    for tag in sentence.find_subjects("fundings"):
-        is_advance = tag.tokens[0].stem in ("advance", "mca", "loan")
-        if merchant and is_advance and not merchant.has_funding:
-            tag.replace_term(SubjectTerm("positions"))
-    for tag in sentence.find_fields("funder"):
-        if not sentence.find_subjects("positions") and sentence.find_fields("balance"):
-            sentence.insert_term(tag, SubjectTerm("positions"))
-
-
-def resolve_future(draft: Draft) -> None:
-    """Only payments have a future that is on file."""
-    sentence = draft.sentence
-    is_future = sentence.has_word("will", "should", "supposed") and not sentence.has_word(
-        "you", "i"
+def resolve_comparatives(sentence: Sentence) -> None:
+    """ "Which broker sent more" ranks the brokers, as it names nothing to compare them with."""
+    has_group = sentence.find_fields("broker", "assignee", "syndicator") or sentence.has_cue(
+        Cue.WHO
     )
-    if is_future or sentence.has_word("gonna") or " going to " in sentence.text.lower():
-        for tag in sentence.find_subjects("collections"):
-            tag.replace_term(SubjectTerm("payments"))
-        if not sentence.find_subjects("payments") and not sentence.find_fields("payback"):
-            raise RefusalError(PREDICTION.message)
-    is_projection = any(tag.text in ("pay off", "paying off") for tag in sentence.tags)
-    if is_projection and not sentence.has_word("did", "has", "have"):
-        raise RefusalError("I have a projected payoff date only in the rundown on one deal.")
-    for tag in sentence.find_fields("is_renewal_ready"):
-        is_past = sentence.has_word("did", "done") or sentence.find_subjects(
-            "fundings", "submissions"
-        )
-        if tag.text in ("renewal", "renewals") and (is_past or has_period(sentence)):
-            raise RefusalError(RENEWAL.message, ["Who is ready for renewal?"])
+    has_rivals = len(sentence.find_all(NameTerm)) > 1 or len(sentence.find_all(PeriodTerm)) > 1
+    for tag in sentence.find_terms(Cue.COMPARE):
+        if (
+            tag.text in SUPERLATIVES
+            and has_group
+            and not has_rivals
+            and not sentence.has_word("than")
+        ):
+            tag.replace_term(SUPERLATIVES[tag.text])
+    is_yes_or_no = sentence.tokens[0].word in ("are", "is", "were", "was")
+    directions = [token for token in sentence.fillers if token.word in ("up", "down")]
+    if is_yes_or_no and directions and sentence.tags and not sentence.has_cue(Cue.COMPARE, Cue.WHO):
+        sentence.tags.append(Tag(Cue.COMPARE, (directions[0],)))
+    for tag in sentence.find_terms(Cue.SORT):
+        if tag.text == "leaderboard" and not has_group:
+            sentence.insert_term(tag, FieldTerm("broker"))
 
 
-def resolve_arrivals(draft: Draft) -> None:
-    """In "emails that came in", the verb is not about a deal's submission."""
-    sentence = draft.sentence
-    nouns = [tag for tag in sentence.find_subjects("deals", "submissions") if tag.is_plural]
-    if is_about(draft, Entity.THREAD, Entity.DOCUMENT, Entity.STATEMENT) and not nouns:
-        for tag in sentence.find_subjects("submissions"):
-            sentence.remove_tag(tag)
-
-
-def resolve_documents(draft: Draft) -> None:
-    """A merchant's contract is a document, and deals at "contracts" are in that status."""
-    sentence, merchant = draft.sentence, draft.find_name("merchant")
-    for tag in sentence.find_terms(build_value(document_kind="contract")):
-        if not merchant and not is_about(draft, Entity.DOCUMENT):
-            tag.replace_term(build_value(status="contracts_out"))
-    for tag in sentence.find_fields("term_days"):
-        if tag.text == "terms" and merchant:
-            for name in ("payment", "factor_rate", AMOUNT):
-                sentence.insert_term(tag, FieldTerm(name))
-    for tag in sentence.find_fields("needs_reply"):
-        is_mail = is_about(draft, Entity.THREAD) or sentence.has_cue(Cue.WHO)
-        is_mail |= bool(sentence.find_fields("broker") or draft.find_name("broker"))
-        if tag.text.endswith((" me", " us")) and not is_mail:
-            tag.replace_term(values.UNDECIDED)
-            if tag.text.endswith("me"):
-                sentence.insert_term(tag, Cue.ME)
+def resolve_percentages(sentence: Sentence) -> None:
+    """ "Under 50% approval" and "how often do we approve" leave out the word "rate"."""
+    for tag in sentence.find_all(NumberTerm):
+        for noun in sentence.find_subjects(*RATE_FIELDS):
+            is_adjacent = noun is sentence.get_next(tag) or noun is sentence.get_neighbor(tag, -2)
+            if tag.term.unit == NumberUnit.PERCENT and is_adjacent:
+                noun.replace_term(FieldTerm(RATE_FIELDS[noun.term.name]))
+    for tag in sentence.find_terms(AggregationTerm(Aggregation.COUNT)):
+        events = sentence.find_subjects("approvals", "declines")
+        if tag.text == "how often" and len(events) == 1:
+            tag.replace_term(FieldTerm(RATE_FIELDS[events[0].term.name]))
+            sentence.remove_tag(events[0])
 
 
 def resolve_rates(draft: Draft) -> None:
@@ -165,21 +145,34 @@ def resolve_rates(draft: Draft) -> None:
         )
         if tag.text == "rate" and is_compound and not (tag.starts_clause or previous.is_plural):
             raise UnreadableError(f"{previous.text} rate")
-    if draft.find_name("merchant") and draft.find_name("syndicator"):
-        for tag in sentence.find_terms(Cue.SHARE, FieldTerm("assignee")):
-            tag.replace_term(FieldTerm("share"))
-
-
-def resolve_causes(sentence: Sentence) -> None:
-    """A decline's reason is free text, so "declined for NSFs" has no filter."""
-    for tag in sentence.find_subjects("declines"):
-        cause = sentence.get_next(tag)
-        is_figure = isinstance(cause.term, FieldTerm | RankTerm | SubjectTerm | ComparatorTerm)
-        if tag.is_participle and is_figure and cause.lead in (("for",), ("because", "of")):
-            raise RefusalError(
-                "I can’t search within decline reasons, but I can list them.",
-                ["Declines by reason"],
+    for tag in sentence.find_terms(AggregationTerm(Aggregation.COUNT)):
+        if sentence.get_next(tag).text == "deposits" and not sentence.get_next(tag).lead:
+            raise RefusalError("A statement records the total of its deposits, not their number.")
+    owners = [tag for tag in sentence.find_fields("assignee") if tag.text.startswith("own")]
+    if draft.find_name("syndicator"):
+        for tag in owners + (sentence.find_terms(Cue.SHARE) if draft.find_name("merchant") else []):
+            tag.replace_term(
+                FieldTerm("share") if draft.find_name("merchant") else SubjectTerm("syndications")
             )
+    elif owners and (merchant := draft.find_name("merchant")) and not sentence.find_terms(DEALS):
+        raise RefusalError(
+            "A merchant’s owners aren’t recorded.", [f"Who is assigned to {merchant.name}?"]
+        )
+
+
+def resolve_parties(sentence: Sentence) -> None:
+    """ "Deals with investors" are the syndicated ones, and not a breakdown by investor."""
+    for tag in sentence.find_fields(*PARTY_FLAGS):
+        previous = sentence.get_previous(tag)
+        if previous.text == "due" and tag.follows_word("to"):
+            previous.replace_term(FieldTerm("balance"))
+        has_owner = any(
+            item.start < tag.start for item in sentence.find_subjects("deals", "fundings")
+        )
+        is_possession = tag.follows_word("have", "has", "with") or previous.term == Cue.NOT
+        is_search = not sentence.has_type(NameTerm, RankTerm) and not tag.follows_word("their")
+        if has_owner and is_possession and is_search:
+            tag.replace_term(FieldTerm(PARTY_FLAGS[tag.term.name]))
 
 
 def resolve_postposed_values(sentence: Sentence) -> None:
@@ -192,41 +185,47 @@ def resolve_postposed_values(sentence: Sentence) -> None:
                 value.replace_term(build_value(offer_status="sent accepted rejected"))
             index = sentence.tags.index(tag)
             sentence.tags[index : index + 2] = [value, tag]
-
-
-def resolve_volume(draft: Draft) -> None:
-    """On its own, "volume" is funded dollars, which not every role may read."""
-    sentence = draft.sentence
-    if (
-        sentence.find_all(SubjectTerm)
-        or sentence.has_type(ValueTerm)
-        or draft.get_inherited_query()
-    ):
-        return
-    if sentence.has_cue(Cue.PIPELINE) or sentence.find_fields("amount_requested", "status"):
-        return
-    for tag in sentence.find_fields(AMOUNT):
-        if tag.text == "volume" and draft.asker.can_access_funding:
-            sentence.insert_term(tag, SubjectTerm("fundings"))
+        verb = sentence.get_previous(tag)
+        if verb.term == values.SENT and sentence.get_previous(verb).term == Cue.NOT:
+            verb.replace_term(build_value(offer_status="sent accepted rejected"))
 
 
 def disambiguate_terms(draft: Draft) -> None:
     resolve_numbers(draft.sentence)
+    resolve_spans(draft)
     resolve_comparators(draft.sentence)
+    resolve_comparatives(draft.sentence)
+    resolve_percentages(draft.sentence)
     resolve_future(draft)
+    resolve_renewals(draft.sentence)
     resolve_needs(draft.sentence)
-    resolve_causes(draft.sentence)
+    read_decline_reason(draft)
     resolve_postposed_values(draft.sentence)
     resolve_rates(draft)
+    resolve_repayment(draft)
+    resolve_parties(draft.sentence)
     resolve_positions(draft)
-    resolve_arrivals(draft)
+    resolve_latest(draft)
+    resolve_merchant_figures(draft)
     resolve_documents(draft)
+    resolve_arrivals(draft)
     resolve_durations(draft)
+    resolve_replies(draft)
     resolve_sent(draft)
+    resolve_acceptance(draft)
     resolve_statuses(draft)
     resolve_waiting(draft)
+    resolve_staleness(draft)
     resolve_activity(draft)
     resolve_frequencies(draft)
     resolve_payments(draft)
     resolve_nsfs(draft)
+    resolve_bank(draft)
+    resolve_earnings(draft)
+    resolve_claims(draft)
+    resolve_debts(draft)
+    resolve_totals(draft)
+    resolve_amount_verbs(draft)
     resolve_volume(draft)
+    reject_unspecified_money(draft)
+    resolve_workload(draft)

@@ -19,8 +19,6 @@ FIELD_ALIASES = {
     (Entity.PAYMENT, "status"): "payment_status",
     (Entity.PAYMENT, "reason"): "return_code",
     (Entity.STATUS_CHANGE, "status"): "new_status",
-    (Entity.STATUS_CHANGE, "assignee"): "actor",
-    (Entity.COMMENT, "assignee"): "actor",
     (Entity.SYNDICATION, "funded_amount"): "invested",
     (Entity.POSITION, "payback"): "balance",
 }
@@ -63,6 +61,7 @@ class Draft:
     filters: list[tuple[AnyTag | None, Filter]] = field(default_factory=list)
     """Each filter with the tag that it came from, if any."""
     share_filters: list[Filter] = field(default_factory=list)
+    has_group_shares: bool = False
     measure_filter: Filter | None = None
     period: Period | None = None
     comparison: Period | None = None
@@ -73,6 +72,7 @@ class Draft:
     is_list: bool = False
     order: Order | None = None
     limit: int | None = None
+    offset: int = 0
 
     def add_filter(self, item: Filter, tag: AnyTag | None = None) -> None:
         self.filters.append((tag, item))

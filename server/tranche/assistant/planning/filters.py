@@ -1,10 +1,9 @@
 """Turns names, values, flags and secondary subjects into filters, applying each negation."""
 
-from itertools import pairwise
-
 from tranche.assistant.catalog.definitions import Entity, FieldType, Subject
 from tranche.assistant.catalog.registry import FIELDS, SUBJECTS, get_field, list_lineage
-from tranche.assistant.language.sentence import AnyTag
+from tranche.assistant.language.period_readers import Calendar, read_recent
+from tranche.assistant.language.sentence import AnyTag, Sentence
 from tranche.assistant.language.terms import (
     AggregationTerm,
     Cue,
@@ -15,7 +14,8 @@ from tranche.assistant.language.terms import (
     SubjectTerm,
     ValueTerm,
 )
-from tranche.assistant.planning.conditions import MEASURE, OPPOSITE_OPERATORS
+from tranche.assistant.planning.conditions import MEASURE
+from tranche.assistant.planning.connectors import merge_filters
 from tranche.assistant.planning.draft import Draft, Link, get_tag_field
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.subject_selection import (
@@ -26,9 +26,21 @@ from tranche.assistant.planning.subject_selection import (
     is_coordinated,
     is_deal_event,
 )
-from tranche.assistant.query import Aggregation, Filter, Operator
+from tranche.assistant.planning.thresholds import OPPOSITE_OPERATORS
+from tranche.assistant.query import Aggregation, Filter, Operator, Period
 
-ACTOR_FIELDS = {"approvals": "approved_by", "declines": "declined_by", "decisions": "decided_by"}
+# A broker that "has gone quiet" once sent deals, so the question is about recent ones.
+INACTIVITY_WORDS = (
+    "quiet",
+    "dark",
+    "silent",
+    "mia",
+    "dried",
+    "radar",
+    "stopped",
+    "ghosted",
+    "ghosting",
+)
 # "Deals with NSFs" and "who is behind" ask for the rows where the figure is above zero.
 PRESENCE_FIELDS = frozenset(
     {"nsf_count", "negative_days", "arrears", "balance", "consecutive_returns"}
@@ -65,16 +77,28 @@ def add_signed_filter(draft: Draft, tag: AnyTag, item: Filter) -> None:
 
 
 def select_staff_field(draft: Draft) -> str:
-    """Staff are the assignee, except as the subject of a verb: "deals that Marcus approved"."""
+    """Staff made the decision in "Marcus's approvals", and are assigned in "Marcus's deals"."""
     sentence = draft.sentence
     if sentence.has_word("assigned", "assignee"):
         return "assignee"
-    for tag in sentence.tags:
-        if isinstance(tag.term, SubjectTerm) and tag.term.name in ACTOR_FIELDS:
-            is_noun = tag.text.rstrip("s").endswith(("al", "sion")) or tag.text == "declines"
-            if not is_noun:
-                return ACTOR_FIELDS[tag.term.name]
-    return draft.resolve_field_name("assignee")
+    for tag in sentence.find_subjects("deals"):
+        owner = sentence.get_previous(tag)
+        is_name = isinstance(owner.term, NameTerm) and owner.term.candidates[0].field == "assignee"
+        if not tag.lead and (
+            owner.text == "my" or (is_name and not owner.follows_word("did", "has"))
+        ):
+            return "assignee"
+    names = [
+        tag.term.name
+        for tag in sentence.tags
+        if isinstance(tag.term, SubjectTerm) and sentence.get_previous(tag).term != Cue.NOT
+    ]
+    actors = [
+        field for name in (*names, draft.subject.name) if (field := SUBJECTS[name].actor_field)
+    ]
+    if {"approved_by", "declined_by"} <= set(actors):
+        return "decided_by"
+    return actors[0] if actors else "assignee"
 
 
 def read_names(draft: Draft) -> None:
@@ -93,6 +117,7 @@ def read_names(draft: Draft) -> None:
         following = sentence.get_next(tag)
         target = sentence.get_next(following) if isinstance(following.term, RankTerm) else following
         is_shared = draft.subject.entity == Entity.THREAD or target.term == FieldTerm("broker")
+        is_shared |= target.term == FieldTerm("assignee") and target.is_plural
         is_company = tag.text in ("i", "ive") and draft.subject.entity not in (
             Entity.DEAL,
             Entity.STATUS_CHANGE,
@@ -141,6 +166,10 @@ def is_presence(draft: Draft, tag: AnyTag) -> bool:
     if tag.term.name == "balance":
         is_counted = sentence.find_terms(AggregationTerm(Aggregation.COUNT))
         return bool(is_counted) and not is_coordinated(sentence, tag)
+    if previous.term in (Cue.AND, Cue.OR) and not tag.starts_clause:
+        listed_after = sentence.get_previous(previous)
+        if any(other is listed_after and other.term != tag.term for other, _ in draft.filters):
+            return not tag.follows_word("their", "the")
     return tag.follows_word(*POSSESSION_WORDS, "any") or tag.term.name == "consecutive_returns"
 
 
@@ -155,6 +184,8 @@ def read_flags(draft: Draft) -> None:
         elif field.name == "assignee" and (negation := find_negation(sentence, tag)):
             negation.consume()
             add_signed_filter(draft, tag, Filter(field="is_unassigned"))
+            if sentence.get_next(tag).term == tag.term:
+                sentence.get_next(tag).consume()
         elif is_presence(draft, tag):
             threshold = "1" if field.name == "consecutive_returns" else "0"
             item = Filter(field=field.name, operator=Operator.GREATER, values=(threshold,))
@@ -170,27 +201,62 @@ def is_implied(subject: Subject, other: Subject) -> bool:
     return other.entity == subject.entity and other.name in ("payments", "offers")
 
 
+def is_predicate(sentence: Sentence, tag: AnyTag) -> bool:
+    """Whether rows are said to have `tag`, as in "deals with offers" and "deals that bounced"."""
+    modifiers = [tag, sentence.get_previous(tag), sentence.get_neighbor(tag, -2)]
+    is_possession = any(item.follows_word(*POSSESSION_WORDS, "in", "on") for item in modifiers)
+    return is_possession or tag.is_participle or modifiers[1].term in (Cue.AND, Cue.OR)
+
+
+def is_followed_by_period(sentence: Sentence, tag: AnyTag) -> bool:
+    following = sentence.get_next(tag)
+    return isinstance(following.term, PeriodTerm) and following.term.period.start is not None
+
+
 def read_secondary_subjects(draft: Draft) -> None:
     """Leave unused only the subjects that can be counted: the main one and those listed with it."""
     sentence = draft.sentence
     tags = sentence.find_all(SubjectTerm)
     for tag in tags:
         other = SUBJECTS[tag.term.name]
+        is_general = other.name == "payments" and any(
+            item.term.name in ("returns", "collections") for item in tags
+        )
+        if (other.name == "deals" and len(tags) > 1) or (
+            is_general and is_deal_event(draft.subject)
+        ):
+            tag.is_used = is_general
+            continue
         negation = find_negation(sentence, tag)
         is_dated = any(
-            isinstance(item.term, PeriodTerm) and find_period_owner(sentence, item) is tag
+            isinstance(item.term, PeriodTerm)
+            and item.term.period != Period()
+            and find_period_owner(sentence, item) is tag
             for item in sentence.tags
         )
         if negation and other is draft.subject and sentence.find_fields("broker", "assignee"):
             negation.consume()
             draft.measure_filter = Filter(field=MEASURE, values=("0",))
+            if sentence.has_word(*INACTIVITY_WORDS) and not sentence.has_type(PeriodTerm):
+                draft.period = read_recent({}, Calendar(draft.asker.today)).period
             continue
         is_listed = tag is not tags[0] and is_coordinated(sentence, tag) and not negation
         is_listed &= not tag.follows_word(*POSSESSION_WORDS, "then") and draft.link != Link.SUBSET
+        is_listed &= not (
+            tag.is_participle and other.name == "returns" and is_deal_event(draft.subject)
+        )
         if not negation and (is_implied(draft.subject, other) or is_listed):
             continue
-        if negation and is_dated and not is_deal_event(other):
-            raise UnreadableError(sentence.quote_tag(negation))
+        if (
+            negation
+            and is_dated
+            and (not is_deal_event(other) or is_followed_by_period(sentence, tag))
+        ):
+            # The period's filter takes the negation.
+            negation.consume()
+            tag.consume()
+            tag.is_negated = True
+            continue
         is_narrowed = any(
             get_field(draft.subject.entity, item.field).entity == other.entity
             and item_tag is sentence.get_previous(tag)
@@ -198,48 +264,14 @@ def read_secondary_subjects(draft: Draft) -> None:
         )
         if is_narrowed and not is_deal_event(other):
             tag.consume()
-        elif other.flag:
+        elif other.flag and (negation or is_deal_event(other) or is_predicate(sentence, tag)):
             add_signed_filter(draft, tag, Filter(field=other.flag))
-        elif len(other.filters) == 1:
+        elif len(other.filters) == 1 and not (
+            negation and other.entity == Entity.PAYMENT != draft.subject.entity
+        ):
             add_signed_filter(draft, tag, other.filters[0])
         else:
             raise UnreadableError(sentence.quote_tag(tag))
-
-
-def merge_filters(draft: Draft) -> None:
-    """Join the values of one field. "Or" between different fields has no typed query."""
-    sentence = draft.sentence
-    ordered = sorted(
-        draft.filters, key=lambda entry: sentence.tags.index(entry[0]) if entry[0] else -1
-    )
-    for (tag, item), (next_tag, next_item) in pairwise(ordered):
-        if (
-            tag
-            and next_tag
-            and (item.field, item.operator) == (next_item.field, next_item.operator)
-        ):
-            between = sentence.tags[sentence.tags.index(tag) : sentence.tags.index(next_tag)]
-            for connector in between:
-                if connector.term in (Cue.AND, Cue.OR):
-                    connector.consume()
-    merged: dict[object, tuple[AnyTag | None, Filter]] = {}
-    for tag, item in ordered:
-        is_set = item.operator in (Operator.IN, Operator.NOT_IN) and item.values[0] not in (
-            "true",
-            "false",
-        )
-        key = (item.field, item.operator) if is_set else item
-        first_tag, first = merged.get(key, (tag, item))
-        values = tuple(dict.fromkeys((*first.values, *item.values)))
-        if item.field == "status" and item.operator == Operator.IN:
-            # "In review" narrows "my queue"; two single statuses are alternatives.
-            narrower, wider = sorted((first.values, item.values), key=len)
-            values = narrower if set(narrower) < set(wider) else values
-        merged[key] = (
-            first_tag,
-            first.model_copy(update={"values": values if is_set else item.values}),
-        )
-    draft.filters = list(merged.values())
 
 
 def read_filters(draft: Draft) -> None:

@@ -2,8 +2,8 @@
 
 from collections.abc import Sequence
 
-from tranche.assistant.catalog.definitions import Entity, FieldType
-from tranche.assistant.catalog.registry import SUBJECTS
+from tranche.assistant.catalog.definitions import DIMENSION_TYPES, NUMERIC_TYPES, FieldType
+from tranche.assistant.catalog.registry import SUBJECTS, find_field, get_field
 from tranche.assistant.catalog.validation import DATE_UNITS
 from tranche.assistant.language.sentence import Sentence, Tag
 from tranche.assistant.language.terms import (
@@ -20,10 +20,10 @@ from tranche.assistant.language.terms import (
 )
 from tranche.assistant.planning.draft import Draft, Link, get_tag_field
 from tranche.assistant.planning.errors import AmbiguityError
+from tranche.assistant.planning.pronouns import drop_inner_references
 from tranche.assistant.query import Filter, Query, QueryType
 
 FOCUS_FIELDS = ("merchant", "broker", "syndicator", "assignee")
-PLURAL_PRONOUNS = ("those", "these", "them", "ones", "one", "their")
 BOOK_WORDS = ("we", "our", "us", "book", "overall", "all", "everyone", "company")
 
 
@@ -71,16 +71,49 @@ def omits_noun(sentence: Sentence) -> bool:
     return is_opening and (has_verb or (predicate.is_participle and len(sentence.tags) == 2))
 
 
-def asks_about_same_deals(sentence: Sentence, previous: Query) -> bool:
-    """After a question about some deals, "total requested" and "any stacked?" stay with them."""
-    if SUBJECTS[previous.subject].entity != Entity.DEAL or sentence.has_word(*BOOK_WORDS):
+def asks_for_the_rows(sentence: Sentence) -> bool:
+    """ "Which merchants?" and "which came in this week?" select among the previous rows."""
+    first, *others = sentence.tags
+    if first.text not in ("which", "who") and sentence.tokens[0].word != "what":
+        return False
+    nouns = [tag for tag in sentence.tags if tag.term not in (Cue.LIST, Cue.AND)]
+    if len(nouns) == 1 and nouns[0].term in (SubjectTerm("deals"), FieldTerm("broker")):
+        return not sentence.has_word("we", "our")
+    has_verb = bool(others) and (others[0].is_participle or others[0].text.startswith("came"))
+    return (
+        first.text == "which"
+        and has_verb
+        and not others[0].lead
+        and not sentence.find_subjects("deals")
+    )
+
+
+def is_fragment(sentence: Sentence) -> bool:
+    """ "For deals over 100k" only changes the previous query's conditions."""
+    if any(tag.term.name != "deals" for tag in sentence.find_all(SubjectTerm)):
+        return False
+    has_question = sentence.has_word("how", "what", "whats", "which", "who", "whos", "show", "list")
+    return sentence.tokens[0].word in ("for", "on", "among", "with") and not has_question
+
+
+def asks_about_same_rows(sentence: Sentence, previous: Query) -> bool:
+    """ "Average factor" and "who were the brokers" name only a field of the previous rows."""
+    is_narrowed = bool(previous.filters or previous.period or SUBJECTS[previous.subject].filters)
+    if not is_narrowed or sentence.has_word(*BOOK_WORDS) or sentence.has_cue(Cue.PIPELINE, Cue.ME):
         return False
     if sentence.has_type(SubjectTerm, PeriodTerm, NameTerm, ValueTerm):
         return False
+    entity = SUBJECTS[previous.subject].entity
     fields = [(tag, field) for tag in sentence.tags if (field := get_tag_field(tag))]
+    is_search = sentence.has_cue(Cue.WHO) or sentence.has_type(RankTerm, NumberTerm)
     return bool(fields) and all(
-        field.name in ("amount_requested", "reason")
-        or (tag.follows_word("any") and field.entity == Entity.DEAL)
+        find_field(entity, field.name)
+        and field.type != FieldType.RATE
+        and (
+            tag.follows_word("any", "there")
+            or (field.type in DIMENSION_TYPES and not sentence.has_type(RankTerm))
+            or (field.type in NUMERIC_TYPES and not is_search)
+        )
         for tag, field in fields
     )
 
@@ -100,30 +133,9 @@ def is_about_same_merchant(sentence: Sentence) -> bool:
         tag.text not in ("last", "latest", "next") for tag in sentence.find_all(RankTerm)
     )
     fields = [field for tag in sentence.tags if (field := get_tag_field(tag))]
-    return not is_broad and all(
-        item.type not in (FieldType.RATE, FieldType.FLAG) for item in fields
-    )
-
-
-def drop_inner_references(sentence: Sentence) -> None:
-    """In "Tony's Pizza, what do they owe", the pronoun refers to the question's own words."""
-    for tag in sentence.find_terms(Cue.SET_REFERENCE, Cue.FOCUS_REFERENCE):
-        earlier = sentence.tags[: sentence.tags.index(tag)]
-        has_name = tag.term == Cue.FOCUS_REFERENCE and sentence.has_type(NameTerm)
-        has_noun = any(
-            isinstance(item.term, NameTerm)
-            or (isinstance(item.term, SubjectTerm) and item.is_plural)
-            for item in earlier
-        )
-        has_noun |= any(isinstance(item.term, SubjectTerm) for item in earlier) and bool(
-            sentence.find_all(PeriodTerm)
-        )
-        is_owner = tag.text == "their" and any(isinstance(item.term, FieldTerm) for item in earlier)
-        is_empty = tag.text == "it" and sentence.has_word("take", "takes", "took")
-        is_partitive = tag.follows_word("of", "for", "on", "from", "in", "are", "were")
-        is_repetition = has_noun and tag.text in PLURAL_PRONOUNS and not is_partitive
-        if has_name or is_owner or is_empty or is_repetition:
-            sentence.remove_tag(tag)
+    is_search = sentence.has_cue(Cue.LIST) or sentence.has_word("anything", "many")
+    is_broad |= is_search and any(item.type == FieldType.FLAG for item in fields)
+    return not is_broad and all(item.type != FieldType.RATE for item in fields)
 
 
 def classify_link(sentence: Sentence, previous: Query) -> Link:
@@ -139,11 +151,20 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
         if focus and (is_merchant or has_own_topic(sentence) or sentence.has_cue(Cue.SUMMARY)):
             return Link.FOCUS
         return Link.SUBSET
-    if sentence.has_cue(Cue.SET_REFERENCE):
+    is_about_merchant = is_merchant and not sentence.has_word("those", "these", "ones", "next")
+    if is_about_merchant and sentence.tokens[-1].word in ("that", "this", "more"):
+        return Link.FOCUS
+    if sentence.has_cue(Cue.SET_REFERENCE) or asks_for_the_rows(sentence):
         return Link.SUBSET
+    if is_fragment(sentence) and not is_merchant:
+        return Link.VARIATION
     if omits_noun(sentence) and not is_merchant and previous.type != QueryType.OFFER_WHAT_IF:
         return Link.SUBSET
-    if not is_merchant and asks_about_same_deals(sentence, previous):
+    if (
+        not is_merchant
+        and asks_about_same_rows(sentence, previous)
+        and not sentence.has_cue(Cue.CONTINUATION, Cue.BY, Cue.PER)
+    ):
         return Link.SUBSET
     has_topic = has_own_topic(sentence)
     is_continued = sentence.has_cue(Cue.CONTINUATION) or first.term in (Cue.AND, Cue.COMPARE)
@@ -175,6 +196,9 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
     )
     if is_bare_status and previous.subject not in ("deals", "submissions"):
         return Link.NONE
+    is_same_kind = focus is not None and names == [focus.field] and focus in previous.filters
+    if is_bare_name and is_same_kind and previous.type != QueryType.OFFER_WHAT_IF:
+        return Link.VARIATION
     if (is_bare_name and names != ["assignee"]) or "merchant" in names:
         return Link.NONE
     return Link.VARIATION
@@ -187,12 +211,34 @@ def narrow_to_leader(previous: Query, focus: Filter) -> Query:
     )
 
 
+def restate_columns(draft: Draft) -> None:
+    """After "NSFs on Harbor", "by month" and "in October" are still about the NSFs."""
+    sentence, previous = draft.sentence, draft.get_inherited_query()
+    is_regrouped = sentence.has_cue(Cue.BY, Cue.PER, Cue.TREND) or sentence.has_type(PeriodTerm)
+    is_regrouped |= bool(sentence.find_fields(*DATE_UNITS))
+    has_figure = any(
+        field.type in NUMERIC_TYPES for tag in sentence.tags if (field := get_tag_field(tag))
+    )
+    if (
+        previous is None
+        or previous.order
+        or not is_regrouped
+        or has_figure
+        or sentence.has_type(SubjectTerm)
+    ):
+        return
+    for name in previous.columns:
+        if get_field(SUBJECTS[previous.subject].entity, name).type in NUMERIC_TYPES:
+            sentence.tags.insert(0, Tag(FieldTerm(name), sentence.tags[0].tokens))
+
+
 def link_question(draft: Draft, names: Sequence[KnownName]) -> None:
     sentence, previous = draft.sentence, draft.previous
-    drop_inner_references(sentence)
+    drop_inner_references(sentence, has_previous=previous is not None)
     references = sentence.find_terms(Cue.SET_REFERENCE, Cue.FOCUS_REFERENCE)
     if previous is None:
-        pronouns = [tag for tag in references if tag.text not in ("it", "ones", "in there")]
+        references = references if len(sentence.find_all(NumberTerm)) < 2 else []
+        pronouns = [tag for tag in references if tag.text not in ("it", "one", "ones", "in there")]
         if pronouns:
             message = f"Who or what do you mean by “{sentence.quote_tag(pronouns[0])}”?"
             raise AmbiguityError(f"{message} Ask again with a name or a period.")
@@ -209,3 +255,4 @@ def link_question(draft: Draft, names: Sequence[KnownName]) -> None:
         if references:
             sentence.tags.remove(anchor)
     sentence.consume_terms(Cue.SET_REFERENCE, Cue.FOCUS_REFERENCE)
+    restate_columns(draft)

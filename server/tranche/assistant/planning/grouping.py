@@ -1,7 +1,7 @@
 """Decides whether a word such as "broker" groups the rows, is counted, or is a column."""
 
 from tranche.assistant.catalog.definitions import DIMENSION_TYPES, Entity, FieldType
-from tranche.assistant.catalog.registry import SUBJECTS, find_field, get_field
+from tranche.assistant.catalog.registry import SUBJECTS, find_field
 from tranche.assistant.catalog.validation import DATE_UNITS
 from tranche.assistant.language.sentence import AnyTag
 from tranche.assistant.language.terms import (
@@ -11,37 +11,33 @@ from tranche.assistant.language.terms import (
     RankBasis,
     RankTerm,
     SubjectTerm,
+    ValueTerm,
 )
 from tranche.assistant.planning.draft import Draft, get_tag_field
-from tranche.assistant.planning.errors import AmbiguityError, RefusalError, UnreadableError
-from tranche.assistant.planning.filters import ACTOR_FIELDS, select_staff_field
+from tranche.assistant.planning.errors import RefusalError, UnreadableError
+from tranche.assistant.planning.filters import select_staff_field
+from tranche.assistant.planning.recovery import remove_tags
 from tranche.assistant.planning.screening import has_aggregation
-from tranche.assistant.planning.subject_selection import is_deal_event
-from tranche.assistant.query import Aggregation, Filter, Measure, Operator
+from tranche.assistant.query import Aggregation, Measure, Operator
 
 COUNT = AggregationTerm(Aggregation.COUNT)
 AVERAGE = AggregationTerm(Aggregation.AVERAGE)
 MAX_DAILY_TREND_DAYS = 31
 MAX_WEEKLY_TREND_DAYS = 92
-SENDER_WORDS = (
-    "sent",
-    "send",
-    "sends",
-    "sending",
-    "submitted",
-    "submits",
-    "submitting",
-    "brought",
-    "brings",
-    "referred",
-    "subs",
-    "submissions",
-)
 
 
 def set_group(draft: Draft, name: str) -> None:
     if draft.group_by not in (None, name):
-        raise RefusalError("I can break a figure down by only one thing at a time.")
+        sentence = draft.sentence
+        tags = [
+            tag
+            for tag in sentence.tags
+            if tag.term in (FieldTerm(name), FieldTerm(draft.group_by or ""))
+        ]
+        raise RefusalError(
+            "I can break a figure down by only one thing at a time.",
+            [remove_tags(sentence, [tag]) for tag in tags],
+        )
     draft.group_by = name
 
 
@@ -58,14 +54,28 @@ def ranks_single_rows(draft: Draft) -> bool:
         return False
     if rank.term.basis == RankBasis.QUALITY and target.is_plural:
         raise UnreadableError(f"{rank.text} {target.text}")
+    if rank.term.basis == RankBasis.SIZE and target.is_plural and draft.limit is None:
+        # The broker with "the largest deals" has the largest average.
+        if not draft.sentence.has_type(AggregationTerm):
+            draft.sentence.insert_term(target, AVERAGE)
+        return False
     after = draft.sentence.get_next(target)
     is_modifier = isinstance(after.term, FieldTerm) and not after.lead
     return rank.term.basis != RankBasis.QUANTITY and not is_modifier
 
 
+def is_list_of_statements(draft: Draft, unit: str) -> bool:
+    """A merchant's statements are by month already, and no figure is named to chart."""
+    is_statements = draft.subject.name == "statements" and draft.find_name("merchant") is not None
+    return is_statements and unit == "month" and not draft.sentence.has_type(FieldTerm)
+
+
 def read_dimension(draft: Draft, tag: AnyTag) -> None:
     sentence = draft.sentence
     previous = sentence.get_previous(tag)
+    if isinstance(previous.term, ValueTerm) and not tag.lead and tag.is_plural:
+        # "How many active brokers"
+        previous = sentence.get_previous(previous)
     name = draft.resolve_field_name(tag.consume().name)
     name = select_staff_field(draft) if name == "assignee" else name
     is_marked = previous.term in (Cue.BY, Cue.PER) and not sentence.has_cue(Cue.SORT)
@@ -74,7 +84,7 @@ def read_dimension(draft: Draft, tag: AnyTag) -> None:
             tag.term, tag.is_used = Cue.WHEN, False
         elif tag.is_plural and not is_marked and not sentence.has_type(RankTerm):
             raise UnreadableError(sentence.quote_tag(tag))
-        else:
+        elif not is_list_of_statements(draft, name):
             set_group(draft, name)
     elif previous.term == COUNT and not draft.measure_filter and previous.text != "count":
         previous.consume()
@@ -91,15 +101,15 @@ def read_dimension(draft: Draft, tag: AnyTag) -> None:
         and not sentence.has_word("which")
     ):
         return
-    elif is_marked:
+    elif is_marked and name != "phone":
         set_group(draft, name)
     elif (
         draft.find_name("merchant")
-        or ranks_single_rows(draft)
-        or get_field(draft.subject.entity, name).name == "phone"
+        or name == "phone"
         or (
             (tag.follows_word("with") or previous.term == Cue.AND) and not has_aggregation(sentence)
         )
+        or ranks_single_rows(draft)
         or (
             draft.subject.entity == Entity.THREAD
             and not has_aggregation(sentence)
@@ -121,7 +131,10 @@ def read_per_deal(draft: Draft) -> None:
             tag.term.name != "deals" and marker.term == Cue.BY
         ):
             continue
-        if is_counted or isinstance(sentence.get_next(tag).term, FieldTerm):
+        is_quantifier = marker.text in ("every", "each") and not (
+            has_aggregation(sentence) or sentence.has_type(FieldTerm)
+        )
+        if is_quantifier or is_counted or isinstance(sentence.get_next(tag).term, FieldTerm):
             continue
         tag.consume()
         marker.consume()
@@ -138,73 +151,12 @@ def read_per_deal(draft: Draft) -> None:
             sentence.get_next(tag).consume()
 
 
-def read_who(draft: Draft) -> None:
-    sentence, subject = draft.sentence, draft.subject
-    rank = find_rank_target(draft)
-    is_counted = rank is not None and rank[0].term.basis == RankBasis.QUANTITY
-    is_counted &= not any(get_tag_field(tag) for tag in sentence.find_all(FieldTerm))
-    is_counted |= draft.measure_filter is not None
-    is_ungrouped = not (draft.group_by or draft.columns or is_deal_event(subject))
-    if is_counted and is_ungrouped and (draft.counts_deals or sentence.has_cue(Cue.WHO)):
-        names = {Entity.SYNDICATION: "syndicator", Entity.THREAD: "broker"}
-        names |= dict.fromkeys((Entity.STATUS_CHANGE, Entity.COMMENT), "actor")
-        set_group(
-            draft, "merchant" if draft.counts_deals else names.get(subject.entity, "merchant")
-        )
-        draft.counts_deals = False
-    if not sentence.consume_terms(Cue.WHO) or draft.group_by or draft.columns:
-        return
-    is_passive = sentence.has_word("we", "got", "was", "were", "been")
-    name = "broker" if sentence.has_word(*SENDER_WORDS) and is_deal_event(subject) else None
-    name = name or (None if is_passive else ACTOR_FIELDS.get(subject.name))
-    if draft.find_name("merchant"):
-        has_field = sentence.has_type(FieldTerm) or subject.name != "deals"
-        draft.columns += [name] if name else [] if has_field else ["assignee", "broker"]
-    elif name and ranks_single_rows(draft):
-        draft.columns.append(name)
-    elif name:
-        set_group(draft, name)
-    elif subject.entity == Entity.SYNDICATION and rank:
-        set_group(draft, "syndicator")
-    elif any(
-        (field := get_tag_field(tag)) and field.type == FieldType.RATE for tag in sentence.tags
-    ):
-        set_group(draft, "broker")
-    elif is_counted and draft.has_filter("status") and subject.name == "deals":
-        set_group(draft, "assignee")
-    elif is_counted and (subject.name == "deals" or sentence.find_subjects("deals")):
-        tag = next(tag for tag in sentence.tags if tag.term == Cue.WHO)
-        choices = [sentence.rewrite_tag(tag, f"which {noun}") for noun in ("broker", "assignee")]
-        raise AmbiguityError("Do you mean among brokers, or among your staff?", choices)
-
-
-def read_why_and_when(draft: Draft) -> None:
-    sentence, subject = draft.sentence, draft.subject
-    merchant = draft.find_name("merchant")
-    is_reason = sentence.find_terms(Cue.WHY) or "reason" in draft.columns
-    if is_reason and subject.name == "declines" and merchant:
-        sentence.consume_terms(Cue.WHY, SubjectTerm("declines"), SubjectTerm("deals"))
-        draft.subject, draft.columns = SUBJECTS["status_changes"], ["reason", "actor", "changed_at"]
-        draft.add_filter(Filter(field="new_status", values=("declined",)))
-    elif sentence.find_terms(Cue.WHY) and subject.name in ("declines", "returns"):
-        sentence.consume_terms(Cue.WHY)
-        name = draft.resolve_field_name("reason")
-        if merchant or draft.get_inherited_query() or sentence.has_cue(Cue.LIST):
-            draft.columns.append(name)
-        else:
-            set_group(draft, name)
-    for tag in sentence.find_terms(Cue.WHEN):
-        has_rows = merchant or draft.previous or sentence.has_type(SubjectTerm) or draft.filters
-        if draft.subject.time_field and has_rows and not draft.group_by:
-            tag.consume()
-            if sentence.get_previous(tag).term == Cue.BY and not sentence.has_cue(Cue.SORT):
-                set_group(draft, "day")
-            else:
-                draft.columns.append(draft.subject.time_field)
-
-
 def read_trend(draft: Draft) -> None:
-    if not draft.sentence.consume_terms(Cue.TREND) or draft.group_by in DATE_UNITS:
+    is_chart = draft.sentence.has_word("chart", "graph", "plot") and bool(draft.subject.time_field)
+    is_chart &= not (
+        draft.group_by or draft.previous or draft.sentence.has_cue(Cue.PIPELINE, Cue.COMPARE)
+    )
+    if not (draft.sentence.consume_terms(Cue.TREND) or is_chart) or draft.group_by in DATE_UNITS:
         return
     period, unit = draft.period, "month"
     if period and period.start and draft.subject.entity != Entity.STATEMENT:
@@ -233,13 +185,34 @@ def read_compared_values(draft: Draft) -> None:
             sentence.consume_terms(Cue.COMPARE)
 
 
+def is_numeric_group(draft: Draft, tag: AnyTag) -> bool:
+    """Tell "average factor by term" from "offers sorted by term"."""
+    sentence = draft.sentence
+    is_marked = sentence.get_previous(tag).term in (Cue.BY, Cue.PER)
+    is_ranking = sentence.has_type(RankTerm) or sentence.has_cue(Cue.SORT) or draft.group_by
+    is_figure = (
+        has_aggregation(sentence)
+        or sentence.has_cue(Cue.PER, Cue.SHARE)
+        or any(
+            (field := get_tag_field(item)) and field.type == FieldType.RATE
+            for item in sentence.tags
+        )
+    )
+    has_dimension = any(
+        (field := get_tag_field(item)) and field.type in DIMENSION_TYPES for item in sentence.tags
+    )
+    is_figure |= tag.term.name == "position_count" and not sentence.has_cue(Cue.LIST)
+    is_dimension = is_marked and is_figure and not (is_ranking or has_dimension)
+    return is_dimension and tag is not sentence.tags[1] and tag.text not in ("dollar", "volume")
+
+
 def read_grouping(draft: Draft) -> None:
     read_per_deal(draft)
     for tag in draft.sentence.find_all(FieldTerm):
         field = get_tag_field(tag)
-        if tag.term.name in DATE_UNITS or (field and field.type in DIMENSION_TYPES):
+        if (
+            tag.term.name in DATE_UNITS
+            or (field and field.type in DIMENSION_TYPES)
+            or is_numeric_group(draft, tag)
+        ):
             read_dimension(draft, tag)
-    read_who(draft)
-    read_why_and_when(draft)
-    read_trend(draft)
-    read_compared_values(draft)

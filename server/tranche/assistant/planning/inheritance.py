@@ -16,6 +16,7 @@ from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.timeframes import build_date_filter
 from tranche.assistant.query import MAX_ROW_COUNT, Filter, Measure, Operator, Query, QueryType
 
+ADDITION_WORDS = ("too", "also", "include", "including", "add", "plus", "well")
 LOWER_BOUNDS = (Operator.GREATER, Operator.AT_LEAST)
 UPPER_BOUNDS = (Operator.LESS, Operator.AT_MOST)
 
@@ -55,7 +56,12 @@ def list_inherited_filters(draft: Draft, previous: Query) -> list[Filter]:
                 or subject.entity == old_subject.entity
             )
         ]
-    filters += old_subject.filters or ([Filter(field=old_subject.flag)] if old_subject.flag else [])
+    if old_subject.entity != subject.entity and old_subject.flag:
+        filters += (
+            [] if previous.period and old_subject.filters else [Filter(field=old_subject.flag)]
+        )
+    else:
+        filters += old_subject.filters
     return filters + ([build_date_filter(old_subject, previous.period)] if previous.period else [])
 
 
@@ -79,7 +85,7 @@ def inherit_filters(draft: Draft) -> None:
         draft.period = draft.period or (previous.period if draft.subject.time_field else None)
     if (previous := draft.get_inherited_query()) is None:
         return
-    is_added = bool(sentence.find_terms(Cue.COMPARE)) or sentence.has_word("too", "also", "include")
+    is_added = bool(sentence.find_terms(Cue.COMPARE)) or sentence.has_word(*ADDITION_WORDS)
     for old in list_inherited_filters(draft, previous):
         index = next((i for i, (_, new) in enumerate(draft.filters) if is_replaced(old, new)), None)
         if index is None:

@@ -42,6 +42,7 @@ def build_field_measure(
     if aggregation == Aggregation.SUM and name in ("deposits", "daily_balance"):
         aggregation = aggregation if subject.entity == Entity.STATEMENT else None
     is_size = draft.sentence.has_word("size", "ticket", "sizes") and field.type == FieldType.MONEY
+    is_size &= not draft.sentence.has_word("portfolio", "book", "pipeline", "batch", "total")
     default = Aggregation.AVERAGE if is_size else field.aggregation
     return Measure(subject=subject.name, aggregation=aggregation or default, field=name)
 
@@ -82,8 +83,12 @@ def build_measures(draft: Draft, request: Request) -> list[Measure]:
         is_counted = is_count and field_type != FieldType.COUNT
         if is_counted and field_type != FieldType.MONEY and not aggregation:
             raise UnreadableError(request.fields[0].text if request.fields else "")
-        if subject.entity == Entity.DEAL and [tag.text for tag in request.fields] == ["volume"]:
-            # The volume of submissions is a number to some people, and dollars to others.
+        if (
+            subject.entity == Entity.DEAL
+            and [tag.text for tag in request.fields] in (["volume"], ["paper"])
+            and not request.is_how_much
+        ):
+            # "Volume" and "paper" are a number to some people, and dollars to others.
             figures = [build_count(draft, subject), *measures]
             return figures if subject.name in ("deals", "submissions") else figures[::-1]
         return [*([build_count(draft, subject)] if is_counted else []), *measures]
@@ -102,9 +107,14 @@ def build_measures(draft: Draft, request: Request) -> list[Measure]:
         return [count]
     if request.is_how_much:
         return [amount]
-    if subject.name in MONEY_SUBJECTS and not request.has_plural_noun:
-        is_optional = not aggregation and not draft.asker.can_access_funding
-        return [count] if is_optional else [amount, count]
+    if draft.share_filters:
+        return [count]
+    if subject.name in MONEY_SUBJECTS and not (aggregation or draft.asker.can_access_funding):
+        return [count]
+    if subject.name in MONEY_SUBJECTS:
+        is_counted = request.has_plural_noun and draft.sentence.has_word("deals", "most", "fewest")
+        is_counted |= draft.measure_filter is not None
+        return [count, amount] if is_counted else [amount, count]
     if aggregation:
         return (
             [count, amount]

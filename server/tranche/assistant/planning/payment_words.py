@@ -1,5 +1,7 @@
 """Settles words such as "payment", "daily" and "NSF", which several subjects share."""
 
+from datetime import date
+
 from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.catalog.registry import SUBJECTS
 from tranche.assistant.dates import DateUnit
@@ -7,8 +9,10 @@ from tranche.assistant.language import values
 from tranche.assistant.language.terms import (
     AggregationTerm,
     AmbiguousTerm,
+    ComparatorTerm,
     Cue,
     FieldTerm,
+    NameTerm,
     NumberTerm,
     NumberUnit,
     PeriodTerm,
@@ -20,7 +24,9 @@ from tranche.assistant.language.values import build_value
 from tranche.assistant.planning.draft import Draft, get_tag_subject
 from tranche.assistant.planning.topics import DEALS, has_period, is_about
 from tranche.assistant.query import Aggregation
+from tranche.core.permissions import Permission
 
+COUNT = AggregationTerm(Aggregation.COUNT)
 PAYMENT_SUBJECTS = ("payments", "returns", "collections")
 
 
@@ -39,11 +45,12 @@ def resolve_frequencies(draft: Draft) -> None:
             continue
         is_predicate = tag.follows_word("are", "on") or previous.term in (Cue.OR, Cue.COMPARE)
         is_bare = all(item.term == DEALS for item in sentence.find_all(SubjectTerm))
-        is_bare &= len(sentence.find_all(FieldTerm)) == 1
+        is_bare &= all(item.term.name in ("day", "week") for item in sentence.find_all(FieldTerm))
         if not (is_payment or has_terms or is_predicate or is_bare):
             continue
         for verb in sentence.find_subjects("payments", "collections"):
-            sentence.remove_tag(verb)
+            if verb is following or not isinstance(sentence.get_next(verb).term, ComparatorTerm):
+                sentence.remove_tag(verb)
         if is_per_day and previous.term == Cue.PER:
             sentence.remove_tag(previous)
         is_amount = isinstance(previous.term, AggregationTerm | RankTerm) or merchant is not None
@@ -58,16 +65,17 @@ def resolve_frequencies(draft: Draft) -> None:
             tag.replace_term(frequency)
             if not has_terms and not is_about(draft, Entity.FUNDING):
                 sentence.insert_term(tag, SubjectTerm("fundings"))
-        elif is_about(draft, Entity.POSITION) or (merchant and not has_terms and not is_funded):
+        elif is_about(draft, Entity.POSITION) or (
+            merchant and not (has_terms or is_funded or sentence.has_word("would", "will"))
+        ):
             tag.replace_term(FieldTerm("daily_payment"))
         else:
             tag.replace_term(FieldTerm("payment"))
             if not merchant:
                 sentence.insert_term(tag, frequency)
-            if not has_terms and not is_about(draft, Entity.FUNDING):
+            if not (merchant or has_terms or is_about(draft, Entity.FUNDING)):
                 sentence.insert_term(tag, SubjectTerm("fundings"))
-                if not merchant:
-                    sentence.insert_term(tag, FieldTerm("is_active"))
+                sentence.insert_term(tag, FieldTerm("is_active"))
 
 
 def resolve_payments(draft: Draft) -> None:
@@ -78,7 +86,12 @@ def resolve_payments(draft: Draft) -> None:
     for tag in sentence.find_fields("balance"):
         if tag.text in ("left", "remaining") and sentence.find_subjects("payments"):
             tag.replace_term(FieldTerm("payments_left"))
-    for tag in sentence.find_fields("consecutive_returns", "payments_left", "arrears"):
+    for tag in sentence.find_fields("arrears"):
+        if tag.text == "behind" and sentence.find_terms(COUNT) and draft.find_name("merchant"):
+            tag.replace_term(FieldTerm("payments_behind"))
+    for tag in sentence.find_fields(
+        "consecutive_returns", "payments_left", "payments_behind", "arrears"
+    ):
         for noun in sentence.find_subjects(*PAYMENT_SUBJECTS):
             if tag.term.name == "consecutive_returns" or noun.term.name == "payments":
                 sentence.remove_tag(noun)
@@ -110,13 +123,74 @@ def resolve_payments(draft: Draft) -> None:
                 sentence.remove_tag(verb)
         elif is_regular and (draft.find_name("merchant") or is_about(draft, Entity.FUNDING)):
             tag.replace_term(FieldTerm("payment"))
-        elif previous.text == "next":
+        elif any(item.text == "next" for item in sentence.find_all(RankTerm)):
             sentence.insert_term(tag, values.UPCOMING)
-    if sentence.find_terms(values.UPCOMING, values.SCHEDULED):
-        for tag in sentence.find_subjects("collections", "submissions"):
-            tag.replace_term(SubjectTerm("payments"))
-    if sentence.has_word("money", "cash") and not sentence.find_terms(DEALS):
-        for tag in sentence.find_subjects("submissions"):
+    for tag in sentence.find_subjects("submissions"):
+        earlier = sentence.tags[: sentence.tags.index(tag)]
+        is_money = any(item.text in ("money", "cash", "funds") for item in earlier)
+        is_money |= (
+            tag.follows_word("we") and tag.text.endswith(" in") and not tag.text.startswith("g")
+        )
+        is_money |= (
+            tag.follows_word("we")
+            and sentence.has_cue(Cue.HOW_MUCH)
+            and not sentence.has_type(FieldTerm, NameTerm)
+        )
+        has_deals = any(item.term in (DEALS, tag.term, COUNT) for item in earlier)
+        is_money |= (
+            sentence.has_cue(Cue.HOW_MUCH)
+            and sentence.get_next(tag).term == DEALS
+            and sentence.get_next(tag).lead == ("from",)
+        )
+        is_money &= not tag.text.startswith(("sen", "sub"))
+        if is_money and not has_deals and not sentence.find_fields("amount_requested"):
+            tag.replace_term(SubjectTerm("collections"))
+
+
+def is_upcoming(term: PeriodTerm, today: date) -> bool:
+    return (
+        term.period.start is not None and term.period.end is not None and term.period.end >= today
+    )
+
+
+def resolve_repayment(draft: Draft) -> None:
+    """Settle the everyday words for a debt to us and for paying it."""
+    sentence, merchant = draft.sentence, draft.find_name("merchant")
+    is_collector = draft.asker.can_access_funding and (
+        merchant.has_funding if merchant else Permission.UNDERWRITE not in draft.asker.permissions
+    )
+    for tag in sentence.find_subjects("positions"):
+        if tag.text == "debt" and is_collector:
+            tag.replace_term(FieldTerm("balance"))
+    has_debtor = sentence.find_terms(DEALS, Cue.WHO) and not sentence.find_subjects("payments")
+    for tag in sentence.find_subjects("collections"):
+        is_owed = sentence.has_cue(Cue.HOW_MUCH) and tag.text in ("pay", "collect", "repay")
+        if is_owed and sentence.has_word("still", "must", "left") and not has_period(sentence):
+            tag.replace_term(FieldTerm("balance"))
+        elif tag.text.endswith("through") and sentence.find_terms(DEALS) and has_debtor:
+            tag.replace_term(SubjectTerm("fundings"))
+        elif tag.text.startswith("paying") and has_debtor and not has_period(sentence):
+            is_plain = not (sentence.has_type(FieldTerm, RankTerm, NumberTerm) or merchant)
+            tag.replace_term(FieldTerm("is_active") if is_plain else tag.term)
+    for tag in sentence.find_terms(COUNT) if merchant and not has_period(sentence) else []:
+        if tag.text == "how often" and (verbs := sentence.find_subjects("collections", "payments")):
+            tag.replace_term(FieldTerm("frequency"))
+            sentence.remove_tag(verbs[0])
+    for tag in sentence.find_fields("balance"):
+        is_due = sentence.has_word("due", "collect", "come", "pay") and not sentence.has_word(
+            "past"
+        )
+        if is_due and any(
+            is_upcoming(item.term, draft.asker.today) for item in sentence.find_all(PeriodTerm)
+        ):
+            tag.replace_term(FieldTerm(values.AMOUNT))
+            sentence.insert_term(tag, values.UPCOMING)
+    for tag in sentence.find_all(AmbiguousTerm):
+        if tag.text == "in collections" and not has_debtor:
+            tag.replace_term(SubjectTerm("collections"))
+    is_investor = sentence.find_fields("syndicator") or draft.find_name("syndicator")
+    for tag in sentence.find_subjects("returns") if is_investor else []:
+        if tag.text == "returned" and not sentence.find_subjects("payments"):
             tag.replace_term(SubjectTerm("collections"))
 
 

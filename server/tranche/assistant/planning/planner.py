@@ -13,55 +13,85 @@ from tranche.assistant.catalog.subjects import (
 )
 from tranche.assistant.catalog.validation import (
     InvalidQueryError,
+    list_required_permissions,
     validate_query,
 )
+from tranche.assistant.language.context import remove_remarks
 from tranche.assistant.language.refusals import STIPULATIONS
 from tranche.assistant.language.tagger import tag_question
-from tranche.assistant.language.terms import Cue, KnownName, NameTerm, SubjectTerm
+from tranche.assistant.language.terms import KnownName
 from tranche.assistant.planning import follow_ups, inheritance, reports
-from tranche.assistant.planning.conditions import MEASURE, apply_condition, read_conditions
+from tranche.assistant.planning.amendments import resolve_amendments
+from tranche.assistant.planning.completeness import (
+    reject_ignored_verbs,
+    reject_stray_filters,
+    reject_unused_words,
+)
+from tranche.assistant.planning.conditions import MEASURE, read_conditions
 from tranche.assistant.planning.disambiguation import disambiguate_terms
 from tranche.assistant.planning.draft import Asker, Draft
-from tranche.assistant.planning.errors import FundingAccessError, UnreadableError
+from tranche.assistant.planning.errors import (
+    AmbiguityError,
+    FundingAccessError,
+    PlanningError,
+    UnreadableError,
+)
 from tranche.assistant.planning.filters import read_filters
-from tranche.assistant.planning.grouping import read_grouping
+from tranche.assistant.planning.function_words import resolve_function_words
+from tranche.assistant.planning.grouping import read_compared_values, read_grouping, read_trend
+from tranche.assistant.planning.question_words import read_who, read_why_and_when
 from tranche.assistant.planning.screening import (
     mentions_funding_data,
     reject_ambiguous_words,
     screen_question,
 )
 from tranche.assistant.planning.shape import read_figures
-from tranche.assistant.planning.shares import read_share
+from tranche.assistant.planning.shares import move_base_first, read_share, resolve_ratio
 from tranche.assistant.planning.subject_selection import select_subject
+from tranche.assistant.planning.thresholds import apply_condition
 from tranche.assistant.planning.timeframes import clip_period, read_periods
-from tranche.assistant.query import Filter, Measure, Period, Query, QueryType
-
-# These cues say nothing on their own once the words around them have been read.
-OPTIONAL_CUES = frozenset(
-    {
-        Cue.AND,
-        Cue.HOW,
-        Cue.EVERYONE,
-        Cue.BY,
-        Cue.PER,
-        Cue.LIST,
-        Cue.ALL,
-        Cue.NOW,
-        Cue.SUMMARY,
-        Cue.CONTINUATION,
-        Cue.ONLY,
-    }
-)
-INDIRECT_QUESTION_WORDS = ("wondering", "know", "see", "check", "curious", "confirm", "me")
+from tranche.assistant.query import Filter, Measure, Order, Period, Query, QueryType
 
 
 def plan_question(
     question: str, names: Sequence[KnownName], asker: Asker, previous: Query | None = None
 ) -> Query:
     """Raise a PlanningError or FundingAccessError when the question has no query."""
-    draft = Draft(
-        tag_question(question, names, asker.today), asker, previous and restore_query(previous)
+    try:
+        return build_valid_query(question, names, asker, previous)
+    except PlanningError as error:
+        choices = [text for text in error.suggestions if is_readable(text, names, asker, previous)]
+        if isinstance(error, AmbiguityError) and error.suggestions and not choices:
+            # No reading has an answer, so report why the first has none.
+            return build_valid_query(error.suggestions[0], names, asker, previous)
+        error.suggestions = tuple(choices)
+        raise
+
+
+def is_readable(
+    question: str, names: Sequence[KnownName], asker: Asker, previous: Query | None
+) -> bool:
+    """Whether a suggestion leads to an answer for `asker`, or to a further choice."""
+    try:
+        query = build_valid_query(question, names, asker, previous)
+    except (PlanningError, FundingAccessError) as error:
+        return isinstance(error, AmbiguityError)
+    return list_required_permissions(query) <= asker.permissions
+
+
+def build_valid_query(
+    question: str, names: Sequence[KnownName], asker: Asker, previous: Query | None
+) -> Query:
+    # After "due tomorrow", "and Friday" is the coming one.
+    is_ahead = bool(
+        previous and previous.period and (previous.period.start or asker.today) > asker.today
     )
+    sentence = tag_question(question, names, asker.today, prefers_future=is_ahead)
+    if (text := remove_remarks(sentence, asker.today)) != sentence.text:
+        sentence = tag_question(text, names, asker.today, prefers_future=is_ahead)
+    draft = Draft(sentence, asker, previous and restore_query(previous))
+    resolve_amendments(draft)
+    resolve_function_words(draft)
     screen_question(draft)
     try:
         query = restrict_to_role(compose_query(draft, names), asker)
@@ -86,6 +116,8 @@ def compose_query(draft: Draft, names: Sequence[KnownName]) -> Query:
         return reports.plan_what_if(draft)
     if reports.is_deal_summary(draft):
         return Query(type=QueryType.DEAL_SUMMARY, filters=merchant_filters)
+    resolve_ratio(sentence)
+    move_base_first(sentence)
     disambiguate_terms(draft)
     reject_ambiguous_words(sentence)
     conditions = read_conditions(draft)
@@ -97,27 +129,20 @@ def compose_query(draft: Draft, names: Sequence[KnownName]) -> Query:
     read_share(draft)
     inheritance.inherit_filters(draft)
     read_grouping(draft)
+    read_who(draft)
+    read_why_and_when(draft)
+    read_trend(draft)
+    read_compared_values(draft)
     reports.read_pipeline(draft)
+    reports.read_portfolio(draft)
     reports.read_scorecard(draft)
     read_figures(draft)
     inheritance.inherit_shape(draft)
     reject_unused_words(draft)
-    return build_query(draft)
-
-
-def reject_unused_words(draft: Draft) -> None:
-    sentence = draft.sentence
-    if len({measure.subject for measure in draft.measures}) > 1:
-        sentence.consume_terms(Cue.COMPARE, Cue.OR)
-    for tag in sentence.tags:
-        is_optional = tag.term in OPTIONAL_CUES or tag.text in ("run", "work", "say", "calculate")
-        is_optional |= tag.text == "if" and tag.follows_word(*INDIRECT_QUESTION_WORDS)
-        if not tag.is_used and not is_optional:
-            raise UnreadableError(sentence.quote_tag(tag))
-    has_topic = any((draft.filters, draft.measures, draft.columns))
-    has_topic |= any(isinstance(tag.term, SubjectTerm | NameTerm) for tag in sentence.tags)
-    if not has_topic and not draft.get_inherited_query():
-        raise UnreadableError
+    query = build_query(draft)
+    reject_ignored_verbs(draft, query)
+    reject_stray_filters(draft)
+    return query
 
 
 def build_query(draft: Draft) -> Query:
@@ -143,13 +168,15 @@ def build_query(draft: Draft) -> Query:
         group_by=draft.group_by,
         filters=filters,
         share_filters=tuple(draft.share_filters),
+        has_group_shares=draft.has_group_shares,
         measure_filter=draft.measure_filter
         and draft.measure_filter.model_copy(update={"field": MEASURE}),
         period=clip_period(draft.period, subject, today),
         comparison=clip_period(draft.comparison, subject, today),
         statement_month_count=draft.statement_month_count,
-        order=draft.order,
+        order=draft.order or (Order() if draft.offset and measures else None),
         limit=draft.limit,
+        offset=draft.offset,
     )
     if measures and draft.columns:
         raise UnreadableError

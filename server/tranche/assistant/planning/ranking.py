@@ -54,6 +54,9 @@ def order_groups(draft: Draft, rank: AnyTag | None) -> None:
         first = (draft.measures or (draft.previous.measures if draft.previous else ()))[0]
         descending = get_direction(rank.term, SUBJECTS[first.subject], first.field)
         descending = rank.term.descending if rank.text == "top" else descending
+    elif descending and draft.measures and (draft.measures[0].field or "").startswith("days_"):
+        # A ranking by speed starts with the fastest.
+        descending = draft.sentence.has_cue(Cue.DESCENDING)
     if descending is not None:
         draft.order = Order(descending=descending)
 
@@ -85,6 +88,9 @@ def order_rows(draft: Draft, rank: AnyTag | None, names: list[str]) -> None:
         name = "term_days" if subject.entity in (Entity.OFFER, Entity.FUNDING) else "waiting_days"
     elif draft.has_filter("is_stacked") and basis == RankBasis.QUANTITY:
         name = "position_count"
+    elif basis == RankBasis.QUANTITY and isinstance(target.term, SubjectTerm) and target.is_plural:
+        # "The most deals" counts groups, and the question names none.
+        raise UnreadableError(f"{rank.text} {target.text}")
     elif basis == RankBasis.QUALITY and rank.text not in ("top", "best", "bottom"):
         raise UnreadableError(rank.text)
     else:
@@ -92,11 +98,14 @@ def order_rows(draft: Draft, rank: AnyTag | None, names: list[str]) -> None:
     descending = get_direction(rank.term, subject, name) if descending is not False else False
     draft.order = Order(field=name, descending=True if rank.text == "top" else descending)
     nouns = [tag for tag in sentence.tags if isinstance(tag.term, SubjectTerm)]
-    is_sort = sentence.has_cue(Cue.SORT) or (sentence.has_word("first") and rank.text != "first")
+    is_sort = sentence.has_cue(Cue.SORT) or (
+        sentence.has_word("first") and "first" not in rank.text
+    )
     is_plural = any(tag.is_plural for tag in nouns) or sentence.has_word("ones")
     is_plural &= not (
         isinstance(target.term, SubjectTerm) and not target.is_plural and not is_deal_event(subject)
     )
+    is_plural &= not any(tag.text in ("which one", "what one") for tag in sentence.tags)
     if draft.limit is None and not is_sort and not sentence.has_cue(Cue.ALL):
         is_plural |= not nouns and target.is_plural and basis != RankBasis.QUANTITY
         draft.limit = TOP_ROW_COUNT if is_plural else 1

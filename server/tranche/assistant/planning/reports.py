@@ -21,10 +21,10 @@ from tranche.assistant.language.terms import (
     ValueTerm,
 )
 from tranche.assistant.language.values import SENT
-from tranche.assistant.planning.conditions import convert_number
 from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.errors import AmbiguityError, UnreadableError
 from tranche.assistant.planning.follow_ups import find_focus
+from tranche.assistant.planning.thresholds import convert_number
 from tranche.assistant.query import (
     Aggregation,
     Filter,
@@ -36,10 +36,14 @@ from tranche.assistant.query import (
 )
 
 WHAT_IF_FIELDS = frozenset(
-    list_words("factor_rate term_days payment payback payment_load amount day week frequency")
+    list_words(
+        "factor_rate term_days payment payback payment_load amount amount_requested"
+        " expected_margin day week frequency"
+    )
 )
 WHAT_IF_SUBJECTS = frozenset(list_words("deals offers payments fundings collections positions"))
 TERM_PROMPTS = {"amount": "amount", "factor_rate": "factor rate", "term_days": "term"}
+PORTFOLIO_FIELDS = ("funded_amount", "collected", "balance", "arrears")
 MAX_FACTOR_GUESS = 5
 YES_OR_NO_OPENINGS = ("is ", "was ", "has ", "did ", "have ")
 
@@ -59,22 +63,35 @@ def is_what_if(draft: Draft) -> bool:
     sentence, previous = draft.sentence, draft.previous
     numbers = [tag.term for tag in sentence.find_all(NumberTerm)]
     for tag in sentence.tags:
-        if isinstance(tag.term, FieldTerm) and tag.term.name not in WHAT_IF_FIELDS:
+        is_requester = (
+            tag.term == FieldTerm("broker") and not tag.is_plural and tag is sentence.tags[0]
+        )
+        if (
+            isinstance(tag.term, FieldTerm)
+            and tag.term.name not in WHAT_IF_FIELDS
+            and not is_requester
+        ):
             return False
         if isinstance(tag.term, SubjectTerm) and tag.term.name not in WHAT_IF_SUBJECTS:
             return False
         if isinstance(tag.term, PeriodTerm | RankTerm) or tag.term == Cue.NOT:
             return False
-        if isinstance(tag.term, ValueTerm) and tag.term != SENT:
+        if isinstance(tag.term, ValueTerm) and tag.term != SENT and tag.text != "new":
             return False
         if isinstance(tag.term, ComparatorTerm) and tag.text != "over":
             return False
     is_search = any(tag.is_plural for tag in sentence.find_subjects("deals", "offers"))
-    if is_search or sentence.has_cue(Cue.WHO):
+    if is_search or sentence.has_word("who", "whos", "anyone"):
         return False
     if previous and previous.terms:
         is_new_topic = sentence.has_type(SubjectTerm, ValueTerm)
         is_varied = sentence.has_word("daily", "weekly") or sentence.has_cue(Cue.CONTINUATION)
+        is_varied |= sentence.has_type(NameTerm) and sentence.tokens[0].word in (
+            "and",
+            "for",
+            "on",
+            "now",
+        )
         if numbers or (is_varied and not is_new_topic):
             return True
     has_amount = any(number.unit == NumberUnit.MONEY for number in numbers)
@@ -111,7 +128,9 @@ def plan_what_if(draft: Draft) -> Query:
 
 def asks_for_payoff_date(sentence: Sentence) -> bool:
     is_future = sentence.has_word("will", "does", "projected", "expected")
-    is_date = sentence.has_cue(Cue.WHEN) and sentence.has_word("off", "payoff", "done", "finished")
+    is_date = sentence.has_cue(Cue.WHEN) and sentence.has_word(
+        "off", "payoff", "done", "finished", "finish", "end"
+    )
     return is_date and (is_future or sentence.has_word("payoff"))
 
 
@@ -122,7 +141,7 @@ def asks_whether_in_status(sentence: Sentence) -> bool:
     if len(terms) != 1 or not sentence.text.lower().startswith(YES_OR_NO_OPENINGS):
         return False
     if isinstance(terms[0], ValueTerm):
-        return terms[0].alternatives[0].field == "status"
+        return terms[0].alternatives[0].field in ("status", "offer_status")
     return terms[0] in map(SubjectTerm, ("approvals", "declines", "fundings"))
 
 
@@ -130,13 +149,18 @@ def is_deal_summary(draft: Draft) -> bool:
     """A merchant's name with no particular figure asks for all of them."""
     sentence = draft.sentence
     names = [tag.term.candidates[0].field for tag in sentence.find_all(NameTerm)]
-    # In "Summit is asking about Tony's Pizza", the broker is only who wants to know.
-    is_relayed = names == ["broker", "merchant"] and sentence.has_word("asking", "asked", "wants")
-    if (len(names) != 1 and not is_relayed) or not draft.find_name("merchant"):
+    if sorted(names) not in (["merchant"], ["broker", "merchant"]):
         return False
     previous = draft.get_inherited_query()
     if previous and previous.type != QueryType.DEAL_SUMMARY and not sentence.has_cue(Cue.SUMMARY):
         return False
+    is_about_paying = sentence.has_word("paying") and len(sentence.find_all(SubjectTerm)) <= 2
+    if (
+        is_about_paying
+        and sentence.has_cue(Cue.SUMMARY, Cue.HOW)
+        and draft.asker.can_access_funding
+    ):
+        return not sentence.has_type(FieldTerm, PeriodTerm)
     if asks_for_payoff_date(sentence) or asks_whether_in_status(sentence):
         return True
     cues = (
@@ -150,7 +174,8 @@ def is_deal_summary(draft: Draft) -> bool:
         Cue.AND,
         Cue.ONLY,
     )
-    general_terms = (SubjectTerm("deals"), FieldTerm("has_risk_flag"), *cues)
+    general_terms = [SubjectTerm("deals"), FieldTerm("has_risk_flag"), *cues]
+    general_terms += [Cue.WHY] if sentence.find_fields("has_risk_flag") else []
     return all(
         tag.is_used
         or isinstance(tag.term, NameTerm)
@@ -168,6 +193,7 @@ def read_pipeline(draft: Draft) -> None:
         return
     is_shaped = sentence.has_type(AggregationTerm, RankTerm)
     is_set = is_shaped or sentence.has_type(FieldTerm) or sentence.has_cue(Cue.HOW_MUCH)
+    is_set |= any(item.field not in ("broker", "assignee") for _, item in draft.filters)
     is_set |= bool(sentence.find_subjects("deals")) and tags[0].follows_word("in")
     if draft.group_by == "status" or not (is_set or draft.group_by or draft.has_filter("status")):
         draft.group_by = "status"
@@ -179,6 +205,34 @@ def read_pipeline(draft: Draft) -> None:
             Measure(subject="deals"),
             Measure(subject="deals", aggregation=Aggregation.SUM, field="amount_requested"),
         ]
+
+
+def read_portfolio(draft: Draft) -> None:
+    """ "How is the portfolio doing" names no figure, so it gets the usual ones."""
+    sentence = draft.sentence
+    nouns = sentence.find_all(SubjectTerm)
+    is_specific = sentence.has_type(FieldTerm, AggregationTerm, RankTerm) or sentence.has_cue(
+        Cue.HOW_MUCH
+    )
+    is_portfolio = [tag.text for tag in nouns] in (["portfolio"], ["funded book"])
+    if is_portfolio and sentence.has_cue(Cue.SUMMARY, Cue.HOW) and not is_specific:
+        nouns[0].consume()
+        draft.measures = [
+            *(
+                Measure(subject="fundings", aggregation=Aggregation.SUM, field=name)
+                for name in PORTFOLIO_FIELDS
+            ),
+            Measure(subject="fundings"),
+        ]
+
+
+def asks_for_deals(draft: Draft) -> bool:
+    """ "Anything from Summit today" asks for a list, where "Summit today" asks for an overview."""
+    sentence = draft.sentence
+    is_source = any(tag.follows_word("from") or tag.is_negated for tag in sentence.tags)
+    return is_source or sentence.has_word(
+        "anything", "everything", "something", "stuff", "have", "got"
+    )
 
 
 def read_scorecard(draft: Draft) -> None:
@@ -196,7 +250,7 @@ def read_scorecard(draft: Draft) -> None:
     ranks = [tag.term for tag in sentence.find_all(RankTerm)]
     is_ranked = sentence.has_cue(Cue.SORT) or any(item.basis == RankBasis.QUALITY for item in ranks)
     is_overview = sentence.has_cue(Cue.SUMMARY, Cue.HOW) or (
-        draft.has_filter("broker") and not ranks
+        draft.has_filter("broker") and not ranks and not asks_for_deals(draft)
     )
     is_overview |= sentence.has_word("how", "hows", "numbers") and bool(draft.period) and not ranks
     if sentence.has_cue(Cue.ME) and not sentence.has_cue(Cue.SUMMARY):

@@ -4,6 +4,7 @@ import re
 
 from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.catalog.registry import ENTITY_PERMISSIONS
+from tranche.assistant.language.names import TRADE_WORDS
 from tranche.assistant.language.phrases import list_words
 from tranche.assistant.language.refusals import CAPABILITIES, READ_ONLY, STIPULATIONS
 from tranche.assistant.language.sentence import AnyTag, Sentence
@@ -28,18 +29,21 @@ from tranche.assistant.planning.errors import (
     RefusalError,
     UnreadableError,
 )
+from tranche.assistant.planning.recovery import list_shorter_questions
+from tranche.assistant.query import Filter, Operator
 from tranche.funding.return_codes import get_return_code
 
 MAX_CHOICE_COUNT = 5
 COMMAND_VERBS = frozenset(
     list_words(
         "approve decline deny reject fund send email message draft submit upload collect accept"
-        " close"
-        " kill renew debit comment note assign stop put make syndicate"
+        " close kill renew debit comment note assign stop put make syndicate reply respond wire"
+        " move update change flag increase set schedule mark lower"
     )
 )
+COMMAND_PARTICLES = ("", "out", "over", "to", "as")
 COMMAND_LEAD = frozenset(list_words("please pls plz can could would will you go lets hey ok to"))
-QUESTION_LEAD = frozenset(list_words("did do does what how we have has any the our"))
+QUESTION_LEAD = frozenset(list_words("did do does what how we have has any the our a an is are"))
 DATA_TERMS = (SubjectTerm, FieldTerm, ValueTerm, NameTerm)
 SYNDICATION_WORDS = ("collected", "collect", "earned", "owed", "paid")
 DEFINITION_PATTERN = re.compile(
@@ -58,7 +62,12 @@ def is_command(sentence: Sentence, tag: AnyTag) -> bool:
     following = sentence.get_next(tag)
     if tag.text == "offer" and isinstance(following.term, NameTerm) and not following.lead:
         return len(sentence.find_all(NumberTerm)) == 1
-    if tag.text not in COMMAND_VERBS and tag.text not in ("send out", "send over", "close out"):
+    if (
+        tag.tokens[0].word not in COMMAND_VERBS
+        or tag.text.partition(" ")[2] not in COMMAND_PARTICLES
+    ):
+        return False
+    if tag.text in ("update", "change") and following.lead[:1] in [("on",), ("in",), ("for",)]:
         return False
     if tag.follows_word(*COMMAND_LEAD) or following.lead[:1] in [("a",), ("an",), ("the",)]:
         return True
@@ -83,7 +92,14 @@ def reject_topics(draft: Draft) -> None:
         if tag.term == STIPULATIONS and merchant:
             continue
         is_after_name = isinstance(sentence.get_previous(tag).term, NameTerm)
-        if tag.text == "called" and is_after_name and sentence.get_next(tag).term is not None:
+        is_before_name = isinstance(sentence.get_next(tag).term, NameTerm) and not tag.follows_word(
+            "we"
+        )
+        if (
+            tag.text == "called"
+            and (is_after_name or is_before_name)
+            and sentence.get_next(tag).term is not None
+        ):
             # "Lakeside called, what do they owe" only introduces the merchant.
             sentence.remove_tag(tag)
             continue
@@ -129,7 +145,12 @@ def reject_unknown_words(draft: Draft) -> None:
     # The unknown word may be a syndicator, whose name this user cannot look up.
     if not draft.asker.can_access_funding and mentions_funding_data(sentence):
         raise FundingAccessError
-    error = UnreadableError(" ".join(sentence.quote_tag(tag) for tag in unknown_tags[:4]))
+    # An unknown name can end in a known word, as "Liberty Capital" does.
+    suffixes = [tag for tag in map(sentence.get_next, unknown_tags) if tag.text in TRADE_WORDS]
+    error = UnreadableError(
+        " ".join(sentence.quote_tag(tag) for tag in unknown_tags[:4]),
+        list_shorter_questions(sentence, [*unknown_tags, *suffixes]),
+    )
     if not any(isinstance(tag.term, (*DATA_TERMS, PeriodTerm)) for tag in sentence.tags):
         error.message += f" {CAPABILITIES}"
     raise error
@@ -157,12 +178,28 @@ def select_candidates(sentence: Sentence, tag: AnyTag) -> list[KnownName]:
     return [name for name in candidates if name.field not in unlikely_kinds] or candidates
 
 
+def find_merchant_prefix(sentence: Sentence, tag: AnyTag, candidates: list[KnownName]) -> str:
+    """ "The Alder Creek deals" are all of the merchants whose names start with those words."""
+    noun = sentence.get_next(tag)
+    is_plural = noun.term == SubjectTerm("deals") and noun.is_plural and not noun.lead
+    if not (is_plural and tag.term.is_certain) or {name.field for name in candidates} != {
+        "merchant"
+    }:
+        return ""
+    prefixes = {" ".join(name.name.split()[: len(tag.tokens)]) for name in candidates}
+    return prefixes.pop() if len(prefixes) == 1 else ""
+
+
 def resolve_names(sentence: Sentence) -> None:
     """Leave each name with one candidate, or ask which is meant."""
     for tag in sentence.find_all(NameTerm):
         candidates = select_candidates(sentence, tag)
         if len(candidates) == 1 and tag.term.is_certain:
             tag.replace_term(NameTerm((candidates[0],)))
+            continue
+        if prefix := find_merchant_prefix(sentence, tag, candidates):
+            item = Filter(field="merchant", operator=Operator.CONTAINS, values=(prefix,))
+            tag.replace_term(ValueTerm((item,)))
             continue
         has_one_kind = len({name.field for name in candidates}) == 1
         choices = [

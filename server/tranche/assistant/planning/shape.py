@@ -1,6 +1,6 @@
 """Decides between a list and an aggregate, and fills in its columns or measures."""
 
-from tranche.assistant.catalog.definitions import FieldType
+from tranche.assistant.catalog.definitions import Entity, FieldType
 from tranche.assistant.catalog.registry import (
     get_amount_field,
     get_field,
@@ -11,6 +11,7 @@ from tranche.assistant.language.terms import (
     RankBasis,
     SubjectTerm,
 )
+from tranche.assistant.language.values import AMOUNT
 from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.measures import (
@@ -43,8 +44,24 @@ def asks_for_rows(draft: Draft, requests: list[Request], rank: AnyTag | None) ->
         return bool(names) or Aggregation.COUNT not in aggregations
     is_one_row = draft.find_name("merchant") is not None and is_deal_event(draft.subject)
     is_how_much = any(request.is_how_much for request in requests)
-    if is_one_row:
+    if is_one_row or (
+        draft.find_name("merchant")
+        and draft.subject.entity in (Entity.OFFER, Entity.POSITION)
+        and not aggregations
+    ):
         return bool(names) or is_how_much or Aggregation.COUNT not in aggregations
+    is_itemized = any(tag.text == "each" for tag in sentence.find_terms(Cue.PER))
+    is_itemized |= (
+        is_how_much
+        and sentence.has_cue(Cue.AND)
+        and sentence.has_word("who", "which", "names", "list")
+    )
+    previous = draft.get_inherited_query()
+    is_itemized |= bool(previous and not previous.measures) and any(
+        field.aggregation != Aggregation.SUM for field in fields
+    )
+    if is_itemized and not aggregations:
+        return True
     if aggregations or (is_how_much and not draft.columns):
         return bool(draft.columns) and Aggregation.COUNT not in aggregations
     if not names or draft.columns or draft.find_name("merchant"):
@@ -53,6 +70,7 @@ def asks_for_rows(draft: Draft, requests: list[Request], rank: AnyTag | None) ->
     first_field = next(tag for request in requests for tag in request.fields)
     is_noun_first = bool(nouns) and sentence.tags.index(nouns[0]) < sentence.tags.index(first_field)
     is_noun_first &= bool(first_field.lead) or sentence.get_previous(first_field) not in nouns
+    is_noun_first &= first_field.term.name != AMOUNT or first_field.follows_word("with", "their")
     is_waiting = (
         first_field.term.name in ("waiting_days", "idle_days") and "how" not in first_field.text
     )
@@ -62,6 +80,11 @@ def asks_for_rows(draft: Draft, requests: list[Request], rank: AnyTag | None) ->
         or sentence.has_cue(Cue.WHO)
         or sentence.has_word("which", "list")
     )
+
+
+def is_count_request(request: Request) -> bool:
+    is_money = request.subject is None or request.subject.name in MONEY_SUBJECTS
+    return Aggregation.COUNT in request.aggregations or not (is_money or request.is_explicit)
 
 
 def read_figures(draft: Draft) -> None:
@@ -98,9 +121,15 @@ def read_figures(draft: Draft) -> None:
             is_alike = bool(earlier.fields) == bool(request.fields)
             request.aggregations = earlier.aggregations if is_alike else []
             request.is_how_much = earlier.is_how_much and is_alike
-        is_money = all(item.subject and item.subject.name in MONEY_SUBJECTS for item in requests)
-        if len(requests) > 1 and not request.is_explicit and not is_money:
-            request.aggregations = [Aggregation.COUNT]
+        is_rival = earlier is not None and earlier.subject not in (None, request.subject)
+        if earlier and is_rival and not request.is_explicit and sentence.has_cue(Cue.COMPARE):
+            # "Average NSFs on declines versus approvals" measures one field on both.
+            request.fields, request.aggregations = earlier.fields, earlier.aggregations
+        is_money = request.subject is not None and request.subject.name in MONEY_SUBJECTS
+        is_money &= not any(is_count_request(item) for item in requests)
+        if len(requests) > 1 and not request.is_explicit:
+            request.is_how_much = is_money
+            request.aggregations = [] if is_money else [Aggregation.COUNT]
     ranked_first = sorted(
         requests or ([] if draft.measures else [Request()]),
         key=lambda request: not any(sentence.get_previous(tag) is rank for tag in request.fields),

@@ -9,18 +9,15 @@ from tranche.assistant.language.terms import (
     AmbiguousTerm,
     Cue,
     FieldTerm,
-    NumberTerm,
-    NumberUnit,
     SubjectTerm,
     ValueTerm,
 )
-from tranche.assistant.language.values import build_value
-from tranche.assistant.planning.draft import Draft, Link, get_tag_field, get_tag_subject
+from tranche.assistant.language.values import AMOUNT, build_value
+from tranche.assistant.planning.draft import Draft, Link, get_tag_subject
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.screening import has_aggregation
-from tranche.assistant.planning.topics import DEALS, has_period, is_about
+from tranche.assistant.planning.topics import DEALS, get_head_subject, has_period, is_about
 from tranche.assistant.query import Aggregation, Filter, Operator
-from tranche.core.permissions import Permission
 
 STATUSES_BY_SUBJECT = {
     "approvals": "approved",
@@ -38,6 +35,12 @@ def get_status(tag: AnyTag) -> str | None:
         statuses = tag.term.alternatives[0].values
         return statuses[0] if len(statuses) == 1 else None
     return None
+
+
+def get_named_status(tag: AnyTag) -> str | None:
+    """Like `get_status`, for an event such as "declined" too."""
+    is_event = isinstance(tag.term, SubjectTerm)
+    return STATUSES_BY_SUBJECT.get(tag.term.name) if is_event else get_status(tag)
 
 
 def is_destination(sentence: Sentence, tag: AnyTag) -> bool:
@@ -69,23 +72,51 @@ def is_current_status(sentence: Sentence, tag: AnyTag) -> bool:
     if tag.text == "funded":
         return False
     is_adjective = tag.text == "approved" and following.term == DEALS and not following.lead
-    return is_adjective or tag.follows_word("are", "is", "whats") or sentence.has_cue(Cue.NOW)
+    is_state = tag.follows_word("are", "is", "whats") and not tag.follows_word(
+        "getting", "being", "been"
+    )
+    return is_adjective or is_state or sentence.has_cue(Cue.NOW)
+
+
+def resolve_transition(sentence: Sentence) -> None:
+    """ "From in review to declined" names both ends of a status change."""
+    for tag in sentence.tags:
+        following = sentence.get_next(tag)
+        old_status, new_status = (get_named_status(item) for item in (tag, following))
+        is_pair = tag.follows_word("from") and following.lead == ("to",)
+        if old_status and new_status and is_pair and not sentence.find_fields("duration"):
+            tag.replace_term(build_value(previous_status=old_status))
+            following.replace_term(build_value(new_status=new_status))
+            sentence.consume_terms(Cue.MOVED)
 
 
 def resolve_statuses(draft: Draft) -> None:
     sentence = draft.sentence
+    resolve_transition(sentence)
     can_be_status = not draft.find_name("merchant") or sentence.has_cue(Cue.MOVED)
     varies_status = draft.link == Link.VARIATION and not has_period(sentence)
     varies_status &= bool(draft.previous and get_single_value(draft.previous, "status"))
     for tag in sentence.find_subjects(*STATUSES_BY_SUBJECT):
         is_rejection = tag.term.name == "declines" and tag.text != "decline"
-        if is_rejection and is_about(draft, Entity.OFFER) and not sentence.find_terms(DEALS):
+        is_before_offers = sentence.get_next(tag).term == SubjectTerm("offers")
+        has_offers = is_about(draft, Entity.OFFER) or sentence.find_terms(
+            build_value(offer_status="accepted")
+        )
+        if (
+            is_rejection
+            and has_offers
+            and (get_head_subject(sentence) != DEALS or is_before_offers)
+        ):
             tag.replace_term(build_value(offer_status="rejected"))
         elif is_rejection and sentence.find_subjects("payments"):
             tag.replace_term(SubjectTerm("returns"))
         elif (
             can_be_status
-            and tag.is_participle
+            and (
+                tag.is_participle
+                or sentence.get_next(tag).text == "stage"
+                or (tag.text == "offer" and is_destination(sentence, tag))
+            )
             and (varies_status or is_current_status(sentence, tag))
         ):
             tag.replace_term(build_value(status=STATUSES_BY_SUBJECT[tag.term.name]))
@@ -97,16 +128,23 @@ def resolve_statuses(draft: Draft) -> None:
             and not tag.follows_word("in", "are")
             and not sentence.has_cue(Cue.NOW)
         ):
+            if (
+                following.term in (FieldTerm("broker"), FieldTerm("assignee"))
+                and not following.lead
+            ):
+                raise UnreadableError(f"new {following.text}")
             if (subject := get_tag_subject(following)) and subject.entity == Entity.THREAD:
                 tag.replace_term(FieldTerm("is_unread"))
             elif subject and subject.entity != Entity.DEAL:
                 sentence.remove_tag(tag)
             elif has_period(sentence):
                 tag.replace_term(SubjectTerm("submissions"))
+        elif tag.text == "closed" and is_dated and not is_destination(sentence, tag):
+            tag.replace_term(AmbiguousTerm(("funded", "moved to closed")))
         elif status and (
             is_destination(sentence, tag)
             or (status in ("closed", "contracts_out") and is_dated)
-            or sentence.has_cue(Cue.WHEN)
+            or (sentence.has_cue(Cue.WHEN) and draft.find_name("merchant"))
         ):
             tag.replace_term(build_value(new_status=status))
             sentence.consume_terms(Cue.MOVED)
@@ -117,83 +155,80 @@ def resolve_statuses(draft: Draft) -> None:
             sentence.remove_tag(tag)
 
 
+def resolve_acceptance(draft: Draft) -> None:
+    """A merchant accepts an offer, and an application that "we accept" is approved."""
+    sentence = draft.sentence
+    for tag in sentence.find_subjects("approvals"):
+        if (
+            "yes" in tag.text.split()
+            and is_about(draft, Entity.OFFER)
+            and not tag.follows_word("we")
+        ):
+            tag.replace_term(build_value(offer_status="accepted"))
+    is_amount = sentence.has_cue(Cue.HOW_MUCH) or sentence.find_fields(
+        AMOUNT, "factor_rate", "term_days"
+    )
+    for tag in (
+        sentence.find_subjects("approvals") if is_amount and draft.find_name("merchant") else []
+    ):
+        # An approval has no amount of its own.
+        tag.replace_term(SubjectTerm("offers"))
+    for tag in sentence.find_terms(build_value(offer_status="accepted")):
+        has_applications = any(item.text.startswith("app") for item in sentence.find_terms(DEALS))
+        is_ours = sentence.has_word("we") and tag.text == "accept"
+        is_ours |= tag.lead[-1:] in [("we",), ("weve",)]
+        if (
+            tag.text.startswith("accept")
+            and (is_ours or has_applications)
+            and not is_about(draft, Entity.OFFER)
+        ):
+            tag.replace_term(SubjectTerm("approvals"))
+
+
 def resolve_sent(draft: Draft) -> None:
     """ "Sent" is a submission for a deal, and for an offer either its status or "not a draft"."""
     sentence = draft.sentence
     for tag in sentence.find_terms(values.SENT):
-        if is_about(draft, Entity.OFFER):
+        if (
+            sentence.find_terms(build_value(offer_status="draft"))
+            and sentence.get_previous(tag).term == Cue.NOT
+        ):
+            sentence.remove_tag(sentence.get_previous(tag))
+            sentence.remove_tag(tag)
+        elif is_about(draft, Entity.PAYMENT) and not is_about(draft, Entity.OFFER):
+            sentence.remove_tag(tag)
+        elif is_about(draft, Entity.OFFER) and tag.lead[-1:] in [("to",), ("be",)]:
+            tag.replace_term(build_value(offer_status="draft"))
+        elif is_about(draft, Entity.OFFER):
             is_verb = tag.follows_word("we", "weve", "did", "were", "been") or has_period(sentence)
             if is_verb and not sentence.has_cue(Cue.NOW, Cue.COMPARE):
                 tag.replace_term(NOT_DRAFT)
         elif tag.text == "out" and has_aggregation(sentence) and not sentence.has_type(SubjectTerm):
             tag.replace_term(FieldTerm("balance"))
         elif tag.text == "out" or is_about(draft, Entity.THREAD, Entity.DOCUMENT):
+            if tag.follows_word("we") and tag.text != "out":
+                raise UnreadableError(f"we {tag.text}")
             if not tag.follows_word("we"):
                 sentence.remove_tag(tag)
+        elif tag.lead[-1:] in [("we",), ("weve",)] and not sentence.find_subjects("fundings"):
+            raise UnreadableError(f"we {tag.text}")
         else:
             tag.replace_term(SubjectTerm("submissions"))
     for tag in sentence.find_fields("needs_reply"):
         if is_about(draft, Entity.OFFER):
             tag.replace_term(values.SENT)
+    for tag in sentence.find_fields("conversion_rate") if is_about(draft, Entity.OFFER) else []:
+        if sentence.find_subjects("fundings"):
+            raise UnreadableError(sentence.quote_tag(tag))
+        is_rate = not sentence.has_word("many", "which")
+        tag.replace_term(
+            FieldTerm("acceptance_rate") if is_rate else build_value(offer_status="accepted")
+        )
     is_bank = draft.find_name("merchant") and not is_about(draft, Entity.POSITION)
     for tag in sentence.find_fields("balance"):
-        if tag.text == "outstanding" and is_about(draft, Entity.OFFER):
+        if tag.text in ("outstanding", "out there", "on the street") and is_about(
+            draft, Entity.OFFER
+        ):
             tag.replace_term(values.SENT)
         elif tag.text == "balance" and sentence.get_previous(tag).term == AVERAGE and is_bank:
             tag.replace_term(FieldTerm("daily_balance"))
-
-
-def resolve_waiting(draft: Draft) -> None:
-    """ "Sitting" and "waiting" measure time only beside a duration, an average or "longest"."""
-    sentence = draft.sentence
-    is_timed = any(tag.term.unit == NumberUnit.DURATION for tag in sentence.find_all(NumberTerm))
-    is_timed |= any(tag.text in ("day", "days") for tag in sentence.tags)
-    is_timed |= sentence.has_word("long", "longest", "average")
-    for tag in sentence.find_fields("waiting_days"):
-        if is_timed or tag.text not in ("sitting", "sat", "waiting", "stuck", "stalled"):
-            continue
-        if is_about(draft, Entity.THREAD) and tag.follows_word("we", "were"):
-            # The inbox records who waits for us, and not whom we wait for.
-            raise UnreadableError(f"we are {tag.text}")
-        is_placed = sentence.find_all(ValueTerm) or sentence.find_subjects(*STATUSES_BY_SUBJECT)
-        if is_placed or is_about(draft, Entity.THREAD):
-            if tag.text == "waiting" and is_about(draft, Entity.THREAD, Entity.OFFER):
-                tag.replace_term(values.PENDING)
-            elif tag.text not in ("stuck", "stalled") or has_aggregation(sentence):
-                sentence.remove_tag(tag)
-        elif tag.text in ("stuck", "stalled"):
-            sentence.insert_term(tag, values.OPEN)
-        else:
-            tag.replace_term(values.UNDECIDED)
-
-
-def resolve_activity(draft: Draft) -> None:
-    """An "active deal" is in the pipeline for sales, and still paying for collections."""
-    sentence, asker = draft.sentence, draft.asker
-    for tag in sentence.find_terms(values.OPEN):
-        is_bare = all(item.term == DEALS for item in sentence.find_all(SubjectTerm))
-        is_bare &= not any(get_tag_field(item) for item in sentence.tags)
-        if tag.text in ("active", "live") and is_bare and asker.can_access_funding:
-            if Permission.UNDERWRITE in asker.permissions and not draft.get_inherited_query():
-                tag.replace_term(AmbiguousTerm(("active funded", "open")))
-            else:
-                tag.replace_term(FieldTerm("is_active"))
-
-
-def resolve_needs(sentence: Sentence) -> None:
-    """A deal that needs an offer, or is waiting on documents, has none."""
-    for tag in sentence.find_subjects("offers", "documents", "statements", "fundings", "decisions"):
-        previous = sentence.get_previous(tag)
-        if previous.text in ("waiting", "awaiting") and tag.follows_word("on", "for", "to"):
-            previous.replace_term(Cue.NOT)
-        elif tag.follows_word("need", "needs", "needing") and not tag.follows_word("i", "we"):
-            if previous.term is None or previous.term == Cue.ONLY:
-                continue
-            sentence.insert_term(previous, Cue.NOT)
-        else:
-            continue
-        if not sentence.has_type(ValueTerm) and not sentence.find_subjects("approvals"):
-            is_funding = tag.term.name == "fundings"
-            sentence.insert_term(
-                tag, build_value(status="contracts_out") if is_funding else values.OPEN
-            )

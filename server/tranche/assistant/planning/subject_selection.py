@@ -22,7 +22,9 @@ from tranche.assistant.language.terms import (
 )
 from tranche.assistant.planning.conditions import Condition
 from tranche.assistant.planning.draft import Draft, Link, get_tag_field, get_tag_subject
-from tranche.assistant.query import Aggregation
+from tranche.assistant.planning.errors import RefusalError
+from tranche.assistant.planning.status_words import get_status
+from tranche.assistant.query import Aggregation, Period
 
 DEALS = SUBJECTS["deals"]
 CONNECTORS = (Cue.AND, Cue.OR, Cue.COMPARE)
@@ -82,8 +84,10 @@ def is_possession(draft: Draft, tag: Tag[SubjectTerm]) -> bool:
     heads = [
         item for item in earlier if (subject := get_tag_subject(item)) and is_deal_event(subject)
     ]
+    heads += [item for item in earlier if get_status(item)]
     if draft.link == Link.SUBSET and draft.previous:
         heads += [item for item in earlier if item.term == Cue.SET_REFERENCE and item.lead]
+        heads += earlier[:1] if tag.follows_word("have", "has") and tag.lead[0] != "do" else []
     if not heads or not SUBJECTS[tag.term.name].flag or draft.find_name("merchant"):
         return False
     between = earlier[earlier.index(heads[0]) + 1 :]
@@ -92,6 +96,13 @@ def is_possession(draft: Draft, tag: Tag[SubjectTerm]) -> bool:
     if any(find_period_owner(sentence, item) is tag for item in sentence.find_all(PeriodTerm)):
         return False
     is_negated = any(item.term == Cue.NOT for item in between)
+    if (
+        tag.term.name == "returns"
+        and tag.is_participle
+        and any(item.is_participle for item in heads)
+    ):
+        # "Funded this month and already bounced"
+        return not sentence.has_cue(Cue.COMPARE)
     return is_negated or any(item.follows_word(*POSSESSION_WORDS) for item in (*between, tag))
 
 
@@ -115,7 +126,7 @@ def select_named_subject(draft: Draft) -> Subject | None:
         return SUBJECTS[owner.term.name]
     if sentence.has_cue(Cue.SHARE) or (sentence.has_word("of") and sentence.has_word("many")):
         return SUBJECTS[events[0].term.name]
-    priorities = {"payoffs": 0, "fundings": 1, "submissions": 3}
+    priorities = {"maturities": 0, "payoffs": 0, "fundings": 1, "submissions": 3}
     return SUBJECTS[
         min((tag.term.name for tag in events), key=lambda name: priorities.get(name, 2))
     ]
@@ -138,6 +149,8 @@ def get_field_subject(draft: Draft, field: Field) -> Subject:
     if field.name in TERM_FIELDS and merchant:
         is_funded = merchant.has_funding and draft.asker.can_access_funding
         return SUBJECTS["fundings" if is_funded else "offers"]
+    if field.name == "frequency" and draft.asker.can_access_funding:
+        return SUBJECTS["fundings"]
     return get_home_subject(field)
 
 
@@ -147,6 +160,18 @@ def list_filter_fields(draft: Draft, conditions: list[Condition]) -> list[Field]
     names += [tag.term.alternatives[0].field for tag in sentence.find_all(ValueTerm)]
     names += [tag.term.candidates[0].field for tag in sentence.find_all(NameTerm)]
     return [HOME_FIELDS[name] for name in names if name in HOME_FIELDS]
+
+
+def describes_deals(sentence: Sentence, field: Field) -> bool:
+    """ "In review with Everest" and "how many have Everest" are about deals, with no noun."""
+    if field.entity not in (Entity.POSITION, Entity.OFFER):
+        return False
+    has_status = any(get_status(tag) for tag in sentence.tags)
+    return has_status or any(
+        tag.follows_word("have", "has")
+        for tag in sentence.find_all(NameTerm)
+        if tag.term.candidates[0].field == "funder"
+    )
 
 
 def needs_statements(draft: Draft, subject: Subject) -> bool:
@@ -171,7 +196,10 @@ def select_subject(draft: Draft, conditions: list[Condition]) -> None:
     sentence = draft.sentence
     previous = draft.get_inherited_query()
     named = select_named_subject(draft)
-    has_deals_noun = bool(sentence.find_subjects("deals"))
+    has_deals_noun = any(
+        sentence.get_previous(tag).term not in (Cue.BY, Cue.PER) or tag.is_plural
+        for tag in sentence.find_subjects("deals")
+    )
     subject = named or (SUBJECTS[previous.subject] if previous else DEALS)
     fields = [field for tag in sentence.find_all(FieldTerm) if (field := get_tag_field(tag))]
     fields += [
@@ -187,7 +215,16 @@ def select_subject(draft: Draft, conditions: list[Condition]) -> None:
         sentence.consume_terms(SubjectTerm("statements"))
         subject = DEALS
     is_syndicated = any(field.entity == Entity.SYNDICATION for field in (*fields, *filter_fields))
-    is_dated = sentence.has_type(PeriodTerm)
+    for tag in sentence.find_all(NameTerm):
+        if (
+            tag.term.candidates[0].field == "syndicator"
+            and has_deals_noun
+            and find_negation(sentence, tag)
+        ):
+            is_syndicated, subject = False, SUBJECTS["fundings"]
+    is_dated = any(tag.term.period != Period() for tag in sentence.find_all(PeriodTerm))
+    if is_syndicated and subject.name == "collections" and is_dated and not has_deals_noun:
+        raise RefusalError("I have what a syndicator has collected to date, but not by period.")
     if is_syndicated and (
         is_deal_event(subject) or (subject.name == "collections" and not is_dated)
     ):
@@ -218,11 +255,16 @@ def select_subject(draft: Draft, conditions: list[Condition]) -> None:
         for field in filter_fields:
             is_foreign = find_field(subject.entity, field.name) is None
             is_open = subject == DEALS and not has_deals_noun and draft.link != Link.SUBSET
+            is_open &= not describes_deals(sentence, field)
             is_one_to_one = field.entity == Entity.FUNDING and subject == DEALS
-            if is_foreign and (is_open or is_one_to_one or field.name == "new_status"):
+            if is_foreign and (is_open or is_one_to_one or field.entity == Entity.STATUS_CHANGE):
                 subject = get_field_subject(draft, field)
             elif field.name == "return_code" and subject.name in ("payments", "deals"):
                 subject = SUBJECTS["returns"]
+    is_about_repayment = sentence.find_subjects("returns", "collections", "syndications", "payoffs")
+    if subject == DEALS and is_about_repayment:
+        # Only a funded deal can be said to have never bounced.
+        subject = SUBJECTS["fundings"]
     draft.subject = SUBJECTS["statements"] if needs_statements(draft, subject) else subject
     nouns = sentence.find_all(SubjectTerm)
     draft.counts_deals = not is_deal_event(draft.subject) and bool(nouns) and has_deals_noun

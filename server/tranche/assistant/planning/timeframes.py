@@ -1,6 +1,7 @@
 """Applies each period: to the subject, to another date, or as the other side of a comparison."""
 
 from datetime import date
+from itertools import pairwise, permutations
 
 from tranche.assistant.catalog.definitions import Entity, Subject
 from tranche.assistant.catalog.registry import SUBJECTS
@@ -8,6 +9,7 @@ from tranche.assistant.catalog.validation import iterate_fields
 from tranche.assistant.dates import (
     ONE_DAY,
     DateUnit,
+    add_units,
     find_calendar_unit,
     get_calendar_period,
     get_preceding_period,
@@ -24,11 +26,12 @@ from tranche.assistant.planning.subject_selection import (
     find_negation,
     find_period_owner,
     is_coordinated,
+    is_deal_event,
 )
 from tranche.assistant.query import Filter, Operator, Period
 
 DAYS_PER_MONTH = 30
-FUTURE_SUBJECTS = ("payments",)
+FUTURE_SUBJECTS = ("payments", "maturities")
 STATE_FIELDS = (
     "balance", "arrears", "percent_paid", "consecutive_returns", "payments_left", "is_active",
     "is_in_returns", "is_renewal_ready", "is_do_not_debit",
@@ -81,8 +84,12 @@ def read_comparison(draft: Draft, terms: list[PeriodTerm]) -> None:
         base, other = other.period, None
     elif other and other.unit:
         base = get_calendar_period(today, other.unit)
+    elif other is None:
+        base = get_calendar_period(today, DateUnit.MONTH)
     else:
         raise UnreadableError("compare")
+    if other and not other.is_relative and Period() in (base, other.period):
+        raise UnreadableError("all time")
     draft.period = base
     if other is None or other.is_relative or other.period == base:
         draft.comparison = get_earlier_period(base, other, today)
@@ -115,6 +122,16 @@ def is_present_state(draft: Draft, owner_tag: AnyTag | None, term: PeriodTerm) -
         if is_state and (sentence.has_cue(Cue.COMPARE) or not is_now):
             raise RefusalError(NO_HISTORY)
         return is_state
+    is_past = term.period.end is not None and term.period.end < today
+    is_past &= sentence.has_word("was", "were", "had", "did", "as") and not sentence.has_word(
+        "from"
+    )
+    if (
+        is_past
+        and owner_tag is None
+        and any(tag and item.field == "status" for tag, item in draft.filters)
+    ):
+        raise RefusalError(NO_HISTORY)
     is_open = draft.has_filter("needs_reply") or (draft.has_filter("status") and owner_tag is None)
     return is_today and is_open and not sentence.has_word("from", "todays")
 
@@ -144,12 +161,33 @@ def read_period(draft: Draft, tag: Tag[PeriodTerm]) -> PeriodTerm | None:
     sentence, today = draft.sentence, draft.asker.today
     term, previous_tag = tag.consume(), sentence.get_previous(tag)
     owner_tag = find_period_owner(sentence, tag)
+    if (
+        owner_tag
+        and owner_tag.is_negated
+        and owner_tag is not previous_tag
+        and is_deal_event(SUBJECTS[owner_tag.term.name])
+    ):
+        # In "all but declines from Atlas this month", the period dates the rows that are kept.
+        owner_tag = None
     owner = SUBJECTS[owner_tag.term.name] if owner_tag else draft.subject
+    is_every_weekday = (
+        term.unit == DateUnit.DAY and tag.text.endswith("days") and tag.follows_word("on")
+    )
+    if is_every_weekday and not isinstance(sentence.get_next(tag).term, SubjectTerm):
+        raise UnreadableError(sentence.quote_tag(tag))
     if previous_tag.text == "past":
         previous_tag.consume()
-    if find_negation(sentence, tag) or (owner_tag and owner_tag.is_negated and term.period.start):
-        raise UnreadableError(f"not {sentence.quote_tag(tag)}")
-    if previous_tag.term == FieldTerm("idle_days") and term.period.start:
+    negation = find_negation(sentence, tag)
+    if term.period != Period() and (negation or (owner_tag and owner_tag.is_negated)):
+        if owner.name == "payments" or (negation and owner is not draft.subject):
+            raise UnreadableError(f"not {sentence.quote_tag(tag)}")
+        if negation:
+            negation.consume()
+        item = build_date_filter(owner, clip_period(term.period, owner, today) or term.period)
+        draft.add_filter(item.model_copy(update={"is_negated": True}), tag)
+        if owner.name == "collections":
+            draft.add_filter(Filter(field="is_active"), tag)
+    elif previous_tag.term == FieldTerm("idle_days") and term.period.start:
         previous_tag.consume()
         earlier = Period(end=term.period.start - ONE_DAY)
         draft.add_filter(build_date_filter(SUBJECTS["updated_deals"], earlier))
@@ -178,13 +216,63 @@ def compares_periods(draft: Draft, terms: list[PeriodTerm]) -> bool:
     return is_open_ended and not (has_two_values or has_two_subjects)
 
 
+def find_trend_unit(terms: list[PeriodTerm]) -> DateUnit | None:
+    """ "August, September and October" and "month over month this year" are a trend by month."""
+    starts = sorted(term.period.start for term in terms if term.period.start)
+    unit = terms[-1].unit if terms else None
+    if unit is None or len(starts) < len(terms) or len(terms) < 2:
+        return None
+    if terms[-1].is_relative:
+        first = terms[0].period
+        is_longer = first.end is None or first.end >= add_units(first.start or starts[0], unit, 2)
+        return unit if is_longer and len(terms) == 2 and not terms[-1].is_rolling else None
+    is_consecutive = all(add_units(day, unit, 1) == later for day, later in pairwise(starts))
+    return (
+        unit
+        if len(terms) > 2 and is_consecutive and {term.unit for term in terms} == {unit}
+        else None
+    )
+
+
+def find_inner_period(sentence: Sentence, terms: list[PeriodTerm]) -> Period | None:
+    """Two periods that nothing joins or compares must be one within the other: "ever, in May"."""
+    if (
+        sentence.has_cue(Cue.COMPARE, Cue.AND, Cue.OR)
+        or sentence.has_word("to")
+        or terms[1].is_relative
+    ):
+        return None
+    for inner, outer in permutations(term.period for term in terms):
+        if (
+            inner.start
+            and inner.end
+            and outer.contains_date(inner.start)
+            and outer.contains_date(inner.end)
+        ):
+            return inner
+    if any(tag.starts_clause for tag in sentence.tags[1:] if isinstance(tag.term, PeriodTerm)):
+        return None
+    raise UnreadableError(
+        " and ".join(sentence.quote_tag(tag) for tag in sentence.tags if tag.term in terms)
+    )
+
+
 def read_periods(draft: Draft) -> None:
     sentence, today = draft.sentence, draft.asker.today
     terms = (read_period(draft, tag) for tag in sentence.find_all(PeriodTerm))
     own_terms = list(dict.fromkeys(term for term in terms if term))
-    if len(own_terms) > 2:
+    own_terms.sort(key=lambda term: term.is_relative)
+    if unit := find_trend_unit(own_terms):
+        periods = [term.period for term in own_terms if not term.is_relative]
+        starts = [period.start for period in periods if period.start]
+        draft.period = Period(start=min(starts), end=max(period.end or today for period in periods))
+        draft.group_by = unit
+        sentence.consume_terms(Cue.COMPARE, Cue.OR)
+    elif len(own_terms) == 2 and (inner := find_inner_period(sentence, own_terms)):
+        draft.period = inner
+    elif len(own_terms) > 2:
         raise RefusalError("I can compare two periods. For more, ask for the figure by month.")
-    if compares_periods(draft, own_terms):
+    elif compares_periods(draft, own_terms):
         read_comparison(draft, own_terms)
         sentence.consume_terms(Cue.COMPARE, Cue.OR)
     elif own_terms:

@@ -22,5 +22,10 @@ def is_about(draft: Draft, *entities: Entity) -> bool:
     return any(subject.entity in entities for subject in subjects)
 
 
+def get_head_subject(sentence: Sentence) -> SubjectTerm | None:
+    """Return the first subject, which the later ones usually describe."""
+    return next((tag.term for tag in sentence.find_all(SubjectTerm)), None)
+
+
 def has_period(sentence: Sentence) -> bool:
     return sentence.has_type(PeriodTerm)

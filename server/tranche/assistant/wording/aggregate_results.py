@@ -15,6 +15,8 @@ from tranche.assistant.wording.formats import (
     build_cell,
     capitalize_first,
     format_period,
+    format_value,
+    get_column_type,
     get_display_value,
 )
 from tranche.assistant.wording.interpretation import (
@@ -35,9 +37,9 @@ def get_key_value(query: Query, group: Group) -> tuple[object, ColumnType]:
     name, key = query.group_by or "", group.key
     if name not in DATE_UNITS:
         field = get_field(SUBJECTS[query.subject].entity, name)
-        return get_display_value(
-            field, key
-        ) if key is not None else field.null_label, ColumnType.TEXT
+        if key is None:
+            return field.null_label, ColumnType.TEXT
+        return format_value(get_display_value(field, key), get_column_type(field)), ColumnType.TEXT
     if name in KEY_TYPES or not isinstance(key, date):
         return key, KEY_TYPES.get(name, ColumnType.TEXT)
     return (f"Q{(key.month + 2) // 3} " if name == "quarter" else "") + str(
@@ -63,14 +65,19 @@ def fill_trend(query: Query, groups: list[Group], today: date) -> list[Group]:
 
 def build_series_column(query: Query, series: Series) -> ResultColumn:
     label = "Share" if query.share_filters else get_measure_label(series.measure)
+    namesakes = [item for item in query.measures if get_measure_label(item) == label]
+    if len(namesakes) > 1:
+        label = f"{label}, {SUBJECTS[series.measure.subject].plural}"
     if query.comparison and series.period:
         period = format_period(series.period)
         label = f"{label}, {period}" if len(query.measures) > 1 else period
     return ResultColumn(label=label, type=get_measure_type(query, series.measure))
 
 
-def build_aggregate_result(query: Query, groups: list[Group]) -> AnswerResult:
-    """An ungrouped aggregate has one group, with no key."""
+def build_aggregate_result(
+    query: Query, groups: list[Group], total: Decimal | None
+) -> AnswerResult:
+    """An ungrouped aggregate has one group, with no key. `total` is of the first measure."""
     columns = [build_series_column(query, series) for series in list_series(query)]
     rows = [
         [
@@ -96,6 +103,12 @@ def build_aggregate_result(query: Query, groups: list[Group]) -> AnswerResult:
         columns.append(ResultColumn(label=label, type=ColumnType.NUMBER))
         for cells, group in zip(rows, groups, strict=True):
             cells.append(build_cell(group.figures[0].base, ColumnType.NUMBER))
+    if query.has_group_shares and total:
+        columns.append(ResultColumn(label="Share of total", type=ColumnType.PERCENT))
+        for cells, group in zip(rows, groups, strict=True):
+            cells.append(
+                build_cell((group.figures[0].value or 0) * 100 / total, ColumnType.PERCENT)
+            )
     display_type = DisplayType.METRIC
     if query.group_by:
         is_trend = query.group_by in DATE_UNITS and not query.order and len(groups) > 2

@@ -16,16 +16,19 @@ from tranche.assistant.wording.formats import (
     format_period,
     format_rank,
     format_value,
+    get_singular,
     join_words,
     lower_first,
 )
 from tranche.assistant.wording.interpretation import (
-    describe_comparison,
-    describe_filters,
-    describe_rows,
     get_group_label,
     get_measure_label,
     get_measure_type,
+)
+from tranche.assistant.wording.row_phrases import (
+    describe_comparison,
+    describe_filters,
+    describe_rows,
 )
 
 MAX_NAMED_GROUP_COUNT = 5
@@ -51,6 +54,8 @@ def describe_figure(query: Query, measure: Measure, figure: Figure) -> str:
         if query.share_filters:
             return f"a share of {value} ({ratio})"
         return f"{label} {value} ({ratio} {subject.plural})"
+    if sum(get_measure_label(item) == get_measure_label(measure) for item in query.measures) > 1:
+        label += f" on {subject.plural}"
     if measure.aggregation != Aggregation.COUNT or query.share_filters:
         return f"{label} {value if figure.value is not None else 'not available'}"
     singular = subject.singular if measure.field is None else label.removesuffix("s")
@@ -62,6 +67,25 @@ def describe_scope(query: Query) -> str:
     filters = describe_filters(SUBJECTS[query.subject].entity, query.filters)
     period = format_period(query.period) if query.period and not query.comparison else ""
     return (f" {filters}" if filters else "") + (f", {period}" if period else "")
+
+
+def describe_share(query: Query, figure: Figure) -> str:
+    subject, measure = SUBJECTS[query.subject], query.measures[0]
+    phrase = describe_filters(subject.entity, query.share_filters)
+    percent = format_figure(query, measure, figure.value)
+    if measure.aggregation == Aggregation.SUM:
+        part, base = (format_value(item, ColumnType.MONEY) for item in (figure.part, figure.base))
+        label = lower_first(get_measure_label(measure))
+        rows = describe_rows(query, subject)
+        return f"Of {base} {label} on {rows}, {part} ({percent}) is on those {phrase}."
+    preposition, _, rest = phrase.partition(" ")
+    predicate = {"that": rest, "with": f"have {rest}"}.get(preposition, f"are {phrase}")
+    base = (
+        f"{figure.base:,} {lower_first(get_measure_label(measure))} among"
+        if measure.field
+        else f"{figure.base:,}"
+    )
+    return f"Of {describe_rows(query, subject, base)}, {figure.part:,} ({percent}) {predicate}."
 
 
 def describe_totals(query: Query, totals: list[Figure]) -> str:
@@ -80,8 +104,11 @@ def describe_totals(query: Query, totals: list[Figure]) -> str:
         return f"There are no {describe_rows(query, subject)} to work that out from."
     figures = [describe_figure(query, *pair) for pair in zip(query.measures, totals, strict=True)]
     if query.share_filters:
-        part = describe_filters(subject.entity, query.share_filters)
-        return f"Of {describe_rows(query, subject)}, those {part} are {figures[0]}."
+        return describe_share(query, totals[0])
+    if len(totals) == 1 and totals[0].part is not None:
+        rows = describe_rows(query, subject, f"{totals[0].base:,}")
+        value = format_figure(query, first, totals[0].value)
+        return f"{get_measure_label(first)} {value}: {totals[0].part:,} of {rows}."
     is_one_subject = all(measure.subject == first.subject for measure in query.measures)
     if (
         is_one_subject
@@ -146,7 +173,10 @@ def describe_matches(query: Query, condition: Filter, groups: list[Group], group
     names = [format_key(query, group) for group in groups[:MAX_NAMED_GROUP_COUNT]]
     names += [f"{group_count - len(names)} more"] if group_count > len(names) else []
     text = f"{emphasize(count_noun(group_count, noun))} with {amount}"
-    text += f" {lower_first(get_measure_label(first))}{describe_scope(query)}"
+    label = lower_first(get_measure_label(first))
+    text += (
+        f" {get_singular(label) if condition.values == ('1',) else label}{describe_scope(query)}"
+    )
     return f"{text}: {join_words(names)}." if names else f"{text}."
 
 
@@ -169,6 +199,9 @@ def describe_ranking(
     elif first == Measure(subject=query.subject) and not query.share_filters:
         rows = describe_rows(query, SUBJECTS[query.subject], f"{totals[0].value:,}")
         sentences = [f"{leader}, with {format_figure(query, first, figure.value)} of {rows}."]
+        if len(query.measures) == 2 and len(leaders) == 1 and query.measures[1].field:
+            amount = format_figure(query, query.measures[1], groups[0].figures[1].value)
+            sentences.append(f"{get_measure_label(query.measures[1])} on those: {amount}.")
     else:
         sentences = [f"{leader}, with {describe_figure(query, first, figure)}."]
         sentences.append(f"Overall: {lower_first(describe_totals(query, totals))}")

@@ -1,5 +1,6 @@
 """Formats values for sentences, and converts them to the cells of a result."""
 
+import re
 from collections.abc import Sequence
 from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
@@ -113,6 +114,19 @@ def join_words(words: Sequence[str], conjunction: str = "and") -> str:
     if len(words) < 2:
         return "".join(words)
     return f"{', '.join(words[:-1])} {conjunction} {words[-1]}"
+
+
+def get_singular(label: str) -> str:
+    """Return "day in status" for "days in status"."""
+    return re.sub(r"s\b", "", label, count=1)
+
+
+def get_field_noun(field: Field) -> str:
+    """Return the label as a noun to follow "highest": "amount requested" for "Requested"."""
+    label = lower_first(field.label)
+    if " " in label or not label.endswith(("ed", "paid")):
+        return label
+    return {FieldType.MONEY: "amount ", FieldType.PERCENT: "percent "}.get(field.type, "") + label
 
 
 def count_noun(count: Decimal | int, singular: str, plural: str | None = None) -> str:

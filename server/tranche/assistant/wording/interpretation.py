@@ -1,18 +1,17 @@
 """Says how a question was read: its rows, dates, figures and definitions."""
 
-from decimal import Decimal
-
 from tranche.assistant.answers import ColumnType
-from tranche.assistant.catalog.deal_fields import OPEN_STATUSES
 from tranche.assistant.catalog.definitions import (
     DATE_TYPES,
-    NUMERIC_TYPES,
     Entity,
     Field,
     FieldType,
-    Subject,
 )
-from tranche.assistant.catalog.registry import SUBJECTS, find_field, get_field, get_weight_field
+from tranche.assistant.catalog.registry import (
+    SUBJECTS,
+    get_field,
+    get_weight_field,
+)
 from tranche.assistant.catalog.validation import (
     DATE_UNITS,
     iterate_fields,
@@ -20,42 +19,26 @@ from tranche.assistant.catalog.validation import (
     reads_offers,
 )
 from tranche.assistant.execution.layout import get_single_value
-from tranche.assistant.execution.rows import convert_to_period
-from tranche.assistant.query import Aggregation, Filter, Measure, Operator, Query, QueryType
+from tranche.assistant.query import Aggregation, Measure, Query, QueryType
 from tranche.assistant.wording.formats import (
     capitalize_first,
     format_period,
     format_rank,
     format_value,
     get_column_type,
-    get_display_value,
+    get_field_noun,
     join_words,
     lower_first,
+)
+from tranche.assistant.wording.row_phrases import (
+    describe_comparison,
+    describe_filters,
+    describe_rows,
 )
 from tranche.core.permissions import Permission
 from tranche.underwriting.averages import AVERAGE_MONTH_COUNT
 from tranche.underwriting.risk_flags import RECENT_MONTH_COUNT
 
-OPERATOR_WORDS = {
-    Operator.IN: "exactly",
-    Operator.NOT_IN: "other than",
-    Operator.GREATER: "over",
-    Operator.AT_LEAST: "at least",
-    Operator.LESS: "under",
-    Operator.AT_MOST: "at most",
-    Operator.BETWEEN: "between",
-}
-ZERO_WORDS = {Operator.IN: "no", Operator.AT_MOST: "no", Operator.GREATER: "any"}
-STATE_FIELDS = ("status", "offer_status", "payment_status", "frequency")
-PREPOSITIONS = {
-    "merchant": "for",
-    "broker": "from",
-    "assignee": "assigned to",
-    "funder": "with",
-    "syndicator": "with syndicator",
-    "return_code": "with code",
-    "document_kind": "of kind",
-}
 AGGREGATION_WORDS = {
     Aggregation.SUM: "Total",
     Aggregation.AVERAGE: "Average",
@@ -66,65 +49,13 @@ AGGREGATION_WORDS = {
 }
 
 
-def describe_comparison(item: Filter, column_type: ColumnType) -> str:
-    values = [format_value(Decimal(value), column_type) for value in item.values]
-    if Decimal(item.values[0]) == 0 and item.operator in ZERO_WORDS:
-        return ZERO_WORDS[item.operator]
-    conjunction = "and" if item.operator == Operator.BETWEEN else "or"
-    return f"{OPERATOR_WORDS[item.operator]} {join_words(values, conjunction)}"
-
-
-def describe_filter(entity: Entity, item: Filter) -> str:
-    field = get_field(entity, item.field)
-    label = lower_first(field.label)
-    if field.type == FieldType.FLAG:
-        return field.label if item.values == ("true",) else field.negated_label
-    if field.type == FieldType.ID:
-        return "among the deals listed above"
-    if field.type in DATE_TYPES:
-        return f"{label} {format_period(convert_to_period(item))}"
-    if field.type in NUMERIC_TYPES:
-        return f"with {describe_comparison(item, get_column_type(field))} {label}"
-    if item.operator == Operator.CONTAINS:
-        quoted = join_words([f"“{value}”" for value in item.values], "or")
-        return f"whose {label} mentions {quoted}"
-    values = join_words([str(get_display_value(field, value)) for value in item.values], "or")
-    is_negated = item.operator == Operator.NOT_IN
-    if field.name == "offer_status" and find_field(entity, field.name) is None:
-        return f"with {'no' if is_negated else 'an'} offer that is {values.lower()}"
-    if field.name in STATE_FIELDS:
-        is_open = list(item.values) == OPEN_STATUSES
-        state = "open (new through contracts out)" if is_open else values.lower()
-        return f"that are {'not ' if is_negated else ''}{state}"
-    return f"{'not ' if is_negated else ''}{PREPOSITIONS.get(field.name, label)} {values}"
-
-
-def describe_filters(entity: Entity, filters: tuple[Filter, ...]) -> str:
-    phrases = [describe_filter(entity, item) for item in filters if not item.is_alternative]
-    if alternatives := [describe_filter(entity, item) for item in filters if item.is_alternative]:
-        phrases.append(f"either {' or '.join(alternatives)}")
-    return ", ".join(phrases)
-
-
-def describe_rows(query: Query, subject: Subject, count: str | None = None) -> str:
-    """Return a phrase such as "12 deals from Summit ISO, received Jan 1–10, 2027"."""
-    named = subject
-    if query.period and subject.entity in (Entity.DEAL, Entity.FUNDING, Entity.PAYMENT):
-        # The date's label says the rest: "deals funded in May", not "funded deals funded in May".
-        named = SUBJECTS["payments" if subject.entity == Entity.PAYMENT else "deals"]
-    is_one = count is not None and count.strip("*") == "1"
-    filters = describe_filters(subject.entity, query.filters)
-    if is_one:
-        filters = filters.replace("that are ", "that is ").replace("that need ", "that needs ")
-    text = " ".join(filter(None, (count, named.singular if is_one else named.plural, filters)))
-    if query.period is None:
-        return text
-    periods = [format_period(period) for period in (query.period, query.comparison) if period]
-    return f"{text}{',' if filters else ''} {subject.time_label} {' and '.join(periods)}"
-
-
 def get_measure_field(measure: Measure) -> Field | None:
     return get_field(SUBJECTS[measure.subject].entity, measure.field) if measure.field else None
+
+
+def is_rate(measure: Measure) -> bool:
+    field = get_measure_field(measure)
+    return field is not None and field.type == FieldType.RATE
 
 
 def get_measure_type(query: Query, measure: Measure) -> ColumnType:
@@ -148,10 +79,18 @@ def get_measure_label(measure: Measure) -> str:
     if field.type == FieldType.RATE or (field.weight and measure.aggregation == field.aggregation):
         return field.label
     label = lower_first(field.label.removeprefix("Avg "))
+    label = (
+        label
+        if measure.aggregation == Aggregation.SUM
+        else get_field_noun(field).removeprefix("avg ")
+    )
     if field.name == "payment_amount":
-        label = {"collections": "collected", "returns": "returned"}.get(
-            subject.name, "payment amount"
+        totals = (
+            {"collections": "collected", "returns": "returned"}
+            if measure.aggregation == Aggregation.SUM
+            else {}
         )
+        label = totals.get(subject.name, "payment amount")
     return f"{AGGREGATION_WORDS[measure.aggregation]} {label}"
 
 
@@ -171,6 +110,17 @@ def describe_aggregate(query: Query) -> str:
         basis = labels if query.measures[0].field else "number"
         text = f"Among {describe_rows(query, subject)}, the share {part}, by {basis}"
     elif len(subjects) > 1:
+        labels = join_words(
+            [
+                lower_first(get_measure_label(item))
+                + (
+                    f" of {SUBJECTS[item.subject].plural}"
+                    if item.field and not is_rate(item)
+                    else ""
+                )
+                for item in query.measures
+            ]
+        )
         text = f"{labels} {describe_filters(subject.entity, query.filters)}".strip()
         periods = [format_period(item) for item in (query.period, query.comparison) if item]
         text += f", each by its own date, {' and '.join(periods)}" if periods else ""
@@ -181,14 +131,16 @@ def describe_aggregate(query: Query) -> str:
     elif query.measures == (Measure(subject=subject.name),):
         text = f"Number of {describe_rows(query, subject)}"
     else:
-        labels = (
-            labels.replace(subject.plural, "number", 1) if not query.measures[0].field else labels
+        labels = join_words(
+            [
+                lower_first(get_measure_label(item)) if item.field else "number"
+                for item in query.measures
+            ]
         )
         text = f"{labels} of {describe_rows(query, subject)}"
     if query.group_by:
-        text += f", by {lower_first(get_group_label(query))}".replace(
-            "by approved by", "by approver"
-        )
+        label = lower_first(get_group_label(query))
+        text += f", by {'staff member' if label.endswith(' by') else label}"
     if query.measure_filter:
         column_type = get_measure_type(query, query.measures[0])
         label = lower_first(get_measure_label(query.measures[0]))
@@ -205,7 +157,7 @@ def describe_order(query: Query) -> str:
     if query.order.field:
         field = get_field(SUBJECTS[query.subject].entity, query.order.field)
         words = ("latest", "earliest") if field.type in DATE_TYPES else words
-        label = "" if field.type in DATE_TYPES else f" {lower_first(field.label)}"
+        label = "" if field.type in DATE_TYPES else f" {get_field_noun(field)}"
     else:
         label = f" {lower_first(get_measure_label(query.measures[0]))}" if query.measures else ""
     extreme = f"{words[not query.order.descending]}{label}"

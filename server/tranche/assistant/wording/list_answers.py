@@ -15,13 +15,16 @@ from tranche.assistant.wording.formats import (
     format_value,
     get_column_type,
     get_display_value,
+    get_field_noun,
     join_words,
     lower_first,
 )
 from tranche.assistant.wording.interpretation import (
-    describe_rows,
     get_measure_label,
     get_measure_type,
+)
+from tranche.assistant.wording.row_phrases import (
+    describe_rows,
 )
 from tranche.underwriting.risk_flags import RECENT_MONTH_COUNT
 
@@ -85,10 +88,23 @@ def describe_leader(query: Query, rows: list[ListedRow], count: int) -> str:
             return f"The {extreme} of {among}. {describe_values(query, rows[0])}"
         return f"The {extreme} of {among} is for {name}, {lower_first(field.label)} {value}."
     extreme = rank + ("highest" if descending else "lowest")
-    text = f"{name} has the {extreme} {lower_first(field.label)}, {value}, of {among}."
+    text = f"{name} has the {extreme} {get_field_noun(field)}, {value}, of {among}."
     if len(rows) > 1 and rows[1].values[index] == rows[0].values[index]:
         text += f" {emphasize(rows[1].merchant_name or NO_DEAL)} has the same."
     return text
+
+
+def describe_membership(query: Query, is_member: bool) -> str:
+    """Answer a question such as "is Harbor HVAC flagged". Return "" for any other query."""
+    subject, merchant_name = SUBJECTS[query.subject], get_single_value(query, "merchant")
+    others = tuple(item for item in query.filters if item.field != "merchant")
+    has_condition = bool(others or subject.filters) or not is_member
+    if not (merchant_name and has_condition) or subject.entity not in (Entity.DEAL, Entity.FUNDING):
+        return ""
+    if is_member and query.columns:
+        return ""
+    rows = describe_rows(query.model_copy(update={"filters": others}), subject)
+    return f"{emphasize(merchant_name)} is {'' if is_member else 'not '}among the {rows}."
 
 
 def describe_list(
@@ -99,7 +115,9 @@ def describe_list(
     (_, count_figure), *sums = totals.items()
     count = int(count_figure.value or 0)
     if not rows and count:
-        return f"There {'is' if count == 1 else 'are'} only {describe_rows(query, subject, f'{count:,}')}."
+        return f"I found only {describe_rows(query, subject, f'{count:,}')}."
+    if verdict := describe_membership(query, is_member=bool(rows)):
+        return f"{verdict} {describe_values(query, rows[0])}" if count == 1 else verdict
     if not rows:
         return f"There are no {describe_rows(query, subject)}."
     if get_single_value(query, "merchant"):
@@ -118,6 +136,9 @@ def describe_list(
         f" {emphasize(format_value(figure.value, get_measure_type(query, measure)))}."
         for measure, figure in sums
     ]
+    if "needs_reply" in query.columns and shown_count == count:
+        index = [field.name for field in list_column_fields(query)].index("needs_reply")
+        sentences.append(f"Needing a reply: {emphasize(sum(row.values[index] for row in rows))}.")
     if shown_count < count:
         sentences.append(f"Showing {shown_count}.")
     else:

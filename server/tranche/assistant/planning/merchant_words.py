@@ -1,0 +1,85 @@
+"""Settles words that mean something else in a question about one merchant."""
+
+from tranche.assistant.catalog.definitions import Entity
+from tranche.assistant.dates import DateUnit
+from tranche.assistant.execution.layout import get_single_value
+from tranche.assistant.language.period_readers import Calendar, read_rolling
+from tranche.assistant.language.terms import (
+    Cue,
+    FieldTerm,
+    NumberTerm,
+    RankBasis,
+    RankTerm,
+    SubjectTerm,
+    ValueTerm,
+)
+from tranche.assistant.planning.draft import Draft
+from tranche.assistant.planning.errors import UnreadableError
+from tranche.assistant.planning.subject_selection import STATEMENT_FIELDS
+from tranche.assistant.planning.topics import DEALS, has_period, is_about
+
+LATEST = RankTerm(RankBasis.RECENCY, descending=True)
+MAX_STATEMENT_COUNT = 36
+
+
+def resolve_latest(draft: Draft) -> None:
+    """One deal has no "last 3" of its own, so they are statements or status changes."""
+    sentence, previous = draft.sentence, draft.get_inherited_query()
+    is_one_deal = draft.find_name("merchant") or (
+        previous and get_single_value(previous, "merchant")
+    )
+    ranks = sentence.find_terms(LATEST)
+    has_rows = any(
+        tag.term not in (DEALS, SubjectTerm("updated_deals"))
+        for tag in sentence.find_all(SubjectTerm)
+    )
+    if not is_one_deal or not ranks or has_rows or (previous and previous.subject != "deals"):
+        return
+    names = {tag.term.name for tag in sentence.find_all(FieldTerm)} or set(
+        previous.columns if previous else ()
+    )
+    number = sentence.get_next(ranks[0])
+    if names & STATEMENT_FIELDS:
+        count = number.term.value if isinstance(number.term, NumberTerm) else 1
+        if not 0 < count <= MAX_STATEMENT_COUNT:
+            raise UnreadableError(sentence.quote_tag(number))
+        groups = {"unit": DateUnit.MONTH.value, "count": str(int(count))}
+        ranks[0].replace_term(read_rolling(groups, Calendar(draft.asker.today)))
+        if isinstance(number.term, NumberTerm):
+            sentence.remove_tag(number)
+        for name in [] if sentence.has_type(FieldTerm) else sorted(names):
+            sentence.insert_term(ranks[0], FieldTerm(name))
+    elif names <= {"assignee"} and not sentence.has_type(ValueTerm):
+        for tag in sentence.find_subjects("deals", "updated_deals"):
+            sentence.remove_tag(tag)
+        sentence.insert_term(sentence.tags[-1], SubjectTerm("status_changes"))
+
+
+def resolve_merchant_figures(draft: Draft) -> None:
+    sentence, merchant = draft.sentence, draft.find_name("merchant")
+    if merchant is None:
+        return
+    for tag in sentence.find_fields("balance"):
+        is_bank = not merchant.has_funding or sentence.find_fields("month", *STATEMENT_FIELDS)
+        if tag.text in ("balance", "balances") and is_bank and not is_about(draft, Entity.POSITION):
+            tag.replace_term(FieldTerm("daily_balance"))
+    for tag in sentence.find_subjects("submissions"):
+        if (
+            tag.text.endswith(" in")
+            and sentence.has_cue(Cue.HOW_MUCH)
+            and tag.text.startswith(("bring", "take"))
+            and not tag.follows_word("we")
+        ):
+            tag.replace_term(FieldTerm("deposits"))
+    for tag in sentence.find_terms(Cue.SHARE):
+        if tag.lead[-1:] == ("our",) and not draft.find_name("syndicator"):
+            tag.replace_term(FieldTerm("company_share"))
+    fundings, collections = (sentence.find_subjects(name) for name in ("fundings", "collections"))
+    if (
+        fundings
+        and collections
+        and sentence.has_cue(Cue.AND, Cue.COMPARE)
+        and not has_period(sentence)
+    ):
+        fundings[0].replace_term(FieldTerm("funded_amount"))
+        collections[0].replace_term(FieldTerm("collected"))

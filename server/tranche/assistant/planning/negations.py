@@ -1,0 +1,60 @@
+"""Puts each negation directly before the word that it negates."""
+
+from decimal import Decimal
+
+from tranche.assistant.language.sentence import EDGE, Sentence
+from tranche.assistant.language.terms import (
+    Cue,
+    FieldTerm,
+    NameTerm,
+    NumberTerm,
+    NumberUnit,
+    PeriodTerm,
+    SubjectTerm,
+)
+from tranche.assistant.language.values import SENT
+from tranche.assistant.planning.draft import Draft
+from tranche.assistant.planning.topics import DEALS
+
+
+def normalize_negations(sentence: Sentence) -> None:
+    for tag in sentence.find_terms(Cue.NOT):
+        previous, following = sentence.get_previous(tag), sentence.get_next(tag)
+        if following.text in ("ones", "those", "any", "all", "everything"):
+            # "Apart from the ones that are paid off"
+            sentence.remove_tag(following)
+        elif following is EDGE and isinstance(previous.term, NameTerm):
+            # "Deals that Granite isn't in"
+            sentence.tags[-2:] = [tag, previous]
+        elif isinstance(following.term, SubjectTerm) and following.term != DEALS:
+            # "Not declined or funded"
+            connector = sentence.get_next(following)
+            if connector.term == Cue.OR and isinstance(
+                sentence.get_next(connector).term, SubjectTerm
+            ):
+                connector.replace_term(Cue.NOT)
+
+
+def resolve_negated_verbs(draft: Draft) -> None:
+    """Settle who "hasn't paid", and who "hasn't sent a deal"."""
+    sentence = draft.sentence
+    periods = [tag.term for tag in sentence.find_all(PeriodTerm) if tag.term.period.start]
+    for negation in sentence.find_terms(Cue.NOT):
+        verb = sentence.get_next(negation)
+        if verb.term == SubjectTerm("collections") and verb.text.startswith("paid"):
+            if periods and periods[0].unit == "day" and not periods[0].is_rolling:
+                sentence.remove_tag(negation)
+                verb.replace_term(SubjectTerm("returns"))
+            elif not periods and sentence.has_word("anything", "nothing", "penny", "dime", "cent"):
+                negation.replace_term(NumberTerm(Decimal(0), NumberUnit.MONEY))
+                verb.replace_term(FieldTerm("collected"))
+                verb.lead = ()
+            elif not periods and not sentence.find_subjects("payments"):
+                sentence.remove_tag(negation)
+                verb.replace_term(FieldTerm("arrears"))
+        has_deals_object = (
+            verb.term == SubjectTerm("fundings") and sentence.get_next(verb).term == DEALS
+        )
+        is_broker_verb = verb.term in (SENT, SubjectTerm("submissions")) or has_deals_object
+        if is_broker_verb and sentence.get_previous(negation).term == Cue.WHO:
+            sentence.get_previous(negation).replace_term(FieldTerm("broker"))
