@@ -30,6 +30,7 @@ const lightColors = {
   textCaption: '#5F6B80',
   backdrop: 'rgba(11, 16, 35, 0.55)',
   sheet: '#F7F8FC',
+  skeleton: '#E8EBF5',
   toast: '#FFFFFF',
 };
 
@@ -70,6 +71,7 @@ export const PALETTES: Record<'light' | 'dark', Palette> = {
     textCaption: '#98A1BC',
     backdrop: 'rgba(0, 0, 0, 0.66)',
     sheet: '#0F152C',
+    skeleton: '#212948',
     toast: '#283052',
     tones: {
       blue: { text: '#93C5FD', tint: '#172A54' },

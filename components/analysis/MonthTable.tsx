@@ -26,10 +26,10 @@ const formatAmount = (amount: string) =>
     : formatWholeDollars(amount);
 
 const COLUMNS: Column[] = [
-  { label: 'Deposits', flex: 4.9, getText: (month) => formatAmount(month.deposits) },
+  { label: 'Deposits', flex: 4.8, getText: (month) => formatAmount(month.deposits) },
   {
     label: 'Daily balance',
-    flex: 6,
+    flex: 5.7,
     getText: (month) => formatAmount(month.avgDailyBalance),
     getTone: (month) => (Number(month.avgDailyBalance) < 0 ? 'red' : undefined),
   },
@@ -41,7 +41,7 @@ const COLUMNS: Column[] = [
   },
   {
     label: 'Neg. days',
-    flex: 3.7,
+    flex: 4.2,
     getText: (month) => String(month.negativeDays),
     getTone: (month) => (month.negativeDays > 0 ? 'amber' : undefined),
   },

@@ -50,7 +50,7 @@ export function ErrorState({ error, subject, onRetry, onGoBack }: ErrorStateProp
           icon="alert-circle-outline"
           tone="red"
           title="Something went wrong"
-          message={`We couldn’t load ${subject}. Try again in a moment.`}
+          message={`We couldn’t load ${subject}.`}
           action={retryAction}
         />
       );

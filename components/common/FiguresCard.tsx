@@ -32,6 +32,8 @@ export function FiguresCard({ figures }: { figures: Figure[] }) {
             <AppText
               variant="caption"
               color="textCaption"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               style={isNarrow && styles.narrowLabel}
             >
@@ -75,7 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
   figure: {
     flexGrow: 1,
     flexShrink: 1,
-    justifyContent: 'space-between',
+
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },

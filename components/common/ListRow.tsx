@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/useLayout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -26,6 +27,7 @@ interface ListRowProps {
 /** A row of a CardGroup or CardSlice. */
 export function ListRow(props: ListRowProps) {
   const { title, titleTone, subtitle, leading, trailing, isSelected, disabled, onPress } = props;
+  const titleLineCount = useHasLargeText() ? 4 : 2;
   const isChoice = isSelected !== undefined;
   const indicator = isChoice
     ? isSelected && <Icon name="checkmark-circle" size={22} color="primary" />
@@ -34,7 +36,7 @@ export function ListRow(props: ListRowProps) {
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" tone={titleTone} numberOfLines={2}>
+        <AppText variant="bodyStrong" tone={titleTone} numberOfLines={titleLineCount}>
           {title}
         </AppText>
         {!!subtitle && (

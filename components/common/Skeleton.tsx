@@ -59,7 +59,7 @@ export function SkeletonCards({ count = 7 }: { count?: number }) {
 
 const useStyles = createThemedStyles((colors) => ({
   skeleton: { gap: 10 },
-  bar: { borderRadius: RADIUS.tile, backgroundColor: colors.border },
+  bar: { borderRadius: RADIUS.tile, backgroundColor: colors.skeleton },
   card: { gap: SPACING.lg },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 }));

@@ -27,6 +27,7 @@ export function TabHeader({ title, actions, children }: TabHeaderProps) {
             variant="title"
             color="onHeader"
             numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}

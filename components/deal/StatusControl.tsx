@@ -47,7 +47,7 @@ export function StatusControl({ deal }: { deal: Deal }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.xs },
   pressed: { opacity: 0.7 },
   pill: {
     flexDirection: 'row',

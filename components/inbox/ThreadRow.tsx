@@ -30,7 +30,8 @@ function formatPreview({ preview, lastAuthorId, lastAuthorName }: Thread, userId
 
 export const ThreadRow = memo(function ThreadRow({ thread, hidesDeal, onPress }: ThreadRowProps) {
   const userId = useProfile()?.user.id;
-  const lineCount = useHasLargeText() ? 2 : 1;
+  const hasLargeText = useHasLargeText();
+  const lineCount = hasLargeText ? 2 : 1;
   const hasDraft = useAccountSelector((state) => `reply:${thread.id}` in state.drafts.byKey);
   const { unread, hasAttachments, hasFailedReply } = thread;
   const sender = formatSender(thread.senderName);
@@ -56,7 +57,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, hidesDeal, onPress }:
       onPress={() => onPress(thread.id)}
       style={styles.row}
     >
-      <Avatar name={sender} />
+      {!hasLargeText && <Avatar name={sender} />}
       <View style={styles.text}>
         <View style={styles.senderLine}>
           <AppText

@@ -54,7 +54,7 @@ export const NotificationRow = memo(function NotificationRow(props: Notification
         rightThreshold={CLEAR_THRESHOLD}
         renderRightActions={renderClearAction}
         onSwipeableWillOpen={clearRow}
-        containerStyle={styles.behindRow}
+        overshootRight={false}
         childrenContainerStyle={styles.surface}
       >
         {/* Touchable would dim the text for the whole of a swipe. */}
@@ -68,9 +68,7 @@ export const NotificationRow = memo(function NotificationRow(props: Notification
         >
           <IconTile icon={icon} tone={tone} />
           <View style={styles.text}>
-            <AppText variant={read ? 'body' : 'bodyStrong'} numberOfLines={4}>
-              {title}
-            </AppText>
+            <AppText variant={read ? 'body' : 'bodyStrong'}>{title}</AppText>
             <AppText variant="caption" color="textCaption">
               {label} · {time}
             </AppText>
@@ -83,7 +81,6 @@ export const NotificationRow = memo(function NotificationRow(props: Notification
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  behindRow: { backgroundColor: colors.danger },
   surface: { backgroundColor: colors.surface },
   row: {
     flexDirection: 'row',
@@ -100,5 +97,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    backgroundColor: colors.danger,
   },
 }));

@@ -21,7 +21,7 @@ export function UnsavedOfferCard({ form }: { form: OfferForm }) {
       </CardHeading>
       <TermList
         terms={{
-          Amount: amount || '–',
+          Amount: amount ? amount.replace(/^\$?/, '$') : '–',
           Factor: factorRate || '–',
           Days: termDays || '–',
           Frequency: FREQUENCY_LABELS[frequency],

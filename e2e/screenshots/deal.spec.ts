@@ -1,4 +1,5 @@
 import {
+  closeSheet,
   getVisibleText,
   openDeal,
   openTab,
@@ -31,10 +32,10 @@ test('deal sections and sheets', async ({ page, capture }) => {
   await page.getByRole('radio', { name: 'Declined' }).tap();
   await tapButton(page, 'Move to Declined');
   await capture('deal-status');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
   await tapButton(page, /Change assignee$/);
   await capture('deal-assignee');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
 
   for (const section of SECTIONS) {
     await openTab(page, section);
@@ -54,7 +55,7 @@ test('deal sections and sheets', async ({ page, capture }) => {
   await page.getByLabel('Term in banking days').fill('110');
   await expect(getVisibleText(page, 'Daily payment')).toBeVisible();
   await capture('deal-offer-preview');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
   await getVisibleText(page, 'Not saved').evaluate((pill) =>
     pill.scrollIntoView({ block: 'center' }),
   );
@@ -64,13 +65,21 @@ test('deal sections and sheets', async ({ page, capture }) => {
   await page.getByLabel('Factor rate').fill('1.38');
   await expect(getVisibleText(page, 'Weekly payment')).toBeVisible();
   await capture('deal-offer-edit');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
   await capture('deal-offer-unsaved-edit');
 
   await openTab(page, 'Documents');
   await page.getByRole('button', { name: 'statement.pdf' }).first().tap();
   await expect(page.getByRole('img', { name: 'Total deposits' })).toBeVisible();
   await capture('document-pdf');
+});
+
+test('deal of a read-only role', async ({ page, capture }) => {
+  await signIn(page, 'walter@harborline.example');
+  await openDeal(page, 'Marlowe Street Bakery');
+  await openTab(page, 'Offers');
+  await expect(getVisibleText(page, 'Sent')).toBeVisible();
+  await capture('deal-offers-viewer');
 });
 
 test('deal with extreme content, offline', async ({ page, workspace, capture }) => {
@@ -113,6 +122,10 @@ test('deal with extreme content, offline', async ({ page, workspace, capture }) 
   await openFirstDeal(page, admin.email);
   await expect(getVisibleText(page, 'Monthly deposits')).toBeVisible();
   await capture('deal-extreme');
+  const title = page.getByRole('heading', { name: LONG_MERCHANT_NAME });
+  await title.tap();
+  await capture('deal-extreme-full-title');
+  await title.tap();
   await page
     .getByRole('img', { name: /^Deposits/ })
     .evaluate((chart) => chart.scrollIntoView({ block: 'center' }));
@@ -172,7 +185,7 @@ test('documents of each type', async ({ page, workspace, capture }) => {
   await tapButton(page, 'Add document');
   await (await fileChooser).setFiles(getSamplePath('statements.pdf'));
   await capture('deal-upload');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
 
   await tapButton(page, /Voided check/);
   await capture('document-image');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { getVisibleText, openTab, signIn, tapButton } from '@/e2e/support/actions';
+import { closeSheet, getVisibleText, openTab, signIn, tapButton } from '@/e2e/support/actions';
 import { openAssistant } from '@/e2e/support/assistant';
 import { openFirstDeal, readSample, uploadDocument } from '@/e2e/support/dealFiles';
 import { fundDeal, getPastDate } from '@/e2e/support/funding';
@@ -46,7 +46,7 @@ test('a status conflict and a failed download', async ({ page, workspace, captur
   await tapButton(page, 'Move to In review');
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('deal-status-conflict');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
 
   await page.route('**/content', (route) => route.fulfill({ status: 500 }));
   await openTab(page, 'Documents');

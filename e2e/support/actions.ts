@@ -16,6 +16,11 @@ export function openTab(page: Page, label: string) {
   return page.getByRole('tab', { name: new RegExp(`^${label}(,|$)`) }).tap();
 }
 
+export async function closeSheet(page: Page) {
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
 /** Signs in from the sign-in screen, which must be open. */
 export async function submitPassword(page: Page, email: string) {
   await page.getByLabel('Work email').fill(email);
