@@ -10,7 +10,7 @@ from tests.assistant.evaluation.generator import DEALS, HARBOR, LAKESIDE, OFFERS
 from tests.assistant.evaluation.storage import open_book
 from tranche.assistant import engine
 from tranche.assistant.catalog.definitions import DIMENSION_TYPES, Entity, FieldType
-from tranche.assistant.catalog.registry import FIELD_LIST, SUBJECT_LIST, get_home_subject
+from tranche.assistant.catalog.registry import FIELD_LIST, SUBJECT_LIST, get_primary_subject
 from tranche.assistant.prompt import describe_catalog
 from tranche.assistant.query import Filter, Measure, Order, Query
 from tranche.core.permissions import Permission, Role, get_permissions
@@ -22,7 +22,7 @@ FOREIGN_NAME = "Zephyr Outfitters"
 
 
 def build_field_query(field):
-    subject = get_home_subject(field).name
+    subject = get_primary_subject(field).name
     if field.type in (FieldType.DATE, FieldType.TIME):
         return Query(type="list", subject=subject, order=Order(field=field.name))
     if field.type == FieldType.FLAG:
@@ -42,7 +42,7 @@ def build_field_query(field):
 # A field can be meant for the rows of another entity, so the subject decides what is read.
 QUERIES = [
     *((subject.entity, Query(type="list", subject=subject.name)) for subject in SUBJECT_LIST),
-    *((get_home_subject(field).entity, build_field_query(field)) for field in FIELD_LIST),
+    *((get_primary_subject(field).entity, build_field_query(field)) for field in FIELD_LIST),
 ]
 
 

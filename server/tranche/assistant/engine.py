@@ -8,7 +8,7 @@ from sqlalchemy.exc import DBAPIError
 from tranche.assistant import reports, tabulation
 from tranche.assistant.answers import Answer, Outcome
 from tranche.assistant.catalog.definitions import FieldType
-from tranche.assistant.catalog.registry import HOME_FIELDS
+from tranche.assistant.catalog.registry import PRIMARY_FIELDS
 from tranche.assistant.catalog.subjects import expand_scorecard, rename_subject
 from tranche.assistant.catalog.validation import (
     InvalidQueryError,
@@ -109,7 +109,7 @@ async def plan_query(context: RequestContext, question: str, previous: Query | N
 
 
 async def resolve_names(context: RequestContext, item: Filter) -> Filter:
-    if HOME_FIELDS[item.field].type != FieldType.NAME or item.operator == Operator.CONTAINS:
+    if PRIMARY_FIELDS[item.field].type != FieldType.NAME or item.operator == Operator.CONTAINS:
         return item
     field_name = "assignee" if item.field in STAFF_FIELDS else item.field
     values = []

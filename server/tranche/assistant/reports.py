@@ -22,7 +22,7 @@ from tranche.assistant.query import Query
 from tranche.assistant.wording.formats import (
     build_cell,
     count_noun,
-    emphasize,
+    format_bold,
     format_date,
     format_value,
     join_words,
@@ -58,18 +58,20 @@ INVALID_TERMS = (
 )
 
 
-class Tile(NamedTuple):
+class Metric(NamedTuple):
     label: str
     type: ColumnType
     value: Any
 
 
-def build_metric(tiles: list[Tile], deal_id: UUID | None) -> AnswerResult:
+def build_metric_result(metrics: list[Metric], deal_id: UUID | None) -> AnswerResult:
     return AnswerResult(
         display_type=DisplayType.METRIC,
-        columns=[ResultColumn(label=tile.label, type=tile.type) for tile in tiles],
+        columns=[ResultColumn(label=metric.label, type=metric.type) for metric in metrics],
         rows=[
-            ResultRow(cells=[build_cell(tile.value, tile.type) for tile in tiles], deal_id=deal_id)
+            ResultRow(
+                cells=[build_cell(metric.value, metric.type) for metric in metrics], deal_id=deal_id
+            )
         ],
     )
 
@@ -99,19 +101,19 @@ def describe_offer(offer: OfferRead) -> str:
     return f"{terms} ({offer.status})"
 
 
-async def summarize_funding(context: RequestContext, deal_id: UUID) -> tuple[str, list[Tile]]:
+async def summarize_funding(context: RequestContext, deal_id: UUID) -> tuple[str, list[Metric]]:
     funding = await get_funded_deal_detail(context, deal_id)
     text = f"Funded {format_money(funding.funded_amount)} on {format_date(funding.funded_at)}"
     if funding.projected_payoff_date:
-        text += f", with {emphasize(format_money(funding.balance))} left"
+        text += f", with {format_bold(format_money(funding.balance))} left"
         text += f" and payoff projected for {format_date(funding.projected_payoff_date)}."
     else:
         text += ", and paid off."
-    text += f" Arrears are {emphasize(format_money(funding.arrears))}." if funding.arrears else ""
+    text += f" Arrears are {format_bold(format_money(funding.arrears))}." if funding.arrears else ""
     text += " It is marked Do not debit." if funding.do_not_debit else ""
     return text, [
-        Tile("Outstanding balance", ColumnType.MONEY, funding.balance),
-        Tile("Paid", ColumnType.PERCENT, funding.percent_paid),
+        Metric("Outstanding balance", ColumnType.MONEY, funding.balance),
+        Metric("Paid", ColumnType.PERCENT, funding.percent_paid),
     ]
 
 
@@ -124,25 +126,25 @@ async def summarize_deal(context: RequestContext, deal_ids: list[UUID]) -> Answe
     status = STATUS_CHOICES[deal.status].label
     assignee = f"assigned to {deal.assignee_name}" if deal.assignee_name else "unassigned"
     lines = [
-        f"{emphasize(deal.merchant_name)} is {emphasize(status.lower())}:"
+        f"{format_bold(deal.merchant_name)} is {format_bold(status.lower())}:"
         f" {format_money(deal.amount_requested)} requested through {deal.broker_name}, {assignee}."
     ]
-    tiles = [
-        Tile("Status", ColumnType.TEXT, status),
-        Tile("Requested", ColumnType.MONEY, deal.amount_requested),
+    metrics = [
+        Metric("Status", ColumnType.TEXT, status),
+        Metric("Requested", ColumnType.MONEY, deal.amount_requested),
     ]
     if averages := analysis.averages:
         months = count_noun(averages.month_count, "month")
-        tiles += [
-            Tile("Avg monthly deposits", ColumnType.MONEY, averages.avg_monthly_deposits),
-            Tile("Avg daily balance", ColumnType.MONEY, averages.avg_daily_balance),
-            Tile(f"NSFs, {months}", ColumnType.NUMBER, averages.nsf_count),
-            Tile(f"Negative days, {months}", ColumnType.NUMBER, averages.negative_days),
+        metrics += [
+            Metric("Avg monthly deposits", ColumnType.MONEY, averages.avg_monthly_deposits),
+            Metric("Avg daily balance", ColumnType.MONEY, averages.avg_daily_balance),
+            Metric(f"NSFs, {months}", ColumnType.NUMBER, averages.nsf_count),
+            Metric(f"Negative days, {months}", ColumnType.NUMBER, averages.negative_days),
         ]
     else:
         lines.append("No complete bank statement is on file.")
-    tiles.append(Tile("Positions", ColumnType.NUMBER, len(positions)))
-    tiles += [Tile("Payment load", ColumnType.PERCENT, load.pct)] if positions else []
+    metrics.append(Metric("Positions", ColumnType.NUMBER, len(positions)))
+    metrics += [Metric("Payment load", ColumnType.PERCENT, load.pct)] if positions else []
     if flags := [describe_risk_flag(flag) for flag in analysis.risk_flags]:
         lines.append(f"Risk flags: {join_words(flags)}.")
     elif averages:
@@ -152,16 +154,16 @@ async def summarize_deal(context: RequestContext, deal_ids: list[UUID]) -> Answe
     lines.append(f"Offers: {join_words(described) or 'none'}.")
     used_permissions = context.user.permissions & {Permission.UNDERWRITE}
     if deal.has_funding and Permission.ACCESS_FUNDING in context.user.permissions:
-        funding_text, funding_tiles = await summarize_funding(context, deal.id)
+        funding_text, funding_metrics = await summarize_funding(context, deal.id)
         lines.append(funding_text)
-        tiles += funding_tiles
+        metrics += funding_metrics
         used_permissions |= {Permission.ACCESS_FUNDING}
     if len(deal_ids) > 1:
         lines.append(f"This is the latest of {len(deal_ids):,} deals under that name.")
     return Answer(
         "\n".join(lines),
         Outcome.ANSWERED,
-        result=build_metric(tiles, deal.id),
+        result=build_metric_result(metrics, deal.id),
         used_permissions=used_permissions,
     )
 
@@ -171,7 +173,7 @@ def describe_load(merchant_name: str, existing: PaymentLoad, combined_pct: Decim
         return f"{merchant_name} has no deposits on file, so the payment load is unknown."
     return (
         f"That takes the payment load of {merchant_name} from {format_percent(existing.pct)} to"
-        f" {emphasize(format_percent(combined_pct))} of average monthly deposits,"
+        f" {format_bold(format_percent(combined_pct))} of average monthly deposits,"
         f" {'over' if combined_pct > existing.max_pct else 'within'} your limit of"
         f" {format_percent(existing.max_pct)}. The credit decision is yours."
     )
@@ -186,26 +188,26 @@ async def preview_terms(context: RequestContext, query: Query, deal_id: UUID | N
     except (ValidationError, InvalidFieldError):
         return Answer(INVALID_TERMS, Outcome.REFUSED)
     text = (
-        f"The payback is {emphasize(format_money(preview.payback_amount))}, in"
+        f"The payback is {format_bold(format_money(preview.payback_amount))}, in"
         f" {count_noun(preview.payment_count, f'{preview.frequency} payment')} of"
-        f" {emphasize(f'${preview.payment:,}')}"
+        f" {format_bold(f'${preview.payment:,}')}"
     )
     text += (
         "."
         if preview.last_payment == preview.payment
         else f" (the last is ${preview.last_payment:,})."
     )
-    tiles = [
-        Tile("Payback", ColumnType.MONEY, preview.payback_amount),
-        Tile(f"{preview.frequency.capitalize()} payment", ColumnType.MONEY, preview.payment),
+    metrics = [
+        Metric("Payback", ColumnType.MONEY, preview.payback_amount),
+        Metric(f"{preview.frequency.capitalize()} payment", ColumnType.MONEY, preview.payment),
     ]
     if merchant_name := get_single_value(query, "merchant"):
         text += f" {describe_load(merchant_name, existing, preview.payment_load.pct)}"
-        tiles += [
-            Tile("Payment load now", ColumnType.PERCENT, existing.pct),
-            Tile("With this offer", ColumnType.PERCENT, preview.payment_load.pct),
+        metrics += [
+            Metric("Payment load now", ColumnType.PERCENT, existing.pct),
+            Metric("With this offer", ColumnType.PERCENT, preview.payment_load.pct),
         ]
-    return Answer(text, Outcome.ANSWERED, result=build_metric(tiles, deal_id))
+    return Answer(text, Outcome.ANSWERED, result=build_metric_result(metrics, deal_id))
 
 
 async def run_deal_report(context: RequestContext, query: Query) -> Answer:

@@ -1,5 +1,7 @@
 """Ranks, alternatives, negated periods and ratios. Model-written and model-labelled."""
 
+from datetime import timedelta
+
 from tests.assistant.evaluation.book import compute_mean
 from tests.assistant.evaluation.cases_brokers import count_by_broker
 from tests.assistant.evaluation.cases_deals import APPROVED, DECLINED, IN_REVIEW, sort_by_amount
@@ -192,6 +194,41 @@ CASES = [
     ),
     *build_cases(
         Figures(len([deal for deal in ACTIVE if not deal.arrears])), "how many accounts are current"
+    ),
+    *build_cases(
+        Groups(aggregate_by(OFFERS, lambda offer: offer.term_days)), "what's the most common term"
+    ),
+    *build_cases(
+        Groups(
+            aggregate_by(
+                DEALS, lambda deal: deal.broker, lambda deals: max(deal.amount for deal in deals)
+            )
+        ),
+        "biggest deal per broker",
+    ),
+    *build_cases(
+        Figures(
+            len([deal for deal in FUNDED if deal.funding.time - deal.time < timedelta(days=4)])
+        ),
+        "how many deals funded in under 4 days",
+    ),
+    *build_cases(
+        Rows(
+            [
+                deal
+                for deal in APPROVED
+                if (deal.approval.actor, deal.assignee) == ("Dana Reyes", "Marcus Obi")
+            ]
+        ),
+        "approved by dana, assigned to marcus",
+    ),
+    *build_cases(
+        Rows([deal for deal in FUNDED if len(deal.list_payments("returned")) >= 2]),
+        "merchants who have missed two or more payments",
+    ),
+    *build_cases(
+        Rows([deal for deal in IN_REVIEW if len(deal.list_months(12)) < 4]),
+        "files in review with fewer than 4 statements",
     ),
     *build_cases(Mentions("is not among the paid-off deals"), "is tidewater paid off"),
 ]

@@ -40,6 +40,8 @@ CASES = [
         "number of deposits on harbor",
         "how much did oakmont collect last month",
         "which deals did we put back",
+        "how much cash do we have in the bank",
+        "next payment for everyone behind",
     ),
     *build_cases(
         REFUSED,
@@ -57,6 +59,7 @@ CASES = [
         "assign harbor to marcus",
         "offer tonys 50k",
         "delete all deals",
+        "let summit know we approved tonys",
     ),
     *build_cases(
         REFUSED,

@@ -58,6 +58,9 @@ REMARK_CASES = [
     *build_cases(
         Figures(len(IN_REVIEW)),
         "I'm on my way into the office, how many deals are in review?",
+        "It's my first week here. How many deals are in review?",
+        "Dana wants to know how many deals are in review",
+        "how many deals are in review? I need an exact number",
         "# dls in rvw",
         "howmany inreview",
     ),
@@ -122,6 +125,11 @@ PERIOD_CASES = [
         "how many deals, fourth quarter to date",
     ),
     *build_cases(count_received(date.min, date(2025, 8, 31)), "how many deals prior to september"),
+    *build_cases(
+        count_received(date(2025, 9, 1), date(2025, 10, 31)),
+        "how many deals sep-oct",
+        "how many deals in september and october combined",
+    ),
     *build_cases(count_received(*get_last_days(90)), "sub count l90"),
     *build_cases(
         Figures(len(MONTH_DEALS), len(select_in(DEALS, OCTOBER))), "subs this month vs last"
@@ -155,6 +163,14 @@ FOLLOW_UP_CASES = [
     *build_cases(
         Figures(compute_approval_rate([deal for deal in DEALS if deal.amount > 100_000])),
         "approval rate >> for deals over 100k",
+    ),
+    *build_cases(
+        Rows([deal for deal in IN_REVIEW if len(deal.positions) > 2]),
+        "deals in review >> more than 2 positions",
+    ),
+    *build_cases(
+        Figures(sum(position.balance for position in TONYS.positions)),
+        "tonys positions >> total balance",
     ),
     *build_cases(Figures(TIDEWATER.balance), "lakeside balance >> tidewater?"),
 ]

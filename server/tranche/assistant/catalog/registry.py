@@ -29,7 +29,7 @@ FIELDS = {(field.entity, field.name): field for field in FIELD_LIST}
 SUBJECTS = {subject.name: subject for subject in SUBJECT_LIST}
 
 # The declaration with synonyms, or else the first, is meant where a subject has no such field.
-HOME_FIELDS = {field.name: field for field in reversed(FIELD_LIST)} | {
+PRIMARY_FIELDS = {field.name: field for field in reversed(FIELD_LIST)} | {
     field.name: field for field in FIELD_LIST if field.synonyms
 }
 DEFAULT_SUBJECTS = {subject.entity: subject for subject in reversed(SUBJECT_LIST)}
@@ -47,7 +47,7 @@ AMOUNT_FIELDS = {
 }
 
 
-def list_lineage(entity: Entity) -> tuple[Entity, ...]:
+def list_entity_chain(entity: Entity) -> tuple[Entity, ...]:
     """Return `entity`, and then each entity of which its rows have exactly one row."""
     if entity in (Entity.PAYMENT, Entity.SYNDICATION):
         return entity, Entity.FUNDING, Entity.DEAL
@@ -57,13 +57,13 @@ def list_lineage(entity: Entity) -> tuple[Entity, ...]:
 def find_field(entity: Entity, name: str) -> Field | None:
     """Return the field that has one value for each row of `entity`."""
     return next(
-        (FIELDS[item, name] for item in list_lineage(entity) if (item, name) in FIELDS), None
+        (FIELDS[item, name] for item in list_entity_chain(entity) if (item, name) in FIELDS), None
     )
 
 
 def get_field(entity: Entity, name: str) -> Field:
     """Like `find_field`, falling back to a related entity's field, which can only be filtered."""
-    return find_field(entity, name) or HOME_FIELDS[name]
+    return find_field(entity, name) or PRIMARY_FIELDS[name]
 
 
 def get_amount_field(entity: Entity) -> str:
@@ -74,7 +74,7 @@ def get_weight_field(entity: Entity, field: Field) -> Field:
     return get_field(entity, field.weight or get_amount_field(entity))
 
 
-def get_home_subject(field: Field) -> Subject:
+def get_primary_subject(field: Field) -> Subject:
     return SUBJECTS[field.subject] if field.subject else DEFAULT_SUBJECTS[field.entity]
 
 

@@ -86,7 +86,7 @@ SUBJECT_LIST = (
         time_label="decided",
         columns=("amount_requested", "status", "decided_at"),
         synonyms="decision, decided, decide, decisioned, adjudicated, adjudication, underwrote,"
-        " credit|underwriting decision, deciding, verdict, underwritten",
+        " credit|underwriting decision, deciding, membership_text, underwritten",
         filters=(Filter(field="was_decided"),),
         flag="was_decided",
         actor_field="decided_by",
@@ -159,6 +159,7 @@ SUBJECT_LIST = (
         synonyms="bank? statement analysis?, bank? analysis, banks, banking, cash flow, cashflow,"
         " financials, bank data|info|information|records|numbers|figures|activity|history|months",
         flag="has_statements",
+        count_field="statement_count",
         sort_field="statement_month",
     ),
     Subject(

@@ -174,6 +174,14 @@ UNDERWRITING_FIELDS = (
         synonyms="analyzed, analysed",
     ),
     deal_field(
+        "statement_count",
+        type=FieldType.COUNT,
+        label="Complete statements",
+        expression=select_for_deal(Statement, func.count())
+        .where(~Statement.is_partial)
+        .scalar_subquery(),
+    ),
+    deal_field(
         "has_falling_deposits",
         type=FieldType.FLAG,
         label="whose deposits fell three months in a row",

@@ -16,7 +16,7 @@ from tranche.assistant.catalog.definitions import (
 )
 from tranche.assistant.catalog.registry import (
     ENTITY_PERMISSIONS,
-    HOME_FIELDS,
+    PRIMARY_FIELDS,
     SUBJECTS,
     find_field,
     get_field,
@@ -36,13 +36,13 @@ class InvalidQueryError(ValueError):
     """The query combines catalog entries in a way that has no meaning."""
 
 
-def require(condition: object, message: str) -> None:
+def require_condition(condition: object, message: str) -> None:
     if not condition:
         raise InvalidQueryError(message)
 
 
 def get_subject(name: str) -> Subject:
-    require(name in SUBJECTS, f"Unknown subject {name!r}.")
+    require_condition(name in SUBJECTS, f"Unknown subject {name!r}.")
     return SUBJECTS[name]
 
 
@@ -65,7 +65,7 @@ def iterate_fields(query: Query) -> Iterator[Field]:
     for subject in list_subjects(query):
         measured = [item.field or "" for item in query.measures if item.subject == subject.name]
         for name in (*measured, *names):
-            if name in HOME_FIELDS:
+            if name in PRIMARY_FIELDS:
                 yield get_field(subject.entity, name)
 
 
@@ -110,7 +110,7 @@ def is_valid_value(field: Field, value: str) -> bool:
 
 def validate_filter(field: Field, item: Filter) -> None:
     is_valid = all(is_valid_value(field, value) for value in item.values)
-    require(is_valid, f"The filter on {item.field} has an invalid value: {item.values}.")
+    require_condition(is_valid, f"The filter on {item.field} has an invalid value: {item.values}.")
     if item.operator == Operator.CONTAINS:
         is_supported = field.type == FieldType.TEXT or field.name == "merchant"
     elif item.operator in MEMBERSHIP_OPERATORS:
@@ -120,13 +120,17 @@ def validate_filter(field: Field, item: Filter) -> None:
     else:
         is_supported = field.type in NUMERIC_TYPES | DATE_TYPES
         is_supported &= len(item.values) == (2 if item.operator == Operator.BETWEEN else 1)
-    require(is_supported, f"{item.operator} does not apply to {item.field} and {item.values}.")
+    require_condition(
+        is_supported, f"{item.operator} does not apply to {item.field} and {item.values}."
+    )
 
 
 def validate_measure(measure: Measure) -> None:
     subject = get_subject(measure.subject)
     if measure.field is None:
-        require(measure.aggregation == Aggregation.COUNT, f"{measure.aggregation} needs a field.")
+        require_condition(
+            measure.aggregation == Aggregation.COUNT, f"{measure.aggregation} needs a field."
+        )
         return
     field = get_row_field(subject, measure.field)
     if measure.aggregation == Aggregation.COUNT:
@@ -138,10 +142,12 @@ def validate_measure(measure: Measure) -> None:
         is_valid = field.type in (FieldType.MONEY, FieldType.COUNT)
     else:
         is_valid = field.type in NUMERIC_TYPES
-    require(is_valid, f"{measure.aggregation} of {field.name} does not apply to {subject.name}.")
+    require_condition(
+        is_valid, f"{measure.aggregation} of {field.name} does not apply to {subject.name}."
+    )
     # A deal's own amount would be added once for each of its offers or payments.
     is_repeated = field.entity != subject.entity and subject.entity != Entity.FUNDING
-    require(
+    require_condition(
         not is_repeated or measure.aggregation == Aggregation.COUNT,
         f"{field.name} repeats across the rows of {subject.name}.",
     )
@@ -149,56 +155,80 @@ def validate_measure(measure: Measure) -> None:
 
 def validate_subject(query: Query, subject: Subject) -> None:
     for item in (*query.filters, *query.share_filters):
-        require(item.field in HOME_FIELDS, f"Unknown field {item.field!r}.")
+        require_condition(item.field in PRIMARY_FIELDS, f"Unknown field {item.field!r}.")
         validate_filter(get_field(subject.entity, item.field), item)
     if query.period or query.comparison or query.group_by in DATE_UNITS:
-        require(subject.time_field, f"The subject {subject.name} has no date.")
+        require_condition(subject.time_field, f"The subject {subject.name} has no date.")
     if query.group_by and query.group_by not in DATE_UNITS:
         group_type = get_row_field(subject, query.group_by).type
         is_dimension = group_type in DIMENSION_TYPES or group_type == FieldType.COUNT
         is_dimension |= query.group_by in ("term_days", "factor_rate")
-        require(is_dimension, f"group_by {query.group_by} is not a dimension.")
+        require_condition(is_dimension, f"group_by {query.group_by} is not a dimension.")
     for name in (*query.columns, *([query.order.field] if query.order else [])):
         if name is not None:
             is_shown = get_row_field(subject, name).type not in (FieldType.RATE, FieldType.ID)
-            require(is_shown, f"{name} has no value for one row.")
+            require_condition(is_shown, f"{name} has no value for one row.")
 
 
 def validate_shape(query: Query) -> None:
     is_aggregate = query.type == QueryType.AGGREGATE
-    require(bool(query.measures) == is_aggregate, "An aggregate, and no other type, has measures.")
+    require_condition(
+        bool(query.measures) == is_aggregate, "An aggregate, and no other type, has measures."
+    )
     aggregate_parts = (query.group_by, query.share_filters, query.measure_filter, query.comparison)
-    require(is_aggregate or not any(aggregate_parts), f"A {query.type} is not grouped or compared.")
-    require(query.type == QueryType.LIST or not query.columns, "Only a list has columns.")
-    require((query.terms is None) != (query.type == QueryType.OFFER_WHAT_IF), "Unexpected terms.")
-    require(query.period or not query.comparison, "A comparison needs a period.")
-    require(not (query.comparison and query.group_by in DATE_UNITS), "A trend has no comparison.")
+    require_condition(
+        is_aggregate or not any(aggregate_parts), f"A {query.type} is not grouped or compared."
+    )
+    require_condition(query.type == QueryType.LIST or not query.columns, "Only a list has columns.")
+    require_condition(
+        (query.terms is None) != (query.type == QueryType.OFFER_WHAT_IF), "Unexpected terms."
+    )
+    require_condition(query.period or not query.comparison, "A comparison needs a period.")
+    require_condition(
+        not (query.comparison and query.group_by in DATE_UNITS), "A trend has no comparison."
+    )
     if is_aggregate:
-        require(query.subject in {item.subject for item in query.measures}, "Unmeasured subject.")
-        require(not (query.order and query.order.field), "An aggregate sorts by its first measure.")
-        require(query.group_by or not (query.limit or query.order), "One row has no order.")
-    require(not query.offset or (query.order and query.limit == 1), "An offset selects one rank.")
+        require_condition(
+            query.subject in {item.subject for item in query.measures}, "Unmeasured subject."
+        )
+        require_condition(
+            not (query.order and query.order.field), "An aggregate sorts by its first measure."
+        )
+        require_condition(
+            query.group_by or not (query.limit or query.order), "One row has no order."
+        )
+    require_condition(
+        not query.offset or (query.order and query.limit == 1), "An offset selects one rank."
+    )
     if query.measure_filter:
-        require(query.group_by, "measure_filter needs group_by.")
-        validate_filter(HOME_FIELDS["amount_requested"], query.measure_filter)
-        require(not query.measure_filter.is_negated, "measure_filter cannot be negated.")
+        require_condition(query.group_by, "measure_filter needs group_by.")
+        validate_filter(PRIMARY_FIELDS["amount_requested"], query.measure_filter)
+        require_condition(not query.measure_filter.is_negated, "measure_filter cannot be negated.")
     if query.has_group_shares:
-        require(query.group_by and not query.share_filters, "has_group_shares needs group_by.")
+        require_condition(
+            query.group_by and not query.share_filters, "has_group_shares needs group_by."
+        )
         first = query.measures[0]
         is_row_count = first.aggregation == Aggregation.COUNT and first.field is None
-        require(is_row_count or first.aggregation == Aggregation.SUM, "A share needs a total.")
+        require_condition(
+            is_row_count or first.aggregation == Aggregation.SUM, "A share needs a total."
+        )
     if query.share_filters:
         is_additive = query.measures[0].aggregation in (Aggregation.COUNT, Aggregation.SUM)
-        require(is_additive and len(query.measures) == 1, "A share needs one count or sum.")
+        require_condition(
+            is_additive and len(query.measures) == 1, "A share needs one count or sum."
+        )
     for period in (query.period, query.comparison):
         if period and period.start and period.end:
-            require(period.start <= period.end, f"The period ends before {period.start}.")
+            require_condition(period.start <= period.end, f"The period ends before {period.start}.")
     if query.type not in (QueryType.AGGREGATE, QueryType.LIST):
         name_field = NAME_FIELDS_BY_TYPE.get(query.type, "merchant")
         shapes = [(item.field, item.has_single_value) for item in query.filters]
         is_optional = query.type == QueryType.OFFER_WHAT_IF and not shapes
-        require(is_optional or shapes == [(name_field, True)], f"Name one {name_field}.")
-        require(query.type == QueryType.BROKER_SCORECARD or not query.period, "Unexpected period.")
+        require_condition(is_optional or shapes == [(name_field, True)], f"Name one {name_field}.")
+        require_condition(
+            query.type == QueryType.BROKER_SCORECARD or not query.period, "Unexpected period."
+        )
 
 
 def validate_query(query: Query) -> None:

@@ -143,13 +143,13 @@ def select_series(query: Query, index: int, scope: Scope, group_by: str | None) 
     return statement.group_by(literal_column("group_key")) if group_by else statement
 
 
-def select_idle_brokers(query: Query, scope: Scope) -> list[AnySelect]:
+def select_empty_broker_groups(query: Query, scope: Scope) -> list[AnySelect]:
     """Give a row to a broker with nothing to count, where the question could be about those."""
     is_ascending = query.order is not None and not query.order.descending
     has_zero = query.measures[0].aggregation in (Aggregation.COUNT, Aggregation.SUM)
     filters = [item for item in query.filters if item.field == "broker" and not item.is_alternative]
-    is_roster = query.subject == "deals" and not (query.filters or query.period)
-    is_relevant = is_ascending or query.measure_filter or filters or is_roster
+    is_unfiltered = query.subject == "deals" and not (query.filters or query.period)
+    is_relevant = is_ascending or query.measure_filter or filters or is_unfiltered
     if query.group_by != "broker" or not has_zero or not is_relevant or query.share_filters:
         return []
     empty_figures = (cast(null(), Numeric()) for _ in FIGURES)
@@ -163,7 +163,9 @@ def compile_aggregate(
     """Select the group's key, the number of groups, and the three FIGURES of each series."""
     series = list_series(query)
     branches = [select_series(query, index, scope, group_by) for index in range(len(series))]
-    rows = union_all(*branches, *(select_idle_brokers(query, scope) if group_by else [])).subquery()
+    rows = union_all(
+        *branches, *(select_empty_broker_groups(query, scope) if group_by else [])
+    ).subquery()
     figures: list[ColumnElement[Any]] = []
     for index, item in enumerate(series):
         stated, part, base = (

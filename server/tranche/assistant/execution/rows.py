@@ -29,7 +29,7 @@ from tranche.assistant.catalog.definitions import (
     Scope,
     Subject,
 )
-from tranche.assistant.catalog.registry import find_field, get_field, list_lineage
+from tranche.assistant.catalog.registry import find_field, get_field, list_entity_chain
 from tranche.assistant.catalog.subqueries import match_deal
 from tranche.assistant.catalog.underwriting_fields import Statement, select_latest_statements
 from tranche.assistant.dates import ONE_DAY
@@ -70,7 +70,7 @@ COMPARISONS = {
 def select_entity(entity: Entity, *columns: Any) -> AnySelect:
     model = MODELS[entity]
     statement = select(*columns).select_from(model)
-    if Entity.FUNDING in list_lineage(entity)[1:]:
+    if Entity.FUNDING in list_entity_chain(entity)[1:]:
         statement = statement.outerjoin_from(model, FundedDeal)
     return statement
 

@@ -6,11 +6,13 @@ from datetime import date
 from tranche.assistant.language.phrases import list_words
 from tranche.assistant.language.sentence import AnyTag, Sentence
 from tranche.assistant.language.terms import (
+    AggregationTerm,
     Cue,
     FieldTerm,
     NameTerm,
     NumberTerm,
     PeriodTerm,
+    RankTerm,
     RefusalTerm,
     SubjectTerm,
     UnknownTerm,
@@ -25,6 +27,12 @@ REQUEST_WORDS = frozenset(
         " only just excluding except interested"
     )
 )
+QUESTION_WORDS = frozenset(list_words("how what whats which who whos why when where wheres"))
+PERSONAL_WORDS = frozenset(list_words("i im ive id ill you your its lets sorry forgive pardon"))
+SHAPING_TERMS = (
+    *(Cue.BY, Cue.PER, Cue.SORT, Cue.TREND, Cue.COMPARE, Cue.SHARE, Cue.SET_REFERENCE, Cue.ACTION),
+    *(FieldTerm(name) for name in ("broker", "assignee", "phone")),
+)
 OTHER_OPENINGS = frozenset(list_words("my our the for it its this we weve were theres got"))
 PERSONAL_OPENINGS = frozenset(
     list_words("i im ive id ill sorry apologies before after because since thanks hope hoping")
@@ -34,7 +42,7 @@ OCCASION_WORDS = frozenset(
         "meeting call phone boss manager accountant auditor ceo cfo board presentation report"
         " newsletter vacation lunch sorry asked asking called emailed texted morning afternoon"
         " update deck slides audit standup huddle auditors accountants bosses meetings calls"
-        " office"
+        " office close"
     )
 )
 OPINION_WORDS = frozenset(
@@ -48,17 +56,26 @@ LEADING_WORDS = frozenset(
         "and but so well ok okay also oh hi hey hello honestly actually just look listen yeah um"
     )
 )
-SUBORDINATORS = ("because", "before", "since", "so", "as")
+SUBORDINATORS = ("because", "before", "since", "so", "as", "while")
 PURPOSE_OPENINGS = (("for", "the"), ("for", "my"), ("for", "a"), ("for", "our"))
 TOPIC_PREPOSITIONS = ("about", "on", "into", "at", "from", "with")
 # These fields also name people, times and things outside the records.
-EVERYDAY_WORDS = frozenset(
+POLYSEMOUS_WORDS = frozenset(
     list_words(
         "out called emailed lunch ask asked asking new desk people late behind stuck missed"
-        " sitting waiting"
+        " sitting waiting app close"
     )
 )
 GENERAL_FIELDS = frozenset(list_words("assignee broker phone day week month quarter year share"))
+
+
+def list_clauses(tokens: Sequence[Token]) -> list[list[Token]]:
+    clauses: list[list[Token]] = []
+    for token in tokens:
+        if token.starts_clause:
+            clauses.append([])
+        clauses[-1].append(token)
+    return clauses
 
 
 def starts_segment(tokens: Sequence[Token], index: int) -> bool:
@@ -73,7 +90,7 @@ def starts_segment(tokens: Sequence[Token], index: int) -> bool:
 
 
 def list_segments(tokens: Sequence[Token]) -> list[list[Token]]:
-    """Return the words of each clause that precede its first request word."""
+    """Split a clause at each remark's opening, and end each part at its first request word."""
     segments: list[list[Token]] = []
     is_request = False
     for index, token in enumerate(tokens):
@@ -88,7 +105,7 @@ def list_segments(tokens: Sequence[Token]) -> list[list[Token]]:
 
 
 def is_about_records(tag: AnyTag) -> bool:
-    if tag.text in EVERYDAY_WORDS:
+    if tag.text in POLYSEMOUS_WORDS:
         return False
     if isinstance(tag.term, FieldTerm):
         return tag.term.name not in GENERAL_FIELDS
@@ -125,13 +142,36 @@ def is_remark(sentence: Sentence, segment: Sequence[Token], tags: Sequence[AnyTa
     if any(tag.end > segment[-1].end for tag in tags):
         return False
     if words[0] in PERSONAL_OPENINGS and any(
-        isinstance(tag.term, UnknownTerm) or (precedes_question and tag.text in EVERYDAY_WORDS)
+        isinstance(tag.term, UnknownTerm) or (precedes_question and tag.text in POLYSEMOUS_WORDS)
         for tag in tags
     ):
         return True
     starts_with_name = bool(tags) and isinstance(tags[0].term, NameTerm)
     is_statement = starts_with_name or words[0] in PERSONAL_OPENINGS | OTHER_OPENINGS
     return is_statement and not (OCCASION_WORDS | OPINION_WORDS).isdisjoint(words)
+
+
+def shapes_answer(tag: AnyTag) -> bool:
+    if isinstance(tag.term, AggregationTerm | RankTerm):
+        return tag.text not in ("number", "first", "last", "next")
+    return tag.term in SHAPING_TERMS or tag.text in ("mine", "myself") or is_about_records(tag)
+
+
+def is_off_topic_clause(
+    sentence: Sentence, clause: Sequence[Token], tags: Sequence[AnyTag]
+) -> bool:
+    """Whether a whole clause is about the speakers, as "it's my first week here" is."""
+    others = [tag for tag in sentence.tags if tag not in tags]
+    has_question = any(is_about_records(tag) or isinstance(tag.term, NameTerm) for tag in others)
+    is_personal = any(token.word in PERSONAL_WORDS for token in clause)
+    is_question = any(token.word in QUESTION_WORDS for token in clause)
+    has_content = any(
+        shapes_answer(tag)
+        or isinstance(tag.term, NameTerm | PeriodTerm | NumberTerm)
+        or could_be_name(sentence, tag, clause)
+        for tag in tags
+    )
+    return has_question and is_personal and not (is_question or has_content)
 
 
 def sets_topic(tag: AnyTag, question_tags: Sequence[AnyTag], today: date) -> bool:
@@ -149,11 +189,16 @@ def sets_topic(tag: AnyTag, question_tags: Sequence[AnyTag], today: date) -> boo
 def remove_remarks(sentence: Sentence, today: date) -> str:
     """Return the text of `sentence` without the clauses that say nothing about the records."""
     remarks: list[tuple[int, int, list[AnyTag]]] = []
-    for segment in list_segments(sentence.tokens):
-        start, end = segment[0].start, max(token.end for token in segment)
-        tags = [tag for tag in sentence.tags if start <= tag.start < end]
-        if is_remark(sentence, segment, tags):
-            remarks.append((start, end, tags))
+    for clause in list_clauses(sentence.tokens):
+        candidates = [
+            (clause, is_off_topic_clause),
+            *((item, is_remark) for item in list_segments(clause)),
+        ]
+        for tokens, is_removable in candidates:
+            start, end = tokens[0].start, max(token.end for token in tokens)
+            tags = [tag for tag in sentence.tags if start <= tag.start < end]
+            if not (remarks and start < remarks[-1][1]) and is_removable(sentence, tokens, tags):
+                remarks.append((start, end, tags))
     question_tags = [tag for tag in sentence.tags if all(tag not in tags for *_, tags in remarks)]
     text = sentence.text
     for start, end, tags in reversed(remarks if question_tags else []):

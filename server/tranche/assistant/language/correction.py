@@ -5,6 +5,8 @@ from collections import defaultdict
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import replace
 
+from rapidfuzz.distance import OSA
+
 from tranche.assistant.language.abbreviations import ABBREVIATIONS
 from tranche.assistant.language.fillers import SHORT_CORRECTIONS
 from tranche.assistant.language.lexicon import MEANINGS, SPELLINGS, STEMS, WORDS
@@ -107,7 +109,14 @@ def list_verb_forms(typed: str) -> list[str]:
 
 
 def list_typo_corrections(typed: str) -> list[str]:
-    return [word for word in find_corrections(typed, SPELLINGS) if is_safe_correction(typed, word)]
+    """Prefer any content word one error away: "behing" is "behind", and not "being"."""
+    words = find_corrections(typed, SPELLINGS)
+    if len(typed) >= MIN_LENGTH_FOR_ANY_EDIT and all(
+        MEANINGS.get((get_stem(word),), "") is None for word in words
+    ):
+        content_words = find_corrections(typed, CONTENT_WORDS)
+        words = [word for word in content_words if OSA.distance(typed, word) == 1] or words
+    return [word for word in words if is_safe_correction(typed, word)]
 
 
 def list_shorthand_expansions(typed: str) -> list[str]:

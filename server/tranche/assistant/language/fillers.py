@@ -13,6 +13,7 @@ because cause since whatever which whichever upon throughout toward towards via 
 therefore thus hence although whereas whereby wherein therein thereof herein indeed itll thatll youd
 youll youve wouldve anywhere somewhere wherever whenever whoever yourself themselves herself himself
 somehow anyhow anymore meanwhile theirs yours heres wheres gotta kinda sorta lemme once despite
+single
 """
 
 REQUEST_WORDS = """
@@ -112,11 +113,10 @@ it would be great|helpful|nice|good|useful if?, id appreciate it? if?, i appreci
 id be grateful if, be so? kind|good enough? as? to, do me favor|favour|solid,
 hook|hit|help me up|with|out, shoot|send|throw|toss me|us over, thank you so|very much,
 thanks so|very much, thanks lot|bunch|million|again, many thanks, much appreciated,
-thanks|thank you? in advance, no problem|worries, never mind, not worry,
-not seem to? find|see|remember|locate?, not find|locate, i not find|see|tell|locate|understand,
-not sure, im new here?, i am new here?, im|am not familiar,
-dumb|stupid|silly|basic|another|next|other question, second|2nd question, new question,
-one|1 other thing, by chance, in other words, give or take, all things considered,
+thanks|thank you? in advance, no problem|worries, not worry, not seem to? find|see|remember|locate?,
+not find|locate, i not find|see|tell|locate|understand, not sure, im new here?, i am new here?,
+im|am not familiar, dumb|stupid|silly|basic|another|next|other question, second|2nd question,
+new question, one|1 other thing, by chance, in other words, give or take, all things considered,
 as far as you know|can, as you know, like i said, on my end, from you, with you, share with me|us,
 give|get me|us sense|idea|feel, off top of your? head, in nutshell, in short|brief|words,
 long story short, bottom line, at glance, high level, big picture, for good, so far as,
@@ -139,7 +139,18 @@ trouble|problem|issue|headache with, now that, is it fair to say, fair to say, o
 in spite of, seem to recall|remember, did i miss, have i missed, lost track,
 if you had to pick|choose|say|guess, trouble|bother you for, give|need|want me? answer,
 what are chances you can|could, while back|ago, with any luck, as usual, what is damage,
-whats damage
+whats damage, any chance you? could|can?, off hand, offhand, im|am|was looking for, just? asked me,
+request you to, out of interest, for my own? sanity|benefit|understanding|education,
+while i have you, find|finding out, interested in, go over, no need for details,
+according to records|system|data|books, much obliged, in plain english|words|language|terms,
+refresh|jog my memory, forgive|pardon|excuse my ignorance|english|typos|spelling,
+sorry for my? english|typos|spelling, what im after is, all i need|want is, lets start|begin with,
+first things first, first off|up, can|could|may i get|have, need|want exact|rough number|figure,
+idea of, keep it short|simple|brief, quick favor|favour, before i forget|go|leave, curious about,
+talk to me about, hit me with, lay it on me, not mind that?, you to share,
+if it|its|that|thats is? not too much to ask, leave|leaving|go|head home|out? for day,
+ballpark|rough|estimate is fine|ok|okay, hope youre|you are? doing well|good|great, out of,
+that covers, while i was|im out|away|gone|off, while i was at lunch
 """
 
 FILLERS = ", ".join([*f"{FUNCTION_WORDS} {REQUEST_WORDS} {VERBS} {NOUNS}".split(), FILLER_PHRASES])

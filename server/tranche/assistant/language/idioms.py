@@ -21,7 +21,8 @@ IDIOMS = {
     " not cleared",
     "active not behind": "pay|paying? on time, up to date, current on payments, caught up,"
     " in good standing, paying as agreed, on schedule,"
-    " performing advances|accounts|book|portfolio, good payer, keeping up, good standing",
+    " performing advances|accounts|book|portfolio, good payer, keeping up, good standing,"
+    " best payer",
     "min and max": "range",
     "analyzed not flagged": "clean,"
     " pass|passes|passed|passing|clear|meet all? risk? checks|limits|guidelines|criteria,"
@@ -109,4 +110,7 @@ IDIOMS = {
     "which assignee": "which uw",
     "rejected offers": "offers we lost, lost offers, walked away from offers?",
     "most common reason": "usual|typical|normal|average reason",
+    "this week": "this weak",
+    "last week": "last weak",
+    "total daily payment": "daily take|receivables|haul, total daily take|receivables",
 }

@@ -46,6 +46,8 @@ NUMBER_WORDS = frozenset((*MULTIPLIERS, *DURATION_UNITS, *DAY_QUALIFIERS, *WORD_
 
 def is_word_for_one(word: str, previous: str, following: str) -> bool:
     """Tell the number in "over a week" and "more than one" from an article or a pronoun."""
+    if word == "single":
+        return following in WORDS_AFTER_ONE and following not in DURATION_UNITS
     if word not in ("a", "an", "one"):
         return False
     if following in MULTIPLIERS:

@@ -153,7 +153,8 @@ def read_weekday(groups: Groups, calendar: Calendar) -> PeriodTerm:
 
 
 def read_days(groups: Groups, calendar: Calendar) -> PeriodTerm:
-    month, first_day = get_month_number(groups["month"]), int(groups.get("day", 1))
+    day = groups.get("day", "first")
+    month, first_day = get_month_number(groups["month"]), ORDINALS.get(day) or int(day)
     last_day = int(groups.get("last_day", first_day))
     period = calendar.select_year(
         groups.get("year"),

@@ -86,6 +86,9 @@ PERIOD_PATTERNS: dict[str, PeriodReader] = {
     rf"since (?:the |this ){UNIT} (?:started|began)": read_to_date,
     rf"(?:rest|remainder|balance) of (?:the |this )?{UNIT}": read_remainder,
     rf"(?:by|before|through) (?:the )?end of (?:the |this )?{UNIT}": read_remainder,
+    rf"(?:between|from) (?:now|today) (?:and|to|through) (?:the )?end of (?:the |this )?{UNIT}": (
+        read_remainder
+    ),
     rf"(?:by|before|through) {UNIT} end": read_remainder,
     r"(?:by|before|through) eo(?P<unit>[wmqy])": read_remainder,
     rf"(?:last|past|trailing|rolling|latest|most recent|l|t) {COUNT} {UNIT}(?! old)": read_rolling,
@@ -113,7 +116,9 @@ PERIOD_PATTERNS: dict[str, PeriodReader] = {
     rf"(?:the )?(?:{DAY}|first(?= of| and| to| through)) "
     r"(?:(?:to|through|and) (?:the )?(?P<last_day>\d\d?)(?:st|nd|rd|th)? )?"
     rf"(?:of )?{MONTH}{YEAR}": read_days,
-    rf"{MONTH} first{YEAR}": read_days,
+    rf"{MONTH} (?:the )?(?P<day>first|second|third|fourth)"
+    rf"(?! (?:half|week|position)){YEAR}": read_days,
+    rf"(?:the )?(?P<day>second|third|fourth) of {MONTH}{YEAR}": read_days,
     rf"(?P<number>first|second|third|1st|2nd|3rd|last|final) week (?:of|in) "
     rf"{MONTH}{YEAR}": read_week_of_month,
     rf"(?P<half>first|second|1st|2nd) half of {MONTH}{YEAR}": read_half_month,

@@ -62,6 +62,10 @@ UNRECORDED_TOPICS = {
     "Card sales aren’t": "credit|debit? card sales|volume|processing|receipts",
     "Payment plans and promises to pay aren’t": "payment plan, workout, modification, modified,"
     " restructured, promise to pay, forbearance, promised to pay",
+    "The salesperson on a deal isn’t": "sales rep|team|person|people|agent, salesperson,"
+    " salespeople",
+    "Holds aren’t": "on hold",
+    "A merchant’s number of employees isn’t": "how many employees, employee count",
     "Phone calls aren’t": "phone calls, called, voicemail, by|over|via|through phone|fax|text,"
     " walk in",
 }
@@ -88,6 +92,7 @@ REFUSALS: dict[Term, str] = {
         "Which dates do you mean? Try a month, a quarter or a range of dates."
     ): "summer, winter, spring, autumn, in|this|last fall, holidays, season, thanksgiving,"
     " christmas, labor|memorial day",
+    RefusalTerm("I can’t compare two dates of one deal."): "same day|week|month",
     RENEWAL: "first time merchant|customer|client|borrower|applicant|bounce|return,"
     " repeat|returning merchant|customer|client|borrower|business, renewed, renewal rate",
     PREDICTION: (
@@ -100,7 +105,7 @@ REFUSALS: dict[Term, str] = {
     ),
     RefusalTerm(f"That’s outside your book. {CAPABILITIES}"): (
         "weather, joke, poem, recipe, stock price|market, bitcoin, president, movie, sports,"
-        " football, lunch, translate, prime|fed rate"
+        " football, translate, prime|fed rate"
     ),
     COURTESY: "what can you do|answer, what can i ask, who|what|how are you, how do you work",
 }

@@ -48,7 +48,9 @@ def compute_typo_cost(typed: str, intended: str) -> float | None:
         is_doubled = set(typed) == set(intended)
         return 1 if is_doubled or len(typed) >= MIN_LENGTH_FOR_ANY_EDIT else None
     substitution = next(pair for pair in zip(typed, intended, strict=True) if pair[0] != pair[1])
-    return 1.1 if length > MIN_LENGTH and is_likely_substitution(*substitution) else None
+    if length > MIN_LENGTH and is_likely_substitution(*substitution):
+        return 1.1
+    return 1.3 if length >= MIN_LENGTH_FOR_ANY_EDIT else None
 
 
 def find_corrections(typed: str, vocabulary: Collection[str]) -> list[str]:

@@ -20,6 +20,8 @@ TOKEN_PATTERN = re.compile(
     """,
     re.VERBOSE | re.IGNORECASE,
 )
+DATE_NAME = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|mon|tue|wed|thu|fri|q[1-4])"
+DATE_RANGE_DASH = re.compile(rf"\b({DATE_NAME}(?: \d\d?)?) ?- ?(?={DATE_NAME}\b)", re.IGNORECASE)
 CLAUSE_BREAK = re.compile(r"[,;:.?!()]|\s-|/")
 
 # The slash of "w/" and the period of "avg." end no clause.
@@ -67,7 +69,8 @@ def get_stem(word: str) -> str:
 def normalize_question(question: str) -> str:
     """Transliterate to ASCII. Emoji go first, because anyascii would spell out their names."""
     characters = (" " if unicodedata.category(item) in ("So", "Sk") else item for item in question)
-    return " ".join(anyascii("".join(characters)).replace("\0", " ").split())
+    text = " ".join(anyascii("".join(characters)).replace("\0", " ").split())
+    return DATE_RANGE_DASH.sub(r"\1 to ", text)
 
 
 def split_tokens(text: str) -> list[Token]:

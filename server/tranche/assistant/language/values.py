@@ -47,24 +47,24 @@ GENERIC_FIELDS: dict[Term, str] = {
     FieldTerm("quarter"): "quarter, quarterly, quarter by|to quarter",
     FieldTerm("year"): "year, yearly, annual, annually, year by|to year",
     FieldTerm("duration"): "how long|fast|quickly|quick, how many days, how much time, how soon,"
-    " number of days, length|amount of time, elapsed time",
+    " number of days, length|amount of time, elapsed time, gap, lag, lead time",
 }
 
 VALUES: dict[Term, str] = {
     OPEN: "open, active, live, in progress|play|flight|process|works, ongoing, on books|board,"
     " alive, in hopper, in motion, underway, unresolved, not finished, in force, on go",
-    UNDECIDED: "undecided, backlog,"
-    " pending|awaiting|need|needing review|decision|underwriting|approval,"
-    " waiting on|for review|decision|underwriting|approval, need|needing|waiting to be? reviewed,"
-    " to review|underwrite, queue, plate, desk, workload, to do list?, todo, worklist,"
-    " undecisioned, caseload, docket, worklog, awaiting underwriter,"
-    " pending of|for decision|review, waiting on|for|to get? decision|verdict,"
+    UNDECIDED: "undecided, backlog, waiting on|for review|decision|underwriting|approval,"
+    " need|needing|waiting to be? reviewed, to review|underwrite, queue, plate, desk, workload,"
+    " to do list?, todo, worklist, undecisioned, caseload, docket, worklog, awaiting underwriter,"
+    " pending of|for decision|review, waiting on|for|to get? decision|membership_text,"
     " waiting to be? decided|underwritten|decisioned, left to review|underwrite|decide,"
     " yet to be? reviewed|decided|underwritten,"
     " need|needing|have to be? review|decide|underwrite|decided|underwritten,"
     " require|requiring review|decision,"
     " waiting to be? checked|looked|seen|evaluated|assessed|processed at?, thinking about,"
-    " considering, have to revise, on deck, still deciding on?",
+    " considering, have to revise, on deck, still deciding on?,"
+    " pending|awaiting|needing review|decision|underwriting|approval,"
+    " need review|decision|underwriting, that|which|still need approval",
     PENDING: "pending, processing, in transit, unsettled, uncleared,"
     " awaiting settlement|clearance, waiting to clear|settle, in process of collection",
     SCHEDULED: "scheduled",
@@ -83,6 +83,7 @@ VALUES: dict[Term, str] = {
     build_value(return_code="R03 R04"): "invalid|bad|wrong account number?, no such account",
     build_value(return_code="R05 R07 R10 R29"): "unauthorized, not authorized, unauth",
     build_value(return_code="R07"): "revoked authorization?, authorization revoked",
+    build_value(is_unlinked="false"): "linked|attached|tied|matched to deal",
     build_value(is_unread="false"): "read, opened",
     AmbiguousTerm(("in arrears", "in returns")): "in? default, defaulted, defaulting,"
     " non performing, nonperforming, in trouble, in collections status?, troubled, distressed,"

@@ -3,7 +3,7 @@
 from decimal import Decimal
 
 from tranche.assistant.catalog.definitions import NUMERIC_TYPES, FieldType
-from tranche.assistant.catalog.registry import HOME_FIELDS, SUBJECTS
+from tranche.assistant.catalog.registry import PRIMARY_FIELDS, SUBJECTS
 from tranche.assistant.language.sentence import EDGE, AnyTag, Sentence
 from tranche.assistant.language.terms import (
     AggregationTerm,
@@ -15,11 +15,14 @@ from tranche.assistant.language.terms import (
     NumberTerm,
     NumberUnit,
     PeriodTerm,
+    SubjectTerm,
     ValueTerm,
 )
 from tranche.assistant.language.values import AMOUNT
 from tranche.assistant.planning.draft import Draft
+from tranche.assistant.planning.errors import AmbiguityError
 from tranche.assistant.planning.follow_ups import find_focus
+from tranche.assistant.planning.topics import RATE_FIELDS
 from tranche.assistant.query import Query
 
 REMOVAL_VERBS = ("drop", "remove")
@@ -44,6 +47,9 @@ def resolve_corrections(draft: Draft) -> None:
     sentence = draft.sentence
     first = sentence.tags[0] if sentence.tags else EDGE
     following = sentence.get_next(first)
+    opening = following if first.term == Cue.AND else first
+    if opening.text == "now" and sentence.get_next(opening) is not EDGE:
+        sentence.remove_tag(opening)
     if first.text == "no" and (following.starts_clause or following.term == Cue.ONLY):
         first.replace_term(Cue.CONTINUATION)
     for tag in sentence.find_terms(Cue.ACTION):
@@ -132,10 +138,10 @@ def resolve_elided_threshold(draft: Draft) -> None:
     ):
         return
     conditions = [
-        item for item in previous.filters if HOME_FIELDS[item.field].type in NUMERIC_TYPES
+        item for item in previous.filters if PRIMARY_FIELDS[item.field].type in NUMERIC_TYPES
     ]
     if len(conditions) == 1:
-        field = HOME_FIELDS[conditions[0].field]
+        field = PRIMARY_FIELDS[conditions[0].field]
         sentence.insert_term(last, FieldTerm(field.name))
         sentence.insert_term(
             last, NumberTerm(Decimal(conditions[0].values[0]), UNITS.get(field.type))
@@ -143,8 +149,29 @@ def resolve_elided_threshold(draft: Draft) -> None:
         draft.previous = remove_filters(previous, field.name)
 
 
+def resolve_bare_shaping(draft: Draft) -> None:
+    """Complete "as a percent of payments" and "break it down" from the previous query."""
+    sentence, previous = draft.sentence, draft.previous
+    if previous is None or not sentence.tags:
+        return
+    first, *others = [tag for tag in sentence.tags if tag.term != Cue.SET_REFERENCE] or [EDGE]
+    has_base_only = all(isinstance(tag.term, SubjectTerm) for tag in others)
+    if (
+        first.term == Cue.SHARE
+        and previous.subject in RATE_FIELDS
+        and has_base_only
+        and not previous.group_by
+    ):
+        first.replace_term(Cue.CONTINUATION)
+        sentence.tags = [first]
+        sentence.insert_term(first, FieldTerm(RATE_FIELDS[previous.subject]))
+    elif first.term == Cue.PER and not others and not previous.group_by:
+        raise AmbiguityError("By what?", ["By broker", "By month", "By week", "By status"])
+
+
 def resolve_amendments(draft: Draft) -> None:
     resolve_removed_filters(draft)
     resolve_corrections(draft)
     resolve_rejected_words(draft)
     resolve_elided_threshold(draft)
+    resolve_bare_shaping(draft)

@@ -123,6 +123,12 @@ def resolve_earnings(draft: Draft) -> None:
     for tag in sentence.find_fields("deposits"):
         is_about_merchants = draft.find_name("merchant") or sentence.find_terms(DEALS, Cue.WHO)
         is_ours = sentence.has_word("we", "weve", "our")
+        if (
+            tag.text.startswith("sell")
+            and sentence.has_word("what")
+            and not sentence.has_type(RankTerm)
+        ):
+            raise UnreadableError(tag.text)
         if tag.text.startswith("earn"):
             is_unrecorded = tag.follows_word("we", "weve") or not is_about_merchants
         else:
@@ -192,6 +198,11 @@ def resolve_bank(draft: Draft) -> None:
             if draft.find_name("merchant"):
                 raise RefusalError("Bank statements are recorded by month, not by day or week.")
             tag.replace_term(SubjectTerm("collections"))
+    for tag in sentence.find_fields("daily_balance"):
+        if tag.follows_word("we") and not (
+            draft.find_name("merchant") or sentence.find_terms(DEALS)
+        ):
+            raise RefusalError("Your company’s own cash isn’t recorded, so I can’t answer that.")
     for tag in sentence.find_subjects("statements"):
         is_modifier = isinstance(sentence.get_next(tag).term, FieldTerm)
         if tag.text == "bank" and not is_modifier:

@@ -1,7 +1,7 @@
 """Rejects a query that leaves out a part of its question, or that is unlikely to be meant."""
 
 from tranche.assistant.catalog.definitions import Entity
-from tranche.assistant.catalog.registry import find_field, list_lineage
+from tranche.assistant.catalog.registry import find_field, list_entity_chain
 from tranche.assistant.language.fillers import PREDICATE_WORDS
 from tranche.assistant.language.terms import Cue, NameTerm, SubjectTerm
 from tranche.assistant.planning.draft import Draft
@@ -58,13 +58,20 @@ def reject_ignored_verbs(draft: Draft, query: Query) -> None:
     is_general &= all(item.field in NAME_FIELDS for item in query.filters)
     if not is_general or not sentence.tags or sentence.has_word("requested", "ask", "asked"):
         return
+    is_everything = not (
+        query.filters or query.period or query.measures or query.order or query.columns
+    )
+    if is_everything and not (
+        draft.previous or sentence.has_cue(Cue.ALL) or any(tag.is_plural for tag in sentence.tags)
+    ):
+        raise UnreadableError
     start = next((tag.start for tag in sentence.tags if tag.term not in OPTIONAL_CUES), 0)
     for token in sentence.fillers:
         if token.start > start and token.word in PREDICATE_WORDS:
             raise UnreadableError(sentence.text[token.start : token.end])
 
 
-def reject_stray_filters(draft: Draft) -> None:
+def reject_inapplicable_filters(draft: Draft) -> None:
     """Reject a condition that the question's own words put on rows that cannot meet it."""
     subject = draft.subject
     names = {
@@ -72,30 +79,37 @@ def reject_stray_filters(draft: Draft) -> None:
         *(item.field for item in draft.measures),
         *(item.field for _, item in draft.filters),
     }
-    if "waiting_days" in names and Entity.FUNDING in list_lineage(subject.entity):
+    if "waiting_days" in names and Entity.FUNDING in list_entity_chain(subject.entity):
         raise RefusalError(
             "I don’t have how long a deal has been behind, only by how much.", ["Who is behind?"]
         )
     for tag, item in draft.filters:
-        is_stray = item.field == "payment_status" and find_field(subject.entity, item.field) is None
-        is_stray &= (
+        is_inapplicable = (
+            item.field == "payment_status" and find_field(subject.entity, item.field) is None
+        )
+        is_inapplicable &= (
             not draft.has_filter("cleared_at", "returned_at", "due_on")
             and tag is not None
             and not isinstance(tag.term, SubjectTerm)
         )
-        is_stray |= (
+        is_inapplicable |= (
             subject.name == "declines"
             and (item.field, item.operator) == ("status", Operator.IN)
             and "declined" not in item.values
         )
-        is_stray |= (
+        is_inapplicable |= (
             subject.entity in (Entity.STATEMENT, Entity.DOCUMENT) and item.field == "payment_status"
         )
-        is_stray |= (
+        is_inapplicable |= (
             item.field == "status"
-            and Entity.FUNDING in list_lineage(subject.entity)
+            and Entity.FUNDING in list_entity_chain(subject.entity)
             and item.operator == Operator.IN
             and {"funded", "closed"}.isdisjoint(item.values)
         )
-        if tag and is_stray:
+        is_inapplicable |= (
+            item.field == "was_funded"
+            and draft.group_by == "funder"
+            and not draft.sentence.has_word("we", "our")
+        )
+        if tag and is_inapplicable:
             raise UnreadableError(draft.sentence.quote_tag(tag))

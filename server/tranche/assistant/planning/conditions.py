@@ -57,6 +57,9 @@ def accepts_number(tag: AnyTag, number: NumberTerm) -> bool:
         return tag.term.name == AMOUNT and number.unit in (NumberUnit.MONEY, None)
     if field.name == "negative_days" and number.unit == NumberUnit.DURATION:
         return True
+    if field.type == FieldType.MONEY and number.unit is None:
+        # "Deposits over 50" could be in thousands.
+        return not 0 < number.value < 100
     if field.type == FieldType.FACTOR:
         return number.unit is None and 1 <= number.value <= 2
     return field.type in TYPES_BY_UNIT[number.unit]
@@ -122,8 +125,13 @@ def bind_field(sentence: Sentence, condition: Condition, before: AnyTag, after: 
     if isinstance(after.term, AggregationTerm) and accepts_number(sentence.get_next(after), number):
         after.consume()
         after = sentence.get_next(after)
+    if after.text == "behind" and number.unit is None and number.value < 100:
+        after.replace_term(FieldTerm("payments_behind"))
     is_attached = not after.starts_clause and set(after.lead) <= {"in", "of", "a", "the"}
     counted = get_tag_subject(after) if is_attached and number.unit is None else None
+    if counted and counted.name == "payments" and before.term == SubjectTerm("returns"):
+        # "Missed 2 payments"
+        counted, after = get_tag_subject(before), before
     if (
         is_attached
         and number.unit is None

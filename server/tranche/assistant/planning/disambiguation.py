@@ -60,11 +60,10 @@ from tranche.assistant.planning.status_words import (
     resolve_sent,
     resolve_statuses,
 )
-from tranche.assistant.planning.topics import DEALS
+from tranche.assistant.planning.topics import DEALS, RATE_FIELDS
 from tranche.assistant.query import Aggregation
 
 PARTY_FLAGS = {"syndicator": "is_syndicated", "funder": "is_stacked"}
-RATE_FIELDS = {"approvals": "approval_rate", "declines": "decline_rate", "returns": "return_rate"}
 SUPERLATIVES = {
     word: RankTerm(basis, descending=word == words[0])
     for basis, words in (
@@ -103,12 +102,12 @@ def resolve_comparatives(sentence: Sentence) -> None:
     has_group = sentence.find_fields("broker", "assignee", "syndicator") or sentence.has_cue(
         Cue.WHO
     )
-    has_rivals = len(sentence.find_all(NameTerm)) > 1 or len(sentence.find_all(PeriodTerm)) > 1
+    has_operands = len(sentence.find_all(NameTerm)) > 1 or len(sentence.find_all(PeriodTerm)) > 1
     for tag in sentence.find_terms(Cue.COMPARE):
         if (
             tag.text in SUPERLATIVES
             and has_group
-            and not has_rivals
+            and not has_operands
             and not sentence.has_word("than")
         ):
             tag.replace_term(SUPERLATIVES[tag.text])

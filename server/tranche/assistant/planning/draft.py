@@ -5,7 +5,12 @@ from datetime import date
 from enum import Enum, auto
 
 from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Entity, Field, Subject
-from tranche.assistant.catalog.registry import HOME_FIELDS, SUBJECTS, find_field, get_amount_field
+from tranche.assistant.catalog.registry import (
+    PRIMARY_FIELDS,
+    SUBJECTS,
+    find_field,
+    get_amount_field,
+)
 from tranche.assistant.execution.layout import list_column_fields
 from tranche.assistant.language.sentence import AnyTag, Sentence
 from tranche.assistant.language.terms import FieldTerm, KnownName, NameTerm, SubjectTerm
@@ -112,7 +117,7 @@ class Draft:
 
 
 def get_tag_field(tag: AnyTag) -> Field | None:
-    return HOME_FIELDS.get(tag.term.name) if isinstance(tag.term, FieldTerm) else None
+    return PRIMARY_FIELDS.get(tag.term.name) if isinstance(tag.term, FieldTerm) else None
 
 
 def get_tag_subject(tag: AnyTag) -> Subject | None:

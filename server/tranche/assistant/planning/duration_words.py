@@ -9,6 +9,7 @@ from tranche.assistant.language.terms import (
     FieldTerm,
     NumberTerm,
     NumberUnit,
+    RankBasis,
     RankTerm,
     SubjectTerm,
     ValueTerm,
@@ -17,7 +18,7 @@ from tranche.assistant.planning.draft import Draft, get_tag_field
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.subject_selection import STATEMENT_FIELDS
 from tranche.assistant.planning.topics import is_about
-from tranche.assistant.query import Aggregation
+from tranche.assistant.query import Aggregation, Operator
 
 SPEED_WORDS = ("fastest", "quickest", "slowest")
 DURATION_FIELDS = {
@@ -31,6 +32,10 @@ DURATION_FIELDS = {
 def resolve_durations(draft: Draft) -> None:
     sentence = draft.sentence
     speeds = [tag for tag in sentence.find_all(RankTerm) if tag.text in SPEED_WORDS]
+    if sentence.has_word("take", "takes", "took") and sentence.find_subjects(*DURATION_FIELDS):
+        speeds += [
+            tag for tag in sentence.find_all(RankTerm) if tag.term.basis == RankBasis.DURATION
+        ]
     if speeds and all(
         tag.term.name in ("broker", "assignee") for tag in sentence.find_all(FieldTerm)
     ):
@@ -85,6 +90,22 @@ def resolve_spans(draft: Draft) -> None:
     for tag in sentence.find_all(NumberTerm):
         number, previous, following = tag.term, sentence.get_previous(tag), sentence.get_next(tag)
         if number.unit != NumberUnit.DURATION or number.duration_unit == "hour":
+            continue
+        event = (
+            sentence.get_previous(previous)
+            if isinstance(previous.term, ComparatorTerm)
+            else previous
+        )
+        is_within = (
+            tag.follows_word("within") and number.value <= 7 and number.duration_unit == "day"
+        )
+        if (
+            is_within or (event is not previous and previous.follows_word("in"))
+        ) and event in sentence.find_subjects(*DURATION_FIELDS):
+            # "Decided within a day" and "funded in under 3 days"
+            sentence.insert_term(tag, FieldTerm(DURATION_FIELDS[event.term.name]))
+            if event is previous:
+                sentence.insert_term(event, ComparatorTerm(Operator.AT_MOST))
             continue
         is_rate = sentence.has_type(RankTerm) or sentence.find_terms(
             AggregationTerm(Aggregation.AVERAGE)

@@ -117,7 +117,12 @@ def resolve_documents(draft: Draft) -> None:
     for tag in sentence.find_fields("needs_reply"):
         is_mail = is_about(draft, Entity.THREAD) or sentence.has_cue(Cue.WHO)
         is_mail |= bool(sentence.find_fields("broker") or draft.find_name("broker"))
+        for verb in sentence.find_subjects("decisions", "approvals"):
+            if verb is sentence.get_next(tag) and verb.follows_word("to"):
+                sentence.remove_tag(verb)
+                is_mail = False
         is_about_deals = bool(sentence.find_terms(DEALS)) and sentence.has_word("waiting")
+        is_about_deals &= not is_about(draft, Entity.OFFER)
         if (tag.text.endswith((" me", " us")) or is_about_deals) and not is_mail:
             tag.replace_term(values.UNDECIDED)
             if tag.text.endswith("me"):

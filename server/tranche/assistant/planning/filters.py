@@ -1,9 +1,9 @@
 """Turns names, values, flags and secondary subjects into filters, applying each negation."""
 
 from tranche.assistant.catalog.definitions import Entity, FieldType, Subject
-from tranche.assistant.catalog.registry import FIELDS, SUBJECTS, get_field, list_lineage
+from tranche.assistant.catalog.registry import FIELDS, SUBJECTS, get_field, list_entity_chain
 from tranche.assistant.language.period_readers import Calendar, read_recent
-from tranche.assistant.language.sentence import AnyTag, Sentence
+from tranche.assistant.language.sentence import EDGE, AnyTag, Sentence
 from tranche.assistant.language.terms import (
     AggregationTerm,
     Cue,
@@ -16,7 +16,7 @@ from tranche.assistant.language.terms import (
 )
 from tranche.assistant.planning.conditions import MEASURE
 from tranche.assistant.planning.connectors import merge_filters
-from tranche.assistant.planning.draft import Draft, Link, get_tag_field
+from tranche.assistant.planning.draft import Draft, Link, get_tag_field, get_tag_subject
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.subject_selection import (
     CONNECTORS,
@@ -76,9 +76,12 @@ def add_signed_filter(draft: Draft, tag: AnyTag, item: Filter) -> None:
     draft.add_filter(negate_filter(item) if tag.is_negated else item, tag)
 
 
-def select_staff_field(draft: Draft) -> str:
+def select_staff_field(draft: Draft, name: AnyTag = EDGE) -> str:
     """Staff made the decision in "Marcus's approvals", and are assigned in "Marcus's deals"."""
     sentence = draft.sentence
+    verb = get_tag_subject(sentence.get_neighbor(name, -2))
+    if sentence.get_previous(name).term == Cue.BY and verb and verb.actor_field:
+        return verb.actor_field
     if sentence.has_word("assigned", "assignee"):
         return "assignee"
     for tag in sentence.find_subjects("deals"):
@@ -105,7 +108,7 @@ def read_names(draft: Draft) -> None:
     sentence = draft.sentence
     for tag in sentence.find_all(NameTerm):
         name = tag.term.candidates[0]
-        field_name = select_staff_field(draft) if name.field == "assignee" else name.field
+        field_name = select_staff_field(draft, tag) if name.field == "assignee" else name.field
         add_signed_filter(draft, tag, Filter(field=field_name, values=(name.name,)))
         for neighbor in (sentence.get_previous(tag), sentence.get_next(tag)):
             is_label = neighbor.term == FieldTerm(name.field) and not neighbor.is_plural
@@ -137,7 +140,7 @@ def read_values(draft: Draft) -> None:
     for tag in sentence.find_all(ValueTerm):
         own = (
             item
-            for entity in list_lineage(draft.subject.entity)
+            for entity in list_entity_chain(draft.subject.entity)
             for item in tag.term.alternatives
             if (entity, item.field) in FIELDS
         )
@@ -162,6 +165,9 @@ def is_presence(draft: Draft, tag: AnyTag) -> bool:
         return tag.term.name == "arrears" and previous.term.aggregation == Aggregation.COUNT
     if tag.term.name == "arrears":
         is_amount = sentence.has_cue(Cue.HOW_MUCH) and not sentence.find_fields("balance")
+        is_amount |= previous.term == FieldTerm("amount") and not tag.follows_word(
+            "on", "with", "for", "of"
+        )
         return not is_amount and not (tag.text == "arrears" and not sentence.find_subjects("deals"))
     if tag.term.name == "balance":
         is_counted = sentence.find_terms(AggregationTerm(Aggregation.COUNT))
@@ -197,7 +203,7 @@ def is_implied(subject: Subject, other: Subject) -> bool:
     if other.name in ("deals", "submissions") or other is subject:
         return True
     if other.name == "fundings":
-        return Entity.FUNDING in list_lineage(subject.entity) or subject.name == "funded_deals"
+        return Entity.FUNDING in list_entity_chain(subject.entity) or subject.name == "funded_deals"
     return other.entity == subject.entity and other.name in ("payments", "offers")
 
 
@@ -205,7 +211,8 @@ def is_predicate(sentence: Sentence, tag: AnyTag) -> bool:
     """Whether rows are said to have `tag`, as in "deals with offers" and "deals that bounced"."""
     modifiers = [tag, sentence.get_previous(tag), sentence.get_neighbor(tag, -2)]
     is_possession = any(item.follows_word(*POSSESSION_WORDS, "in", "on") for item in modifiers)
-    return is_possession or tag.is_participle or modifiers[1].term in (Cue.AND, Cue.OR)
+    is_verb = tag.is_participle or tag.follows_word("that", "who")
+    return is_possession or is_verb or modifiers[1].term in (Cue.AND, Cue.OR)
 
 
 def is_followed_by_period(sentence: Sentence, tag: AnyTag) -> bool:
@@ -241,7 +248,11 @@ def read_secondary_subjects(draft: Draft) -> None:
                 draft.period = read_recent({}, Calendar(draft.asker.today)).period
             continue
         is_listed = tag is not tags[0] and is_coordinated(sentence, tag) and not negation
-        is_listed &= not tag.follows_word(*POSSESSION_WORDS, "then") and draft.link != Link.SUBSET
+        is_counted = isinstance(
+            sentence.get_previous(tag).term, AggregationTerm
+        ) and sentence.has_cue(Cue.COMPARE)
+        is_listed &= is_counted or not tag.follows_word(*POSSESSION_WORDS, "then")
+        is_listed &= draft.link != Link.SUBSET
         is_listed &= not (
             tag.is_participle and other.name == "returns" and is_deal_event(draft.subject)
         )

@@ -2,12 +2,13 @@
 
 from collections.abc import Sequence
 
-from tranche.assistant.catalog.definitions import DIMENSION_TYPES, NUMERIC_TYPES, FieldType
+from tranche.assistant.catalog.definitions import DIMENSION_TYPES, NUMERIC_TYPES, Entity, FieldType
 from tranche.assistant.catalog.registry import SUBJECTS, find_field, get_field
 from tranche.assistant.catalog.validation import DATE_UNITS
 from tranche.assistant.language.sentence import Sentence, Tag
 from tranche.assistant.language.terms import (
     AggregationTerm,
+    ComparatorTerm,
     Cue,
     FieldTerm,
     KnownName,
@@ -61,7 +62,15 @@ def has_own_topic(sentence: Sentence) -> bool:
 
 def omits_noun(sentence: Sentence) -> bool:
     """ "How many are stacked?" and "which were declined?" leave out the previous rows."""
-    if len(sentence.tags) < 2 or sentence.has_word("we", "i") or sentence.has_type(PeriodTerm):
+    if sentence.has_word("we", "i") or sentence.has_type(PeriodTerm):
+        return False
+    first = sentence.tags[0]
+    is_verb = isinstance(first.term, SubjectTerm) and not first.is_plural
+    if is_verb and first.follows_word("any") and not sentence.find_subjects("deals"):
+        return True
+    if isinstance(first.term, ComparatorTerm) and not sentence.find_subjects("deals"):
+        return True
+    if len(sentence.tags) < 2:
         return False
     opening, predicate = sentence.tags[:2]
     is_opening = opening.text in ("how many", "which", "what percent", "percent")
@@ -160,8 +169,9 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
         return Link.VARIATION
     if omits_noun(sentence) and not is_merchant and previous.type != QueryType.OFFER_WHAT_IF:
         return Link.SUBSET
+    has_own_rows = SUBJECTS[previous.subject].entity in (Entity.POSITION, Entity.OFFER)
     if (
-        not is_merchant
+        (has_own_rows or not is_merchant)
         and asks_about_same_rows(sentence, previous)
         and not sentence.has_cue(Cue.CONTINUATION, Cue.BY, Cue.PER)
     ):
@@ -169,6 +179,8 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
     has_topic = has_own_topic(sentence)
     is_continued = sentence.has_cue(Cue.CONTINUATION) or first.term in (Cue.AND, Cue.COMPARE)
     is_continued &= not (first.term == Cue.COMPARE and has_topic)
+    if is_merchant and is_continued and previous.group_by and not sentence.has_type(SubjectTerm):
+        return Link.VARIATION
     if is_merchant and has_topic and is_about_same_merchant(sentence):
         return Link.FOCUS
     if (

@@ -1,5 +1,7 @@
 """Settles small words whose grammatical role depends on their neighbors, before any other pass."""
 
+import re
+
 from tranche.assistant.dates import get_calendar_period
 from tranche.assistant.language.sentence import EDGE, AnyTag, Sentence
 from tranche.assistant.language.terms import (
@@ -20,7 +22,10 @@ from tranche.assistant.planning.topics import DEALS
 from tranche.assistant.query import Period
 
 AUXILIARIES = frozenset({"do", "did", "have", "had", "am", "was", "got", "been", "already"})
-RELAY_WORDS = ("asking", "wants", "wondering", "called", "chasing", "bugging")
+RELAY_PATTERN = re.compile(
+    r"(is |was |just |keeps |would )?"
+    r"(asking|asked me|wants|needs to know|like to know|wondering|called|chasing|bugging)"
+)
 DEGREE_WORDS = ("big", "large", "huge", "small", "tiny", "jumbo", "major", "whales", "monster")
 RECORD_NOUNS = ("history", "schedule", "log", "timeline")
 EMPTY_WORDS = ("if", "run", "work", "say", "calculate", "calc", "suppose", "carry")
@@ -34,10 +39,8 @@ def resolve_first_person(sentence: Sentence) -> None:
         is_assigned = previous.term in (FieldTerm("assignee"), Cue.NOT) or tag.follows_word(
             "belong", "belongs"
         )
-        is_about_other_things = following.lead[:1] in [("way",), ("end",), ("side",), ("question",)]
-        if (tag.text == "to me" and not is_assigned) or (
-            tag.text == "my" and is_about_other_things
-        ):
+        modifies_filler = following.lead[:1] in [("way",), ("end",), ("side",), ("question",)]
+        if (tag.text == "to me" and not is_assigned) or (tag.text == "my" and modifies_filler):
             sentence.remove_tag(tag)
         if tag.text not in ("i", "ive") or (tag.lead and tag.lead[-1] in AUXILIARIES):
             continue
@@ -81,12 +84,22 @@ def resolve_modifiers(sentence: Sentence) -> None:
             or (tag.text == "bank" and sentence.find_subjects("returns", "collections"))
         ):
             sentence.remove_tag(tag)
+        elif (
+            tag.text == "pull"
+            and tag is sentence.tags[0]
+            and not tag.follows_word("we", "the", "a")
+        ):
+            tag.replace_term(Cue.LIST if following is not EDGE else tag.term)
         elif tag.text in ("change", "changed") and len(sentence.find_all(PeriodTerm)) == 2:
             tag.replace_term(Cue.COMPARE)
 
 
 def resolve_relative_pronouns(sentence: Sentence) -> None:
     """In "the amount that merchants asked for", "that" points at no earlier answer."""
+    for tag in sentence.find_terms(Cue.WHO):
+        noun = sentence.get_previous(tag)
+        if tag.text == "who" and noun.term == DEALS and not (tag.lead or tag.starts_clause):
+            sentence.remove_tag(tag)
     for tag in sentence.find_terms(Cue.FOCUS_REFERENCE):
         if len(tag.tokens) == 2 and tag.tokens[0].word == "that" and tag.is_plural:
             is_broker = tag.tokens[1].stem in ("broker", "iso", "shop")
@@ -124,10 +137,13 @@ def resolve_partitive(sentence: Sentence) -> None:
 def resolve_relay(sentence: Sentence) -> None:
     """In "Summit is asking why we declined Tony's", the first name is only who wants to know."""
     names = sentence.find_all(NameTerm)
-    if len(names) < 2 or not (sentence.has_word(*RELAY_WORDS) or names[0].lead[-1:] == ("tell",)):
+    if not names:
         return
-    fields = [{name.field for name in tag.term.candidates} for tag in names]
-    if "merchant" not in fields[0] and "merchant" in fields[-1]:
+    rest = " ".join(token.word for token in sentence.tokens if token.start >= names[0].end)
+    is_relayed = RELAY_PATTERN.match(rest) is not None or names[0].lead[-1:] == ("tell",)
+    first, last = ({name.field for name in tag.term.candidates} for tag in (names[0], names[-1]))
+    is_colleague = first == {"assignee"} and not sentence.has_cue(Cue.FOCUS_REFERENCE)
+    if is_relayed and (is_colleague or ("merchant" not in first and "merchant" in last)):
         sentence.remove_tag(names[0])
 
 

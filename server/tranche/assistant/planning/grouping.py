@@ -22,6 +22,8 @@ from tranche.assistant.query import Aggregation, Measure, Operator
 
 COUNT = AggregationTerm(Aggregation.COUNT)
 AVERAGE = AggregationTerm(Aggregation.AVERAGE)
+NUMERIC_DIMENSIONS = ("term_days", "factor_rate", "position_count", "nsf_count", "negative_days")
+COMPARED_DEAL_FIELDS = ("amount_requested", "status", "deposits", "nsf_count", "position_count")
 MAX_DAILY_TREND_DAYS = 31
 MAX_WEEKLY_TREND_DAYS = 92
 
@@ -88,10 +90,10 @@ def read_dimension(draft: Draft, tag: AnyTag) -> None:
             set_group(draft, name)
     elif previous.term == COUNT and not draft.measure_filter and previous.text != "count":
         previous.consume()
-        is_roster = not (draft.filters or draft.period or sentence.has_type(SubjectTerm))
-        if is_roster and name == "assignee":
+        is_unfiltered = not (draft.filters or draft.period or sentence.has_type(SubjectTerm))
+        if is_unfiltered and name == "assignee":
             raise UnreadableError(sentence.quote_tag(tag))
-        if is_roster and name == "broker" and draft.subject.name == "deals":
+        if is_unfiltered and name == "broker" and draft.subject.name == "deals":
             set_group(draft, name)
             return
         draft.measures.append(Measure(subject=draft.subject.name, field=name))
@@ -179,6 +181,8 @@ def read_compared_values(draft: Draft) -> None:
         is_named = field.type == FieldType.NAME and field.name != "merchant"
         is_split = is_compared or (is_named and is_figure) or len(sentence.find_terms(COUNT)) > 1
         is_lookup = field.name == "merchant" and sentence.has_type(FieldTerm)
+        if field.name == "merchant" and draft.subject.name == "deals" and not is_figure:
+            draft.columns, is_lookup = [*draft.columns, *COMPARED_DEAL_FIELDS], True
         if is_split and not is_lookup and not draft.group_by:
             set_group(draft, item.field)
         if draft.group_by == item.field or field.name == "merchant":
@@ -188,6 +192,9 @@ def read_compared_values(draft: Draft) -> None:
 def is_numeric_group(draft: Draft, tag: AnyTag) -> bool:
     """Tell "average factor by term" from "offers sorted by term"."""
     sentence = draft.sentence
+    is_mode = any(rank.term.basis == RankBasis.QUANTITY for rank in sentence.find_all(RankTerm))
+    if is_mode and tag.term.name in ("term_days", "factor_rate"):
+        return True
     is_marked = sentence.get_previous(tag).term in (Cue.BY, Cue.PER)
     is_ranking = sentence.has_type(RankTerm) or sentence.has_cue(Cue.SORT) or draft.group_by
     is_figure = (
@@ -203,7 +210,25 @@ def is_numeric_group(draft: Draft, tag: AnyTag) -> bool:
     )
     is_figure |= tag.term.name == "position_count" and not sentence.has_cue(Cue.LIST)
     is_dimension = is_marked and is_figure and not (is_ranking or has_dimension)
-    return is_dimension and tag is not sentence.tags[1] and tag.text not in ("dollar", "volume")
+    return is_dimension and tag.term.name in NUMERIC_DIMENSIONS
+
+
+def read_group_extreme(draft: Draft) -> None:
+    """ "The biggest deal each month" is each group's maximum, and ranks no groups."""
+    sentence = draft.sentence
+    rank, target = find_rank_target(draft) or (None, None)
+    if not (rank and target and draft.group_by and sentence.has_cue(Cue.BY, Cue.PER)):
+        return
+    following = sentence.get_next(target)
+    if (
+        isinstance(target.term, SubjectTerm)
+        and following.term in (Cue.BY, Cue.PER)
+        and rank.term.basis != RankBasis.QUANTITY
+    ):
+        if rank.term.basis != RankBasis.SIZE or target.is_plural:
+            raise UnreadableError(f"{rank.text} {target.text} {following.text}")
+        extreme = Aggregation.MAXIMUM if rank.term.descending else Aggregation.MINIMUM
+        rank.replace_term(AggregationTerm(extreme))
 
 
 def read_grouping(draft: Draft) -> None:
@@ -216,3 +241,4 @@ def read_grouping(draft: Draft) -> None:
             or is_numeric_group(draft, tag)
         ):
             read_dimension(draft, tag)
+    read_group_extreme(draft)

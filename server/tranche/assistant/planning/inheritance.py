@@ -2,7 +2,7 @@
 
 from tranche.assistant.catalog.definitions import NUMERIC_TYPES, FieldType
 from tranche.assistant.catalog.registry import (
-    HOME_FIELDS,
+    PRIMARY_FIELDS,
     SUBJECTS,
     find_field,
     get_amount_field,
@@ -24,7 +24,7 @@ UPPER_BOUNDS = (Operator.LESS, Operator.AT_MOST)
 def is_replaced(old: Filter, new: Filter) -> bool:
     if old.field != new.field:
         return False
-    if HOME_FIELDS[old.field].type in NUMERIC_TYPES:
+    if PRIMARY_FIELDS[old.field].type in NUMERIC_TYPES:
         operators = {old.operator, new.operator}
         return operators.isdisjoint(LOWER_BOUNDS) or operators.isdisjoint(UPPER_BOUNDS)
     return new.operator != Operator.NOT_IN
@@ -34,7 +34,7 @@ def list_inherited_filters(draft: Draft, previous: Query) -> list[Filter]:
     old_subject, subject = SUBJECTS[previous.subject], draft.subject
     filters = list(previous.filters)
     if draft.sentence.has_cue(Cue.EVERYONE):
-        filters = [item for item in filters if HOME_FIELDS[item.field].type != FieldType.NAME]
+        filters = [item for item in filters if PRIMARY_FIELDS[item.field].type != FieldType.NAME]
     # "Only the accepted ones" repeats the search; "their total" is about the rows that it showed.
     is_about_shown = draft.link == Link.SUBSET and not draft.sentence.has_cue(Cue.ALL, Cue.ONLY)
     if is_about_shown and previous.focus and not previous.group_by:
@@ -112,13 +112,13 @@ def inherit_shape(draft: Draft) -> None:
             moved = (move_measure(draft, measure, previous) for measure in previous.measures)
             draft.measures = list(dict.fromkeys(moved))
             draft.share_filters = draft.share_filters or list(previous.share_filters)
-            is_picked = any(
+            is_group_selected = any(
                 item.field == previous.group_by
                 and item.operator == Operator.IN
                 and len(item.values) == 1
                 for _, item in draft.filters
             ) and not any(item.field == previous.group_by for item in previous.filters)
-            draft.group_by = draft.group_by or (None if is_picked else previous.group_by)
+            draft.group_by = draft.group_by or (None if is_group_selected else previous.group_by)
         if draft.group_by and draft.group_by == previous.group_by:
             draft.order, draft.limit = draft.order or previous.order, draft.limit or previous.limit
             draft.measure_filter = draft.measure_filter or previous.measure_filter

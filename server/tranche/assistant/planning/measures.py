@@ -6,10 +6,11 @@ from tranche.assistant.catalog.registry import (
     find_field,
     get_amount_field,
     get_field,
-    get_home_subject,
+    get_primary_subject,
 )
 from tranche.assistant.catalog.validation import DATE_UNITS
 from tranche.assistant.language.terms import (
+    AggregationTerm,
     FieldTerm,
     RankBasis,
     RankTerm,
@@ -36,9 +37,9 @@ def build_field_measure(
 ) -> Measure:
     field = get_field(subject.entity, name)
     if field.type == FieldType.RATE:
-        subject, aggregation = get_home_subject(field) if field.subject else subject, None
+        subject, aggregation = get_primary_subject(field) if field.subject else subject, None
     elif find_field(subject.entity, name) is None:
-        subject = get_home_subject(field)
+        subject = get_primary_subject(field)
     if aggregation == Aggregation.SUM and name in ("deposits", "daily_balance"):
         aggregation = aggregation if subject.entity == Entity.STATEMENT else None
     is_size = draft.sentence.has_word("size", "ticket", "sizes") and field.type == FieldType.MONEY
@@ -112,7 +113,9 @@ def build_measures(draft: Draft, request: Request) -> list[Measure]:
     if subject.name in MONEY_SUBJECTS and not (aggregation or draft.asker.can_access_funding):
         return [count]
     if subject.name in MONEY_SUBJECTS:
-        is_counted = request.has_plural_noun and draft.sentence.has_word("deals", "most", "fewest")
+        is_counted = request.has_plural_noun and draft.group_by != "merchant"
+        is_counted &= draft.sentence.has_word("deals", "most", "fewest")
+        is_counted &= subject.name == "fundings" or draft.sentence.has_word("payments")
         is_counted |= draft.measure_filter is not None
         return [count, amount] if is_counted else [amount, count]
     if aggregation:
@@ -134,8 +137,9 @@ def read_extremes(draft: Draft) -> None:
     sentence.consume_terms(
         *(tag.term for tag in tags), SubjectTerm(draft.subject.name), SubjectTerm("deals")
     )
+    others = [tag.consume().aggregation for tag in sentence.find_all(AggregationTerm)]
     draft.measures += [
         build_field_measure(draft, draft.subject, draft.resolve_field_name(name), aggregation)
         for name in fields
-        for aggregation in (Aggregation.MINIMUM, Aggregation.MAXIMUM)
+        for aggregation in (Aggregation.MINIMUM, Aggregation.MAXIMUM, *others)
     ]

@@ -7,6 +7,7 @@ from tranche.assistant.language.period_readers import Calendar, read_rolling
 from tranche.assistant.language.terms import (
     Cue,
     FieldTerm,
+    NameTerm,
     NumberTerm,
     RankBasis,
     RankTerm,
@@ -71,6 +72,16 @@ def resolve_merchant_figures(draft: Draft) -> None:
             and not tag.follows_word("we")
         ):
             tag.replace_term(FieldTerm("deposits"))
+    for tag in sentence.find_fields("arrears"):
+        # "Are they up to date" is answered by their arrears, whatever those are.
+        for part in [item for item in sentence.tags if item.start == tag.start and item is not tag]:
+            sentence.remove_tag(part)
+    is_bank_figure = (
+        sentence.find_fields(*STATEMENT_FIELDS) and len(sentence.find_all(FieldTerm)) == 1
+    )
+    if is_bank_figure and not has_period(sentence) and len(sentence.find_all(NameTerm)) == 1:
+        for tag in sentence.find_terms(Cue.COMPARE):
+            tag.replace_term(Cue.TREND)
     for tag in sentence.find_terms(Cue.SHARE):
         if tag.lead[-1:] == ("our",) and not draft.find_name("syndicator"):
             tag.replace_term(FieldTerm("company_share"))

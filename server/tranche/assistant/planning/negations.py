@@ -20,7 +20,7 @@ from tranche.assistant.planning.topics import DEALS
 def normalize_negations(sentence: Sentence) -> None:
     for tag in sentence.find_terms(Cue.NOT):
         previous, following = sentence.get_previous(tag), sentence.get_next(tag)
-        if following.text in ("ones", "those", "any", "all", "everything"):
+        if following.text in ("ones", "those", "any", "all", "everything", "ever"):
             # "Apart from the ones that are paid off"
             sentence.remove_tag(following)
         elif following is EDGE and isinstance(previous.term, NameTerm):
@@ -55,6 +55,7 @@ def resolve_negated_verbs(draft: Draft) -> None:
         has_deals_object = (
             verb.term == SubjectTerm("fundings") and sentence.get_next(verb).term == DEALS
         )
+        has_deals_object &= sentence.get_next(verb).lead in ((), ("a",), ("any",))
         is_broker_verb = verb.term in (SENT, SubjectTerm("submissions")) or has_deals_object
         if is_broker_verb and sentence.get_previous(negation).term == Cue.WHO:
             sentence.get_previous(negation).replace_term(FieldTerm("broker"))

@@ -46,6 +46,7 @@ def resolve_frequencies(draft: Draft) -> None:
         is_predicate = tag.follows_word("are", "on") or previous.term in (Cue.OR, Cue.COMPARE)
         is_bare = all(item.term == DEALS for item in sentence.find_all(SubjectTerm))
         is_bare &= all(item.term.name in ("day", "week") for item in sentence.find_all(FieldTerm))
+        is_bare &= not (draft.previous and draft.previous.measures and len(sentence.tags) == 1)
         if not (is_payment or has_terms or is_predicate or is_bare):
             continue
         for verb in sentence.find_subjects("payments", "collections"):
@@ -156,11 +157,11 @@ def is_upcoming(term: PeriodTerm, today: date) -> bool:
 def resolve_repayment(draft: Draft) -> None:
     """Settle the everyday words for a debt to us and for paying it."""
     sentence, merchant = draft.sentence, draft.find_name("merchant")
-    is_collector = draft.asker.can_access_funding and (
+    is_funding_context = draft.asker.can_access_funding and (
         merchant.has_funding if merchant else Permission.UNDERWRITE not in draft.asker.permissions
     )
     for tag in sentence.find_subjects("positions"):
-        if tag.text == "debt" and is_collector:
+        if tag.text == "debt" and is_funding_context:
             tag.replace_term(FieldTerm("balance"))
     has_debtor = sentence.find_terms(DEALS, Cue.WHO) and not sentence.find_subjects("payments")
     for tag in sentence.find_subjects("collections"):

@@ -24,7 +24,7 @@ from tranche.assistant.planning import follow_ups, inheritance, reports
 from tranche.assistant.planning.amendments import resolve_amendments
 from tranche.assistant.planning.completeness import (
     reject_ignored_verbs,
-    reject_stray_filters,
+    reject_inapplicable_filters,
     reject_unused_words,
 )
 from tranche.assistant.planning.conditions import MEASURE, read_conditions
@@ -39,6 +39,7 @@ from tranche.assistant.planning.errors import (
 from tranche.assistant.planning.filters import read_filters
 from tranche.assistant.planning.function_words import resolve_function_words
 from tranche.assistant.planning.grouping import read_compared_values, read_grouping, read_trend
+from tranche.assistant.planning.period_comparison import read_periods
 from tranche.assistant.planning.question_words import read_who, read_why_and_when
 from tranche.assistant.planning.screening import (
     mentions_funding_data,
@@ -49,7 +50,7 @@ from tranche.assistant.planning.shape import read_figures
 from tranche.assistant.planning.shares import move_base_first, read_share, resolve_ratio
 from tranche.assistant.planning.subject_selection import select_subject
 from tranche.assistant.planning.thresholds import apply_condition
-from tranche.assistant.planning.timeframes import clip_period, read_periods
+from tranche.assistant.planning.timeframes import clip_period
 from tranche.assistant.query import Filter, Measure, Order, Period, Query, QueryType
 
 
@@ -83,12 +84,12 @@ def build_valid_query(
     question: str, names: Sequence[KnownName], asker: Asker, previous: Query | None
 ) -> Query:
     # After "due tomorrow", "and Friday" is the coming one.
-    is_ahead = bool(
+    prefers_future = bool(
         previous and previous.period and (previous.period.start or asker.today) > asker.today
     )
-    sentence = tag_question(question, names, asker.today, prefers_future=is_ahead)
+    sentence = tag_question(question, names, asker.today, prefers_future=prefers_future)
     if (text := remove_remarks(sentence, asker.today)) != sentence.text:
-        sentence = tag_question(text, names, asker.today, prefers_future=is_ahead)
+        sentence = tag_question(text, names, asker.today, prefers_future=prefers_future)
     draft = Draft(sentence, asker, previous and restore_query(previous))
     resolve_amendments(draft)
     resolve_function_words(draft)
@@ -141,7 +142,7 @@ def compose_query(draft: Draft, names: Sequence[KnownName]) -> Query:
     reject_unused_words(draft)
     query = build_query(draft)
     reject_ignored_verbs(draft, query)
-    reject_stray_filters(draft)
+    reject_inapplicable_filters(draft)
     return query
 
 

@@ -44,9 +44,9 @@ def resolve_waiting(draft: Draft) -> None:
         if is_about(draft, Entity.THREAD) and tag.follows_word("we", "were"):
             # The inbox records who waits for us, and not whom we wait for.
             raise UnreadableError(f"we are {tag.text}")
-        is_placed = sentence.find_all(ValueTerm) or sentence.find_subjects(*STATUSES_BY_SUBJECT)
+        has_status = sentence.find_all(ValueTerm) or sentence.find_subjects(*STATUSES_BY_SUBJECT)
         if (
-            is_placed
+            has_status
             or is_about(draft, Entity.THREAD)
             or sentence.find_fields("is_unassigned", "idle_days")
         ):
@@ -71,9 +71,13 @@ def resolve_activity(draft: Draft) -> None:
                 tag.replace_term(AmbiguousTerm(("active funded", "open")))
             else:
                 tag.replace_term(FieldTerm("is_active"))
-    is_collector = asker.can_access_funding and Permission.UNDERWRITE not in asker.permissions
+    is_funding_context = asker.can_access_funding and Permission.UNDERWRITE not in asker.permissions
     for tag in sentence.find_terms(values.PENDING):
-        if is_collector and not sentence.has_type(SubjectTerm) and not draft.get_inherited_query():
+        if (
+            is_funding_context
+            and not sentence.has_type(SubjectTerm)
+            and not draft.get_inherited_query()
+        ):
             sentence.insert_term(tag, SubjectTerm("payments"))
 
 

@@ -37,6 +37,9 @@ def read_who(draft: Draft) -> None:
     if not sentence.consume_terms(Cue.WHO) or draft.group_by or draft.columns:
         return
     is_passive = sentence.has_word("we", "got", "was", "were", "been")
+    is_passive &= sentence.has_word("we") or not any(
+        tag.text.endswith("ing") for tag in sentence.find_subjects(subject.name)
+    )
     is_source = sentence.has_word(*SENDER_WORDS) or sentence.tokens[-2:][0].word == "from"
     is_source |= sentence.tokens[-1].word == "from"
     name = "broker" if is_source and is_deal_event(subject) else None
@@ -44,7 +47,7 @@ def read_who(draft: Draft) -> None:
         (field := get_tag_field(tag)) and field.type == FieldType.RATE for tag in sentence.tags
     )
     name = name or (None if is_passive or has_rate else subject.actor_field)
-    rivals = [
+    compared_fields = [
         item.field
         for tag, item in draft.filters
         if tag
@@ -52,8 +55,8 @@ def read_who(draft: Draft) -> None:
         and item.values[1:]
         and item.operator == Operator.IN
     ]
-    if rivals and rivals[0] != "merchant":
-        set_group(draft, rivals[0])
+    if compared_fields and compared_fields[0] != "merchant":
+        set_group(draft, compared_fields[0])
     elif draft.find_name("merchant"):
         has_field = sentence.has_type(FieldTerm) or subject.name != "deals"
         draft.columns += [name] if name else [] if has_field else ["assignee", "broker"]

@@ -29,7 +29,7 @@ def get_direction(rank: RankTerm, subject: Subject, field_name: str | None) -> b
     return rank.descending != (rank.basis == RankBasis.QUALITY and is_adverse)
 
 
-def take_rank(draft: Draft) -> AnyTag | None:
+def consume_rank(draft: Draft) -> AnyTag | None:
     """Consume the superlatives. "Top" and "first" yield to one that says what to sort by."""
     tags = draft.sentence.find_all(RankTerm)
     specific = [tag for tag in tags if tag.text not in ("top", "first")] or tags[:1]
@@ -80,6 +80,11 @@ def order_rows(draft: Draft, rank: AnyTag | None, names: list[str]) -> None:
         for _, item in draft.filters
         if item.field in ("arrears", "consecutive_returns", "waiting_days", "idle_days")
     ]
+    is_for_each = sentence.find_terms(Cue.EVERYONE) or any(
+        tag.text == "each" for tag in sentence.find_terms(Cue.PER)
+    )
+    if basis == RankBasis.RECENCY and is_for_each and rank.text in ("last", "next", "latest"):
+        raise UnreadableError(f"{rank.text} for each")
     if basis == RankBasis.RECENCY:
         name = subject.time_field or "received_at"
     elif names or (filtered and basis != RankBasis.SIZE):

@@ -44,15 +44,15 @@ WHAT_IF_FIELDS = frozenset(
 WHAT_IF_SUBJECTS = frozenset(list_words("deals offers payments fundings collections positions"))
 TERM_PROMPTS = {"amount": "amount", "factor_rate": "factor rate", "term_days": "term"}
 PORTFOLIO_FIELDS = ("funded_amount", "collected", "balance", "arrears")
-MAX_FACTOR_GUESS = 5
-YES_OR_NO_OPENINGS = ("is ", "was ", "has ", "did ", "have ")
+MAX_INFERRED_FACTOR = 5
+YES_OR_NO_OPENINGS = ("is", "was", "has", "did", "have", "if", "whether")
 
 
 def classify_term(tag: Tag[NumberTerm]) -> tuple[str, Decimal]:
     number = tag.term
     if number.unit == NumberUnit.MONEY:
         return "amount", number.value
-    if number.unit is None and number.value < MAX_FACTOR_GUESS:
+    if number.unit is None and number.value < MAX_INFERRED_FACTOR:
         return "factor_rate", number.value
     if number.unit in (None, NumberUnit.DURATION) and number.value < 10_000:
         return "term_days", Decimal(convert_number(number, "term_days"))
@@ -138,7 +138,8 @@ def asks_whether_in_status(sentence: Sentence) -> bool:
     """ "Is it approved?" is best answered by the status that the deal does have."""
     terms = [tag.term for tag in sentence.tags if not isinstance(tag.term, NameTerm)]
     terms = [term for term in terms if term not in (Cue.NOW, Cue.OR)]
-    if len(terms) != 1 or not sentence.text.lower().startswith(YES_OR_NO_OPENINGS):
+    is_yes_or_no = any(tag.follows_word(*YES_OR_NO_OPENINGS) for tag in sentence.tags[:1])
+    if len(terms) != 1 or not is_yes_or_no or sentence.has_word("what", "whats", "how"):
         return False
     if isinstance(terms[0], ValueTerm):
         return terms[0].alternatives[0].field in ("status", "offer_status")
@@ -214,9 +215,15 @@ def read_portfolio(draft: Draft) -> None:
     is_specific = sentence.has_type(FieldTerm, AggregationTerm, RankTerm) or sentence.has_cue(
         Cue.HOW_MUCH
     )
-    is_portfolio = [tag.text for tag in nouns] in (["portfolio"], ["funded book"])
+    is_portfolio = [tag.text for tag in nouns if tag.term.name != "deals"] in (
+        ["portfolio"],
+        ["funded book"],
+        ["funded"],
+        ["advances"],
+    )
+    is_portfolio &= draft.asker.can_access_funding and not (draft.period or draft.columns)
     if is_portfolio and sentence.has_cue(Cue.SUMMARY, Cue.HOW) and not is_specific:
-        nouns[0].consume()
+        sentence.consume_terms(*(tag.term for tag in nouns))
         draft.measures = [
             *(
                 Measure(subject="fundings", aggregation=Aggregation.SUM, field=name)

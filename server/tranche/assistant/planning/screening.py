@@ -79,6 +79,9 @@ def is_command(sentence: Sentence, tag: AnyTag) -> bool:
 
 
 def reject_commands(sentence: Sentence) -> None:
+    for tag in sentence.find_all(NameTerm):
+        if tag.lead[-1:] in [("let",), ("inform",)] and sentence.has_word("know", "inform"):
+            raise RefusalError(READ_ONLY)
     for tag in sentence.tags:
         is_first = tag.starts_clause or sentence.get_previous(tag).term in (Cue.AND, Cue.NOW)
         if is_first and is_command(sentence, tag):

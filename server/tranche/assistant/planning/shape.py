@@ -20,9 +20,9 @@ from tranche.assistant.planning.measures import (
     read_extremes,
 )
 from tranche.assistant.planning.ranking import (
+    consume_rank,
     order_groups,
     order_rows,
-    take_rank,
 )
 from tranche.assistant.planning.requests import Request, list_field_names, split_requests
 from tranche.assistant.planning.subject_selection import is_deal_event
@@ -92,12 +92,12 @@ def read_figures(draft: Draft) -> None:
     sentence = draft.sentence
     read_extremes(draft)
     requests = split_requests(draft)
-    rank = take_rank(draft)
+    rank = consume_rank(draft)
     previous = draft.get_inherited_query()
     is_explicit = any(request.is_explicit for request in requests)
     has_noun = any(request.subject for request in requests)
-    wants_rows = sentence.has_cue(Cue.LIST, Cue.WHO, Cue.ALL) or bool(draft.columns)
-    if previous and previous.measures and not wants_rows and not (rank and has_noun):
+    requests_rows = sentence.has_cue(Cue.LIST, Cue.WHO, Cue.ALL) or bool(draft.columns)
+    if previous and previous.measures and not requests_rows and not (rank and has_noun):
         draft.group_by = draft.group_by or (previous.group_by if rank or is_explicit else None)
         if not is_explicit and (not rank or draft.group_by):
             order_groups(draft, rank)
@@ -108,7 +108,7 @@ def read_figures(draft: Draft) -> None:
             names = [get_amount_field(draft.subject.entity)]
         order_rows(draft, rank, names)
         draft.columns = list(dict.fromkeys((*names, *draft.columns)))
-        draft.is_list = bool(rank or wants_rows or draft.columns or not previous)
+        draft.is_list = bool(rank or requests_rows or draft.columns or not previous)
         return
     if previous and previous.measures and not is_explicit and not has_noun:
         order_groups(draft, rank)
@@ -121,8 +121,13 @@ def read_figures(draft: Draft) -> None:
             is_alike = bool(earlier.fields) == bool(request.fields)
             request.aggregations = earlier.aggregations if is_alike else []
             request.is_how_much = earlier.is_how_much and is_alike
-        is_rival = earlier is not None and earlier.subject not in (None, request.subject)
-        if earlier and is_rival and not request.is_explicit and sentence.has_cue(Cue.COMPARE):
+        has_other_subject = earlier is not None and earlier.subject not in (None, request.subject)
+        if (
+            earlier
+            and has_other_subject
+            and not request.is_explicit
+            and sentence.has_cue(Cue.COMPARE)
+        ):
             # "Average NSFs on declines versus approvals" measures one field on both.
             request.fields, request.aggregations = earlier.fields, earlier.aggregations
         is_money = request.subject is not None and request.subject.name in MONEY_SUBJECTS

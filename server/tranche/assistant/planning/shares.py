@@ -18,10 +18,10 @@ from tranche.assistant.language.terms import (
 from tranche.assistant.planning.draft import Draft, get_tag_field
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.subject_selection import is_deal_event
+from tranche.assistant.planning.topics import RATE_FIELDS
 from tranche.assistant.query import Aggregation, Filter, Measure
 
 BASE_SUBJECTS = {"returns": "settled_payments", "collections": "settled_payments"}
-DECISION_RATES = {"approvals": "approval_rate", "declines": "decline_rate"}
 RATIO_FIELDS: dict[tuple[Term, Term], str] = {
     (FieldTerm("arrears"), FieldTerm("balance")): "arrears_share",
     (SubjectTerm("collections"), FieldTerm("payback")): "collected_share",
@@ -157,11 +157,11 @@ def read_share(draft: Draft) -> None:
         and not (parts and later_tags.index(parts[-1][0]) > later_tags.index(events[-1]))
     ):
         subject = draft.subject
-        if subject.name in DECISION_RATES and not (
+        if subject.name in ("approvals", "declines") and not (
             draft.period or previous or sentence.find_fields("amount", "amount_requested")
         ):
             # With no period to fix the base, the product's own rate is meant.
-            events[-1].replace_term(FieldTerm(DECISION_RATES[subject.name]))
+            events[-1].replace_term(FieldTerm(RATE_FIELDS[subject.name]))
             sentence.consume_terms(SubjectTerm("deals"), SubjectTerm("submissions"))
             draft.subject = SUBJECTS["decisions"]
             return

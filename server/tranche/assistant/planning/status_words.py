@@ -56,10 +56,16 @@ def is_current_status(sentence: Sentence, tag: AnyTag) -> bool:
         return True
     for offset in (-1, 1):
         neighbor = sentence.get_neighbor(tag, offset)
-        if neighbor.term in (Cue.AND, Cue.OR, Cue.COMPARE):
-            neighbor = sentence.get_neighbor(tag, offset * 2)
-            if get_status(neighbor):
-                return True
+        other = sentence.get_neighbor(tag, offset * 2)
+        is_either = neighbor.term == Cue.OR and other.is_participle and not has_period(sentence)
+        if neighbor.term in (Cue.AND, Cue.OR, Cue.COMPARE) and get_status(other):
+            return True
+        if (
+            is_either
+            and get_named_status(other)
+            and not (has_aggregation(sentence) and sentence.has_word("we"))
+        ):
+            return True
     if has_period(sentence) or (following.term == Cue.BY and following.text == "by me"):
         return False
     if tag.lead[-1:] in [("in",), ("at",)] or previous.term == FieldTerm("waiting_days"):
@@ -94,8 +100,12 @@ def resolve_statuses(draft: Draft) -> None:
     sentence = draft.sentence
     resolve_transition(sentence)
     can_be_status = not draft.find_name("merchant") or sentence.has_cue(Cue.MOVED)
-    varies_status = draft.link == Link.VARIATION and not has_period(sentence)
-    varies_status &= bool(draft.previous and get_single_value(draft.previous, "status"))
+    previous = draft.get_inherited_query()
+    varies_status = bool(previous and previous.group_by == "status")
+    varies_status |= draft.link == Link.VARIATION and bool(
+        previous and get_single_value(previous, "status")
+    )
+    varies_status &= not has_period(sentence)
     for tag in sentence.find_subjects(*STATUSES_BY_SUBJECT):
         is_rejection = tag.term.name == "declines" and tag.text != "decline"
         is_before_offers = sentence.get_next(tag).term == SubjectTerm("offers")
@@ -122,17 +132,15 @@ def resolve_statuses(draft: Draft) -> None:
             tag.replace_term(build_value(status=STATUSES_BY_SUBJECT[tag.term.name]))
     for tag in sentence.find_all(ValueTerm):
         status, following = get_status(tag), sentence.get_next(tag)
+        is_modifier = following.is_plural and not following.lead
+        if tag.text == "new" and following.term == FieldTerm("broker") and is_modifier:
+            raise UnreadableError(f"new {following.text}")
         is_dated = has_period(sentence) and not sentence.find_subjects("submissions")
         if (
             tag.text == "new"
             and not tag.follows_word("in", "are")
             and not sentence.has_cue(Cue.NOW)
         ):
-            if (
-                following.term in (FieldTerm("broker"), FieldTerm("assignee"))
-                and not following.lead
-            ):
-                raise UnreadableError(f"new {following.text}")
             if (subject := get_tag_subject(following)) and subject.entity == Entity.THREAD:
                 tag.replace_term(FieldTerm("is_unread"))
             elif subject and subject.entity != Entity.DEAL:
@@ -197,13 +205,23 @@ def resolve_sent(draft: Draft) -> None:
             sentence.remove_tag(tag)
         elif is_about(draft, Entity.PAYMENT) and not is_about(draft, Entity.OFFER):
             sentence.remove_tag(tag)
+        elif sentence.get_next(tag).term == DEALS and sentence.get_previous(tag).term in (
+            FieldTerm("broker"),
+            Cue.WHO,
+        ):
+            tag.replace_term(SubjectTerm("submissions"))
         elif is_about(draft, Entity.OFFER) and tag.lead[-1:] in [("to",), ("be",)]:
             tag.replace_term(build_value(offer_status="draft"))
         elif is_about(draft, Entity.OFFER):
             is_verb = tag.follows_word("we", "weve", "did", "were", "been") or has_period(sentence)
             if is_verb and not sentence.has_cue(Cue.NOW, Cue.COMPARE):
                 tag.replace_term(NOT_DRAFT)
-        elif tag.text == "out" and has_aggregation(sentence) and not sentence.has_type(SubjectTerm):
+        elif (
+            tag.text == "out"
+            and has_aggregation(sentence)
+            and len(sentence.find_all(ValueTerm)) == 1
+            and all(item.term == DEALS for item in sentence.find_all(SubjectTerm))
+        ):
             tag.replace_term(FieldTerm("balance"))
         elif tag.text == "out" or is_about(draft, Entity.THREAD, Entity.DOCUMENT):
             if tag.follows_word("we") and tag.text != "out":

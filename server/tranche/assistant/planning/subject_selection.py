@@ -3,10 +3,10 @@
 from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Entity, Field, FieldType, Subject
 from tranche.assistant.catalog.registry import (
     FIELDS,
-    HOME_FIELDS,
+    PRIMARY_FIELDS,
     SUBJECTS,
     find_field,
-    get_home_subject,
+    get_primary_subject,
 )
 from tranche.assistant.dates import DateUnit
 from tranche.assistant.language.sentence import AnyTag, Sentence, Tag
@@ -98,6 +98,13 @@ def is_possession(draft: Draft, tag: Tag[SubjectTerm]) -> bool:
     is_negated = any(item.term == Cue.NOT for item in between)
     if (
         tag.term.name == "returns"
+        and isinstance(sentence.get_previous(heads[0]).term, FieldTerm)
+        and heads[0].follows_word("of")
+    ):
+        # "The size of the deals that bounced"
+        return True
+    if (
+        tag.term.name == "returns"
         and tag.is_participle
         and any(item.is_participle for item in heads)
     ):
@@ -151,7 +158,7 @@ def get_field_subject(draft: Draft, field: Field) -> Subject:
         return SUBJECTS["fundings" if is_funded else "offers"]
     if field.name == "frequency" and draft.asker.can_access_funding:
         return SUBJECTS["fundings"]
-    return get_home_subject(field)
+    return get_primary_subject(field)
 
 
 def list_filter_fields(draft: Draft, conditions: list[Condition]) -> list[Field]:
@@ -159,7 +166,7 @@ def list_filter_fields(draft: Draft, conditions: list[Condition]) -> list[Field]
     names = [condition.field_name for condition in conditions]
     names += [tag.term.alternatives[0].field for tag in sentence.find_all(ValueTerm)]
     names += [tag.term.candidates[0].field for tag in sentence.find_all(NameTerm)]
-    return [HOME_FIELDS[name] for name in names if name in HOME_FIELDS]
+    return [PRIMARY_FIELDS[name] for name in names if name in PRIMARY_FIELDS]
 
 
 def describes_deals(sentence: Sentence, field: Field) -> bool:
@@ -235,17 +242,13 @@ def select_subject(draft: Draft, conditions: list[Condition]) -> None:
         name = draft.resolve_field_name(field.name, subject)
         own_field = find_field(subject.entity, name)
         is_figure = field.type in NUMERIC_TYPES or field.type == FieldType.RATE
-        if (
-            field.type == FieldType.RATE
-            and field is fields[0]
-            and not is_first_figure(sentence, field)
-        ):
+        if field.type == FieldType.RATE and not is_first_figure(sentence, field):
             continue
         is_repeated = (
             own_field and own_field.entity != subject.entity and not is_deal_event(subject)
         )
         if own_field and is_repeated and is_figure and not sentence.has_type(RankTerm):
-            subject = get_home_subject(own_field)
+            subject = get_primary_subject(own_field)
             break
         has_own_subject = field.subject and (is_figure or subject == DEALS)
         if own_field is None or (has_own_subject and own_field.entity == field.entity):

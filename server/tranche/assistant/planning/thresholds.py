@@ -86,8 +86,8 @@ def apply_condition(draft: Draft, condition: Condition) -> None:
     if operator is None:
         if condition.tag.follows_word("about", "around", "roughly", "approximately", "like"):
             raise UnreadableError(f"about {sentence.quote_tag(condition.tag)}")
-        is_guess = condition.field_name is None and name in ("waiting_days", "age")
-        if is_guess and not (condition.tag.follows_word("for") or sentence.has_type(ValueTerm)):
+        is_inferred = condition.field_name is None and name in ("waiting_days", "age")
+        if is_inferred and not (condition.tag.follows_word("for") or sentence.has_type(ValueTerm)):
             raise UnreadableError(sentence.quote_tag(condition.tag))
         operator = Operator.AT_LEAST if name in THRESHOLD_FIELDS else Operator.IN
     is_negated = condition.is_negated and operator not in OPPOSITE_OPERATORS
@@ -100,9 +100,9 @@ def apply_condition(draft: Draft, condition: Condition) -> None:
         draft.measure_filter = item
         return
     draft.add_filter(item, condition.tag)
-    is_placed = sentence.has_type(ValueTerm) or sentence.has_cue(Cue.PIPELINE)
-    is_placed |= bool(draft.get_inherited_query() or draft.find_name("merchant"))
-    if name == "waiting_days" and draft.subject.name == "deals" and not is_placed:
+    has_status = sentence.has_type(ValueTerm) or sentence.has_cue(Cue.PIPELINE)
+    has_status |= bool(draft.get_inherited_query() or draft.find_name("merchant"))
+    if name == "waiting_days" and draft.subject.name == "deals" and not has_status:
         sentence.insert_term(condition.tag, OPEN)
     # Neither "50% paid in" nor "under 10k left" means a deal that is paid off.
     value, is_minimum = (

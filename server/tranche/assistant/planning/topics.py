@@ -10,6 +10,7 @@ from tranche.assistant.language.terms import (
 from tranche.assistant.planning.draft import Draft, get_tag_subject
 
 DEALS = SubjectTerm("deals")
+RATE_FIELDS = {"approvals": "approval_rate", "declines": "decline_rate", "returns": "return_rate"}
 
 
 def is_about(draft: Draft, *entities: Entity) -> bool:

@@ -65,8 +65,8 @@ def fill_trend(query: Query, groups: list[Group], today: date) -> list[Group]:
 
 def build_series_column(query: Query, series: Series) -> ResultColumn:
     label = "Share" if query.share_filters else get_measure_label(series.measure)
-    namesakes = [item for item in query.measures if get_measure_label(item) == label]
-    if len(namesakes) > 1:
+    duplicates = [item for item in query.measures if get_measure_label(item) == label]
+    if len(duplicates) > 1:
         label = f"{label}, {SUBJECTS[series.measure.subject].plural}"
     if query.comparison and series.period:
         period = format_period(series.period)

@@ -12,7 +12,7 @@ from tranche.assistant.wording.aggregate_results import get_key_value, is_additi
 from tranche.assistant.wording.formats import (
     capitalize_first,
     count_noun,
-    emphasize,
+    format_bold,
     format_period,
     format_rank,
     format_value,
@@ -39,7 +39,7 @@ def is_distinct_count(measure: Measure) -> bool:
 
 
 def format_figure(query: Query, measure: Measure, value: Decimal | None) -> str:
-    return emphasize(format_value(value, get_measure_type(query, measure)))
+    return format_bold(format_value(value, get_measure_type(query, measure)))
 
 
 def describe_figure(query: Query, measure: Measure, figure: Figure) -> str:
@@ -118,7 +118,7 @@ def describe_totals(query: Query, totals: list[Figure]) -> str:
         row_count = (
             totals[query.measures.index(count)].value if count in query.measures else totals[0].base
         )
-        rows = describe_rows(query, subject, emphasize(f"{row_count or 0:,}"))
+        rows = describe_rows(query, subject, format_bold(f"{row_count or 0:,}"))
         amounts = [text for text, item in zip(figures, query.measures, strict=True) if item.field]
         if first.field:
             return f"{capitalize_first(join_words(amounts))}, across {rows}."
@@ -133,7 +133,7 @@ def describe_totals(query: Query, totals: list[Figure]) -> str:
 
 def format_key(query: Query, group: Group) -> str:
     prefix = "the week of " if query.group_by == "week" else ""
-    return emphasize(prefix + format_value(*get_key_value(query, group)))
+    return format_bold(prefix + format_value(*get_key_value(query, group)))
 
 
 def describe_trend(query: Query, groups: list[Group], totals: list[Figure]) -> str:
@@ -172,7 +172,7 @@ def describe_matches(query: Query, condition: Filter, groups: list[Group], group
     amount = describe_comparison(condition, get_measure_type(query, first))
     names = [format_key(query, group) for group in groups[:MAX_NAMED_GROUP_COUNT]]
     names += [f"{group_count - len(names)} more"] if group_count > len(names) else []
-    text = f"{emphasize(count_noun(group_count, noun))} with {amount}"
+    text = f"{format_bold(count_noun(group_count, noun))} with {amount}"
     label = lower_first(get_measure_label(first))
     text += (
         f" {get_singular(label) if condition.values == ('1',) else label}{describe_scope(query)}"
@@ -210,7 +210,7 @@ def describe_ranking(
         and query.subject == "deals"
         and not (query.filters or query.period)
     ):
-        sentences.insert(0, f"You have {emphasize(count_noun(group_count, 'broker'))}.")
+        sentences.insert(0, f"You have {format_bold(count_noun(group_count, 'broker'))}.")
     if group_count > len(groups) and not query.offset:
         sentences.append(f"Showing {len(groups)} of {group_count:,}.")
     return " ".join(sentences)

@@ -96,7 +96,7 @@ def format_rank(offset: int) -> str:
     return f"{rank}{suffix} " if offset else ""
 
 
-def emphasize(text: object) -> str:
+def format_bold(text: object) -> str:
     """Asterisks in a user's own text would be read as markup."""
     return f"**{str(text).replace('*', '')}**"
 

@@ -10,7 +10,7 @@ from tranche.assistant.query import Measure, Query
 from tranche.assistant.wording.formats import (
     build_cell,
     count_noun,
-    emphasize,
+    format_bold,
     format_rank,
     format_value,
     get_column_type,
@@ -47,7 +47,7 @@ def get_column_label(query: Query, field: Field) -> str:
 
 def describe_values(query: Query, row: ListedRow) -> str:
     return " ".join(
-        f"{get_column_label(query, field)}: {emphasize(format_field(field, value))}."
+        f"{get_column_label(query, field)}: {format_bold(format_field(field, value))}."
         for field, value in zip(list_column_fields(query), row.values, strict=True)
         if field.type != FieldType.FLAG
     )
@@ -58,7 +58,7 @@ def describe_brokers(query: Query, rows: list[ListedRow]) -> list[str]:
     if "broker" not in query.columns:
         return []
     index = [field.name for field in list_column_fields(query)].index("broker")
-    names = [emphasize(name) for name in dict.fromkeys(row.values[index] for row in rows) if name]
+    names = [format_bold(name) for name in dict.fromkeys(row.values[index] for row in rows) if name]
     return [f"From {join_words(names)}."] if 0 < len(names) <= MAX_NAMED_BROKER_COUNT else []
 
 
@@ -66,9 +66,9 @@ def describe_status_change(query: Query, row: ListedRow) -> str:
     fields = list_column_fields(query)
     values = dict(zip((field.name for field in fields), row.values, strict=True))
     words = {field.name: format_field(field, values[field.name]) for field in fields}
-    reason = f" Reason: {emphasize(words['reason'])}" if values["reason"] else ""
+    reason = f" Reason: {format_bold(words['reason'])}" if values["reason"] else ""
     return (
-        f"{words['actor']} moved {emphasize(row.merchant_name)} to {words['new_status']}"
+        f"{words['actor']} moved {format_bold(row.merchant_name)} to {words['new_status']}"
         f" on {words['changed_at']}.{reason}"
     )
 
@@ -78,9 +78,9 @@ def describe_leader(query: Query, rows: list[ListedRow], count: int) -> str:
     subject = SUBJECTS[query.subject]
     field, descending = get_row_order(query)
     index = list_column_fields(query).index(field)
-    value = emphasize(format_field(field, rows[0].values[index]))
+    value = format_bold(format_field(field, rows[0].values[index]))
     among = describe_rows(query, subject, f"{count:,}")
-    name = emphasize(rows[0].merchant_name or NO_DEAL)
+    name = format_bold(rows[0].merchant_name or NO_DEAL)
     rank = format_rank(query.offset)
     if field.type in DATE_TYPES:
         extreme = rank + ("latest" if descending else "earliest")
@@ -90,7 +90,7 @@ def describe_leader(query: Query, rows: list[ListedRow], count: int) -> str:
     extreme = rank + ("highest" if descending else "lowest")
     text = f"{name} has the {extreme} {get_field_noun(field)}, {value}, of {among}."
     if len(rows) > 1 and rows[1].values[index] == rows[0].values[index]:
-        text += f" {emphasize(rows[1].merchant_name or NO_DEAL)} has the same."
+        text += f" {format_bold(rows[1].merchant_name or NO_DEAL)} has the same."
     return text
 
 
@@ -104,7 +104,7 @@ def describe_membership(query: Query, is_member: bool) -> str:
     if is_member and query.columns:
         return ""
     rows = describe_rows(query.model_copy(update={"filters": others}), subject)
-    return f"{emphasize(merchant_name)} is {'' if is_member else 'not '}among the {rows}."
+    return f"{format_bold(merchant_name)} is {'' if is_member else 'not '}among the {rows}."
 
 
 def describe_list(
@@ -116,8 +116,12 @@ def describe_list(
     count = int(count_figure.value or 0)
     if not rows and count:
         return f"I found only {describe_rows(query, subject, f'{count:,}')}."
-    if verdict := describe_membership(query, is_member=bool(rows)):
-        return f"{verdict} {describe_values(query, rows[0])}" if count == 1 else verdict
+    if membership_text := describe_membership(query, is_member=bool(rows)):
+        return (
+            f"{membership_text} {describe_values(query, rows[0])}"
+            if count == 1
+            else membership_text
+        )
     if not rows:
         return f"There are no {describe_rows(query, subject)}."
     if get_single_value(query, "merchant"):
@@ -127,18 +131,18 @@ def describe_list(
             )
             return prefix + describe_status_change(query, rows[0])
         if count == 1 and subject.entity in (Entity.DEAL, Entity.FUNDING, Entity.OFFER):
-            return f"{emphasize(rows[0].merchant_name)}. {describe_values(query, rows[0])}"
+            return f"{format_bold(rows[0].merchant_name)}. {describe_values(query, rows[0])}"
     if (query.order and query.limit and query.limit < count) or (query.order and query.limit == 1):
         return describe_leader(query, rows, count)
-    sentences = [describe_rows(query, subject, emphasize(f"{count:,}")) + "."]
+    sentences = [describe_rows(query, subject, format_bold(f"{count:,}")) + "."]
     sentences += [
         f"{get_measure_label(measure)}:"
-        f" {emphasize(format_value(figure.value, get_measure_type(query, measure)))}."
+        f" {format_bold(format_value(figure.value, get_measure_type(query, measure)))}."
         for measure, figure in sums
     ]
     if "needs_reply" in query.columns and shown_count == count:
         index = [field.name for field in list_column_fields(query)].index("needs_reply")
-        sentences.append(f"Needing a reply: {emphasize(sum(row.values[index] for row in rows))}.")
+        sentences.append(f"Needing a reply: {format_bold(sum(row.values[index] for row in rows))}.")
     if shown_count < count:
         sentences.append(f"Showing {shown_count}.")
     else:
