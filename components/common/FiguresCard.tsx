@@ -8,7 +8,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 
-export interface Figure {
+interface Figure {
   label: string;
   /** Undefined shows a dash. */
   value?: string;

@@ -1,3 +1,6 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { createAccountStore } from '@/store/accountStore';
 import { draftsSlice, getUnsentText, moveUnsentText } from '@/store/draftsSlice';
 
 test('text typed while the first question is answered moves to the new thread', () => {
@@ -15,4 +18,15 @@ test.each([
   ['Declined.', 'Approved.', 'Declined.'],
 ])('the draft %j after sending %j is %j', (draftText, sentText, expectedText) => {
   expect(getUnsentText(draftText, sentText)).toBe(expectedText);
+});
+
+test('a stored state without offer drafts loads', async () => {
+  const byKey = { 'comment:deal-1': { id: 'draft-1', text: 'Waiting on stips' } };
+  const storedState = JSON.stringify({ byKey: JSON.stringify(byKey) });
+  const privateFiles = { getItem: async () => storedState, setItem: async () => undefined };
+
+  const { store, persistor } = createAccountStore('account-1', undefined, privateFiles);
+
+  await waitFor(() => expect(store.getState().drafts).toMatchObject({ byKey, offers: {} }));
+  await persistor.flush();
 });
