@@ -119,6 +119,7 @@ CASES = [
         ),
         "how is summit doing",
         "summit scorecard",
+        "how are summit's deals doing",
         "how is atlas performing >> what about summit",
         role="sales",
     ),

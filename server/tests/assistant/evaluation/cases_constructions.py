@@ -230,5 +230,15 @@ CASES = [
         Rows([deal for deal in IN_REVIEW if len(deal.list_months(12)) < 4]),
         "files in review with fewer than 4 statements",
     ),
+    *build_cases(
+        Figures(
+            sum(deal.arrears for deal in FUNDED), len([deal for deal in FUNDED if deal.arrears])
+        ),
+        "the total amount that's overdue and how many merchants that covers",
+    ),
+    *build_cases(
+        Rows([deal for deal in select_in(FUNDED, OCTOBER, "funding") if not deal.shares]),
+        "fundings w/o syndication last month",
+    ),
     *build_cases(Mentions("is not among the paid-off deals"), "is tidewater paid off"),
 ]

@@ -36,7 +36,8 @@ STATUS_CHOICES: dict[str, Choice] = {
         " paperwork|papers|agreements are|is? out|sent, contract stage, out to sign,"
         " unsigned contracts, contracts not signed, not signed contracts,"
         " awaiting|pending signature|signing, waiting to be? sign|signed, need|needing signature,"
-        " at finish line, at|in closing, closing stage, sent out? for signing|signature",
+        " at finish line, at|in closing, closing stage, sent out? for signing|signature,"
+        " waiting on|for to sign, yet to sign",
     ),
     DealStatus.FUNDED: Choice("Funded"),
     DealStatus.CLOSED: Choice("Closed", "closed out?"),
@@ -145,6 +146,7 @@ DEAL_FIELDS = (
         " not assigned to nobody|anyone|anybody, nobody is? handling|on|responsible|owns,"
         " nobody taken, no one has? picked up, no one has? claimed|taken, no one is? on|handling,"
         " nobody is? working on, no one is? working on, need|needing to be? assigned,"
-        " need|needing|without|awaiting assignment, need|needing owner|underwriter|assignee",
+        " need|needing|without|awaiting assignment, need|needing owner|underwriter|assignee,"
+        " nobodys name on it|them?, no name on it|them?",
     ),
 )

@@ -65,7 +65,7 @@ FUNDING_FIELDS = (
         " left to be? paid|collected|repay|repaid|go, accounts receivable, residual balance?,"
         " unrecovered, out there, out on street, on hook for, into us for, aum, buyout,"
         " estimated payoff|remaining|outstanding balance?, rest to pay, rest of debt|money,"
-        " payoff quote|letter|figure, stand to collect, still to collect|come",
+        " payoff quote|letter|figure, stand to collect, still to collect|come, remaining for pay",
     ),
     funding_total(
         "collected",
@@ -222,6 +222,7 @@ FUNDING_FIELDS = (
         label="Returns",
         expression=RETURN_COUNT,
         is_adverse=True,
+        synonyms="bouncer",
     ),
     funding_field(
         "payments_left",

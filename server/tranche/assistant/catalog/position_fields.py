@@ -97,7 +97,7 @@ POSITION_FIELDS = (
         type=FieldType.MONEY,
         label="Monthly cost of positions",
         expression=func.coalesce(Summary.monthly_cost, 0),
-        synonyms="monthly cost|obligation, debt service",
+        synonyms="monthly cost|obligation, debt service, month obligation",
     ),
     position_field(
         "balance", type=FieldType.MONEY, label="Est. balance", expression=Position.est_balance

@@ -38,7 +38,7 @@ SUBJECT_LIST = (
         " came|come to us, asked|ask|asking us? for money|funding|financing|cash|loan|advance,"
         " entered into? system, throwing|tossed|toss|slung|slinging|pitched us?,"
         " gave|give|gives|giving|given us, added, created, logged in, keyed in,"
-        " drop|dropped|dropping|dump|dumped on us, receipt",
+        " drop|dropped|dropping|dump|dumped on us, receipt, taken|took|taking on, taken in",
     ),
     Subject(
         "approvals",

@@ -111,7 +111,7 @@ UNDERWRITING_FIELDS = (
         " monthly sales, bring|bringing in a|per month, revenues, turnover, top line, topline,"
         " income, monthly income, gross sales|receipts, bank deposits,"
         " sales volume|figures|numbers, grossing, earn, earned, earning, sell, sells, sales,"
-        " gross monthly",
+        " gross monthly, come|comes|goes|go into their? bank? account",
     ),
     deal_field(
         "daily_balance",

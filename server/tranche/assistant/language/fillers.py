@@ -46,7 +46,7 @@ picture feel gauge interested keen eager unsure doubt inquiry enquiry inquire en
 forget thinking simple basic plain rough brief little bit tad sec minute format chartable visual
 diagram relevant applicable pertinent corresponding said aforementioned aforesaid contractual
 nominal absolute aggregated consolidated meaning ie eg correct true feeling together key completely
-entirely fully soon original
+entirely fully soon original calendar
 """
 
 VERBS = """
@@ -150,7 +150,8 @@ idea of, keep it short|simple|brief, quick favor|favour, before i forget|go|leav
 talk to me about, hit me with, lay it on me, not mind that?, you to share,
 if it|its|that|thats is? not too much to ask, leave|leaving|go|head home|out? for day,
 ballpark|rough|estimate is fine|ok|okay, hope youre|you are? doing well|good|great, out of,
-that covers, while i was|im out|away|gone|off, while i was at lunch
+that covers, while i was|im out|away|gone|off, while i was at lunch, give|tell|get me,
+put my mind at ease|rest, as of current|todays date, have gone
 """
 
 FILLERS = ", ".join([*f"{FUNCTION_WORDS} {REQUEST_WORDS} {VERBS} {NOUNS}".split(), FILLER_PHRASES])

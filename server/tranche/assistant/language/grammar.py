@@ -30,12 +30,12 @@ CUES: dict[Term, str] = {
     " segmented|segment|sliced|bucketed|stratified|stratify it|that|them|this|those? by,"
     " disaggregated|disaggregate|categorized|organized by",
     Cue.SORT: "sort|sorted|order|ordered|rank|ranked|ranking|rankings, leaderboard, in order of?,"
-    " arrange, arranged, league table, stack rank|ranked, reorder, resort",
+    " arrange, arranged, league table, stack rank|ranked, reorder, resort, line up",
     Cue.ASCENDING: "ascending, asc, low|lowest|smallest to high|highest|largest|biggest,"
     " least|fewest|worst|small to most|best|big, increasing order, bottom up",
     Cue.DESCENDING: "descending, desc, high|highest|largest|biggest to low|lowest|smallest,"
     " hi to low, most|best|big to least|fewest|worst|small, decreasing order, top down,"
-    " top to bottom, from more to less",
+    " top to bottom, from more to less, to least|lowest|smallest|fewest|worst",
     Cue.LIST: "list, which, show, display, name, pull|bring up, find, see, view, what ones,"
     " listing, list out, rattle off, spit out, run off, which|what one, show to me, schedule of",
     Cue.ALL: "all, everything, whole, entire, full, complete list|set, every one, every 1,"
@@ -148,7 +148,7 @@ OPERATIONS: dict[Term, str] = {
         RankBasis.SIZE, False
     ): "smallest, lowest, min, minimum, cheapest, tiniest, low, small, littlest, lightest,"
     " thinnest, skinniest, least expensive, most|more low|small, more lower|smaller, tiny,"
-    " slimmest",
+    " slimmest, thin",
     RankTerm(RankBasis.QUANTITY, True): "most, most common|frequent|often, busiest, most active,"
     " main, mostly, most frequently|commonly|popular|prolific|productive|used|cited, commonest,"
     " primary, dominant, predominant, majority of?, bulk of, lions share of?, common, frequent",

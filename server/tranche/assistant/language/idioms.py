@@ -113,4 +113,5 @@ IDIOMS = {
     "this week": "this weak",
     "last week": "last weak",
     "total daily payment": "daily take|receivables|haul, total daily take|receivables",
+    "brokers not sent": "broker|iso|shop that? have? gone|going cold|stale",
 }

@@ -40,6 +40,8 @@ Reading = tuple[Meaning, int]
 UNKNOWN_WORD_SCORE = -5
 RETURN_CODE_PATTERN = re.compile(r"r(\d\d?)")
 MOTION_VERBS = frozenset(list_words("go goe going went gone come came coming"))
+DEBIT_WORDS = frozenset(list_words("ach achs pulls pulling debits debiting batch"))
+PAST_WORDS = frozenset(list_words("did was were went came returns bounces rejects since"))
 FUTURE_WORDS = frozenset(
     list_words(
         "due scheduled upcoming expected expect expecting will projected maturing finishing hitting"
@@ -167,6 +169,8 @@ def tag_question(
     typed = read_tokens(text)
     tokens = [correct_spelling(token) for token in typed]
     sentence = Sentence(text, tuple(tokens))
+    is_past = any(token.word.endswith("ed") or token.word in PAST_WORDS for token in tokens)
+    prefers_future |= sentence.has_word(*DEBIT_WORDS) and not is_past
     calendar = Calendar(
         today,
         prefers_future or sentence.has_word(*FUTURE_WORDS),

@@ -64,7 +64,8 @@ VALUES: dict[Term, str] = {
     " waiting to be? checked|looked|seen|evaluated|assessed|processed at?, thinking about,"
     " considering, have to revise, on deck, still deciding on?,"
     " pending|awaiting|needing review|decision|underwriting|approval,"
-    " need review|decision|underwriting, that|which|still need approval",
+    " need review|decision|underwriting, that|which|still need approval,"
+    " pending|awaiting credit review|decision",
     PENDING: "pending, processing, in transit, unsettled, uncleared,"
     " awaiting settlement|clearance, waiting to clear|settle, in process of collection",
     SCHEDULED: "scheduled",

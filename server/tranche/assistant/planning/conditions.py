@@ -11,9 +11,11 @@ from tranche.assistant.language.terms import (
     ComparatorTerm,
     Cue,
     FieldTerm,
+    NameTerm,
     NumberTerm,
     NumberUnit,
     PeriodTerm,
+    RankTerm,
     SubjectTerm,
 )
 from tranche.assistant.language.values import AMOUNT
@@ -127,6 +129,10 @@ def bind_field(sentence: Sentence, condition: Condition, before: AnyTag, after: 
         after = sentence.get_next(after)
     if after.text == "behind" and number.unit is None and number.value < 100:
         after.replace_term(FieldTerm("payments_behind"))
+    modifier = sentence.get_previous(before)
+    if before.term == SubjectTerm("deals") and not before.lead and accepts_number(modifier, number):
+        # "Low balance files under 5k"
+        before = modifier
     is_attached = not after.starts_clause and set(after.lead) <= {"in", "of", "a", "the"}
     counted = get_tag_subject(after) if is_attached and number.unit is None else None
     if counted and counted.name == "payments" and before.term == SubjectTerm("returns"):
@@ -184,6 +190,14 @@ def bind_field(sentence: Sentence, condition: Condition, before: AnyTag, after: 
     is_term = (
         number.unit == NumberUnit.DURATION and after.term == SubjectTerm("deals") and not after.lead
     )
+    is_bare = all(item.term == SubjectTerm("deals") for item in sentence.find_all(SubjectTerm))
+    if (
+        condition.field_name is None
+        and number.unit == NumberUnit.PERCENT
+        and is_bare
+        and not sentence.has_type(FieldTerm, NameTerm)
+    ):
+        condition.field_name = "percent_paid"
     if condition.field_name is None and (is_factor or (is_term and not condition.operator)):
         condition.field_name = "factor_rate" if is_factor else "term_days"
     if before.term == Cue.NOT and not before.is_used:
@@ -211,6 +225,11 @@ def read_conditions(draft: Draft) -> list[Condition]:
         is_joined = sentence.get_previous(condition.tag).term in (Cue.AND, Cue.OR)
         if is_joined and condition.numbers[0].value and earlier.operator != Operator.BETWEEN:
             condition.operator = condition.operator or earlier.operator
+    for tag in sentence.find_all(RankTerm):
+        # In "high NSFs, over 10", the number says how high.
+        field = sentence.get_next(tag)
+        if tag.text in ("high", "low", "thin", "heavy") and get_tag_field(field) and field.is_used:
+            tag.consume()
     for tag in sentence.find_fields(*(item.field_name for item in conditions if item.field_name)):
         # "Priced above a 1.40 factor" names its field twice.
         if isinstance(sentence.get_next(tag).term, ComparatorTerm):

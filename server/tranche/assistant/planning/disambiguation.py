@@ -161,6 +161,9 @@ def resolve_rates(draft: Draft) -> None:
 
 def resolve_parties(sentence: Sentence) -> None:
     """ "Deals with investors" are the syndicated ones, and not a breakdown by investor."""
+    for tag in sentence.find_fields("broker"):
+        if tag.text.startswith("partner") and sentence.find_fields("invested"):
+            tag.replace_term(FieldTerm("syndicator"))
     for tag in sentence.find_fields(*PARTY_FLAGS):
         previous = sentence.get_previous(tag)
         if previous.text == "due" and tag.follows_word("to"):

@@ -3,6 +3,7 @@
 from tranche.assistant.catalog.definitions import Entity, FieldType, Subject
 from tranche.assistant.catalog.registry import FIELDS, SUBJECTS, get_field, list_entity_chain
 from tranche.assistant.language.period_readers import Calendar, read_recent
+from tranche.assistant.language.phrases import list_words
 from tranche.assistant.language.sentence import EDGE, AnyTag, Sentence
 from tranche.assistant.language.terms import (
     AggregationTerm,
@@ -30,16 +31,8 @@ from tranche.assistant.planning.thresholds import OPPOSITE_OPERATORS
 from tranche.assistant.query import Aggregation, Filter, Operator, Period
 
 # A broker that "has gone quiet" once sent deals, so the question is about recent ones.
-INACTIVITY_WORDS = (
-    "quiet",
-    "dark",
-    "silent",
-    "mia",
-    "dried",
-    "radar",
-    "stopped",
-    "ghosted",
-    "ghosting",
+INACTIVITY_WORDS = list_words(
+    "quiet dark silent mia dried radar stopped ghosted ghosting cold stale"
 )
 # "Deals with NSFs" and "who is behind" ask for the rows where the figure is above zero.
 PRESENCE_FIELDS = frozenset(
@@ -196,6 +189,9 @@ def read_flags(draft: Draft) -> None:
             threshold = "1" if field.name == "consecutive_returns" else "0"
             item = Filter(field=field.name, operator=Operator.GREATER, values=(threshold,))
             add_signed_filter(draft, tag, item)
+        elif field.name == "arrears" and sentence.find_terms(AggregationTerm(Aggregation.COUNT)):
+            # "Total arrears and how many merchants" counts only those that have some.
+            draft.add_filter(Filter(field="arrears", operator=Operator.GREATER, values=("0",)))
 
 
 def is_implied(subject: Subject, other: Subject) -> bool:

@@ -82,6 +82,12 @@ def resolve_merchant_figures(draft: Draft) -> None:
     if is_bank_figure and not has_period(sentence) and len(sentence.find_all(NameTerm)) == 1:
         for tag in sentence.find_terms(Cue.COMPARE):
             tag.replace_term(Cue.TREND)
+    for tag in sentence.find_subjects("approvals", "fundings") if sentence.has_cue(Cue.WHY) else []:
+        # Why a deal was not approved is in the reason of its latest status change.
+        if negations := sentence.find_terms(Cue.NOT):
+            sentence.consume_terms(Cue.WHY, FieldTerm("amount"))
+            sentence.remove_tag(negations[0])
+            tag.replace_term(SubjectTerm("status_changes"))
     for tag in sentence.find_terms(Cue.SHARE):
         if tag.lead[-1:] == ("our",) and not draft.find_name("syndicator"):
             tag.replace_term(FieldTerm("company_share"))

@@ -105,7 +105,11 @@ def resolve_current(draft: Draft) -> None:
     sentence = draft.sentence
     for tag in sentence.find_terms(Cue.NOW):
         following = sentence.get_next(tag)
-        is_predicate = following is EDGE or isinstance(following.term, Cue) or following.lead
+        is_predicate = (
+            following is EDGE
+            or following.term in (Cue.AND, Cue.OR, Cue.BY, Cue.PER, Cue.COMPARE)
+            or following.lead
+        )
         if tag.text != "current" or not is_predicate:
             continue
         if draft.find_name("merchant") or sentence.get_previous(tag).term == Cue.NOT:

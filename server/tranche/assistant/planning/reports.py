@@ -38,7 +38,7 @@ from tranche.assistant.query import (
 WHAT_IF_FIELDS = frozenset(
     list_words(
         "factor_rate term_days payment payback payment_load amount amount_requested"
-        " expected_margin day week frequency"
+        " expected_margin day week frequency balance"
     )
 )
 WHAT_IF_SUBJECTS = frozenset(list_words("deals offers payments fundings collections positions"))
@@ -250,7 +250,14 @@ def read_scorecard(draft: Draft) -> None:
         for tag in sentence.tags
         if not tag.is_used
     )
-    is_specific |= bool(sentence.find_all(SubjectTerm) or draft.measures or draft.columns)
+    # "How are Summit's deals doing" is about Summit.
+    is_about_broker = draft.has_filter("broker") and sentence.has_word("how", "hows")
+    nouns = [
+        tag
+        for tag in sentence.find_all(SubjectTerm)
+        if not (is_about_broker and tag.term.name == "deals")
+    ]
+    is_specific |= bool(nouns or draft.measures or draft.columns)
     is_specific |= any(item.field not in ("broker", "assignee") for _, item in draft.filters)
     if is_specific or draft.subject.name != "deals" or draft.get_inherited_query():
         return
@@ -268,4 +275,5 @@ def read_scorecard(draft: Draft) -> None:
     elif is_overview and not (
         sentence.has_cue(Cue.LIST) and not sentence.has_cue(Cue.SUMMARY) and draft.period
     ):
+        sentence.consume_terms(SubjectTerm("deals"))
         draft.measures = list(SCORECARD_MEASURES)

@@ -28,6 +28,9 @@ from tranche.assistant.planning.requests import Request, list_field_names, split
 from tranche.assistant.planning.subject_selection import is_deal_event
 from tranche.assistant.query import Aggregation, Measure
 
+# Without "average", these are asked for deal by deal.
+PER_DEAL_FIELDS = ("deposits", "daily_balance", "payment_load", "position_count")
+
 
 def asks_for_rows(draft: Draft, requests: list[Request], rank: AnyTag | None) -> bool:
     sentence = draft.sentence
@@ -64,7 +67,15 @@ def asks_for_rows(draft: Draft, requests: list[Request], rank: AnyTag | None) ->
         return True
     if aggregations or (is_how_much and not draft.columns):
         return bool(draft.columns) and Aggregation.COUNT not in aggregations
+    if draft.find_name("merchant") and names == ["payment_amount"]:
+        return False
     if not names or draft.columns or draft.find_name("merchant"):
+        return True
+    is_sorted = any(sentence.get_previous(tag).term == Cue.BY for tag in requests[-1].fields[:1])
+    is_per_deal = all(field.name in PER_DEAL_FIELDS for field in fields) and draft.has_filter(
+        "status"
+    )
+    if (is_sorted and len(names) == 1) or is_per_deal:
         return True
     nouns = [tag for tag in sentence.tags if isinstance(tag.term, SubjectTerm) and tag.is_plural]
     first_field = next(tag for request in requests for tag in request.fields)

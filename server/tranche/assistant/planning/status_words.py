@@ -125,7 +125,10 @@ def resolve_statuses(draft: Draft) -> None:
             and (
                 tag.is_participle
                 or sentence.get_next(tag).text == "stage"
-                or (tag.text == "offer" and is_destination(sentence, tag))
+                or (
+                    tag.text == "offer"
+                    and (is_destination(sentence, tag) or tag.lead[-1:] == ("at",))
+                )
             )
             and (varies_status or is_current_status(sentence, tag))
         ):
@@ -196,6 +199,9 @@ def resolve_acceptance(draft: Draft) -> None:
 def resolve_sent(draft: Draft) -> None:
     """ "Sent" is a submission for a deal, and for an offer either its status or "not a draft"."""
     sentence = draft.sentence
+    if sentence.find_terms(build_value(offer_status="draft")):
+        for tag in sentence.find_terms(values.OPEN, values.PENDING):
+            sentence.remove_tag(tag)
     for tag in sentence.find_terms(values.SENT):
         if (
             sentence.find_terms(build_value(offer_status="draft"))

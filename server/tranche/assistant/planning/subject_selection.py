@@ -57,6 +57,8 @@ def find_period_owner(sentence: Sentence, period: AnyTag) -> AnyTag | None:
     tags = [*reversed(sentence.tags[:index]), *sentence.tags[index:]]
     subjects = [(tag, subject) for tag in tags if (subject := get_tag_subject(tag))]
     dated = [tag for tag, subject in subjects if subject.time_field and subject != DEALS]
+    # A syndication has no date of its own.
+    dated = [tag for tag in dated if tag.term.name != "syndications"] or dated
     specific = [tag for tag in dated if tag.term.name != "payments"]
     if dated and dated[0].term.name == "payments" and dated[0].text != "due":
         dated = [
