@@ -84,6 +84,13 @@ WORD_CASES = [
         Figures(Decimal(101_250), Decimal("843.75")),
         "seventy five thousand at one point three five over a hundred and twenty days",
     ),
+    *build_cases(
+        Rows(select_where(IN_REVIEW, assignee="Marcus Obi")),
+        "deals in review assigned to me",
+        "in review, handled by me",
+        "which deals are in review with me",
+        role="underwriter",
+    ),
     *build_cases(Figures(TONYS.deposits), "how much money does tonys pizza make"),
     *build_cases(Figures(LAKESIDE.terms.amount), "how much did we give lakeside"),
     *build_cases(Figures(HARBOR.daily_balance), "how much does harbor keep in the bank"),

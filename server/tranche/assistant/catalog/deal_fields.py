@@ -15,7 +15,9 @@ from tranche.workspaces.models import User
 
 STATUS_CHOICES: dict[str, Choice] = {
     DealStatus.NEW: Choice(
-        "New", "new, unreviewed, not reviewed, nobody reviewed, not|nobody started on?, untriaged"
+        "New",
+        "new, unreviewed, not reviewed, nobody reviewed, not|nobody started on?, untriaged,"
+        " brand new",
     ),
     DealStatus.IN_REVIEW: Choice(
         "In review",

@@ -106,7 +106,8 @@ FUNDING_SUBJECTS = (
         synonyms="return, returned, bounce, bounced, bouncing, failed, fail, miss, missed,"
         " came|come|kicked back, dishonored, dishonoured, unsuccessful, failure, failing,"
         " missing payment, skipped payment, bounce|bounced back, bounceback, sent back, reversed,"
-        " reversal, chargeback, boomeranged, returning, coming back, returned unpaid",
+        " reversal, chargeback, boomeranged, returning, coming back, returned unpaid,"
+        " came|come back unpaid",
         filters=(Filter(field="payment_status", values=("returned",)),),
         flag="has_returns",
         count_field="return_count",

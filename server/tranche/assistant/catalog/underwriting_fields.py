@@ -122,7 +122,8 @@ UNDERWRITING_FIELDS = (
         synonyms="adb, daily|bank|ledger balance, daily bank|ledger balance,"
         " keep|keeps|keeping|have|has|hold|holds|sitting|money|cash in their? bank account?,"
         " keep|keeps|keeping|hold|holds|money|cash in their? account, cash on hand,"
-        " cash balance|cushion, liquidity, balance in bank, bank account balance",
+        " cash balance|cushion, liquidity, balance in bank, bank account balance,"
+        " have|has in its|their account",
     ),
     deal_field(
         "nsf_count",
@@ -147,9 +148,8 @@ UNDERWRITING_FIELDS = (
         companions=("negative_days_on_file",),
         synonyms="negative|overdrawn|overdraft balance? day, day negative|overdrawn, negative,"
         " day in negative|red, overdraw|overdrew|overdrawn|overdraft|overdrafted their? account?,"
-        " od day?, in red, day below|under zero|0, went|go|goes|going|gone negative,"
-        " negative balance, day with|of|in negative balance, day in overdraft,"
-        " account below|under 0|zero,"
+        " od day?, day below|under zero|0, went|go|goes|going|gone negative, negative balance,"
+        " day with|of|in negative balance, day in overdraft, account below|under 0|zero,"
         " account go|went|dip|dipped|drop|dropped|fall|fell below|under 0|zero,"
         " account negative|overdrawn, run|ran|runs out of money|cash",
     ),

@@ -20,7 +20,7 @@ ALIASES_BY_WORD = {
     "how": "hoe hiw hpw hw hwo howd howre howz",
     "many": "mny manny meny",
     "much": "mutch muhc mich mch",
-    "who": "woh whod whove whom whose hu",
+    "who": "hoo woh whod whove whom whose hu",
     "for": "fot ofr fpr fro",
     "from": "frm form",
     "this": "ths dis",
@@ -119,6 +119,7 @@ ALIASES_BY_WORD = {
     "any": "ayn",
     "did": "idd",
     "has": "ahs",
+    "does": "duz dose",
 }
 ABBREVIATIONS = {
     alias: word for word, aliases in ALIASES_BY_WORD.items() for alias in aliases.split()

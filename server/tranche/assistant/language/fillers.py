@@ -151,7 +151,7 @@ talk to me about, hit me with, lay it on me, not mind that?, you to share,
 if it|its|that|thats is? not too much to ask, leave|leaving|go|head home|out? for day,
 ballpark|rough|estimate is fine|ok|okay, hope youre|you are? doing well|good|great, out of,
 that covers, while i was|im out|away|gone|off, while i was at lunch, give|tell|get me,
-put my mind at ease|rest, as of current|todays date, have gone
+put my mind at ease|rest, as of current|todays date, have gone, subject to, bear|stay with me
 """
 
 FILLERS = ", ".join([*f"{FUNCTION_WORDS} {REQUEST_WORDS} {VERBS} {NOUNS}".split(), FILLER_PHRASES])

@@ -54,7 +54,7 @@ CUES: dict[Term, str] = {
     " next to, improved, improve, improving, decrease, gone|went|go|going up or down,"
     " higher or lower than?, busier than?, slower than, faster than, ahead or behind, outpacing,"
     " outperforming, beating, percent change|growth|increase|decrease in?, growth rate, increase,"
-    " gone|went up|down, dropped off?",
+    " gone|went up|down, dropped off?, stacking|stacks|stacked up against|to",
     Cue.TREND: "trend, trending, trended, over time, trajectory, evolution, evolved, progression,"
     " time series, trendline, trend line, going|heading|ticking up|down, picking up,"
     " slowing down?, speeding up, increasing, decreasing, rising, on rise",
@@ -65,7 +65,7 @@ CUES: dict[Term, str] = {
     Cue.WHY: "why, how come, what for, for what|which reason|motive, what went wrong with?,"
     " what was wrong with",
     Cue.ME: "my, mine, myself, to|by me, i, ive, for myself, on me, my name on it|them?,"
-    " under my name",
+    " under my name, with me",
     Cue.NOW: "now, right now, currently, current, still, at moment, at this point|time, atm, rn,"
     " presently, as of now|today, these days, at present, at present time, as it|things stand,"
     " as we speak, nowadays, at this moment|stage, for moment, in this moment, as at today,"

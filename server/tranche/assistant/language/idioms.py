@@ -114,4 +114,7 @@ IDIOMS = {
     "last week": "last weak",
     "total daily payment": "daily take|receivables|haul, total daily take|receivables",
     "brokers not sent": "broker|iso|shop that? have? gone|going cold|stale",
+    "assigned to myself": "assigned|allocated to me, handled by me",
+    "fewest open deals per assignee": "lightest|smallest workload|caseload, lightest load",
+    "broker most submissions": "biggest|top sender|submitter",
 }

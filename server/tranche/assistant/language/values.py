@@ -89,6 +89,6 @@ VALUES: dict[Term, str] = {
     AmbiguousTerm(("in arrears", "in returns")): "in? default, defaulted, defaulting,"
     " non performing, nonperforming, in trouble, in collections status?, troubled, distressed,"
     " impaired, struggling, gone|going|went bad|south|sour, npl, npa",
-    AmbiguousTerm(("in arrears", "flagged")): "at risk",
+    AmbiguousTerm(("in arrears", "flagged")): "at risk, in red",
     AmbiguousTerm(("fund", "move to closed")): "close",
 }
