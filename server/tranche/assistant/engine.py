@@ -3,6 +3,7 @@
 from collections.abc import Awaitable, Callable
 from dataclasses import replace
 
+import structlog
 from sqlalchemy.exc import DBAPIError
 
 from tranche.assistant import reports, tabulation
@@ -35,6 +36,8 @@ from tranche.assistant.wording import interpretation
 from tranche.core.current_user import CurrentUser
 from tranche.core.database import RequestContext
 from tranche.core.permissions import Permission
+
+logger = structlog.get_logger()
 
 QUERY_CANCELED = "57014"
 EXAMPLE_COUNT = 3
@@ -105,7 +108,12 @@ async def plan_query(context: RequestContext, question: str, previous: Query | N
         previous = None
     focus = previous and find_focus(previous)
     names = await find_candidate_names(context, f"{question} {focus.values[0] if focus else ''}")
-    return plan_question(question, names, asker, previous)
+    try:
+        return plan_question(question, names, asker, previous)
+    except (ArithmeticError, LookupError, ValueError) as error:
+        # Wordings are unbounded, so a pass that fails on one is logged and read as not understood.
+        logger.exception("question_planning_failed")
+        raise UnreadableError from error
 
 
 async def resolve_names(context: RequestContext, item: Filter) -> Filter:

@@ -237,7 +237,8 @@ THREAD_FIELDS = (
         synonyms="unlinked, not linked|attached|tied to? any? deal?,"
         " not matched|connected|associated|related|assigned to|with any? deal|file,"
         " not linked|attached|tied to any? file|case|merchant|application, unmatched, unattached,"
-        " without|no linked|attached|associated deal",
+        " without|no linked|attached|associated deal,"
+        " without|no deal|file|merchant linked|attached",
     ),
     deal_field(
         "has_threads",

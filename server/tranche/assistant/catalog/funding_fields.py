@@ -48,7 +48,8 @@ FUNDING_FIELDS = (
         synonyms="payback|rtr amount?, pay back, purchased amount, right to receive,"
         " purchased|purchase receivables|receipts, receivables purchased,"
         " contracted|contractual|gross payback|rtr|receivables, total repayment amount?,"
-        " repayment amount, face value, future receivables|receipts",
+        " repayment amount, face value, future receivables|receipts,"
+        " payback|rtr amount? contracted",
     ),
     funding_total(
         "balance",
@@ -95,7 +96,7 @@ FUNDING_FIELDS = (
         " delay|delayed in|on|with their? payments, payment delay, delayed, delay, deadbeat,"
         " stiffing|stiffed us, not paying us? back?, stopped|quit paying us?, not keeping up,"
         " arrears amount|balance, shortfall, short us, in hole, problem account|payer, bad payer,"
-        " slow payer, non paying, nonpaying, lagging behind",
+        " slow payer, non paying, nonpaying, lagging behind, need|needs to catch up",
     ),
     funding_field(
         "percent_paid",

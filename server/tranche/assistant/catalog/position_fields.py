@@ -63,7 +63,8 @@ POSITION_FIELDS = (
         synonyms="payment|debt? load|burden, leverage, leveraged, holdback, withhold|withholding,"
         " debt|payment to income|revenue|deposits ratio?, dti, burden, debt ratio,"
         " debt service ratio|burden, debt service percent, load|holdback|leverage percent,"
-        " percent of revenue|deposits|sales|rev is? going? to positions|mca|debt|funders",
+        " percent of revenue|deposits|sales|rev is? going? to positions|mca|debt|funders,"
+        " percent of revenue|deposits|sales goes to positions|mca|debt|funders payments?",
     ),
     deal_field(
         "is_stacked",

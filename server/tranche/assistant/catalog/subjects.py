@@ -38,7 +38,8 @@ SUBJECT_LIST = (
         " came|come to us, asked|ask|asking us? for money|funding|financing|cash|loan|advance,"
         " entered into? system, throwing|tossed|toss|slung|slinging|pitched us?,"
         " gave|give|gives|giving|given us, added, created, logged in, keyed in,"
-        " drop|dropped|dropping|dump|dumped on us, receipt, taken|took|taking on, taken in",
+        " drop|dropped|dropping|dump|dumped on us, receipt, taken|took|taking on, taken in,"
+        " originated|originate|originating from|via|through",
     ),
     Subject(
         "approvals",
@@ -86,7 +87,7 @@ SUBJECT_LIST = (
         time_label="decided",
         columns=("amount_requested", "status", "decided_at"),
         synonyms="decision, decided, decide, decisioned, adjudicated, adjudication, underwrote,"
-        " credit|underwriting decision, deciding, membership_text, underwritten",
+        " credit|underwriting decision, deciding, verdict, underwritten",
         filters=(Filter(field="was_decided"),),
         flag="was_decided",
         actor_field="decided_by",
@@ -157,7 +158,8 @@ SUBJECT_LIST = (
         time_label="for",
         columns=("deposits", "daily_balance", "nsf_count", "negative_days"),
         synonyms="bank? statement analysis?, bank? analysis, banks, banking, cash flow, cashflow,"
-        " financials, bank data|info|information|records|numbers|figures|activity|history|months",
+        " financials, bank data|info|information|records|numbers|figures|activity|history|months,"
+        " months of bank? statements",
         flag="has_statements",
         count_field="statement_count",
         sort_field="statement_month",

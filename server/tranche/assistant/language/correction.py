@@ -8,6 +8,7 @@ from dataclasses import replace
 from rapidfuzz.distance import OSA
 
 from tranche.assistant.language.abbreviations import ABBREVIATIONS
+from tranche.assistant.language.distinct_words import DISTINCT_WORDS
 from tranche.assistant.language.fillers import SHORT_CORRECTIONS
 from tranche.assistant.language.lexicon import MEANINGS, SPELLINGS, STEMS, WORDS
 from tranche.assistant.language.periods import PERIOD_WORDS
@@ -29,16 +30,6 @@ SEPARABLE_VERBS = frozenset(
     list_words(
         "turn turned turning knock knocked shot shoot pick picked put pay paid paying lend lent"
         " break broken kick kicked"
-    )
-)
-# English words that are one error away from a word of the lexicon, and mean something else.
-DISTINCT_WORDS = frozenset(
-    list_words(
-        "deadline filed finding founding spending pricing rated stable store stores trading truck"
-        " quality protect function option options petition connection auction contrast contact"
-        " custom playoff factory debut dealer dealers broken retired repair retained marine shared"
-        " detailed founder inventory stated staying setting wanting fifth parent patient native"
-        " lender leader loaded decent recant hard base based stake steak whale franchise trade"
     )
 )
 JOINED_WORDS = {
@@ -129,7 +120,7 @@ def list_shorthand_expansions(typed: str) -> list[str]:
 
 def correct_spelling(token: Token) -> Token:
     """Accept a correction only when the likeliest ones have one meaning."""
-    if not is_unknown_word(token) or token.word in DISTINCT_WORDS:
+    if not is_unknown_word(token) or not DISTINCT_WORDS.isdisjoint((token.word, token.stem)):
         return token
     for list_corrections in (list_verb_forms, list_typo_corrections, list_shorthand_expansions):
         words = list_corrections(token.word)

@@ -151,11 +151,20 @@ talk to me about, hit me with, lay it on me, not mind that?, you to share,
 if it|its|that|thats is? not too much to ask, leave|leaving|go|head home|out? for day,
 ballpark|rough|estimate is fine|ok|okay, hope youre|you are? doing well|good|great, out of,
 that covers, while i was|im out|away|gone|off, while i was at lunch, give|tell|get me,
-put my mind at ease|rest, as of current|todays date, have gone, subject to, bear|stay with me
+put my mind at ease|rest, as of current|todays date, have gone, subject to, bear|stay with me,
+the 2 of them
 """
 
 FILLERS = ", ".join([*f"{FUNCTION_WORDS} {REQUEST_WORDS} {VERBS} {NOUNS}".split(), FILLER_PHRASES])
 
+# Counting one of these is no way to ask for a number of deals.
+UNRECORDED_NOUNS = frozenset(
+    list_words(
+        "team boss manager meeting standup slide deck presentation spreadsheet report chart friend"
+        " office department organization organisation platform system database event partnership"
+        " category question inquiry enquiry minute table board house assistant"
+    )
+)
 # These verbs say no more of a deal than that it arrived or exists.
 NEUTRAL_VERBS = frozenset(
     list_words(

@@ -89,8 +89,9 @@ CUES: dict[Term, str] = {
     " standing, where things|do stand, key|headline numbers|figures|metrics, vitals, health,"
     " overall picture, full picture|story, deep dive on|into?, breakdown on, any good,"
     " what do we|you know about, what do we have on, review of|on, assessment of, productivity,"
-    " update, we get|got done, accomplish, what did|have we do|done",
-    Cue.HOW: "how",
+    " update, we get|got done, accomplish, what did|have we do|done,"
+    " catching|filling|briefing|updating me|us in|up? on, up to speed on",
+    Cue.HOW: "how, how bad|good|badly|high|low|healthy|strong|heavy|serious|severe",
     Cue.PIPELINE: "pipeline, funnel, pipe",
     Cue.WHAT_IF: "what if, if, afford, handle, support, carry, take on, suppose, say, run, price,"
     " calculate, calc, scenario, work, swing, assuming, supposing, hypothetically, imagine, model,"
@@ -118,7 +119,8 @@ CUES: dict[Term, str] = {
     " archive, invite, deactivate, export, print, notify, drop, raise, reduce, waive, link, bump,"
     " extend, restructure, defer, postpone, reschedule, reverse, void, reopen, restart, transfer,"
     " attach, rename, merge, escalate, ping, nudge, chase, contact, unassign, disable, enable,"
-    " reset, block, undo, revoke, rescind, resend, counter, stop, set",
+    " reset, block, undo, revoke, rescind, resend, counter, stop, set, open a new,"
+    " need to be marked|moved|changed, leave note|comment",
 }
 
 OPERATIONS: dict[Term, str] = {
@@ -134,7 +136,7 @@ OPERATIONS: dict[Term, str] = {
     " comes|come out to",
     AggregationTerm(Aggregation.AVERAGE): "average, mean, typical, typically, usual, usually,"
     " averaging, averaged, on average, normal, normally, medium,"
-    " simple|arithmetic|unweighted average|mean, tend|tends to",
+    " simple|arithmetic|unweighted average|mean, tend|tends to, average|averages|averaged out to?",
     AggregationTerm(
         Aggregation.WEIGHTED_AVERAGE
     ): "dollar|volume|size|amount? weighted average|mean?, blended average?, wavg, wa",

@@ -40,7 +40,7 @@ IDIOMS = {
     " my next file|deal, my q",
     "contracts out": "ready to|for be? fund|funded|funding, about to fund,"
     " close|closest to funding|closing, about to close, ready to|for wire, at|on goal line,"
-    " at|on 1|one yard line, ready to close",
+    " at|on 1|one yard line, ready to close, we need|have to fund today?",
     "total balance": "how big is book|portfolio, book|portfolio size, size of book|portfolio",
     "collected": "did we pull, we pulled",
     "oldest first": "oldest to newest|latest",
@@ -72,7 +72,7 @@ IDIOMS = {
     "deals by status": "where is everything, where does everything stand, where are all deals",
     "at least 2 positions": "double stacked, stacked twice",
     "at least 3 positions": "triple stacked, heavily stacked",
-    "highest decline rate": "junk, garbage, trash, crap",
+    "highest decline rate": "junk, garbage, trash, crap, most junk|garbage|trash|crap",
     "high": "too many|much|high, excessive",
     "low": "too few|little|low|small, not enough, weak, poor",
     "most open deals per assignee": "most work, busiest underwriter|person|analyst,"
@@ -107,7 +107,7 @@ IDIOMS = {
     "over 100% paid": "overpaid",
     "last pay": "stop paying",
     "highest approval rate": "cleanest|best|strongest paper|files|subs",
-    "which assignee": "which uw",
+    "which assignee": "which uw, who|whos is? uw",
     "rejected offers": "offers we lost, lost offers, walked away from offers?",
     "most common reason": "usual|typical|normal|average reason",
     "this week": "this weak",
@@ -117,4 +117,6 @@ IDIOMS = {
     "assigned to myself": "assigned|allocated to me, handled by me",
     "fewest open deals per assignee": "lightest|smallest workload|caseload, lightest load",
     "broker most submissions": "biggest|top sender|submitter",
+    "payments by status": "did everyone|everybody|everything pay|clear,"
+    " did all payments|pulls|achs clear",
 }

@@ -27,6 +27,8 @@ class Calendar:
     """Whether a bare "March" or "Friday" is the next one, as for payments that are due."""
     is_comparison: bool = False
     """Whether "November to December" is two periods, as after "compare"."""
+    is_past: bool = False
+    """Whether the question is in the past tense."""
 
     def select_occurrence(self, occurrences: list[Period]) -> Period:
         """Return the latest of the ascending `occurrences` that began, or the next to end."""
@@ -156,6 +158,9 @@ def read_days(groups: Groups, calendar: Calendar) -> PeriodTerm:
     day = groups.get("day", "first")
     month, first_day = get_month_number(groups["month"]), ORDINALS.get(day) or int(day)
     last_day = int(groups.get("last_day", first_day))
+    # Outside the past tense, a day that is about to come is not the one of last year.
+    is_near = 0 <= (month - calendar.today.month) % 12 <= 1 and not calendar.is_past
+    calendar = replace(calendar, prefers_future=calendar.prefers_future or is_near)
     period = calendar.select_year(
         groups.get("year"),
         lambda year: Period(start=date(year, month, first_day), end=date(year, month, last_day)),

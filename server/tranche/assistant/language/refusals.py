@@ -16,6 +16,7 @@ PREDICTION = RefusalTerm("I report what is on file, and don’t predict or make 
 RENEWAL = RefusalTerm(
     "Whether a deal renews an earlier one isn’t recorded, so I can’t answer that."
 )
+EMAIL_ADDRESS = RefusalTerm("I don’t have email addresses. They are in the Inbox.")
 COURTESY = RefusalTerm(CAPABILITIES, is_topic=False)
 
 STATES = (
@@ -39,7 +40,7 @@ UNRECORDED_TOPICS = {
     " credit score|report|pull|rating|history|check|grade, good|bad|poor credit, a|b|c|day paper,"
     " tier",
     "Time in business isn’t": "time|year|month in business, tib, been in business, founded,"
-    " incorporated, startup, business age",
+    " incorporated, startup, business age, open for business, in operation, operating",
     "Details about a merchant’s owners aren’t": "ssn, ein, tax id, social security, guarantor,"
     " business owner, owner name, date of birth, routing|account number",
     "Commissions and fees aren’t": "commission, fee, buy rate, upsell, clawback, bonus, points",
@@ -64,8 +65,10 @@ UNRECORDED_TOPICS = {
     " restructured, promise to pay, forbearance, promised to pay",
     "The salesperson on a deal isn’t": "sales rep|team|person|people|agent, salesperson,"
     " salespeople",
+    "Your company’s own cash isn’t": "cash position|reserve",
     "Holds aren’t": "on hold",
-    "A merchant’s number of employees isn’t": "how many employees, employee count",
+    "A merchant’s number of employees isn’t": "how many employees, employee count,"
+    " people|staff work|works|working at, employ, employs",
     "Phone calls aren’t": "phone calls, called, voicemail, by|over|via|through phone|fax|text,"
     " walk in",
 }
@@ -87,12 +90,13 @@ REFUSALS: dict[Term, str] = {
     RefusalTerm(
         "I can break figures down by date, but not by day of the week or time of day."
     ): "day of week, weekday, weekends, time of day, hour of day, by hour, hourly, after hours",
-    RefusalTerm("I don’t have email addresses. They are in the Inbox."): "email address",
+    EMAIL_ADDRESS: "email address",
     RefusalTerm(
         "Which dates do you mean? Try a month, a quarter or a range of dates."
     ): "summer, winter, spring, autumn, in|this|last fall, holidays, season, thanksgiving,"
     " christmas, labor|memorial day",
     RefusalTerm("I can’t compare two dates of one deal."): "same day|week|month",
+    RefusalTerm("I can’t tell whether something happened for the first time."): "first|1st time",
     RENEWAL: "first time merchant|customer|client|borrower|applicant|bounce|return,"
     " repeat|returning merchant|customer|client|borrower|business, renewed, renewal rate",
     PREDICTION: (

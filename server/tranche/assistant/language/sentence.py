@@ -98,7 +98,8 @@ class Sentence:
         return bool([tag.consume() for tag in self.find_terms(*terms)])
 
     def get_neighbor(self, tag: AnyTag, offset: int) -> AnyTag:
-        index = self.tags.index(tag) + offset if tag is not EDGE else -1
+        """EDGE and a removed tag have no neighbors."""
+        index = self.tags.index(tag) + offset if tag in self.tags else -1
         return self.tags[index] if 0 <= index < len(self.tags) else EDGE
 
     def get_previous(self, tag: AnyTag) -> AnyTag:

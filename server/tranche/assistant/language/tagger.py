@@ -20,10 +20,12 @@ from tranche.assistant.language.sentence import Sentence, Tag
 from tranche.assistant.language.spelling import (
     compute_typo_cost,
 )
+from tranche.assistant.language.tense import has_future_tense, has_obligation, has_past_tense
 from tranche.assistant.language.terms import (
     ComparatorTerm,
     KnownName,
     NameTerm,
+    NumberUnit,
     PeriodTerm,
     RefusalTerm,
     UnknownTerm,
@@ -41,10 +43,9 @@ UNKNOWN_WORD_SCORE = -5
 RETURN_CODE_PATTERN = re.compile(r"r(\d\d?)")
 MOTION_VERBS = frozenset(list_words("go goe going went gone come came coming"))
 DEBIT_WORDS = frozenset(list_words("ach achs pulls pulling debits debiting batch"))
-PAST_WORDS = frozenset(list_words("did was were went came returns bounces rejects since"))
 FUTURE_WORDS = frozenset(
     list_words(
-        "due scheduled upcoming expected expect expecting will projected maturing finishing hitting"
+        "due scheduled upcoming expected expect expecting projected maturing finishing hitting"
     )
 )
 COMPARISON_WORDS = frozenset(
@@ -75,6 +76,11 @@ def list_name_words(question: str) -> list[str]:
     return list(dict.fromkeys(token.stem for token in sorted(words, key=is_unknown_word)[::-1]))
 
 
+def is_duration(stems: Sequence[str]) -> bool:
+    number = read_number(stems, "in")
+    return number is not None and number[0].unit == NumberUnit.DURATION
+
+
 def list_readings(stems: Sequence[str], previous: str, calendar: Calendar) -> list[Reading]:
     """Return each meaning that the start of `stems` can have."""
     if code := RETURN_CODE_PATTERN.fullmatch(stems[0]):
@@ -86,7 +92,8 @@ def list_readings(stems: Sequence[str], previous: str, calendar: Calendar) -> li
         ends_in_preposition = stems[length - 1] == "in" and length < len(stems)
         ends_in_preposition &= not {"today", "yesterday"} & set(stems[length : length + 1])
         if read_period(stems[length - 1 :], calendar) or (
-            ends_in_preposition and read_period(stems[length:], calendar)
+            ends_in_preposition
+            and (read_period(stems[length:], calendar) or is_duration(stems[length:]))
         ):
             phrases.pop()
     if phrases and isinstance(term := phrases[-1][0], ComparatorTerm) and term.is_postfix:
@@ -169,12 +176,16 @@ def tag_question(
     typed = read_tokens(text)
     tokens = [correct_spelling(token) for token in typed]
     sentence = Sentence(text, tuple(tokens))
-    is_past = any(token.word.endswith("ed") or token.word in PAST_WORDS for token in tokens)
+    is_past = has_past_tense(tokens)
+    prefers_future |= has_obligation(tokens) or (
+        has_future_tense(tokens) and not sentence.has_word("was", "were", "have")
+    )
     prefers_future |= sentence.has_word(*DEBIT_WORDS) and not is_past
     calendar = Calendar(
         today,
         prefers_future or sentence.has_word(*FUTURE_WORDS),
         sentence.has_word(*COMPARISON_WORDS) or "up or down" in text.lower(),
+        is_past,
     )
     lead: list[Token] = []
     index = 0

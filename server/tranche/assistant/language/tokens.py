@@ -33,6 +33,8 @@ UNSTEMMED_WORDS = frozenset(
     {"has", "was", "its", "news", "ones", "companies", "firms", "places", "funds", "points"}
     | {"weekends", "distributions", "ours", "others", "losses", "payoffs", "receipts"}
 )
+# Without its apostrophe, "we'll" is another word.
+FUTURE_CONTRACTIONS = frozenset({"we'll", "what'll", "who'll"})
 IRREGULAR_STEMS = {"statuses": "status", "aches": "ach", "businesses": "business", "misses": "miss"}
 
 
@@ -82,5 +84,6 @@ def split_tokens(text: str) -> list[Token]:
         gap = gap.lstrip("/.") if tokens and tokens[-1].text in SHORTENED_WORDS else gap
         starts_clause = CLAUSE_BREAK.search(gap) is not None
         word = ABBREVIATIONS.get(typed, typed)
+        word = "will" if match[0].lower() in FUTURE_CONTRACTIONS else word
         tokens.append(Token(typed, word, match.start(), match.end(), starts_clause))
     return tokens

@@ -56,7 +56,7 @@ VALUES: dict[Term, str] = {
     UNDECIDED: "undecided, backlog, waiting on|for review|decision|underwriting|approval,"
     " need|needing|waiting to be? reviewed, to review|underwrite, queue, plate, desk, workload,"
     " to do list?, todo, worklist, undecisioned, caseload, docket, worklog, awaiting underwriter,"
-    " pending of|for decision|review, waiting on|for|to get? decision|membership_text,"
+    " pending of|for decision|review, waiting on|for|to get? decision|verdict,"
     " waiting to be? decided|underwritten|decisioned, left to review|underwrite|decide,"
     " yet to be? reviewed|decided|underwritten,"
     " need|needing|have to be? review|decide|underwrite|decided|underwritten,"

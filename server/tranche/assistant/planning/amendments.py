@@ -26,6 +26,7 @@ from tranche.assistant.planning.topics import RATE_FIELDS
 from tranche.assistant.query import Query
 
 REMOVAL_VERBS = ("drop", "remove")
+ADJUSTMENT_VERBS = ("bump", "raise", "reduce", "extend", "drop", "set")
 UNITS = {
     FieldType.MONEY: NumberUnit.MONEY,
     FieldType.PERCENT: NumberUnit.PERCENT,
@@ -36,7 +37,7 @@ UNITS = {
 def is_own_task(sentence: Sentence, tag: AnyTag) -> bool:
     """In "I need to call Lakeside, what do they owe", the verb is no order to the assistant."""
     is_intention = tag.follows_word(
-        "need", "have", "going", "about", "gotta"
+        "need", "want", "have", "going", "about", "gotta"
     ) and not tag.follows_word("you")
     later_tags = sentence.tags[sentence.tags.index(tag) + 1 :]
     return is_intention and any(item.starts_clause for item in later_tags)
@@ -55,7 +56,9 @@ def resolve_corrections(draft: Draft) -> None:
     for tag in sentence.find_terms(Cue.ACTION):
         target = sentence.get_next(tag)
         is_merchant = isinstance(target.term, NameTerm) and draft.find_name("merchant")
-        if draft.previous and tag.text in REMOVAL_VERBS and not is_merchant:
+        if draft.previous and draft.previous.terms and tag.text in ADJUSTMENT_VERBS:
+            tag.replace_term(Cue.WHAT_IF)
+        elif draft.previous and tag.text in REMOVAL_VERBS and not is_merchant:
             if (
                 isinstance(target.term, NameTerm | ValueTerm | ComparatorTerm)
                 or target.is_participle

@@ -199,7 +199,7 @@ def resolve_bank(draft: Draft) -> None:
                 raise RefusalError("Bank statements are recorded by month, not by day or week.")
             tag.replace_term(SubjectTerm("collections"))
     for tag in sentence.find_fields("daily_balance"):
-        if tag.follows_word("we") and not (
+        if (tag.follows_word("we") or tag.lead[-1:] == ("our",)) and not (
             draft.find_name("merchant") or sentence.find_terms(DEALS)
         ):
             raise RefusalError("Your company’s own cash isn’t recorded, so I can’t answer that.")

@@ -22,6 +22,7 @@ from tranche.assistant.language.values import AMOUNT
 from tranche.assistant.planning.draft import Draft, get_tag_field, get_tag_subject
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.limits import read_limits, read_ordinal
+from tranche.assistant.planning.topics import DEALS
 from tranche.assistant.query import Operator
 
 DAYS_PER_UNIT: dict[str, Decimal | int] = {
@@ -39,6 +40,7 @@ TYPES_BY_UNIT = {
     None: NUMERIC_TYPES | {FieldType.RATE},
 }
 PARTY_COUNT_FIELDS = {"syndicator": "syndicator_count", "funder": "position_count"}
+SEPARATORS = (Cue.BY, Cue.NOW, Cue.ONLY)
 MEASURE = "measure"
 
 
@@ -113,13 +115,29 @@ def read_condition(sentence: Sentence, tag: Tag[NumberTerm]) -> Condition:
     if is_monthly and tag.term.unit == NumberUnit.MONEY:
         # "Over 100k a month" is a merchant's deposits, not a grouping.
         unit.replace_term(FieldTerm("deposits"))
+        if after is not unit:
+            sentence.remove_tag(after)
         after = unit
         for other in sentence.find_fields("deposits"):
             if other is not unit:
+                before = sentence.get_previous(other) if before is other else before
                 sentence.remove_tag(other)
         unit.lead = ()
+    if tag.text == "twice":
+        condition.operator = condition.operator or Operator.AT_LEAST
     bind_field(sentence, condition, before, after)
     return condition
+
+
+def find_separated_field(
+    sentence: Sentence, tag: AnyTag, number: NumberTerm, step: int
+) -> AnyTag | None:
+    """Find a number's field beyond an adverb or a name: "delinquent by more than 10k"."""
+    while not tag.starts_clause and (tag.term in SEPARATORS or isinstance(tag.term, NameTerm)):
+        tag = sentence.get_neighbor(tag, step)
+    is_figure = isinstance(sentence.get_previous(tag).term, AggregationTerm | RankTerm)
+    is_figure |= sentence.get_previous(tag).term == Cue.HOW_MUCH
+    return tag if accepts_number(tag, number) and not is_figure else None
 
 
 def bind_field(sentence: Sentence, condition: Condition, before: AnyTag, after: AnyTag) -> None:
@@ -133,6 +151,14 @@ def bind_field(sentence: Sentence, condition: Condition, before: AnyTag, after: 
     if before.term == SubjectTerm("deals") and not before.lead and accepts_number(modifier, number):
         # "Low balance files under 5k"
         before = modifier
+    if not accepts_number(before, number):
+        before = find_separated_field(sentence, before, number, -1) or before
+    is_sum = before.text == "totaling" and sentence.get_previous(before).term != DEALS
+    if is_sum and not is_grouped(sentence, before):
+        # A condition is on each row, and never on the sum of one deal's rows.
+        raise UnreadableError(before.text)
+    if after.term in (Cue.NOW, Cue.ONLY):
+        after = find_separated_field(sentence, after, number, 1) or after
     is_attached = not after.starts_clause and set(after.lead) <= {"in", "of", "a", "the"}
     counted = get_tag_subject(after) if is_attached and number.unit is None else None
     if counted and counted.name == "payments" and before.term == SubjectTerm("returns"):

@@ -41,7 +41,11 @@ from tranche.assistant.planning.file_words import (
     resolve_replies,
 )
 from tranche.assistant.planning.future_words import resolve_future, resolve_renewals
-from tranche.assistant.planning.merchant_words import resolve_latest, resolve_merchant_figures
+from tranche.assistant.planning.merchant_words import (
+    resolve_last_event,
+    resolve_latest,
+    resolve_merchant_figures,
+)
 from tranche.assistant.planning.payment_words import (
     resolve_frequencies,
     resolve_nsfs,
@@ -51,6 +55,7 @@ from tranche.assistant.planning.payment_words import (
 from tranche.assistant.planning.progress_words import (
     resolve_activity,
     resolve_needs,
+    resolve_staff_activity,
     resolve_staleness,
     resolve_waiting,
     resolve_workload,
@@ -91,7 +96,7 @@ def resolve_comparators(sentence: Sentence) -> None:
             continue
         if tag.text.endswith(("than", "more of", "less of")):
             tag.replace_term(Cue.COMPARE)
-        elif tag.text in ("between", "exactly") or (
+        elif tag.text in ("between", "exactly", "=") or (
             tag.text in ("over", "under") and not get_tag_field(following)
         ):
             sentence.remove_tag(tag)
@@ -207,6 +212,7 @@ def disambiguate_terms(draft: Draft) -> None:
     resolve_repayment(draft)
     resolve_parties(draft.sentence)
     resolve_positions(draft)
+    resolve_last_event(draft.sentence)
     resolve_latest(draft)
     resolve_merchant_figures(draft)
     resolve_documents(draft)
@@ -230,4 +236,5 @@ def disambiguate_terms(draft: Draft) -> None:
     resolve_amount_verbs(draft)
     resolve_volume(draft)
     reject_unspecified_money(draft)
+    resolve_staff_activity(draft)
     resolve_workload(draft)

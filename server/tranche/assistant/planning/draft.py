@@ -39,6 +39,11 @@ class Asker:
     def can_access_funding(self) -> bool:
         return Permission.ACCESS_FUNDING in self.permissions
 
+    @property
+    def is_collector(self) -> bool:
+        """Whether the user works on repayment, and not on underwriting."""
+        return self.can_access_funding and Permission.UNDERWRITE not in self.permissions
+
 
 class Link(Enum):
     """How a question relates to the previous query."""

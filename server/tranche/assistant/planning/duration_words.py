@@ -2,11 +2,13 @@
 
 from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.language.period_readers import Calendar, read_rolling
+from tranche.assistant.language.sentence import Sentence
 from tranche.assistant.language.terms import (
     AggregationTerm,
     ComparatorTerm,
     Cue,
     FieldTerm,
+    NameTerm,
     NumberTerm,
     NumberUnit,
     RankBasis,
@@ -14,10 +16,11 @@ from tranche.assistant.language.terms import (
     SubjectTerm,
     ValueTerm,
 )
+from tranche.assistant.language.values import OPEN
 from tranche.assistant.planning.draft import Draft, get_tag_field
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.subject_selection import STATEMENT_FIELDS
-from tranche.assistant.planning.topics import is_about
+from tranche.assistant.planning.topics import DEALS, is_about
 from tranche.assistant.query import Aggregation, Operator
 
 SPEED_WORDS = ("fastest", "quickest", "slowest")
@@ -27,6 +30,17 @@ DURATION_FIELDS = {
     "declines": "days_to_decision",
     "fundings": "days_to_funding",
 }
+
+
+def names_a_wait(sentence: Sentence) -> bool:
+    """Whether the question says in which state, or for what, its rows have been waiting."""
+    has_file = sentence.has_word("deal", "deals", "file", "files")
+    return (
+        any(tag.term != OPEN or has_file for tag in sentence.find_all(ValueTerm))
+        or any(tag.term != DEALS for tag in sentence.find_all(SubjectTerm))
+        or len(sentence.find_all(FieldTerm)) > 1
+        or sentence.has_cue(Cue.PIPELINE)
+    )
 
 
 def resolve_durations(draft: Draft) -> None:
@@ -81,6 +95,9 @@ def resolve_durations(draft: Draft) -> None:
             tag.replace_term(FieldTerm("days_to_decision"))
         else:
             is_term = is_about(draft, Entity.OFFER) and not sentence.has_word("been", "out")
+            if not is_term and sentence.has_type(NameTerm) and not names_a_wait(sentence):
+                # "How long has Tony's been open" is about the business, and not about its deal.
+                raise UnreadableError(sentence.quote_tag(tag))
             tag.replace_term(FieldTerm("term_days" if is_term else "waiting_days"))
 
 
@@ -96,6 +113,10 @@ def resolve_spans(draft: Draft) -> None:
             if isinstance(previous.term, ComparatorTerm)
             else previous
         )
+        if following.term == SubjectTerm("statements") and event is not previous:
+            # "Under 4 months of statements" counts them.
+            tag.replace_term(NumberTerm(number.value))
+            continue
         is_within = (
             tag.follows_word("within") and number.value <= 7 and number.duration_unit == "day"
         )

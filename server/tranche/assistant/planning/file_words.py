@@ -2,7 +2,9 @@
 
 from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.language import values
+from tranche.assistant.language.refusals import EMAIL_ADDRESS
 from tranche.assistant.language.terms import (
+    AggregationTerm,
     Cue,
     FieldTerm,
     NameTerm,
@@ -10,9 +12,10 @@ from tranche.assistant.language.terms import (
     SubjectTerm,
 )
 from tranche.assistant.language.values import AMOUNT, build_value
-from tranche.assistant.planning.draft import Draft
+from tranche.assistant.planning.draft import Draft, get_tag_subject
 from tranche.assistant.planning.errors import RefusalError, UnreadableError
 from tranche.assistant.planning.topics import DEALS, has_period, is_about
+from tranche.assistant.query import Aggregation
 
 REPLY_VERBS = ("replied", "responded", "answered", "reply", "respond", "answer", "back")
 
@@ -54,6 +57,12 @@ def resolve_positions(draft: Draft) -> None:
         and any(tag.text.startswith("owe") for tag in sentence.tags)
     ):
         sentence.insert_term(sentence.tags[-1], SubjectTerm("positions"))
+    is_unfunded = merchant and not merchant.has_funding and sentence.has_cue(Cue.WHO)
+    for tag in sentence.find_subjects("collections") if is_unfunded else []:
+        tag.replace_term(SubjectTerm("positions"))
+    for tag in sentence.find_fields("position_count") if sentence.find_fields("funder") else []:
+        tag.replace_term(SubjectTerm("positions"))
+        sentence.insert_term(tag, AggregationTerm(Aggregation.COUNT))
     has_figure = sentence.find_fields("balance", "day") or sentence.find_subjects(
         "payments", "collections"
     )
@@ -73,6 +82,9 @@ def resolve_replies(draft: Draft) -> None:
     """ "Emails we answered" need no reply, and "did we answer Atlas" asks whether they do."""
     sentence = draft.sentence
     for tag in sentence.find_subjects("threads"):
+        is_owned = isinstance(sentence.get_previous(tag).term, NameTerm) and not tag.lead
+        if tag.text == "email" and is_owned and len(sentence.tags) == 2:
+            raise RefusalError(EMAIL_ADDRESS.message)
         if set(tag.text.split()).isdisjoint(REPLY_VERBS) or tag.text.startswith("hear"):
             continue
         is_ours = tag.follows_word("we", "weve") or sentence.get_previous(tag).term == Cue.ME
@@ -92,6 +104,11 @@ def resolve_arrivals(draft: Draft) -> None:
     nouns = [tag for tag in sentence.find_subjects("deals", "submissions") if tag.is_plural]
     if is_about(draft, Entity.THREAD, Entity.DOCUMENT, Entity.STATEMENT) and not nouns:
         for tag in sentence.find_subjects("submissions"):
+            sentence.remove_tag(tag)
+    for tag in sentence.find_subjects("submissions"):
+        noun = get_tag_subject(sentence.get_previous(tag))
+        is_child = noun is not None and noun.name in ("collections", "returns", "comments")
+        if is_child and not tag.is_plural:
             sentence.remove_tag(tag)
 
 

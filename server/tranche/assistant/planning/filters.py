@@ -15,7 +15,7 @@ from tranche.assistant.language.terms import (
     SubjectTerm,
     ValueTerm,
 )
-from tranche.assistant.planning.conditions import MEASURE
+from tranche.assistant.planning.conditions import MEASURE, is_grouped
 from tranche.assistant.planning.connectors import merge_filters
 from tranche.assistant.planning.draft import Draft, Link, get_tag_field, get_tag_subject
 from tranche.assistant.planning.errors import UnreadableError
@@ -118,6 +118,9 @@ def read_names(draft: Draft) -> None:
             Entity.DEAL,
             Entity.STATUS_CHANGE,
             Entity.COMMENT,
+        )
+        is_company |= (
+            tag.text == "i" and draft.subject.name == "deals" and bool(draft.find_name("merchant"))
         )
         if is_shared or is_company:
             tag.consume()
@@ -243,6 +246,14 @@ def read_secondary_subjects(draft: Draft) -> None:
             if sentence.has_word(*INACTIVITY_WORDS) and not sentence.has_type(PeriodTerm):
                 draft.period = read_recent({}, Calendar(draft.asker.today)).period
             continue
+        if (
+            negation
+            and negation.follows_word("but")
+            and tag.is_plural
+            and is_grouped(sentence, tag)
+        ):
+            # "Brokers with subs but no fundings" is about each broker, and not each deal.
+            raise UnreadableError(f"no {tag.text}")
         is_listed = tag is not tags[0] and is_coordinated(sentence, tag) and not negation
         is_counted = isinstance(
             sentence.get_previous(tag).term, AggregationTerm

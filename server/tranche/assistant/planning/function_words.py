@@ -1,8 +1,10 @@
 """Settles small words whose grammatical role depends on their neighbors, before any other pass."""
 
 import re
+from itertools import pairwise
 
 from tranche.assistant.dates import get_calendar_period
+from tranche.assistant.language.context import QUESTION_WORDS
 from tranche.assistant.language.sentence import EDGE, AnyTag, Sentence
 from tranche.assistant.language.terms import (
     ComparatorTerm,
@@ -18,6 +20,7 @@ from tranche.assistant.language.terms import (
 from tranche.assistant.planning.draft import Draft, get_tag_field
 from tranche.assistant.planning.negations import normalize_negations, resolve_negated_verbs
 from tranche.assistant.planning.progress_words import resolve_current
+from tranche.assistant.planning.quantity_words import resolve_quantity_words
 from tranche.assistant.planning.topics import DEALS
 from tranche.assistant.query import Period
 
@@ -28,6 +31,7 @@ RELAY_PATTERN = re.compile(
 )
 DEGREE_WORDS = ("big", "large", "huge", "small", "tiny", "jumbo", "major", "whales", "monster")
 RECORD_NOUNS = ("history", "schedule", "log", "timeline")
+EVENT_SUBJECTS = ("submissions", "approvals", "declines", "offers", "fundings")
 EMPTY_WORDS = ("if", "run", "work", "say", "calculate", "calc", "suppose", "carry")
 
 
@@ -101,8 +105,9 @@ def resolve_relative_pronouns(sentence: Sentence) -> None:
         if tag.text == "who" and noun.term == DEALS and not (tag.lead or tag.starts_clause):
             sentence.remove_tag(tag)
     for tag in sentence.find_terms(Cue.FOCUS_REFERENCE):
-        if len(tag.tokens) == 2 and tag.tokens[0].word == "that" and tag.is_plural:
-            is_broker = tag.tokens[1].stem in ("broker", "iso", "shop")
+        has_article = len(tag.tokens) > 2
+        if tag.tokens[0].word == "that" and (tag.is_plural or has_article):
+            is_broker = tag.tokens[-1].stem in ("broker", "iso", "shop")
             tag.replace_term(FieldTerm("broker") if is_broker else DEALS)
 
 
@@ -124,6 +129,14 @@ def resolve_elided_periods(draft: Draft) -> None:
         sentence.insert_term(last, PeriodTerm(get_calendar_period(draft.asker.today, unit), unit))
 
 
+def resolve_noun_lists(sentence: Sentence) -> None:
+    """ "Subs approvals and fundings" lists three things, though it has no comma."""
+    events = [tag for tag in sentence.find_subjects(*EVENT_SUBJECTS) if tag.is_plural]
+    for first, second in pairwise(events):
+        if sentence.get_next(first) is second and not second.lead and len(events) > 2:
+            second.starts_clause = True
+
+
 def resolve_partitive(sentence: Sentence) -> None:
     """ "Of the May deals, how many funded" asks for one figure, in spite of its comma."""
     opening = [token.word for token in sentence.tokens[:2]]
@@ -140,7 +153,8 @@ def resolve_relay(sentence: Sentence) -> None:
     if not names:
         return
     rest = " ".join(token.word for token in sentence.tokens if token.start >= names[0].end)
-    is_relayed = RELAY_PATTERN.match(rest) is not None or names[0].lead[-1:] == ("tell",)
+    is_relayed = RELAY_PATTERN.match(rest) is not None
+    is_relayed |= names[0].lead[-1:] == ("tell",) and sentence.has_word(*QUESTION_WORDS)
     first, last = ({name.field for name in tag.term.candidates} for tag in (names[0], names[-1]))
     is_colleague = first == {"assignee"} and not sentence.has_cue(Cue.FOCUS_REFERENCE)
     if is_relayed and (is_colleague or ("merchant" not in first and "merchant" in last)):
@@ -165,9 +179,11 @@ def resolve_function_words(draft: Draft) -> None:
     resolve_negated_verbs(draft)
     resolve_current(draft)
     resolve_relative_pronouns(draft.sentence)
+    resolve_quantity_words(draft.sentence)
     resolve_first_person(draft.sentence)
     resolve_modifiers(draft.sentence)
     resolve_partitive(draft.sentence)
+    resolve_noun_lists(draft.sentence)
     resolve_relay(draft.sentence)
     resolve_empty_words(draft.sentence)
     resolve_elided_periods(draft)

@@ -3,7 +3,10 @@
 from tranche.assistant.language import values
 from tranche.assistant.language.refusals import PREDICTION, RENEWAL
 from tranche.assistant.language.sentence import Sentence
+from tranche.assistant.language.tense import has_future_tense, has_obligation
 from tranche.assistant.language.terms import (
+    Cue,
+    FieldTerm,
     PeriodTerm,
     SubjectTerm,
 )
@@ -16,17 +19,23 @@ SCHEDULED_FIELDS = ("payback", "expected_margin", "balance")
 
 def resolve_future(draft: Draft) -> None:
     sentence = draft.sentence
-    is_future = sentence.has_word("will", "should", "supposed")
-    is_future &= not sentence.has_word("you", "i")
-    is_future |= sentence.has_word("gonna") or " going to " in sentence.text.lower()
-    is_future |= any(
+    is_future = has_future_tense(sentence.tokens) or any(
         (tag.term.period.start or draft.asker.today) > draft.asker.today
         for tag in sentence.find_all(PeriodTerm)
     )
+    is_future |= has_obligation(sentence.tokens) and has_period(sentence)
     is_expected = bool(sentence.find_terms(values.UPCOMING, values.SCHEDULED))
     is_expected |= sentence.has_word("due") and sentence.has_word(
         "remittance", "remittances", "receipts"
     )
+    if is_expected and sentence.find_subjects("collections") and sentence.has_cue(Cue.COMPARE):
+        # "Expected versus collected" is the payments that were due, by what became of them.
+        for tag in sentence.find_terms(values.UPCOMING, values.SCHEDULED, Cue.COMPARE):
+            sentence.remove_tag(tag)
+        for tag in sentence.find_subjects("collections"):
+            tag.replace_term(SubjectTerm("payments"))
+            for term in (FieldTerm("status"), Cue.BY, Cue.HOW_MUCH):
+                sentence.insert_term(tag, term)
     for tag in sentence.find_subjects("payoffs"):
         is_ongoing = tag.text in ("pay off", "paying off") and not sentence.has_word(
             "did", "has", "have", "last"

@@ -3,6 +3,7 @@
 from tranche.assistant.catalog.definitions import DIMENSION_TYPES, Entity, FieldType
 from tranche.assistant.catalog.registry import SUBJECTS, find_field
 from tranche.assistant.catalog.validation import DATE_UNITS
+from tranche.assistant.language.period_readers import Calendar, read_recent
 from tranche.assistant.language.sentence import AnyTag
 from tranche.assistant.language.terms import (
     AggregationTerm,
@@ -72,6 +73,14 @@ def is_list_of_statements(draft: Draft, unit: str) -> bool:
     return is_statements and unit == "month" and not draft.sentence.has_type(FieldTerm)
 
 
+def describes_previous_rows(draft: Draft) -> bool:
+    """After a list, "which broker are they from" adds a column and measures nothing."""
+    sentence, previous = draft.sentence, draft.get_inherited_query()
+    is_measured = has_aggregation(sentence) or sentence.has_type(RankTerm, FieldTerm)
+    is_list = previous is not None and not previous.measures
+    return is_list and sentence.has_word("they", "those", "these") and not is_measured
+
+
 def read_dimension(draft: Draft, tag: AnyTag) -> None:
     sentence = draft.sentence
     previous = sentence.get_previous(tag)
@@ -88,6 +97,10 @@ def read_dimension(draft: Draft, tag: AnyTag) -> None:
             raise UnreadableError(sentence.quote_tag(tag))
         elif not is_list_of_statements(draft, name):
             set_group(draft, name)
+            is_rate = tag.follows_word("a") or bool(sentence.find_terms(AVERAGE))
+            if name == "day" and is_rate and not (draft.period or sentence.has_type(RankTerm)):
+                # All time has more days than an answer has rows, and so no daily average.
+                draft.period = read_recent({}, Calendar(draft.asker.today)).period
     elif previous.term == COUNT and not draft.measure_filter and previous.text != "count":
         previous.consume()
         is_unfiltered = not (draft.filters or draft.period or sentence.has_type(SubjectTerm))
@@ -112,6 +125,7 @@ def read_dimension(draft: Draft, tag: AnyTag) -> None:
             (tag.follows_word("with") or previous.term == Cue.AND) and not has_aggregation(sentence)
         )
         or ranks_single_rows(draft)
+        or describes_previous_rows(draft)
         or (
             draft.subject.entity == Entity.THREAD
             and not has_aggregation(sentence)

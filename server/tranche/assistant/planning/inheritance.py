@@ -13,6 +13,7 @@ from tranche.assistant.language.terms import (
 )
 from tranche.assistant.planning.draft import Draft, Link
 from tranche.assistant.planning.errors import UnreadableError
+from tranche.assistant.planning.subject_selection import EVENT_FLAGS
 from tranche.assistant.planning.timeframes import build_date_filter
 from tranche.assistant.query import MAX_ROW_COUNT, Filter, Measure, Operator, Query, QueryType
 
@@ -86,7 +87,12 @@ def inherit_filters(draft: Draft) -> None:
     if (previous := draft.get_inherited_query()) is None:
         return
     is_added = bool(sentence.find_terms(Cue.COMPARE)) or sentence.has_word(*ADDITION_WORDS)
+    has_own_flag = any(
+        item.field in EVENT_FLAGS and item.values == ("true",) for _, item in draft.filters
+    )
     for old in list_inherited_filters(draft, previous):
+        if draft.link == Link.VARIATION and old.field in EVENT_FLAGS and has_own_flag:
+            continue
         index = next((i for i, (_, new) in enumerate(draft.filters) if is_replaced(old, new)), None)
         if index is None:
             draft.add_filter(old)

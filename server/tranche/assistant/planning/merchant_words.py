@@ -4,11 +4,13 @@ from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.dates import DateUnit
 from tranche.assistant.execution.layout import get_single_value
 from tranche.assistant.language.period_readers import Calendar, read_rolling
+from tranche.assistant.language.sentence import Sentence
 from tranche.assistant.language.terms import (
     Cue,
     FieldTerm,
     NameTerm,
     NumberTerm,
+    PeriodTerm,
     RankBasis,
     RankTerm,
     SubjectTerm,
@@ -20,6 +22,7 @@ from tranche.assistant.planning.subject_selection import STATEMENT_FIELDS
 from tranche.assistant.planning.topics import DEALS, has_period, is_about
 
 LATEST = RankTerm(RankBasis.RECENCY, descending=True)
+EARLIEST = RankTerm(RankBasis.RECENCY, descending=False)
 MAX_STATEMENT_COUNT = 36
 
 
@@ -56,6 +59,25 @@ def resolve_latest(draft: Draft) -> None:
         sentence.insert_term(sentence.tags[-1], SubjectTerm("status_changes"))
 
 
+def resolve_last_event(sentence: Sentence) -> None:
+    """In "threads whose last message was today", "last" describes each row and ranks none."""
+    for tag in sentence.find_terms(LATEST, EARLIEST):
+        event = sentence.get_next(tag)
+        period = sentence.get_next(event)
+        period = sentence.get_next(period) if period.term == SubjectTerm("submissions") else period
+        has_rows = any(
+            item.is_plural and item.start < tag.start for item in sentence.find_all(SubjectTerm)
+        )
+        has_rows |= any(token.text == "whose" for token in sentence.tokens)
+        if has_rows and isinstance(period.term, PeriodTerm) and not event.is_plural:
+            if tag.term == EARLIEST or event.term not in (
+                SubjectTerm("threads"),
+                SubjectTerm("updated_deals"),
+            ):
+                raise UnreadableError(f"{tag.text} {event.text}")
+            sentence.remove_tag(tag)
+
+
 def resolve_merchant_figures(draft: Draft) -> None:
     sentence, merchant = draft.sentence, draft.find_name("merchant")
     if merchant is None:
@@ -88,6 +110,9 @@ def resolve_merchant_figures(draft: Draft) -> None:
             sentence.consume_terms(Cue.WHY, FieldTerm("amount"))
             sentence.remove_tag(negations[0])
             tag.replace_term(SubjectTerm("status_changes"))
+    for tag in sentence.find_subjects("payments") if sentence.has_word("can", "could") else []:
+        if tag.text in ("debit", "pull") and tag.lead[-1:] in [("we",), ("i",)]:
+            tag.replace_term(FieldTerm("is_do_not_debit"))
     for tag in sentence.find_terms(Cue.SHARE):
         if tag.lead[-1:] == ("our",) and not draft.find_name("syndicator"):
             tag.replace_term(FieldTerm("company_share"))

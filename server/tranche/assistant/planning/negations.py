@@ -11,13 +11,27 @@ from tranche.assistant.language.terms import (
     NumberUnit,
     PeriodTerm,
     SubjectTerm,
+    ValueTerm,
 )
 from tranche.assistant.language.values import SENT
 from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.topics import DEALS
 
+QUANTIFIERS = ("all", "every", "each", "anybody", "anyone", "everybody", "everyone")
+
+
+def resolve_exceptions(sentence: Sentence) -> None:
+    """After a word for all, "but" excludes: "every broker but Summit"."""
+    has_quantifier = False
+    for tag in list(sentence.tags):
+        is_excluded = isinstance(tag.term, NameTerm | ValueTerm) and tag.lead[:1] == ("but",)
+        if has_quantifier and is_excluded and set(tag.lead) <= {"but", "the", "for"}:
+            sentence.insert_term(sentence.get_previous(tag), Cue.NOT)
+        has_quantifier |= tag.text in QUANTIFIERS or tag.follows_word("any")
+
 
 def normalize_negations(sentence: Sentence) -> None:
+    resolve_exceptions(sentence)
     for tag in sentence.find_terms(Cue.NOT):
         previous, following = sentence.get_previous(tag), sentence.get_next(tag)
         if following.text in ("ones", "those", "any", "all", "everything", "ever"):
@@ -49,7 +63,9 @@ def resolve_negated_verbs(draft: Draft) -> None:
                 negation.replace_term(NumberTerm(Decimal(0), NumberUnit.MONEY))
                 verb.replace_term(FieldTerm("collected"))
                 verb.lead = ()
-            elif not periods and not sentence.find_subjects("payments"):
+            elif not (
+                periods or sentence.find_subjects("payments") or sentence.has_type(NumberTerm)
+            ):
                 sentence.remove_tag(negation)
                 verb.replace_term(FieldTerm("arrears"))
         has_deals_object = (

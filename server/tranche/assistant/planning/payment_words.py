@@ -6,6 +6,7 @@ from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.catalog.registry import SUBJECTS
 from tranche.assistant.dates import DateUnit
 from tranche.assistant.language import values
+from tranche.assistant.language.sentence import Sentence
 from tranche.assistant.language.terms import (
     AggregationTerm,
     AmbiguousTerm,
@@ -81,6 +82,9 @@ def resolve_frequencies(draft: Draft) -> None:
 
 def resolve_payments(draft: Draft) -> None:
     sentence = draft.sentence
+    for tag in sentence.find_subjects("offers") if sentence.find_fields("return_code") else []:
+        if tag.text.endswith("back with"):
+            tag.replace_term(SubjectTerm("returns"))
     for tag in sentence.find_fields("is_in_returns"):
         if has_period(sentence):
             tag.replace_term(SubjectTerm("returns"))
@@ -154,6 +158,12 @@ def is_upcoming(term: PeriodTerm, today: date) -> bool:
     )
 
 
+def is_running_total(sentence: Sentence) -> bool:
+    """ "Who has paid back over 50k" compares all of a merchant's payments, and not each one."""
+    has_amount = any(tag.term.unit == NumberUnit.MONEY for tag in sentence.find_all(NumberTerm))
+    return has_amount and not (has_period(sentence) or sentence.has_type(FieldTerm))
+
+
 def resolve_repayment(draft: Draft) -> None:
     """Settle the everyday words for a debt to us and for paying it."""
     sentence, merchant = draft.sentence, draft.find_name("merchant")
@@ -166,8 +176,13 @@ def resolve_repayment(draft: Draft) -> None:
     has_debtor = sentence.find_terms(DEALS, Cue.WHO) and not sentence.find_subjects("payments")
     for tag in sentence.find_subjects("collections"):
         is_owed = sentence.has_cue(Cue.HOW_MUCH) and tag.text in ("pay", "collect", "repay")
-        if is_owed and sentence.has_word("still", "must", "left") and not has_period(sentence):
+        if sentence.has_word("if") and sentence.find_fields("balance"):
+            # "If they paid what they owe" supposes a payment, and selects none.
+            sentence.remove_tag(tag)
+        elif is_owed and sentence.has_word("still", "must", "left") and not has_period(sentence):
             tag.replace_term(FieldTerm("balance"))
+        elif has_debtor and is_running_total(sentence):
+            tag.replace_term(FieldTerm("collected"))
         elif tag.text.endswith("through") and sentence.find_terms(DEALS) and has_debtor:
             tag.replace_term(SubjectTerm("fundings"))
         elif tag.text.startswith("paying") and has_debtor and not has_period(sentence):

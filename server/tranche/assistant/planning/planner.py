@@ -22,6 +22,7 @@ from tranche.assistant.language.tagger import tag_question
 from tranche.assistant.language.terms import KnownName
 from tranche.assistant.planning import follow_ups, inheritance, reports
 from tranche.assistant.planning.amendments import resolve_amendments
+from tranche.assistant.planning.coherence import reject_incoherent_query
 from tranche.assistant.planning.completeness import (
     reject_ignored_verbs,
     reject_inapplicable_filters,
@@ -143,6 +144,8 @@ def compose_query(draft: Draft, names: Sequence[KnownName]) -> Query:
     query = build_query(draft)
     reject_ignored_verbs(draft, query)
     reject_inapplicable_filters(draft)
+    validate_query(query)
+    reject_incoherent_query(draft, query)
     return query
 
 
@@ -152,12 +155,13 @@ def build_query(draft: Draft) -> Query:
     if not measures and (draft.group_by or draft.comparison):
         measures = (Measure(subject=draft.subject.name),)
     subject = SUBJECTS[measures[0].subject] if measures else draft.subject
-    if subject.name == "payments" and not draft.period and not draft.has_filter("payment_status"):
+    is_schedule = draft.has_filter("payment_status") or draft.sentence.has_word("schedule")
+    if subject.name == "payments" and not draft.period and not is_schedule:
         draft.period = Period(end=today)
     if (
         subject.name == "payments"
         and not draft.period
-        and draft.sentence.has_word("next", "upcoming")
+        and draft.sentence.has_word("next", "upcoming", "schedule")
     ):
         draft.period = Period(start=today)
     filters = tuple(dict.fromkeys(item for _, item in draft.filters))

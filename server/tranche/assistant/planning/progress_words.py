@@ -47,6 +47,7 @@ def resolve_waiting(draft: Draft) -> None:
         has_status = sentence.find_all(ValueTerm) or sentence.find_subjects(*STATUSES_BY_SUBJECT)
         if (
             has_status
+            or isinstance(sentence.get_next(tag).term, ComparatorTerm | NumberTerm)
             or is_about(draft, Entity.THREAD)
             or sentence.find_fields("is_unassigned", "idle_days")
         ):
@@ -71,10 +72,9 @@ def resolve_activity(draft: Draft) -> None:
                 tag.replace_term(AmbiguousTerm(("active funded", "open")))
             else:
                 tag.replace_term(FieldTerm("is_active"))
-    is_funding_context = asker.can_access_funding and Permission.UNDERWRITE not in asker.permissions
     for tag in sentence.find_terms(values.PENDING):
         if (
-            is_funding_context
+            asker.is_collector
             and not sentence.has_type(SubjectTerm)
             and not draft.get_inherited_query()
         ):
@@ -141,6 +141,19 @@ def resolve_workload(draft: Draft) -> None:
     has_rows = sentence.find_terms(DEALS, Cue.ME) or fields or draft.find_name("assignee")
     if has_rows and not is_specific:
         sentence.insert_term(sentence.tags[-1], values.OPEN)
+
+
+def resolve_staff_activity(draft: Draft) -> None:
+    """What someone "did today" is in the status history."""
+    sentence = draft.sentence
+    is_staff = draft.find_name("assignee") or sentence.has_cue(Cue.ME)
+    has_verb = sentence.has_word("did", "has", "have") and sentence.has_word("do", "done")
+    is_bare = not sentence.has_type(SubjectTerm, FieldTerm, ValueTerm) and not sentence.has_cue(
+        Cue.HOW, Cue.SUMMARY, Cue.HOW_MUCH
+    )
+    if is_staff and has_verb and is_bare and sentence.has_type(PeriodTerm):
+        name = "decisions" if has_aggregation(sentence) else "status_changes"
+        sentence.insert_term(sentence.tags[0], SubjectTerm(name))
 
 
 def resolve_staleness(draft: Draft) -> None:

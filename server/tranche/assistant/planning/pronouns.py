@@ -7,6 +7,7 @@ from tranche.assistant.language.terms import (
     NameTerm,
     PeriodTerm,
     SubjectTerm,
+    ValueTerm,
 )
 
 PLURAL_PRONOUNS = ("those", "these", "them", "ones", "one", "their")
@@ -33,7 +34,14 @@ def drop_inner_references(sentence: Sentence, has_previous: bool) -> None:
         has_head = any(item.term in HEAD_TERMS or item.text == "someone" for item in earlier)
         is_personal = tag.text in ("they", "their", "theyre", "theyve", "it", "them", "its")
         is_bound = has_head and is_personal and not has_previous
-        is_bound |= is_personal and has_noun and sentence.has_type(PeriodTerm) and not has_previous
+        has_antecedent = has_noun or any(
+            item.term == Cue.EVERYONE or isinstance(item.term, ValueTerm) for item in earlier
+        )
+        has_antecedent &= not tag.follows_word("do", "does", "did") or (
+            has_noun and sentence.has_type(PeriodTerm)
+        )
+        has_antecedent |= len(sentence.find_all(NameTerm)) > 1
+        is_bound |= has_antecedent and not has_previous
         is_bound |= (
             is_personal and not has_previous and any(item.term == Cue.AND for item in earlier[1:])
         )

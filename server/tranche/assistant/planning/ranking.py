@@ -17,7 +17,7 @@ from tranche.assistant.language.terms import (
 from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.subject_selection import is_deal_event
-from tranche.assistant.query import Order
+from tranche.assistant.query import Measure, Order
 
 TOP_ROW_COUNT = 10
 
@@ -52,6 +52,10 @@ def order_groups(draft: Draft, rank: AnyTag | None) -> None:
         raise UnreadableError(rank.text)
     if rank:
         first = (draft.measures or (draft.previous.measures if draft.previous else ()))[0]
+        is_plain_count = first == Measure(subject="deals") and draft.sentence.has_cue(Cue.SUMMARY)
+        if rank.term.basis == RankBasis.QUALITY and is_plain_count:
+            # Deals that "perform worst" are not the fewest.
+            raise UnreadableError(rank.text)
         descending = get_direction(rank.term, SUBJECTS[first.subject], first.field)
         descending = rank.term.descending if rank.text == "top" else descending
     elif descending and draft.measures and (draft.measures[0].field or "").startswith("days_"):

@@ -56,7 +56,14 @@ def split_requests(draft: Draft) -> list[Request]:
             request.has_plural_noun |= tag.is_plural and subject.name != "collections"
             request.has_deals_only = subject.name == "deals" and request.subject is None
             neighbors = (draft.sentence.get_previous(tag), draft.sentence.get_next(tag))
-            is_own_figure = subject.name == "submissions" and len(requests) > 2
+            following = neighbors[1]
+            is_listed = following.starts_clause or following.term in CONNECTORS
+            if following.term in CONNECTORS:
+                following = draft.sentence.get_next(following)
+            is_listed &= (
+                tag.is_plural and following.is_plural and isinstance(following.term, SubjectTerm)
+            )
+            is_own_figure = subject.name == "submissions" and (len(requests) > 2 or is_listed)
             is_own_figure |= subject.name == "fundings" and Cue.COMPARE in (
                 item.term for item in neighbors
             )

@@ -5,9 +5,9 @@ import re
 from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.catalog.registry import ENTITY_PERMISSIONS
 from tranche.assistant.language.names import TRADE_WORDS
-from tranche.assistant.language.phrases import list_words
-from tranche.assistant.language.refusals import CAPABILITIES, READ_ONLY, STIPULATIONS
+from tranche.assistant.language.refusals import CAPABILITIES, PREDICTION, STIPULATIONS
 from tranche.assistant.language.sentence import AnyTag, Sentence
+from tranche.assistant.language.tense import has_future_tense
 from tranche.assistant.language.terms import (
     AggregationTerm,
     AmbiguousTerm,
@@ -22,6 +22,7 @@ from tranche.assistant.language.terms import (
     UnknownTerm,
     ValueTerm,
 )
+from tranche.assistant.planning.commands import reject_commands
 from tranche.assistant.planning.draft import Draft, get_tag_field, get_tag_subject
 from tranche.assistant.planning.errors import (
     AmbiguityError,
@@ -34,58 +35,16 @@ from tranche.assistant.query import Filter, Operator
 from tranche.funding.return_codes import get_return_code
 
 MAX_CHOICE_COUNT = 5
-COMMAND_VERBS = frozenset(
-    list_words(
-        "approve decline deny reject fund send email message draft submit upload collect accept"
-        " close kill renew debit comment note assign stop put make syndicate reply respond wire"
-        " move update change flag increase set schedule mark lower"
-    )
-)
-COMMAND_PARTICLES = ("", "out", "over", "to", "as")
-COMMAND_LEAD = frozenset(list_words("please pls plz can could would will you go lets hey ok to"))
-QUESTION_LEAD = frozenset(list_words("did do does what how we have has any the our a an is are"))
 DATA_TERMS = (SubjectTerm, FieldTerm, ValueTerm, NameTerm)
 SYNDICATION_WORDS = ("collected", "collect", "earned", "owed", "paid")
 DEFINITION_PATTERN = re.compile(
     r"^what('?s| is) an? (?!typical|average|normal)[\w -]{1,16}\W*$"
     r"|^what do(es)? .* (mean|stand for)\W*$"
 )
+ADVICE_PATTERN = re.compile(
+    r"\b((can|could) (we|i)|(we|i) (can|could)) (offer|lend|advance|fund)\b"
+)
 NAME_LABELS = {"assignee": "staff member"}
-
-
-def is_command(sentence: Sentence, tag: AnyTag) -> bool:
-    """Tell "decline Casa Verde" from "decline count"."""
-    if tag.follows_word(*QUESTION_LEAD):
-        return False
-    if tag.term == Cue.ACTION:
-        return True
-    following = sentence.get_next(tag)
-    if tag.text == "offer" and isinstance(following.term, NameTerm) and not following.lead:
-        return len(sentence.find_all(NumberTerm)) == 1
-    if (
-        tag.tokens[0].word not in COMMAND_VERBS
-        or tag.text.partition(" ")[2] not in COMMAND_PARTICLES
-    ):
-        return False
-    if tag.text in ("update", "change") and following.lead[:1] in [("on",), ("in",), ("for",)]:
-        return False
-    if tag.follows_word(*COMMAND_LEAD) or following.lead[:1] in [("a",), ("an",), ("the",)]:
-        return True
-    if following.lead[:1] in [("from",), ("for",), ("on",), ("with",), ("of",)]:
-        return False
-    is_object = isinstance(following.term, NameTerm | UnknownTerm | NumberTerm)
-    is_object |= following.term in (Cue.ALL, Cue.ME, Cue.SET_REFERENCE, Cue.FOCUS_REFERENCE)
-    return is_object or (tag.text in ("approve", "send", "deny") and following.term is not None)
-
-
-def reject_commands(sentence: Sentence) -> None:
-    for tag in sentence.find_all(NameTerm):
-        if tag.lead[-1:] in [("let",), ("inform",)] and sentence.has_word("know", "inform"):
-            raise RefusalError(READ_ONLY)
-    for tag in sentence.tags:
-        is_first = tag.starts_clause or sentence.get_previous(tag).term in (Cue.AND, Cue.NOW)
-        if is_first and is_command(sentence, tag):
-            raise RefusalError(READ_ONLY)
 
 
 def reject_topics(draft: Draft) -> None:
@@ -110,6 +69,18 @@ def reject_topics(draft: Draft) -> None:
         raise RefusalError(tag.term.message, suggestions)
     if not sentence.tags:
         raise RefusalError(CAPABILITIES)
+
+
+def reject_advice(draft: Draft) -> None:
+    """What a merchant can be offered, or is going to do with an offer, is on no record."""
+    sentence = draft.sentence
+    text = " ".join(token.word for token in sentence.tokens)
+    is_advice = ADVICE_PATTERN.search(text) and not sentence.has_type(NumberTerm)
+    is_forecast = has_future_tense(sentence.tokens) and (
+        sentence.has_word("accept", "sign") or sentence.find_subjects("approvals", "declines")
+    )
+    if is_advice or is_forecast:
+        raise RefusalError(PREDICTION.message)
 
 
 def reject_definitions(sentence: Sentence) -> None:
@@ -236,8 +207,9 @@ def has_aggregation(sentence: Sentence) -> bool:
 
 
 def screen_question(draft: Draft) -> None:
-    reject_commands(draft.sentence)
+    reject_commands(draft)
     reject_topics(draft)
+    reject_advice(draft)
     reject_definitions(draft.sentence)
     reject_unknown_words(draft)
     resolve_names(draft.sentence)

@@ -40,6 +40,15 @@ def find_base_noun(draft: Draft) -> AnyTag | None:
     return nouns[0] if nouns else None
 
 
+def find_predicate(tags: list[AnyTag]) -> list[AnyTag]:
+    """Return the tags from the main verb on, which is the last outside a relative clause."""
+    for index, tag in reversed(list(enumerate(tags))):
+        has_verb = tag.follows_word(*PREDICATE_VERBS, "belong", "belongs", "does", "have", "has")
+        if has_verb and not tag.follows_word("that", "we"):
+            return tags[index:]
+    return []
+
+
 def resolve_ratio(sentence: Sentence) -> None:
     """ "Arrears as a percentage of the balance" divides two amounts, and counts no deals."""
     cues = sentence.find_terms(Cue.SHARE)
@@ -140,6 +149,8 @@ def read_share(draft: Draft) -> None:
         for tag, item in draft.filters
         if tag and tag in later_tags and not item.field.endswith("_at")
     ]
+    predicate = find_predicate(later_tags)
+    parts = [entry for entry in parts if entry[0] in predicate] or parts
     if len(parts) + len(events) > 1:
         # In "deals from Summit are stacked", the name belongs to the base.
         conditions = [entry for entry in parts if not isinstance(entry[0].term, NameTerm)]

@@ -96,9 +96,21 @@ def resolve_transition(sentence: Sentence) -> None:
             sentence.consume_terms(Cue.MOVED)
 
 
+def resolve_marks(sentence: Sentence) -> None:
+    """ "Still marked new" is a status, and "went to merchants" moves money and no deal."""
+    for tag in sentence.find_terms(Cue.MOVED):
+        target = sentence.get_next(tag)
+        is_present = sentence.has_cue(Cue.NOW) or tag.follows_word("are", "is")
+        if tag.text.startswith(("marked", "set")) and is_present and not has_period(sentence):
+            sentence.remove_tag(tag)
+        elif tag.tokens[-1].word == "to" and target.term == DEALS:
+            tag.replace_term(SubjectTerm("fundings"))
+
+
 def resolve_statuses(draft: Draft) -> None:
     sentence = draft.sentence
     resolve_transition(sentence)
+    resolve_marks(sentence)
     can_be_status = not draft.find_name("merchant") or sentence.has_cue(Cue.MOVED)
     previous = draft.get_inherited_query()
     varies_status = bool(previous and previous.group_by == "status")
@@ -112,13 +124,17 @@ def resolve_statuses(draft: Draft) -> None:
         has_offers = is_about(draft, Entity.OFFER) or sentence.find_terms(
             build_value(offer_status="accepted")
         )
+        has_offers = has_offers or sentence.find_fields("factor_rate", "term_days")
         if (
             is_rejection
             and has_offers
             and (get_head_subject(sentence) != DEALS or is_before_offers)
         ):
             tag.replace_term(build_value(offer_status="rejected"))
-        elif is_rejection and sentence.find_subjects("payments"):
+        elif is_rejection and (
+            sentence.find_subjects("payments")
+            or (tag.text == "rejects" and draft.asker.is_collector)
+        ):
             tag.replace_term(SubjectTerm("returns"))
         elif (
             can_be_status

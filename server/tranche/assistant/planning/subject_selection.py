@@ -30,6 +30,7 @@ DEALS = SUBJECTS["deals"]
 CONNECTORS = (Cue.AND, Cue.OR, Cue.COMPARE)
 POSSESSION_WORDS = ("with", "have", "has", "had", "got", "having", "get")
 STATEMENT_FIELDS = frozenset(name for entity, name in FIELDS if entity == Entity.STATEMENT)
+EVENT_FLAGS = ("was_approved", "was_declined", "was_funded")
 TERM_FIELDS = ("factor_rate", "term_days", "payment", "payback", "frequency")
 
 
@@ -126,7 +127,12 @@ def select_named_subject(draft: Draft) -> Subject | None:
         # In "how many of those funded", the event narrows the previous rows.
         is_funded_amount = sentence.has_cue(Cue.HOW_MUCH) or sentence.find_fields("amount")
         return SUBJECTS[events[0].term.name] if events and is_funded_amount else None
-    if not events:
+    previous = draft.get_inherited_query()
+    has_flag = previous and any(item.field in EVENT_FLAGS for item in previous.filters)
+    if not events or (
+        has_flag and len(sentence.find_all(SubjectTerm)) == 1 and events[0].is_participle
+    ):
+        # After "how many of those were approved", "and declined" replaces that condition.
         return None
     if len(events) > 1 and is_coordinated(sentence, events[1]):
         return SUBJECTS[events[0].term.name]
@@ -194,7 +200,12 @@ def needs_statements(draft: Draft, subject: Subject) -> bool:
     if subject != DEALS or not any(tag.term.name in STATEMENT_FIELDS for tag in tags):
         return False
     is_total = sentence.find_terms(AggregationTerm(Aggregation.SUM))
-    if (is_total and sentence.find_fields("deposits")) or sentence.find_fields("month"):
+    is_extreme = draft.find_name("merchant") and sentence.has_type(RankTerm)
+    if (
+        is_extreme
+        or (is_total and sentence.find_fields("deposits"))
+        or sentence.find_fields("month")
+    ):
         return True
     periods = [tag.term for tag in sentence.find_all(PeriodTerm)]
     is_calendar = any(not (term.is_rolling and term.unit == DateUnit.MONTH) for term in periods)

@@ -51,7 +51,8 @@ def select_default_field(draft: Draft, condition: Condition) -> str | None:
         is_term = entity in (Entity.OFFER, Entity.FUNDING) and not draft.sentence.has_word(
             "for", "out", "outstanding", "open"
         )
-        if condition.tag.follows_word("since", "in"):
+        is_lateness = draft.sentence.find_fields("arrears", "is_in_returns")
+        if condition.tag.follows_word("since", "in") or is_lateness:
             return None
         if is_term or entity not in (Entity.DEAL, Entity.OFFER, Entity.THREAD):
             return "term_days" if is_term else None

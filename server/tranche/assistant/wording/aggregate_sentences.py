@@ -207,7 +207,7 @@ def describe_ranking(
         sentences.append(f"Overall: {lower_first(describe_totals(query, totals))}")
     if (
         query.group_by == "broker"
-        and query.subject == "deals"
+        and first == Measure(subject="deals")
         and not (query.filters or query.period)
     ):
         sentences.insert(0, f"You have {format_bold(count_noun(group_count, 'broker'))}.")
