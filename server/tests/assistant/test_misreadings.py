@@ -4,7 +4,11 @@ from unittest.mock import patch
 
 import pytest
 
+from tests.assistant.evaluation.book import TODAY
+from tranche.assistant.language.idioms import IDIOMS
 from tranche.assistant.language.refusals import PREDICTION, READ_ONLY
+from tranche.assistant.language.tagger import tag_question
+from tranche.assistant.language.terms import KnownName, NameTerm
 
 
 @pytest.mark.parametrize(
@@ -49,6 +53,11 @@ def test_contradictory_conditions_are_refused(book, question):
         ("how many dental deals", "dental"),
         ("average donations by broker", "donations"),
         ("how many meetings today", "meetings"),
+        ("how many deals did the broker pull", "the broker"),
+        ("who sent deals last month but not this month", "not"),
+        ("deals like tonys pizza", "like"),
+        ("top 10 percent of deals", "top 10 percent"),
+        ("blue ridge annual revenue", "year"),
         ("merchants with positions totaling more than 50k", "totaling"),
         ("who's more than 30 days late", "30 days"),
         ("whose first payment is tomorrow", "first payment"),
@@ -71,6 +80,15 @@ def test_a_word_with_no_safe_reading_is_named_in_the_refusal(book, question, wor
         ("how much money went to merchants in october", "how much did we fund in october"),
         ("who has to pay on friday", "payments due november 21"),
         ("how much would we collect in december", "how much is due in december 2025"),
+        ("didnt we fund lakeside in september", "did we fund lakeside in september"),
+        ("no deals from summit today?", "deals from summit today"),
+        ("everything except declined this week", "deals received this week that were not declined"),
+        ("how much is lakeside paying each week", "lakeside payment"),
+        ("who missed their last payment", "deals with at least 1 return in a row"),
+        ("how much of the rtr has been collected", "collection rate"),
+        ("hows the month going", "how are we doing this month"),
+        ("harbor 60k 1.3 26 weekly payments", "harbor 60k 1.3 130 days weekly"),
+        ("biggest deal in review >> give me the rundown", "rundown on old town roofing"),
         ("who bounced twice", "deals with at least 2 returns"),
         ("who is the uw on harbor hvac", "harbor hvac assignee"),
         ("what did dana do today", "status changes by dana today"),
@@ -94,6 +112,18 @@ def test_a_wording_is_read_like_its_plain_form(book, conversation, plain_questio
 
     assert expected.outcome == "answered"
     assert book.ask(conversation).interpretation == expected.interpretation
+
+
+def test_no_idiom_is_defined_by_itself():
+    assert all(tag_question(replacement, (), TODAY).tags for replacement in IDIOMS)
+
+
+def test_a_name_that_resembles_the_plural_of_a_month_is_a_name():
+    merchant = KnownName("merchant", "Julie's Taquería & Sons")
+
+    sentence = tag_question("Julie's Taquería & Sons", [merchant], TODAY)
+
+    assert [tag.term for tag in sentence.tags] == [NameTerm((merchant,))]
 
 
 def test_an_exception_in_the_planner_is_a_refusal(book):

@@ -39,7 +39,7 @@ STATUS_CHOICES: dict[str, Choice] = {
         " unsigned contracts, contracts not signed, not signed contracts,"
         " awaiting|pending signature|signing, waiting to be? sign|signed, need|needing signature,"
         " at finish line, at|in closing, closing stage, sent out? for signing|signature,"
-        " waiting on|for to sign, yet to sign",
+        " waiting on|for to sign, yet to sign, in final stage",
     ),
     DealStatus.FUNDED: Choice("Funded"),
     DealStatus.CLOSED: Choice("Closed", "closed out?"),

@@ -136,7 +136,11 @@ DOCUMENT_FIELDS = (
         label="Kind",
         expression=Document.kind,
         choices={
-            DocumentKind.STATEMENT: Choice("Statement", "bank? statement pdf|upload|document"),
+            DocumentKind.STATEMENT: Choice(
+                "Statement",
+                "bank? statement pdf|upload|document,"
+                " bank? statements uploaded, uploaded bank? statements",
+            ),
             DocumentKind.APPLICATION: Choice(
                 "Application",
                 "app|application on file, app|application form|pdf, signed app|application",
@@ -218,7 +222,8 @@ THREAD_FIELDS = (
         " need|needing follow up, need|needing to be? followed up,"
         " yet to be? reply|respond|answer|replied|answered,"
         " waiting on|for my reply|response|answer, awaiting|need|needs my reply|response|answer,"
-        " not gotten to, forgot|forgotten|failed to answer|reply|respond to?, answer, response",
+        " not gotten to, forgot|forgotten|failed to answer|reply|respond to?, answer, response,"
+        " owe anyone|anybody|someone|somebody reply|response|answer|email",
     ),
     thread_field(
         "is_unread",
@@ -239,6 +244,13 @@ THREAD_FIELDS = (
         " not linked|attached|tied to any? file|case|merchant|application, unmatched, unattached,"
         " without|no linked|attached|associated deal,"
         " without|no deal|file|merchant linked|attached",
+    ),
+    thread_field(
+        "has_attachments",
+        type=FieldType.FLAG,
+        label="with attachments",
+        negated_label="with no attachments",
+        expression=EmailThread.has_attachments,
     ),
     deal_field(
         "has_threads",

@@ -66,7 +66,8 @@ FUNDING_FIELDS = (
         " left to be? paid|collected|repay|repaid|go, accounts receivable, residual balance?,"
         " unrecovered, out there, out on street, on hook for, into us for, aum, buyout,"
         " estimated payoff|remaining|outstanding balance?, rest to pay, rest of debt|money,"
-        " payoff quote|letter|figure, stand to collect, still to collect|come, remaining for pay",
+        " payoff quote|letter|figure, stand to collect, still to collect|come, remaining for pay,"
+        " tied up",
     ),
     funding_total(
         "collected",
@@ -107,7 +108,7 @@ FUNDING_FIELDS = (
         synonyms="percent paid|collected|repaid|complete in|off|down|back?, paid in|down percent?,"
         " far along, percent of payback paid, paydown percent?, paid down,"
         " payoff|repayment progress, progress, how far in|into|through, way through|done|paid,"
-        " percent done|through|amortized, paid|repaid percent",
+        " percent done|through|amortized, paid|repaid percent, percent is? paid in",
     ),
     funding_field(
         "collected_share",
@@ -158,7 +159,8 @@ FUNDING_FIELDS = (
         synonyms="net|own|house|retained exposure|balance|outstanding,"
         " exposure|balance|outstanding net of syndication|syndicators|participations,"
         " own|net|house exposure|balance|outstanding net of syndication|syndicators|participations,"
-        " house|our share|portion of outstanding? balance|exposure",
+        " house|our share|portion of outstanding? balance|exposure,"
+        " what|whats is? our share of outstanding balance?",
     ),
     funding_field(
         "company_share",
@@ -167,7 +169,7 @@ FUNDING_FIELDS = (
         expression=FULL_SHARE_PCT - sum_shares(Share.share_pct),
         synonyms="what? is? our|house share|piece|stake|portion, what? is? our|house cut|slice,"
         " we keep|kept|retain|retained, retained share|portion|percent, is ours, belongs to us,"
-        " do we own|hold|keep, ours",
+        " do we own|hold|keep, ours, we hold|own",
     ),
     funding_field(
         "factor_rate", type=FieldType.FACTOR, label="Factor rate", expression=FundedDeal.factor_rate

@@ -59,7 +59,8 @@ FUNDING_FLAGS = (
         companions=("balance",),
         synonyms="do not debit, not debit|pull, dnd, can|should we|i not debit|pull,"
         " not be? debited|pulled, no debit|pull, debit|ach block|blocked|hold,"
-        " blocked from debit|debiting, not allowed to debit|pull, not pull from, not debiting",
+        " blocked from debit|debiting, not allowed to debit|pull, not pull from, not debiting,"
+        " not supposed to debit|pull",
     ),
     funding_flag(
         "is_syndicated",

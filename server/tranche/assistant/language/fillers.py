@@ -133,7 +133,7 @@ may|can|could i ask, let me ask, i ask, how do|can i see|find|get|check|know|loo
 where do|can i see|find|get|check, is that right|correct|true|accurate, is it true|correct,
 am i right, correct me if im wrong, true or false, that is to say, i e,
 {COLLEAGUE} says|said|thinks|claims|told, someone told me, i heard|hear, was told,
-have|take look at?, work|deal|do business with, we work with, all way, tied up, behind us,
+have|take look at?, work|deal|do business with, we work with, all way, behind us,
 trouble|problem|issue|headache with, now that, is it fair to say, fair to say, on top of things,
 {COLLEAGUE} is|was|has|keeps? wants|asked|asking|needs for|about|me?, go ahead and?, even though,
 in spite of, seem to recall|remember, did i miss, have i missed, lost track,

@@ -90,7 +90,8 @@ CUES: dict[Term, str] = {
     " overall picture, full picture|story, deep dive on|into?, breakdown on, any good,"
     " what do we|you know about, what do we have on, review of|on, assessment of, productivity,"
     " update, we get|got done, accomplish, what did|have we do|done,"
-    " catching|filling|briefing|updating me|us in|up? on, up to speed on",
+    " catching|filling|briefing|updating me|us in|up? on, up to speed on,"
+    " what|whats is? wrong with, kpis",
     Cue.HOW: "how, how bad|good|badly|high|low|healthy|strong|heavy|serious|severe",
     Cue.PIPELINE: "pipeline, funnel, pipe",
     Cue.WHAT_IF: "what if, if, afford, handle, support, carry, take on, suppose, say, run, price,"

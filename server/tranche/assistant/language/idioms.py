@@ -37,11 +37,12 @@ IDIOMS = {
     " earn|earning|bring|bringing|take|taking in? each|every|per month",
     "my queue": "need|needing my? attention, need|have to do|work|action, on my list,"
     " should i be? work|working|look|looking|focus on|at next|first?, next for me, up next for me,"
-    " my next file|deal, my q",
+    " my next file|deal, my q, i behind on, i still? have to get through",
     "contracts out": "ready to|for be? fund|funded|funding, about to fund,"
     " close|closest to funding|closing, about to close, ready to|for wire, at|on goal line,"
     " at|on 1|one yard line, ready to close, we need|have to fund today?",
-    "total balance": "how big is book|portfolio, book|portfolio size, size of book|portfolio",
+    "total balance": "how big is book|portfolio, book|portfolio size, size of book|portfolio,"
+    " total book|portfolio",
     "collected": "did we pull, we pulled",
     "oldest first": "oldest to newest|latest",
     "newest first": "newest|latest to oldest",
@@ -58,7 +59,8 @@ IDIOMS = {
     "queue": "work on, look at next",
     "active highest percent paid": "closest to payoff|paying off?, closest to being? paid off",
     "biggest first": "bigger|larger|higher first",
-    "new deals": "new business, fresh deals|subs|submissions|files|apps|meat",
+    "new deals": "new business, fresh deals|subs|submissions|files|apps|meat,"
+    " deals|files are? ready for|to review",
     "top broker": "top|best|biggest producer, rainmaker, cash cow, go to iso|broker|shop|partner",
     "not sent": "gone|went|been|fallen|going quiet|dark|silent|mia, dried up,"
     " dropped|fell|fallen off radar|map?, ghosted|ghosting us, stopped sending|submitting",
@@ -68,7 +70,9 @@ IDIOMS = {
     "weighted average factor rate": "wafr",
     "how many deals": "how busy",
     "2nd": "runner up, second|2nd place, number 2",
-    "sent offers": "offers out? that? are? not signed, offers out that have not been signed",
+    "sent offers": "offers out? that? are? not signed, offers out that have not been signed,"
+    " offers not accepted|signed yet, offers not yet accepted|signed, out in|on offers,"
+    " offers that? are? still? on table",
     "deals by status": "where is everything, where does everything stand, where are all deals",
     "at least 2 positions": "double stacked, stacked twice",
     "at least 3 positions": "triple stacked, heavily stacked",
@@ -113,10 +117,28 @@ IDIOMS = {
     "this week": "this weak",
     "last week": "last weak",
     "total daily payment": "daily take|receivables|haul, total daily take|receivables",
-    "brokers not sent": "broker|iso|shop that? have? gone|going cold|stale",
+    "brokers not sent": "broker|iso|shop that? have? gone|going cold|stale,"
+    " broker|iso|shop that? have? sent|submitted us? nothing",
     "assigned to myself": "assigned|allocated to me, handled by me",
     "fewest open deals per assignee": "lightest|smallest workload|caseload, lightest load",
     "broker most submissions": "biggest|top sender|submitter",
     "payments by status": "did everyone|everybody|everything pay|clear,"
     " did all payments|pulls|achs clear",
+    "average daily balance": "average ledger, average ledger balance",
+    "how are we doing this month": "how|hows is? business",
+    "those with assignee": "who|whos has|got them|those|these,"
+    " who are|is they|those|these assigned to",
+    "how much bounced": "how much not come in",
+    "how much expected margin": "how much would|will we make|earn on|off|from",
+    "summary this week": "weekly recap|summary|update|numbers",
+    "summary this month": "monthly recap",
+    "summary today": "daily recap|summary|update, daily report",
+    "how much sent offers": "how much do we have out in|on offers",
+    "which assignee most open deals": "who|whos is? carrying biggest|heaviest load",
+    "when will": "how long through",
+    "how many active not behind": "how many deals|accounts|advances|merchants are performing",
+    "at least 1 in a row": "missed|bounced|miss|bounce last|latest payment|pull|debit",
+    "brokers not sent lately": "inactive|dormant|idle broker|iso,"
+    " broker|iso are|is? inactive|dormant|idle",
+    "deals with deposits": "merchants|businesses averaging",
 }

@@ -47,7 +47,8 @@ PREPOSITION_PATTERNS = {
     "after": r"after|later than",
     "before": r"before|prior to|earlier than|older than|previous to",
     "through": r"(?:through|up to|up through|on (?:or|and) before|no later than)"
-    r"(?: (?:the )?end of)?|by (?:the )?end of",
+    r"(?: (?:the )?end of)?|by (?:the )?end of"
+    r"|by(?= (?:(?:mon|tues|wednes|thurs|fri)day|tomorrow) )",
     "between": r"between",
 }
 OPEN_ENDS = ("onward", "forward")

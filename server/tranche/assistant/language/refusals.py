@@ -117,6 +117,9 @@ REFUSALS: dict[Term, str] = {
 
 def mentions_stipulations(question: str) -> bool:
     return (
-        re.search(r"\bstip(ulation)?s?\b|\bmissing\b.*\bdoc|\bdoc.*\bmissing\b", question.lower())
+        re.search(
+            r"\bstip(ulation)?s?\b|\bmissing\b.*\bdoc|\bdoc.*\bmissing\b|\bmissing (on|for)\b",
+            question.lower(),
+        )
         is not None
     )

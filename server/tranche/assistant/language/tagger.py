@@ -20,7 +20,12 @@ from tranche.assistant.language.sentence import Sentence, Tag
 from tranche.assistant.language.spelling import (
     compute_typo_cost,
 )
-from tranche.assistant.language.tense import has_future_tense, has_obligation, has_past_tense
+from tranche.assistant.language.tense import (
+    has_deadline,
+    has_future_tense,
+    has_obligation,
+    has_past_tense,
+)
 from tranche.assistant.language.terms import (
     ComparatorTerm,
     KnownName,
@@ -41,7 +46,7 @@ Reading = tuple[Meaning, int]
 
 UNKNOWN_WORD_SCORE = -5
 RETURN_CODE_PATTERN = re.compile(r"r(\d\d?)")
-MOTION_VERBS = frozenset(list_words("go goe going went gone come came coming"))
+MOTION_VERBS = frozenset(list_words("go goe going went gone come came coming pull"))
 DEBIT_WORDS = frozenset(list_words("ach achs pulls pulling debits debiting batch"))
 FUTURE_WORDS = frozenset(
     list_words(
@@ -91,7 +96,8 @@ def list_readings(stems: Sequence[str], previous: str, calendar: Calendar) -> li
         length = phrases[-1][1]
         ends_in_preposition = stems[length - 1] == "in" and length < len(stems)
         ends_in_preposition &= not {"today", "yesterday"} & set(stems[length : length + 1])
-        if read_period(stems[length - 1 :], calendar) or (
+        is_contested = stems[length - 1] != "through" and read_period(stems[length - 1 :], calendar)
+        if is_contested or (
             ends_in_preposition
             and (read_period(stems[length:], calendar) or is_duration(stems[length:]))
         ):
@@ -180,7 +186,7 @@ def tag_question(
     prefers_future |= has_obligation(tokens) or (
         has_future_tense(tokens) and not sentence.has_word("was", "were", "have")
     )
-    prefers_future |= sentence.has_word(*DEBIT_WORDS) and not is_past
+    prefers_future |= (sentence.has_word(*DEBIT_WORDS) or has_deadline(tokens)) and not is_past
     calendar = Calendar(
         today,
         prefers_future or sentence.has_word(*FUTURE_WORDS),

@@ -9,9 +9,10 @@ from tranche.assistant.language.tokens import Token
 PAST_WORDS = frozenset(list_words("did was were went came returns bounces rejects since"))
 # A modal of the speakers, as in "will you show" and "I should know", predicts nothing.
 FUTURE_PATTERN = re.compile(
-    r"(?<!\bi )(?<!\byou )(?<!\bim )(?<!\bam )"
+    r"(?<!\bi )(?<!\byou )(?<!\bim )(?<!\bam )(?<!\bwe not )"
     r"\b(will|should|supposed|gonna|going to|we might|might we)\b(?! (i|you)\b)"
 )
+DEADLINE_PATTERN = re.compile(r"\b(payments|coming in) (by|through|up to) \w+day\b")
 OBLIGATION_PATTERN = re.compile(
     r"\b(must|(has|have|needs?) to|would we|we would) (pay|collect|remit)\b"
 )
@@ -23,6 +24,11 @@ def has_past_tense(tokens: Sequence[Token]) -> bool:
 
 def has_future_tense(tokens: Sequence[Token]) -> bool:
     return FUTURE_PATTERN.search(" ".join(token.word for token in tokens)) is not None
+
+
+def has_deadline(tokens: Sequence[Token]) -> bool:
+    """Whether payments are asked for up to a day, as in "payments by Friday"."""
+    return DEADLINE_PATTERN.search(" ".join(token.word for token in tokens)) is not None
 
 
 def has_obligation(tokens: Sequence[Token]) -> bool:

@@ -35,7 +35,13 @@ UNSTEMMED_WORDS = frozenset(
 )
 # Without its apostrophe, "we'll" is another word.
 FUTURE_CONTRACTIONS = frozenset({"we'll", "what'll", "who'll"})
-IRREGULAR_STEMS = {"statuses": "status", "aches": "ach", "businesses": "business", "misses": "miss"}
+IRREGULAR_STEMS = {
+    "julies": "julie",
+    "statuses": "status",
+    "aches": "ach",
+    "businesses": "business",
+    "misses": "miss",
+}
 
 
 @dataclass(frozen=True, slots=True)

@@ -1,5 +1,6 @@
 """Settles which amount a general word such as "money" or "how much" asks for."""
 
+from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.dates import DateUnit
 from tranche.assistant.language.phrases import list_words
 from tranche.assistant.language.sentence import Sentence
@@ -11,6 +12,7 @@ from tranche.assistant.language.terms import (
     NumberTerm,
     NumberUnit,
     PeriodTerm,
+    RankBasis,
     RankTerm,
     SubjectTerm,
     ValueTerm,
@@ -19,8 +21,10 @@ from tranche.assistant.language.values import AMOUNT, OPEN
 from tranche.assistant.planning.draft import Draft, get_tag_field
 from tranche.assistant.planning.errors import AmbiguityError, RefusalError, UnreadableError
 from tranche.assistant.planning.screening import has_aggregation
-from tranche.assistant.planning.topics import DEALS
+from tranche.assistant.planning.status_words import get_status
+from tranche.assistant.planning.topics import DEALS, is_about
 from tranche.assistant.query import Aggregation
+from tranche.core.permissions import Permission
 
 GIVING_VERBS = ("give", "gave", "given", "giving")
 GETTING_VERBS = ("get", "got", "gotten", "take", "took", "taken")
@@ -193,6 +197,17 @@ def resolve_bank(draft: Draft) -> None:
         tag.term.unit in (DateUnit.DAY, DateUnit.WEEK) and tag.term.unit_count < 4
         for tag in sentence.find_all(PeriodTerm)
     )
+    statuses = [get_status(tag) for tag in sentence.tags if get_status(tag)]
+    is_before_funding = bool(statuses) and {"funded", "closed"}.isdisjoint(statuses)
+    is_underwriting = Permission.UNDERWRITE in draft.asker.permissions and not (
+        draft.asker.can_access_funding
+        or draft.find_name("merchant")
+        or sentence.find_subjects("fundings")
+    )
+    is_before_funding |= is_underwriting and not sentence.has_word("total", "owe", "rtr")
+    for tag in sentence.find_fields("balance") if is_before_funding else []:
+        if tag.text in ("balance", "balances") and not is_about(draft, Entity.POSITION):
+            tag.replace_term(FieldTerm("daily_balance"))
     for tag in sentence.find_fields("deposits"):
         if is_short and not sentence.has_type(SubjectTerm, ValueTerm, NumberTerm):
             if draft.find_name("merchant"):
@@ -216,6 +231,8 @@ def resolve_debts(draft: Draft) -> None:
     sentence = draft.sentence
     is_figure = sentence.has_type(RankTerm, NumberTerm) or sentence.has_cue(Cue.HOW_MUCH)
     for tag in sentence.find_fields("balance"):
+        if tag.text == "tied up" and sentence.has_type(ValueTerm):
+            tag.replace_term(FieldTerm(AMOUNT))
         nouns = [item for item in sentence.find_subjects("fundings", "deals") if item.is_plural]
         is_adjective = any(
             item in nouns for item in (sentence.get_previous(tag), sentence.get_next(tag))
@@ -226,6 +243,9 @@ def resolve_debts(draft: Draft) -> None:
             and not (is_figure or has_aggregation(sentence) or sentence.find_fields(AMOUNT))
         ):
             tag.replace_term(FieldTerm("is_active") if sentence.find_subjects("fundings") else OPEN)
+        is_lowest = sentence.get_previous(tag).term == RankTerm(RankBasis.SIZE, descending=False)
+        if is_lowest and not (is_about(draft, Entity.POSITION) or draft.find_name("merchant")):
+            sentence.insert_term(tag, FieldTerm("is_active"))
         is_verb = tag.tokens[0].stem in ("owe", "owing")
         has_debtor = sentence.has_cue(Cue.WHO) or bool(sentence.find_terms(DEALS))
         if is_verb and has_debtor and not is_figure and not draft.find_name("merchant"):

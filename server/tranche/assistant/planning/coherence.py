@@ -1,11 +1,13 @@
 """Checks a finished query against the form of its question, whichever pass misread a word."""
 
+from datetime import date
 from decimal import Decimal
-from itertools import permutations
+from itertools import pairwise, permutations
 
 from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Entity
-from tranche.assistant.catalog.registry import PRIMARY_FIELDS, find_field
-from tranche.assistant.catalog.validation import iterate_fields, list_subjects
+from tranche.assistant.catalog.registry import PRIMARY_FIELDS, SUBJECTS, find_field
+from tranche.assistant.catalog.validation import DATE_UNITS, iterate_fields, list_subjects
+from tranche.assistant.execution.layout import get_single_value
 from tranche.assistant.language.fillers import UNRECORDED_NOUNS
 from tranche.assistant.language.refusals import PREDICTION
 from tranche.assistant.language.sentence import Sentence
@@ -14,6 +16,7 @@ from tranche.assistant.language.terms import (
     AggregationTerm,
     Cue,
     FieldTerm,
+    NameTerm,
     RankBasis,
     RankTerm,
     SubjectTerm,
@@ -23,7 +26,7 @@ from tranche.assistant.planning.draft import Draft, get_tag_subject
 from tranche.assistant.planning.errors import RefusalError, UnreadableError
 from tranche.assistant.planning.inheritance import LOWER_BOUNDS, UPPER_BOUNDS
 from tranche.assistant.planning.subject_selection import is_deal_event
-from tranche.assistant.query import Aggregation, Filter, Operator, Query
+from tranche.assistant.query import Aggregation, Filter, Operator, Period, Query
 
 COUNT = AggregationTerm(Aggregation.COUNT)
 
@@ -94,8 +97,61 @@ def reject_unrecorded_nouns(sentence: Sentence) -> None:
             break
 
 
+def reject_inapplicable_dates(query: Query) -> None:
+    """Reject dates that select or group nothing, because each row has only one."""
+    subject, period = SUBJECTS[query.subject], query.period
+    is_excluded = any(
+        item.is_negated and item.field == subject.time_field for item in query.filters
+    )
+    is_counted = any(
+        item.aggregation == Aggregation.COUNT and item.field in ("broker", "assignee")
+        for item in query.measures
+    )
+    is_split = query.group_by in DATE_UNITS and is_deal_event(subject)
+    if is_excluded and (is_counted or (period and not overlaps_exclusion(query, period))):
+        # "Who sent deals last month but not this month" is about brokers, and not about deals.
+        raise UnreadableError("not")
+    if is_split and get_single_value(query, "merchant"):
+        raise UnreadableError(query.group_by or "")
+
+
+def overlaps_exclusion(query: Query, period: Period) -> bool:
+    time_field = SUBJECTS[query.subject].time_field
+    return any(
+        period.contains_date(date.fromisoformat(value))
+        for item in query.filters
+        if item.is_negated and item.field == time_field
+        for value in item.values
+    )
+
+
+def reject_unasked_groups(sentence: Sentence, query: Query) -> None:
+    """ "How many did the broker pull" asks for one figure, and not for one per broker."""
+    is_asked = sentence.has_cue(Cue.BY, Cue.PER, Cue.LIST, Cue.WHO, Cue.SORT, Cue.AND, Cue.COMPARE)
+    is_asked |= any(isinstance(tag.term, RankTerm) for tag in sentence.tags)
+    is_figure = any(tag.term in (COUNT, Cue.HOW_MUCH) for tag in sentence.tags[:1])
+    if is_asked or not (query.group_by and is_figure):
+        return
+    for tag in sentence.tags:
+        is_definite = tag.lead[-1:] == ("the",) and not tag.is_plural
+        if is_definite and tag.term == FieldTerm(query.group_by):
+            raise UnreadableError(f"the {tag.text}")
+
+
+def reject_analogies(sentence: Sentence, query: Query) -> None:
+    """In "deals like Tony's", the merchant is an example, and not the deal that is asked for."""
+    for previous, tag in pairwise(sentence.tags):
+        is_example = tag.lead in (("like",), ("as",)) and isinstance(tag.term, NameTerm)
+        is_example |= previous.text == "same" and isinstance(tag.term, FieldTerm)
+        if is_example and get_single_value(query, "merchant") and previous.term != Cue.LIST:
+            raise UnreadableError(" ".join(tag.lead) or previous.text)
+
+
 def reject_incoherent_query(draft: Draft, query: Query) -> None:
     reject_contradictions(draft, query)
     reject_past_forecast(draft, query)
     reject_uncounted_nouns(draft.sentence, query)
     reject_unrecorded_nouns(draft.sentence)
+    reject_inapplicable_dates(query)
+    reject_unasked_groups(draft.sentence, query)
+    reject_analogies(draft.sentence, query)

@@ -41,6 +41,7 @@ def reject_unused_words(draft: Draft) -> None:
     )
     for tag in sentence.tags:
         is_optional = tag.term in OPTIONAL_CUES or tag.text in EMPTY_WORDS
+        is_optional &= not (tag.text in ("limit", "limits") and tag is sentence.tags[-1])
         if not tag.is_used and (not is_optional or (tag.text == "per" and not has_unit)):
             raise UnreadableError(sentence.quote_tag(tag), list_shorter_questions(sentence, [tag]))
     has_topic = any((draft.filters, draft.measures, draft.columns, (draft.limit or 0) > 1))
@@ -65,6 +66,10 @@ def reject_ignored_verbs(draft: Draft, query: Query) -> None:
         draft.previous or sentence.has_cue(Cue.ALL) or any(tag.is_plural for tag in sentence.tags)
     ):
         raise UnreadableError
+    last = sentence.tags[-1]
+    is_count = any(tag.text in ("how many", "which") for tag in sentence.tags[:1])
+    if is_count and last.term == Cue.SUMMARY and last.text.endswith("ing") and not query.group_by:
+        raise UnreadableError(last.text)
     start = next((tag.start for tag in sentence.tags if tag.term not in OPTIONAL_CUES), 0)
     for token in sentence.fillers:
         if token.start > start and token.word in PREDICATE_WORDS:
@@ -90,7 +95,8 @@ def reject_inapplicable_filters(draft: Draft) -> None:
         is_inapplicable &= (
             not draft.has_filter("cleared_at", "returned_at", "due_on")
             and tag is not None
-            and not isinstance(tag.term, SubjectTerm)
+            and not (isinstance(tag.term, SubjectTerm) and tag.follows_word("with", "have", "has"))
+            and tag.term != SubjectTerm("returns")
         )
         is_inapplicable |= (
             subject.name == "declines"

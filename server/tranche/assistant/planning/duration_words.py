@@ -117,6 +117,11 @@ def resolve_spans(draft: Draft) -> None:
             # "Under 4 months of statements" counts them.
             tag.replace_term(NumberTerm(number.value))
             continue
+        if following.lead[:1] == ("to",) and following in sentence.find_subjects(*DURATION_FIELDS):
+            # "Took over 2 days to decide"
+            following.replace_term(FieldTerm(DURATION_FIELDS[following.term.name]))
+            following.lead = ()
+            continue
         is_within = (
             tag.follows_word("within") and number.value <= 7 and number.duration_unit == "day"
         )

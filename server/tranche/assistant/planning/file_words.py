@@ -54,6 +54,7 @@ def resolve_positions(draft: Draft) -> None:
     if (
         merchant
         and sentence.has_cue(Cue.WHO)
+        and len(sentence.find_all(NameTerm)) == 1
         and any(tag.text.startswith("owe") for tag in sentence.tags)
     ):
         sentence.insert_term(sentence.tags[-1], SubjectTerm("positions"))
@@ -121,6 +122,9 @@ def resolve_documents(draft: Draft) -> None:
     if sentence.find_terms(build_value(status="contracts_out")) and not merchant:
         for tag in sentence.find_subjects("documents"):
             sentence.remove_tag(tag)
+    for tag in sentence.find_subjects("documents") if is_about(draft, Entity.THREAD) else []:
+        if tag.text.startswith("attach"):
+            tag.replace_term(FieldTerm("has_attachments"))
     for tag in sentence.find_fields("document_kind"):
         if tag.text in ("type", "types") and not is_about(draft, Entity.DOCUMENT):
             raise UnreadableError(tag.text)

@@ -34,6 +34,7 @@ from tranche.assistant.query import Aggregation, Filter, Operator, Period
 INACTIVITY_WORDS = list_words(
     "quiet dark silent mia dried radar stopped ghosted ghosting cold stale"
 )
+DECISIONS = (SubjectTerm("approvals"), SubjectTerm("declines"), SubjectTerm("decisions"))
 # "Deals with NSFs" and "who is behind" ask for the rows where the figure is above zero.
 PRESENCE_FIELDS = frozenset(
     {"nsf_count", "negative_days", "arrears", "balance", "consecutive_returns"}
@@ -119,6 +120,7 @@ def read_names(draft: Draft) -> None:
             Entity.STATUS_CHANGE,
             Entity.COMMENT,
         )
+        is_company &= not (following.term in DECISIONS and not following.lead)
         is_company |= (
             tag.text == "i" and draft.subject.name == "deals" and bool(draft.find_name("merchant"))
         )
@@ -219,6 +221,11 @@ def is_followed_by_period(sentence: Sentence, tag: AnyTag) -> bool:
     return isinstance(following.term, PeriodTerm) and following.term.period.start is not None
 
 
+def is_exception(negation: AnyTag) -> bool:
+    """ "Except declined this week" keeps this week's rows, and "not declined this week" all."""
+    return negation.text.startswith(("except", "exclud", "besides")) or "but" in negation.text
+
+
 def read_secondary_subjects(draft: Draft) -> None:
     """Leave unused only the subjects that can be counted: the main one and those listed with it."""
     sentence = draft.sentence
@@ -268,7 +275,10 @@ def read_secondary_subjects(draft: Draft) -> None:
         if (
             negation
             and is_dated
-            and (not is_deal_event(other) or is_followed_by_period(sentence, tag))
+            and (
+                not is_deal_event(other)
+                or (is_followed_by_period(sentence, tag) and not is_exception(negation))
+            )
         ):
             # The period's filter takes the negation.
             negation.consume()

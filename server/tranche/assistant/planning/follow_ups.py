@@ -25,6 +25,7 @@ from tranche.assistant.planning.pronouns import drop_inner_references
 from tranche.assistant.query import Filter, Query, QueryType
 
 FOCUS_FIELDS = ("merchant", "broker", "syndicator", "assignee")
+ROW_DETAILS = (FieldTerm("broker"), FieldTerm("return_code"))
 BOOK_WORDS = ("we", "our", "us", "book", "overall", "all", "everyone", "company")
 
 
@@ -86,7 +87,7 @@ def asks_for_the_rows(sentence: Sentence) -> bool:
     if first.text not in ("which", "who") and sentence.tokens[0].word != "what":
         return False
     nouns = [tag for tag in sentence.tags if tag.term not in (Cue.LIST, Cue.AND)]
-    if len(nouns) == 1 and nouns[0].term in (SubjectTerm("deals"), FieldTerm("broker")):
+    if len(nouns) == 1 and nouns[0].term in (SubjectTerm("deals"), *ROW_DETAILS):
         return not sentence.has_word("we", "our")
     has_verb = bool(others) and (others[0].is_participle or others[0].text.startswith("came"))
     return (
@@ -161,9 +162,20 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
             return Link.FOCUS
         return Link.SUBSET
     is_about_merchant = is_merchant and not sentence.has_word("those", "these", "ones", "next")
-    if is_about_merchant and sentence.tokens[-1].word in ("that", "this", "more"):
+    is_bare_summary = [tag.term for tag in sentence.tags] == [
+        Cue.SUMMARY
+    ] and not sentence.has_word(*BOOK_WORDS)
+    if is_about_merchant and (
+        is_bare_summary or sentence.tokens[-1].word in ("that", "this", "more")
+    ):
         return Link.FOCUS
     if sentence.has_cue(Cue.SET_REFERENCE) or asks_for_the_rows(sentence):
+        return Link.SUBSET
+    is_bare_noun = [type(tag.term) for tag in sentence.tags if tag.term != Cue.LIST] == [
+        SubjectTerm
+    ]
+    is_shortlist = previous.focus is not None and previous.focus.field == "deal"
+    if is_shortlist and is_bare_noun and sentence.find_subjects("positions", "offers", "documents"):
         return Link.SUBSET
     if is_fragment(sentence) and not is_merchant:
         return Link.VARIATION

@@ -3,9 +3,9 @@
 import re
 from itertools import pairwise
 
-from tranche.assistant.dates import get_calendar_period
+from tranche.assistant.dates import DateUnit, get_calendar_period
 from tranche.assistant.language.context import QUESTION_WORDS
-from tranche.assistant.language.sentence import EDGE, AnyTag, Sentence
+from tranche.assistant.language.sentence import EDGE, AnyTag, Sentence, Tag
 from tranche.assistant.language.terms import (
     ComparatorTerm,
     Cue,
@@ -53,6 +53,18 @@ def resolve_first_person(sentence: Sentence) -> None:
         is_possession = following is EDGE or not AUXILIARIES.isdisjoint(following.lead[:1])
         if not (is_possession or (has_own_verb and not following.lead)):
             sentence.remove_tag(tag)
+
+
+def resolve_beneficiary(sentence: Sentence) -> None:
+    """ "For me" is a courtesy in a request, and the assignee in "anything new for me"."""
+    words = [token.word for token in sentence.tokens]
+    is_search = words[:1] in (["got"], ["any"], ["anything"], ["what"], ["whats"], ["is"], ["are"])
+    is_search |= words[:2] == ["how", "many"]
+    last = sentence.tags[-1] if sentence.tags else EDGE
+    has_rows = isinstance(last.term, ValueTerm) or last.term in (DEALS, SubjectTerm("submissions"))
+    is_free = not (sentence.has_word("you") or sentence.has_type(NameTerm))
+    if words[-2:] == ["for", "me"] and is_search and has_rows and is_free:
+        sentence.tags.append(Tag(Cue.ME, sentence.tokens[-1:]))
 
 
 def is_verb_of_request(sentence: Sentence, tag: AnyTag) -> bool:
@@ -118,6 +130,21 @@ def resolve_elided_periods(draft: Draft) -> None:
     for tag in periods:
         if tag.term.is_vague and len(periods) > 1:
             sentence.remove_tag(tag)
+    for date_unit in DateUnit if not periods else ():
+        for tag in sentence.find_fields(date_unit.value):
+            is_overview = sentence.get_previous(tag).term in (
+                Cue.HOW,
+                Cue.SUMMARY,
+            ) or tag.follows_word("hows")
+            if (
+                is_overview
+                and tag.text == date_unit.value
+                and sentence.text[: tag.start].endswith("the ")
+            ):
+                # "How is the month going"
+                tag.replace_term(
+                    PeriodTerm(get_calendar_period(draft.asker.today, date_unit), date_unit)
+                )
     last = sentence.tags[-1] if sentence.tags else EDGE
     if not periods or not (unit := periods[0].term.unit):
         return
@@ -181,6 +208,7 @@ def resolve_function_words(draft: Draft) -> None:
     resolve_relative_pronouns(draft.sentence)
     resolve_quantity_words(draft.sentence)
     resolve_first_person(draft.sentence)
+    resolve_beneficiary(draft.sentence)
     resolve_modifiers(draft.sentence)
     resolve_partitive(draft.sentence)
     resolve_noun_lists(draft.sentence)

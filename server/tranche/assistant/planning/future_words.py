@@ -40,7 +40,11 @@ def resolve_future(draft: Draft) -> None:
         is_ongoing = tag.text in ("pay off", "paying off") and not sentence.has_word(
             "did", "has", "have", "last"
         )
-        if is_future or is_expected or is_ongoing:
+        if is_ongoing and sentence.has_cue(Cue.HOW_MUCH) and draft.find_name("merchant"):
+            tag.replace_term(FieldTerm("balance"))
+            if (day := sentence.get_next(tag)).text == "today":
+                sentence.remove_tag(day)
+        elif is_future or is_expected or is_ongoing:
             tag.replace_term(SubjectTerm("maturities"))
     is_outgoing = any(
         tag.text in ("out", "go out", "goes out") for tag in sentence.find_terms(values.SENT)

@@ -94,6 +94,10 @@ def resolve_merchant_figures(draft: Draft) -> None:
             and not tag.follows_word("we")
         ):
             tag.replace_term(FieldTerm("deposits"))
+    for tag in sentence.find_subjects("positions"):
+        if sentence.get_previous(tag).term == Cue.AND and sentence.find_fields(*STATEMENT_FIELDS):
+            # In a list of figures, "positions" is one more.
+            tag.replace_term(FieldTerm("position_count"))
     for tag in sentence.find_fields("arrears"):
         # "Are they up to date" is answered by their arrears, whatever those are.
         for part in [item for item in sentence.tags if item.start == tag.start and item is not tag]:

@@ -2,7 +2,8 @@
 
 from decimal import Decimal
 
-from tranche.assistant.language.sentence import EDGE, Sentence
+from tranche.assistant.language.refusals import STIPULATIONS
+from tranche.assistant.language.sentence import EDGE, AnyTag, Sentence
 from tranche.assistant.language.terms import (
     Cue,
     FieldTerm,
@@ -17,6 +18,7 @@ from tranche.assistant.language.values import SENT
 from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.topics import DEALS
 
+INVERTED_NEGATIONS = ("didnt", "havent", "hasnt", "isnt", "wasnt", "arent", "werent", "doesnt")
 QUANTIFIERS = ("all", "every", "each", "anybody", "anyone", "everybody", "everyone")
 
 
@@ -30,17 +32,32 @@ def resolve_exceptions(sentence: Sentence) -> None:
         has_quantifier |= tag.text in QUANTIFIERS or tag.follows_word("any")
 
 
+def is_negative_question(sentence: Sentence, tag: AnyTag) -> bool:
+    """ "Didn't we fund Tony's" and "no deals today?" ask the same as without their negation."""
+    following = sentence.get_next(tag)
+    is_inverted = tag.tokens[0].text in INVERTED_NEGATIONS and not tag.lead
+    is_inverted &= following.follows_word("we", "there") or isinstance(following.term, NameTerm)
+    return is_inverted or (
+        tag.text == "no" and following.term == DEALS and not (tag.lead or following.starts_clause)
+    )
+
+
 def normalize_negations(sentence: Sentence) -> None:
     resolve_exceptions(sentence)
     for tag in sentence.find_terms(Cue.NOT):
         previous, following = sentence.get_previous(tag), sentence.get_next(tag)
-        if following.text in ("ones", "those", "any", "all", "everything", "ever"):
+        if previous is EDGE and is_negative_question(sentence, tag):
+            sentence.remove_tag(tag)
+        elif tag.text == "missing" and isinstance(following.term, NameTerm) and following.lead:
+            # "What are we missing on Tony's"
+            tag.replace_term(STIPULATIONS)
+        elif following.text in ("ones", "those", "any", "all", "everything", "ever"):
             # "Apart from the ones that are paid off"
             sentence.remove_tag(following)
         elif following is EDGE and isinstance(previous.term, NameTerm):
             # "Deals that Granite isn't in"
             sentence.tags[-2:] = [tag, previous]
-        elif isinstance(following.term, SubjectTerm) and following.term != DEALS:
+        elif isinstance(following.term, SubjectTerm | FieldTerm) and following.term != DEALS:
             # "Not declined or funded"
             connector = sentence.get_next(following)
             if connector.term == Cue.OR and isinstance(

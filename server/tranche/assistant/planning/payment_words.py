@@ -6,7 +6,8 @@ from tranche.assistant.catalog.definitions import Entity
 from tranche.assistant.catalog.registry import SUBJECTS
 from tranche.assistant.dates import DateUnit
 from tranche.assistant.language import values
-from tranche.assistant.language.sentence import Sentence
+from tranche.assistant.language.sentence import AnyTag, Sentence
+from tranche.assistant.language.tense import has_past_tense
 from tranche.assistant.language.terms import (
     AggregationTerm,
     AmbiguousTerm,
@@ -118,7 +119,9 @@ def resolve_payments(draft: Draft) -> None:
         is_regular = tag.text == "payment" and not has_period(sentence)
         is_regular &= not sentence.find_subjects("returns", "collections")
         is_regular &= not isinstance(previous.term, RankTerm | ValueTerm)
-        is_regular &= not sentence.find_fields("status") and not sentence.has_cue(Cue.WHEN)
+        is_regular &= not sentence.find_fields("status") and not sentence.has_cue(
+            Cue.WHEN, Cue.SUMMARY
+        )
         if is_about(draft, Entity.OFFER, Entity.POSITION) and not has_period(sentence):
             tag.replace_term(FieldTerm("payment"))
         elif is_received or previous.text in ("last", "latest", "recent", "most recent"):
@@ -147,6 +150,7 @@ def resolve_payments(draft: Draft) -> None:
             and sentence.get_next(tag).term == DEALS
             and sentence.get_next(tag).lead == ("from",)
         )
+        is_money |= draft.asker.is_collector and sentence.get_previous(tag).term == Cue.HOW_MUCH
         is_money &= not tag.text.startswith(("sen", "sub"))
         if is_money and not has_deals and not sentence.find_fields("amount_requested"):
             tag.replace_term(SubjectTerm("collections"))
@@ -164,6 +168,23 @@ def is_running_total(sentence: Sentence) -> bool:
     return has_amount and not (has_period(sentence) or sentence.has_type(FieldTerm))
 
 
+def is_habitual(sentence: Sentence, verb: AnyTag) -> bool:
+    """ "How much does Lakeside pay" asks for the regular payment, and not for the total so far."""
+    is_present = sentence.has_word("do", "does", "is", "are") and not has_past_tense(
+        sentence.tokens
+    )
+    is_plain = not (has_period(sentence) or sentence.has_type(AggregationTerm, RankTerm))
+    is_plain &= all(tag.term.name in ("day", "week") for tag in sentence.find_all(FieldTerm))
+    is_plain &= not sentence.find_subjects("positions") and len(sentence.find_all(NameTerm)) == 1
+    is_verb = verb.text.removesuffix("ing").removesuffix(" us") in (
+        "pay",
+        "pull",
+        "debit",
+        "collect",
+    )
+    return is_present and is_plain and is_verb and sentence.has_cue(Cue.HOW_MUCH)
+
+
 def resolve_repayment(draft: Draft) -> None:
     """Settle the everyday words for a debt to us and for paying it."""
     sentence, merchant = draft.sentence, draft.find_name("merchant")
@@ -174,6 +195,9 @@ def resolve_repayment(draft: Draft) -> None:
         if tag.text == "debt" and is_funding_context:
             tag.replace_term(FieldTerm("balance"))
     has_debtor = sentence.find_terms(DEALS, Cue.WHO) and not sentence.find_subjects("payments")
+    for tag in sentence.find_subjects("payments") if merchant else []:
+        if tag.text in ("pull", "debit", "pulling", "debiting") and is_habitual(sentence, tag):
+            tag.replace_term(FieldTerm("payment"))
     for tag in sentence.find_subjects("collections"):
         is_owed = sentence.has_cue(Cue.HOW_MUCH) and tag.text in ("pay", "collect", "repay")
         if sentence.has_word("if") and sentence.find_fields("balance"):
@@ -181,6 +205,10 @@ def resolve_repayment(draft: Draft) -> None:
             sentence.remove_tag(tag)
         elif is_owed and sentence.has_word("still", "must", "left") and not has_period(sentence):
             tag.replace_term(FieldTerm("balance"))
+        elif merchant and merchant.has_funding and is_habitual(sentence, tag):
+            tag.replace_term(FieldTerm("payment"))
+            for unit in sentence.find_terms(Cue.PER, FieldTerm("day"), FieldTerm("week")):
+                sentence.remove_tag(unit)
         elif has_debtor and is_running_total(sentence):
             tag.replace_term(FieldTerm("collected"))
         elif tag.text.endswith("through") and sentence.find_terms(DEALS) and has_debtor:

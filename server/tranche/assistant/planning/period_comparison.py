@@ -13,9 +13,10 @@ from tranche.assistant.dates import (
     shift_period,
 )
 from tranche.assistant.language.sentence import Sentence
-from tranche.assistant.language.terms import Cue, PeriodTerm, SubjectTerm
+from tranche.assistant.language.terms import Cue, FieldTerm, PeriodTerm, SubjectTerm
 from tranche.assistant.planning.draft import Draft, Link
 from tranche.assistant.planning.errors import RefusalError, UnreadableError
+from tranche.assistant.planning.screening import has_aggregation
 from tranche.assistant.planning.timeframes import read_period
 from tranche.assistant.query import Period
 
@@ -115,6 +116,10 @@ def find_combined_period(sentence: Sentence, terms: list[PeriodTerm]) -> Period 
     """ "September and October combined" is one period."""
     first, second = sorted((term.period for term in terms), key=lambda item: item.start or date.min)
     is_combined = sentence.has_word("combined", "across", "together", "altogether")
+    # Rows are listed for both periods, where figures are compared.
+    is_combined |= sentence.has_cue(Cue.WHO, Cue.LIST) and not (
+        sentence.has_cue(Cue.COMPARE) or has_aggregation(sentence) or sentence.has_type(FieldTerm)
+    )
     is_adjacent = first.end is not None and first.end + ONE_DAY == second.start
     return Period(start=first.start, end=second.end) if is_combined and is_adjacent else None
 

@@ -51,8 +51,8 @@ from tranche.assistant.planning.shape import read_figures
 from tranche.assistant.planning.shares import move_base_first, read_share, resolve_ratio
 from tranche.assistant.planning.subject_selection import select_subject
 from tranche.assistant.planning.thresholds import apply_condition
-from tranche.assistant.planning.timeframes import clip_period
-from tranche.assistant.query import Filter, Measure, Order, Period, Query, QueryType
+from tranche.assistant.planning.timeframes import clip_period, get_default_due_period
+from tranche.assistant.query import Filter, Measure, Order, Query, QueryType
 
 
 def plan_question(
@@ -155,15 +155,8 @@ def build_query(draft: Draft) -> Query:
     if not measures and (draft.group_by or draft.comparison):
         measures = (Measure(subject=draft.subject.name),)
     subject = SUBJECTS[measures[0].subject] if measures else draft.subject
-    is_schedule = draft.has_filter("payment_status") or draft.sentence.has_word("schedule")
-    if subject.name == "payments" and not draft.period and not is_schedule:
-        draft.period = Period(end=today)
-    if (
-        subject.name == "payments"
-        and not draft.period
-        and draft.sentence.has_word("next", "upcoming", "schedule")
-    ):
-        draft.period = Period(start=today)
+    if subject.name == "payments" and not draft.period:
+        draft.period = get_default_due_period(draft)
     filters = tuple(dict.fromkeys(item for _, item in draft.filters))
     query = Query(
         type=QueryType.AGGREGATE if measures else QueryType.LIST,

@@ -28,7 +28,7 @@ from tranche.assistant.query import Operator
 from tranche.core.permissions import Permission
 
 ONGOING_WORDS = ("working", "handling", "carrying", "juggling")
-WORKLOAD_FIELDS = ("assignee", "broker", "amount_requested")
+WORKLOAD_FIELDS = ("assignee", "broker", "amount_requested", "is_unassigned")
 STALE_DURATION = NumberTerm(Decimal(7), NumberUnit.DURATION)
 
 
@@ -130,6 +130,7 @@ def resolve_workload(draft: Draft) -> None:
         and (tag.text != "now" or tag is not sentence.tags[0])
         for tag in sentence.find_terms(Cue.NOW)
     )
+    is_ongoing |= any(tag.text.startswith("need") for tag in sentence.find_fields("is_unassigned"))
     if not is_ongoing or draft.find_name("merchant") or draft.get_inherited_query():
         return
     is_specific = sentence.has_type(ValueTerm, PeriodTerm) or sentence.has_cue(

@@ -7,6 +7,7 @@ from tranche.assistant.language.terms import (
     FieldTerm,
     NameTerm,
     NumberTerm,
+    NumberUnit,
     PeriodTerm,
     SubjectTerm,
     ValueTerm,
@@ -85,9 +86,17 @@ def resolve_part_of_book(sentence: Sentence) -> None:
         sentence.insert_term(cue, FieldTerm("balance"))
 
 
+def reject_percentiles(sentence: Sentence) -> None:
+    for tag in sentence.find_all(NumberTerm):
+        rank = sentence.get_previous(tag)
+        if tag.term.unit == NumberUnit.PERCENT and rank.text in ("top", "bottom") and not tag.lead:
+            raise UnreadableError(f"{rank.text} {tag.text}")
+
+
 def resolve_quantity_words(sentence: Sentence) -> None:
     resolve_indefinite_pronouns(sentence)
     resolve_left(sentence)
     resolve_range(sentence)
     resolve_than(sentence)
+    reject_percentiles(sentence)
     resolve_part_of_book(sentence)

@@ -12,7 +12,12 @@ from tranche.assistant.language.terms import (
 )
 from tranche.assistant.planning.draft import Draft, get_tag_field
 from tranche.assistant.planning.errors import AmbiguityError
-from tranche.assistant.planning.grouping import find_rank_target, ranks_single_rows, set_group
+from tranche.assistant.planning.grouping import (
+    COUNT,
+    find_rank_target,
+    ranks_single_rows,
+    set_group,
+)
 from tranche.assistant.planning.subject_selection import is_deal_event
 from tranche.assistant.query import Filter, Operator
 
@@ -34,12 +39,19 @@ def read_who(draft: Draft) -> None:
         owner = names.get(subject.entity, subject.actor_field or "merchant")
         set_group(draft, "merchant" if draft.counts_deals else owner)
         draft.counts_deals = False
+    is_second_question = any(
+        sentence.get_previous(tag).term == Cue.AND for tag in sentence.find_terms(Cue.WHO)
+    )
+    if is_second_question and subject.name == "positions" and draft.find_name("merchant"):
+        # The list of positions states their number too.
+        sentence.consume_terms(COUNT)
     if not sentence.consume_terms(Cue.WHO) or draft.group_by or draft.columns:
         return
     is_passive = sentence.has_word("we", "got", "was", "were", "been")
     is_passive &= sentence.has_word("we") or not any(
         tag.text.endswith("ing") for tag in sentence.find_subjects(subject.name)
     )
+    is_passive &= not is_second_question
     is_source = sentence.has_word(*SENDER_WORDS) or sentence.tokens[-2:][0].word == "from"
     is_source |= sentence.tokens[-1].word == "from"
     name = "broker" if is_source and is_deal_event(subject) else None
@@ -84,7 +96,10 @@ def read_why_and_when(draft: Draft) -> None:
         sentence.consume_terms(Cue.WHY, SubjectTerm("declines"), SubjectTerm("deals"))
         draft.subject, draft.columns = SUBJECTS["status_changes"], ["reason", "actor", "changed_at"]
         draft.add_filter(Filter(field="new_status", values=("declined",)))
-    elif sentence.find_terms(Cue.WHY) and subject.name in ("declines", "returns"):
+    elif sentence.find_terms(Cue.WHY) and (
+        subject.name in ("declines", "returns")
+        or Filter(field="was_declined") in (item for _, item in draft.filters)
+    ):
         sentence.consume_terms(Cue.WHY)
         name = draft.resolve_field_name("reason")
         if merchant or draft.get_inherited_query() or sentence.has_cue(Cue.LIST, Cue.WHO, Cue.AND):

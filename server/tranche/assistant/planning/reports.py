@@ -48,8 +48,10 @@ MAX_INFERRED_FACTOR = 5
 YES_OR_NO_OPENINGS = ("is", "was", "has", "did", "have", "if", "whether")
 
 
-def classify_term(tag: Tag[NumberTerm]) -> tuple[str, Decimal]:
+def classify_term(sentence: Sentence, tag: Tag[NumberTerm]) -> tuple[str, Decimal]:
     number = tag.term
+    if number.unit is None and sentence.text[tag.end :].lower().startswith(" weekly pay"):
+        number = NumberTerm(number.value, NumberUnit.DURATION, "week")
     if number.unit == NumberUnit.MONEY:
         return "amount", number.value
     if number.unit is None and number.value < MAX_INFERRED_FACTOR:
@@ -102,7 +104,7 @@ def is_what_if(draft: Draft) -> bool:
 
 def plan_what_if(draft: Draft) -> Query:
     sentence, previous = draft.sentence, draft.previous
-    stated = [classify_term(tag) for tag in sentence.find_all(NumberTerm)]
+    stated = [classify_term(sentence, tag) for tag in sentence.find_all(NumberTerm)]
     if len(dict(stated)) < len(stated) or len(sentence.find_all(NameTerm)) > 1:
         raise UnreadableError("several offers at once")
     terms = previous.terms.model_dump() if previous and previous.terms else {}
@@ -127,8 +129,8 @@ def plan_what_if(draft: Draft) -> Query:
 
 
 def asks_for_payoff_date(sentence: Sentence) -> bool:
-    is_future = sentence.has_word("will", "does", "projected", "expected")
-    is_date = sentence.has_cue(Cue.WHEN) and sentence.has_word(
+    is_future = sentence.has_word("will", "does", "is", "projected", "expected")
+    is_date = (sentence.has_cue(Cue.WHEN) or sentence.has_word("long")) and sentence.has_word(
         "off", "payoff", "done", "finished", "finish", "end"
     )
     return is_date and (is_future or sentence.has_word("payoff"))
@@ -176,6 +178,7 @@ def is_deal_summary(draft: Draft) -> bool:
         Cue.ONLY,
     )
     general_terms = [SubjectTerm("deals"), FieldTerm("has_risk_flag"), *cues]
+    general_terms += [Cue.PER] if sentence.has_word("break", "breakdown") else []
     general_terms += [Cue.WHY] if sentence.find_fields("has_risk_flag") else []
     return all(
         tag.is_used

@@ -57,12 +57,15 @@ def asks_for_rows(draft: Draft, requests: list[Request], rank: AnyTag | None) ->
     is_itemized |= (
         is_how_much
         and sentence.has_cue(Cue.AND)
-        and sentence.has_word("who", "which", "names", "list")
+        and sentence.has_word("who", "which", "names", "list", "what")
+        and sentence.tags[0].term != Cue.HOW_MUCH
     )
     previous = draft.get_inherited_query()
     is_itemized |= bool(previous and not previous.measures) and any(
         field.aggregation != Aggregation.SUM for field in fields
     )
+    # "How much" after "the next payment" is about that one row.
+    is_itemized |= bool(previous and not previous.measures and previous.limit == 1)
     if is_itemized and not aggregations:
         return True
     if aggregations or (is_how_much and not draft.columns):

@@ -2,7 +2,7 @@
 
 from itertools import takewhile
 
-from tranche.assistant.catalog.definitions import DIMENSION_TYPES
+from tranche.assistant.catalog.definitions import DIMENSION_TYPES, Entity
 from tranche.assistant.catalog.registry import SUBJECTS
 from tranche.assistant.language.sentence import AnyTag, Sentence
 from tranche.assistant.language.terms import (
@@ -21,7 +21,11 @@ from tranche.assistant.planning.subject_selection import is_deal_event
 from tranche.assistant.planning.topics import RATE_FIELDS
 from tranche.assistant.query import Aggregation, Filter, Measure
 
-BASE_SUBJECTS = {"returns": "settled_payments", "collections": "settled_payments"}
+BASE_SUBJECTS = {
+    "returns": "settled_payments",
+    "collections": "settled_payments",
+    "syndications": "fundings",
+}
 RATIO_FIELDS: dict[tuple[Term, Term], str] = {
     (FieldTerm("arrears"), FieldTerm("balance")): "arrears_share",
     (SubjectTerm("collections"), FieldTerm("payback")): "collected_share",
@@ -51,13 +55,18 @@ def find_predicate(tags: list[AnyTag]) -> list[AnyTag]:
 
 def resolve_ratio(sentence: Sentence) -> None:
     """ "Arrears as a percentage of the balance" divides two amounts, and counts no deals."""
-    cues = sentence.find_terms(Cue.SHARE)
+    cues = sentence.find_terms(Cue.SHARE) or [
+        tag
+        for tag in sentence.find_terms(Cue.HOW_MUCH)
+        if sentence.get_next(tag).lead[:1] == ("of",)
+    ]
     for (part, base), name in RATIO_FIELDS.items():
         if (
             cues
             and sentence.find_terms(part)
             and sentence.find_terms(base)
             and not sentence.find_subjects("deals")
+            and (cues[0].term == Cue.SHARE or not sentence.has_type(NameTerm))
         ):
             for tag in sentence.find_terms(
                 part, base, FieldTerm("amount"), AggregationTerm(Aggregation.SUM)
@@ -178,7 +187,7 @@ def read_share(draft: Draft) -> None:
             return
         draft.share_filters = list(subject.filters or [Filter(field=subject.flag or "")])
         draft.subject = SUBJECTS[BASE_SUBJECTS.get(subject.name, "deals")]
-        draft.counts_deals = draft.counts_deals and subject.name in BASE_SUBJECTS
+        draft.counts_deals = draft.counts_deals and subject.entity == Entity.PAYMENT
         if draft.counts_deals and subject.flag and not draft.period:
             draft.subject, draft.counts_deals = SUBJECTS["fundings"], False
             draft.share_filters = [Filter(field=subject.flag)]

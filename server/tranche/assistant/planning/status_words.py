@@ -1,6 +1,7 @@
 """Tells a status from an event, in words such as "approved", "sent" and "new"."""
 
 from tranche.assistant.catalog.definitions import Entity
+from tranche.assistant.dates import ONE_DAY
 from tranche.assistant.execution.layout import get_single_value
 from tranche.assistant.language import values
 from tranche.assistant.language.sentence import AnyTag, Sentence
@@ -9,6 +10,7 @@ from tranche.assistant.language.terms import (
     AmbiguousTerm,
     Cue,
     FieldTerm,
+    PeriodTerm,
     SubjectTerm,
     ValueTerm,
 )
@@ -17,7 +19,7 @@ from tranche.assistant.planning.draft import Draft, Link, get_tag_subject
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.screening import has_aggregation
 from tranche.assistant.planning.topics import DEALS, get_head_subject, has_period, is_about
-from tranche.assistant.query import Aggregation, Filter, Operator
+from tranche.assistant.query import Aggregation, Filter, Operator, Period
 
 STATUSES_BY_SUBJECT = {
     "approvals": "approved",
@@ -124,6 +126,10 @@ def resolve_statuses(draft: Draft) -> None:
         has_offers = is_about(draft, Entity.OFFER) or sentence.find_terms(
             build_value(offer_status="accepted")
         )
+        is_by_merchant = sentence.get_previous(tag).term == DEALS and not tag.lead
+        if is_rejection and is_by_merchant and (tag.text == "said no" or sentence.has_word("us")):
+            tag.replace_term(build_value(offer_status="rejected"))
+            continue
         has_offers = has_offers or sentence.find_fields("factor_rate", "term_days")
         if (
             is_rejection
@@ -155,6 +161,7 @@ def resolve_statuses(draft: Draft) -> None:
         if tag.text == "new" and following.term == FieldTerm("broker") and is_modifier:
             raise UnreadableError(f"new {following.text}")
         is_dated = has_period(sentence) and not sentence.find_subjects("submissions")
+        is_dated &= sentence.get_previous(tag).term != Cue.NOT
         if (
             tag.text == "new"
             and not tag.follows_word("in", "are")
@@ -162,6 +169,8 @@ def resolve_statuses(draft: Draft) -> None:
         ):
             if (subject := get_tag_subject(following)) and subject.entity == Entity.THREAD:
                 tag.replace_term(FieldTerm("is_unread"))
+            elif subject and subject.name == "returns" and not has_period(sentence):
+                tag.replace_term(PeriodTerm(Period(start=draft.asker.today - ONE_DAY)))
             elif subject and subject.entity != Entity.DEAL:
                 sentence.remove_tag(tag)
             elif has_period(sentence):

@@ -24,7 +24,7 @@ from tranche.assistant.planning.conditions import Condition
 from tranche.assistant.planning.draft import Draft, Link, get_tag_field, get_tag_subject
 from tranche.assistant.planning.errors import RefusalError
 from tranche.assistant.planning.status_words import get_status
-from tranche.assistant.query import Aggregation, Period
+from tranche.assistant.query import Aggregation, Period, QueryType
 
 DEALS = SUBJECTS["deals"]
 CONNECTORS = (Cue.AND, Cue.OR, Cue.COMPARE)
@@ -194,13 +194,19 @@ def needs_statements(draft: Draft, subject: Subject) -> bool:
     sentence = draft.sentence
     tags = [tag for tag in sentence.tags if isinstance(tag.term, FieldTerm)]
     is_bare_month = bool(sentence.find_fields("month")) and len(sentence.find_all(FieldTerm)) == 1
-    if subject == DEALS and is_bare_month and draft.find_name("merchant"):
+    previous = draft.get_inherited_query()
+    is_one_deal = draft.find_name("merchant") or (
+        previous and previous.type == QueryType.DEAL_SUMMARY
+    )
+    if subject == DEALS and is_bare_month and is_one_deal:
         sentence.insert_term(tags[0], FieldTerm("deposits"))
         return True
     if subject != DEALS or not any(tag.term.name in STATEMENT_FIELDS for tag in tags):
         return False
     is_total = sentence.find_terms(AggregationTerm(Aggregation.SUM))
-    is_extreme = draft.find_name("merchant") and sentence.has_type(RankTerm)
+    is_extreme = draft.find_name("merchant") and (
+        sentence.has_type(RankTerm) or sentence.has_word("chart", "graph", "plot")
+    )
     if (
         is_extreme
         or (is_total and sentence.find_fields("deposits"))
@@ -208,6 +214,12 @@ def needs_statements(draft: Draft, subject: Subject) -> bool:
     ):
         return True
     periods = [tag.term for tag in sentence.find_all(PeriodTerm)]
+    # A statement covers a month, so a week or a day dates the deal.
+    periods = [
+        term
+        for term in periods
+        if term.unit not in (DateUnit.DAY, DateUnit.WEEK) or term.is_rolling
+    ]
     is_calendar = any(not (term.is_rolling and term.unit == DateUnit.MONTH) for term in periods)
     return sentence.has_cue(Cue.TREND) or (is_calendar and not sentence.find_subjects("deals"))
 

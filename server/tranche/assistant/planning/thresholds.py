@@ -28,7 +28,15 @@ OPPOSITE_OPERATORS = {
 }
 # "Missed 3 in a row" and "50% paid in" name a threshold that has been reached.
 THRESHOLD_FIELDS = frozenset(
-    {"consecutive_returns", "percent_paid", "waiting_days", "idle_days", "age", "arrears"}
+    {
+        "consecutive_returns",
+        "percent_paid",
+        "waiting_days",
+        "idle_days",
+        "age",
+        "arrears",
+        "payments_behind",
+    }
 )
 
 

@@ -11,6 +11,7 @@ from tranche.assistant.dates import (
 )
 from tranche.assistant.language.refusals import PREDICTION
 from tranche.assistant.language.sentence import AnyTag, Sentence, Tag
+from tranche.assistant.language.tense import has_future_tense
 from tranche.assistant.language.terms import Cue, FieldTerm, PeriodTerm, SubjectTerm
 from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.errors import RefusalError, UnreadableError
@@ -52,6 +53,17 @@ def clip_period(period: Period | None, subject: Subject, today: date) -> Period 
     if subject.name in FUTURE_SUBJECTS or not period.contains_date(today):
         return period
     return Period(start=period.start, end=today)
+
+
+def get_default_due_period(draft: Draft) -> Period | None:
+    """With no period, payments are those due so far, unless the question looks ahead."""
+    sentence, today = draft.sentence, draft.asker.today
+    has_status = draft.has_filter("payment_status")
+    if sentence.has_word("schedule") or (has_future_tense(sentence.tokens) and not has_status):
+        return Period(start=today)
+    if not has_status:
+        return Period(end=today)
+    return Period(start=today) if sentence.has_word("next", "upcoming") else None
 
 
 def read_statement_window(draft: Draft, term: PeriodTerm) -> bool:
@@ -121,7 +133,7 @@ def read_period(draft: Draft, tag: Tag[PeriodTerm]) -> PeriodTerm | None:
     if (
         owner_tag
         and owner_tag.is_negated
-        and owner_tag is not previous_tag
+        and any(item is owner_tag for item, _ in draft.filters)
         and is_deal_event(SUBJECTS[owner_tag.term.name])
     ):
         # In "all but declines from Atlas this month", the period dates the rows that are kept.

@@ -147,9 +147,10 @@ def describe_trend(query: Query, groups: list[Group], totals: list[Figure]) -> s
         sentences.append(
             f"The highest was {format_key(query, best)}, at {format_figure(query, first, value)}."
         )
+    is_one_subject = all(item.subject == first.subject for item in query.measures)
     if len(groups) == MAX_ROW_COUNT:
         sentences.append(f"These are the latest {MAX_ROW_COUNT} {query.group_by}s.")
-    elif len(query.measures) == 1 < len(values) and is_additive(query, first) and totals[0].value:
+    elif is_one_subject and len(values) > 1 and is_additive(query, first) and totals[0].value:
         mean = format_figure(query, first, totals[0].value / len(groups))
         sentences.append(
             f"That averages {mean} a {query.group_by} over {len(groups)} {query.group_by}s,"
