@@ -92,7 +92,8 @@ FUNDING_SUBJECTS = (
         " repay, repaying, pay|paying us? back, paid us back, cash|money inflow, cash receipts,"
         " recovered, recovery, recoveries, got|get|gotten paid, successful, clearing,"
         " rake|raked in, haul, went|go|gone through, distributions, cash|money inflows,"
-        " remittance, good payment|pull, got|get|gotten|received back, cash|money in",
+        " remittance, good payment|pull, got|get|gotten|received back, cash|money in,"
+        " came|come|coming back to us, came|come|coming back in from",
         filters=(Filter(field="payment_status", values=("cleared",)),),
     ),
     Subject(
@@ -134,7 +135,7 @@ FUNDING_SUBJECTS = (
         " participating, participate, outside participation|money|capital, co funded, cofunded,"
         " co invested, participated, sold off|down, in on,"
         " third|3rd party capital|money|funds|investment|participation,"
-        " investor|syndicator|participant position|holdings",
+        " investor|syndicator|participant position|holdings, joined",
         flag="is_syndicated",
     ),
 )

@@ -120,6 +120,7 @@ ALIASES_BY_WORD = {
     "did": "idd",
     "has": "ahs",
     "does": "duz dose",
+    "weekend": "wknd",
 }
 ABBREVIATIONS = {
     alias: word for word, aliases in ALIASES_BY_WORD.items() for alias in aliases.split()

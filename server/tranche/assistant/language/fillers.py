@@ -67,7 +67,8 @@ achieved achieve attained realized realised accomplished executed conducted unde
 deemed classified categorized labeled labelled tagged designated racked rack clocked notched snagged
 bagged nabbed chilling cooking brewing popping shaking rolling rolled occur occurs occurring
 transpired resulted resulting getting gotten ends landing lands hits hitting puts putting brings
-says saying said told telling talking juggling include includes including chasing bugging
+says saying said told telling talking juggling include includes including chasing bugging cite cited
+cites traced
 """
 
 NOUNS = """
@@ -91,8 +92,7 @@ if possible, if you can|could|would, when you get|have chance|sec|second|minute,
 on file|hand|record, in system, we have, do we have, to see, need to know|see, real quick,
 quick one|question|q, boss is? wants|asked|asking|needs, my book, my team|company|shop,
 our book|end|side, as whole, out of curiosity, just curious|wondering|checking,
-good morning|afternoon|evening, all right, one|1 more thing|question, last thing|question,
-first of all,
+good morning|afternoon|evening, all right, one|1 more thing|question, first of all,
 for monday|tuesday|wednesday|thursday|friday|morning|board|team|sales|weekly? meeting|call|standup,
 at all, or not, or so, or what, thank you, can|could you see|check|find|show|pull, do you know,
 any idea, i got|have meeting|call, all in all, no rush, if you not mind, you know,
@@ -152,7 +152,7 @@ if it|its|that|thats is? not too much to ask, leave|leaving|go|head home|out? fo
 ballpark|rough|estimate is fine|ok|okay, hope youre|you are? doing well|good|great, out of,
 that covers, while i was|im out|away|gone|off, while i was at lunch, give|tell|get me,
 put my mind at ease|rest, as of current|todays date, have gone, subject to, bear|stay with me,
-the 2 of them
+the 2 of them, last question, 1|one last thing|question
 """
 
 FILLERS = ", ".join([*f"{FUNCTION_WORDS} {REQUEST_WORDS} {VERBS} {NOUNS}".split(), FILLER_PHRASES])

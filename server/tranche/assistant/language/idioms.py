@@ -57,7 +57,8 @@ IDIOMS = {
     "open": "we working on?, were working on, have|has|got cooking|brewing",
     "since yesterday": "overnight",
     "queue": "work on, look at next",
-    "active highest percent paid": "closest to payoff|paying off?, closest to being? paid off",
+    "active highest percent paid": "closest to payoff|paying off?, closest to being? paid off,"
+    " closest to done|finishing|finished",
     "biggest first": "bigger|larger|higher first",
     "new deals": "new business, fresh deals|subs|submissions|files|apps|meat,"
     " deals|files are? ready for|to review",
@@ -141,4 +142,14 @@ IDIOMS = {
     "brokers not sent lately": "inactive|dormant|idle broker|iso,"
     " broker|iso are|is? inactive|dormant|idle",
     "deals with deposits": "merchants|businesses averaging",
+    "offers accepted": "take|takes|took|taking our offer",
+    "how many in queue": "queue|backlog size|length|depth, size of queue|backlog",
+    "acceptance rate": "how often do merchants|clients take|accept offers,"
+    " how often are offers accepted",
+    "myself or": "me or",
+    "or myself": "or me",
+    "myself versus": "me versus",
+    "versus myself": "versus me",
+    "most unanswered emails": "owe most replies|responses|answers",
+    "pending offers": "waiting on|for merchant for?",
 }

@@ -61,6 +61,9 @@ COMPARISON_WORDS = frozenset(
 )
 
 
+COMPARISON_PATTERN = re.compile(r"up or down|(gone|went) (up|down)|^how (has|have) .* changed")
+
+
 def has_own_meaning(token: Token) -> bool:
     """A word that occurs only inside phrases, such as "street", can also start a name."""
     is_plain_word = token.text.isalpha() and token.text == token.word
@@ -190,7 +193,7 @@ def tag_question(
     calendar = Calendar(
         today,
         prefers_future or sentence.has_word(*FUTURE_WORDS),
-        sentence.has_word(*COMPARISON_WORDS) or "up or down" in text.lower(),
+        sentence.has_word(*COMPARISON_WORDS) or bool(COMPARISON_PATTERN.search(text.lower())),
         is_past,
     )
     lead: list[Token] = []

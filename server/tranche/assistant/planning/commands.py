@@ -27,6 +27,7 @@ ORDER_FILLERS = frozenset(
     for word in f"{VERBS} {NOUNS} record confirm".split()
     if word not in READ_VERBS and not word.endswith(("ed", "ing")) and get_stem(word) == word
 )
+DELEGATED_VERBS = COMMAND_VERBS | set(list_words("take look review check handle work"))
 COMMAND_PARTICLES = ("", "out", "over", "to", "as", "down")
 COMMAND_LEAD = frozenset(list_words("please pls plz can could would will you go lets hey ok to"))
 QUESTION_LEAD = frozenset(list_words("did do does what how we have has any the our a an is are"))
@@ -74,6 +75,10 @@ def is_filler_command(sentence: Sentence, tag: AnyTag) -> bool:
     if verb in ORDER_FILLERS:
         has_object = is_name or tag.term in OBJECT_CUES or bool(words[1:])
         return has_object or any(isinstance(item.term, NameTerm) for item in later_tags)
+    if verb == "have" and is_name and later_tags:
+        # "Have Dana review it" has a bare verb, where "have Dana's deals funded" has none.
+        words = [token.word for token in sentence.tokens if token.start >= tag.end]
+        return not DELEGATED_VERBS.isdisjoint(words[:1])
     if verb in ("give", "keep", "get") and is_name and later_tags:
         # "Give Tony's to Dana", "keep Tony's in review" and "get Tony's approved"
         following = later_tags[0]

@@ -115,7 +115,7 @@ def reject_inapplicable_filters(draft: Draft) -> None:
         is_inapplicable |= (
             item.field == "was_funded"
             and draft.group_by == "funder"
-            and not draft.sentence.has_word("we", "our")
+            and not (draft.sentence.has_word("we", "our") and not draft.sentence.has_word("fund"))
         )
         if tag and is_inapplicable:
             raise UnreadableError(draft.sentence.quote_tag(tag))

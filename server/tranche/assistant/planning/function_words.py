@@ -87,12 +87,21 @@ def resolve_modifiers(sentence: Sentence) -> None:
         is_beside_comparison = Cue.COMPARE in (previous.term, following.term) or (
             isinstance(previous.term, PeriodTerm) and previous.term.is_relative
         )
+        if tag.text == "on average" and following is not EDGE and previous is not EDGE:
+            # Its commas separate no figures.
+            tag.starts_clause = following.starts_clause = False
         if (
-            (tag.text == "share" and is_verb_of_request(sentence, tag))
+            (tag.text == "flagged" and following.text in ("dnd", "do not debit"))
+            or (tag.text == "share" and is_verb_of_request(sentence, tag))
             or (tag.text in DEGREE_WORDS and has_threshold and not get_tag_field(following))
             or (tag.term == DEALS and is_agent)
             or (tag.term == Cue.BY and following.text == "merchant" and following.lead == ("the",))
             or (tag.text == "days" and tag.follows_word("in") and has_length)
+            or (tag.text == "day to day" and sentence.find_fields("daily_balance"))
+            or (
+                tag.text == "side by side"
+                and not sentence.has_type(NameTerm, PeriodTerm, ValueTerm)
+            )
             or (tag.text == "gross" and is_attributive)
             or (tag.text in RECORD_NOUNS and is_compound_head)
             or (tag.text in ("change", "increase") and is_beside_comparison)

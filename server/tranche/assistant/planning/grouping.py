@@ -91,7 +91,7 @@ def read_dimension(draft: Draft, tag: AnyTag) -> None:
     name = select_staff_field(draft) if name == "assignee" else name
     is_marked = previous.term in (Cue.BY, Cue.PER) and not sentence.has_cue(Cue.SORT)
     if name in DATE_UNITS:
-        if tag.text == "day" and sentence.has_word("what") and draft.find_name("merchant"):
+        if tag.text == "day" and sentence.has_word("what", "which") and draft.find_name("merchant"):
             tag.term, tag.is_used = Cue.WHEN, False
         elif tag.is_plural and not is_marked and not sentence.has_type(RankTerm):
             raise UnreadableError(sentence.quote_tag(tag))
@@ -186,7 +186,8 @@ def read_trend(draft: Draft) -> None:
 def read_compared_values(draft: Draft) -> None:
     """Show "Summit vs Atlas" side by side, and likewise a figure for "Summit and Atlas"."""
     sentence = draft.sentence
-    is_compared = bool(sentence.find_terms(Cue.COMPARE, Cue.PER))
+    cues = sentence.find_terms(Cue.COMPARE, Cue.PER)
+    is_compared = any(tag.text != "every" for tag in cues)
     for _, item in draft.filters:
         field = find_field(draft.subject.entity, item.field)
         if field is None or len(item.values) < 2 or item.operator != Operator.IN:

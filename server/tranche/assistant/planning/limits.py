@@ -54,6 +54,7 @@ def read_limits(draft: Draft) -> None:
             sentence.get_next(tag),
         )
         is_time_group = tag.term.unit == NumberUnit.DURATION and isinstance(previous.term, RankTerm)
+        is_time_group &= tag.term.duration_unit != "hour"
         if (tag.term.unit and not is_time_group) or value != int(value) or value < 1:
             continue
         is_ranked = isinstance(previous.term, RankTerm) and not tag.lead

@@ -85,6 +85,10 @@ def resolve_needs(sentence: Sentence) -> None:
     """A deal that needs an offer, or is waiting on documents, has none."""
     for tag in sentence.find_subjects("offers", "documents", "statements", "fundings", "decisions"):
         previous = sentence.get_previous(tag)
+        is_ranked = isinstance(previous.term, RankTerm | NumberTerm)
+        if is_ranked and tag.term.name == "decisions" and sentence.has_word("waiting", "waited"):
+            tag.replace_term(values.UNDECIDED)
+            continue
         if previous.text in ("waiting", "awaiting") and tag.follows_word("on", "for", "to"):
             previous.replace_term(Cue.NOT)
         elif tag.follows_word("need", "needs", "needing") and not tag.follows_word("i", "we"):

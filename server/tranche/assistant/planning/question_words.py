@@ -40,7 +40,7 @@ def read_who(draft: Draft) -> None:
         set_group(draft, "merchant" if draft.counts_deals else owner)
         draft.counts_deals = False
     is_second_question = any(
-        sentence.get_previous(tag).term == Cue.AND for tag in sentence.find_terms(Cue.WHO)
+        sentence.get_previous(tag).term in (Cue.AND, Cue.BY) for tag in sentence.find_terms(Cue.WHO)
     )
     if is_second_question and subject.name == "positions" and draft.find_name("merchant"):
         # The list of positions states their number too.

@@ -109,8 +109,9 @@ def plan_what_if(draft: Draft) -> Query:
         raise UnreadableError("several offers at once")
     terms = previous.terms.model_dump() if previous and previous.terms else {}
     terms |= dict(stated)
-    for frequency in ("daily", "weekly"):
-        terms |= {"frequency": frequency} if sentence.has_word(frequency) else {}
+    for unit, frequency in (("day", "daily"), ("week", "weekly")):
+        is_stated = sentence.has_word(frequency) or sentence.find_fields(unit)
+        terms |= {"frequency": frequency} if is_stated else {}
     if missing := [label for name, label in TERM_PROMPTS.items() if name not in terms]:
         examples = {"factor rate": " at 1.40", "term": " for 120 days", "amount": " on 50k"}
         example = sentence.text.rstrip("?. ") + "".join(examples[label] for label in missing)

@@ -34,11 +34,15 @@ GROUP_SHARE_WORDS = ("concentration", "mix", "distribution")
 PREDICATE_VERBS = ("are", "is", "were", "was", "came", "come", "comes")
 
 
+def is_verb(tag: AnyTag) -> bool:
+    return tag.is_participle or tag.lead[-1:] == ("we",)
+
+
 def find_base_noun(draft: Draft) -> AnyTag | None:
     nouns = [
         tag
         for tag in draft.sentence.tags
-        if (isinstance(tag.term, SubjectTerm) and not tag.is_participle)
+        if (isinstance(tag.term, SubjectTerm) and not is_verb(tag))
         or tag.term in (FieldTerm("amount"), Cue.SET_REFERENCE, Cue.PIPELINE)
     ]
     return nouns[0] if nouns else None
@@ -177,6 +181,13 @@ def read_share(draft: Draft) -> None:
         and not (parts and later_tags.index(parts[-1][0]) > later_tags.index(events[-1]))
     ):
         subject = draft.subject
+        if (
+            subject.entity == Entity.PAYMENT
+            and sentence.find_subjects("fundings")
+            and sentence.find_fields("amount")
+        ):
+            # "What percent of the money we funded has come back" is no share of the payments.
+            raise UnreadableError(sentence.quote_tag(cues[0]))
         if subject.name in ("approvals", "declines") and not (
             draft.period or previous or sentence.find_fields("amount", "amount_requested")
         ):

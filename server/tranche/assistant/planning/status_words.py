@@ -1,6 +1,7 @@
 """Tells a status from an event, in words such as "approved", "sent" and "new"."""
 
 from tranche.assistant.catalog.definitions import Entity
+from tranche.assistant.catalog.validation import DATE_UNITS
 from tranche.assistant.dates import ONE_DAY
 from tranche.assistant.execution.layout import get_single_value
 from tranche.assistant.language import values
@@ -173,7 +174,7 @@ def resolve_statuses(draft: Draft) -> None:
                 tag.replace_term(PeriodTerm(Period(start=draft.asker.today - ONE_DAY)))
             elif subject and subject.entity != Entity.DEAL:
                 sentence.remove_tag(tag)
-            elif has_period(sentence):
+            elif has_period(sentence) or sentence.find_fields(*DATE_UNITS):
                 tag.replace_term(SubjectTerm("submissions"))
         elif tag.text == "closed" and is_dated and not is_destination(sentence, tag):
             tag.replace_term(AmbiguousTerm(("funded", "moved to closed")))
@@ -227,6 +228,9 @@ def resolve_sent(draft: Draft) -> None:
     if sentence.find_terms(build_value(offer_status="draft")):
         for tag in sentence.find_terms(values.OPEN, values.PENDING):
             sentence.remove_tag(tag)
+    for tag in sentence.find_subjects("fundings") if is_about(draft, Entity.OFFER) else []:
+        if tag.text.endswith("door"):
+            tag.replace_term(values.SENT)
     for tag in sentence.find_terms(values.SENT):
         if (
             sentence.find_terms(build_value(offer_status="draft"))

@@ -94,7 +94,8 @@ def is_possession(draft: Draft, tag: Tag[SubjectTerm]) -> bool:
     if not heads or not SUBJECTS[tag.term.name].flag or draft.find_name("merchant"):
         return False
     between = earlier[earlier.index(heads[0]) + 1 :]
-    if any(isinstance(item.term, RankTerm | AggregationTerm) for item in between):
+    is_ranked = sentence.get_next(tag).text in ("most", "fewest", "least")
+    if is_ranked or any(isinstance(item.term, RankTerm | AggregationTerm) for item in between):
         return False
     if any(find_period_owner(sentence, item) is tag for item in sentence.find_all(PeriodTerm)):
         return False
