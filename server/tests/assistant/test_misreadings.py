@@ -23,6 +23,9 @@ from tranche.assistant.language.terms import KnownName, NameTerm
         "tell summit that tonys pizza is approved",
         "ask summit for statements on harbor",
         "pay oakmont their share",
+        "have dana take a look at tonys pizza",
+        "sign off on harbor hvac",
+        "give tonys 50k",
     ],
 )
 def test_an_order_is_refused_as_a_change(book, question):
@@ -89,6 +92,21 @@ def test_a_word_with_no_safe_reading_is_named_in_the_refusal(book, question, wor
         ("hows the month going", "how are we doing this month"),
         ("harbor 60k 1.3 26 weekly payments", "harbor 60k 1.3 130 days weekly"),
         ("biggest deal in review >> give me the rundown", "rundown on old town roofing"),
+        ("what does tidewater pay", "tidewater payment"),
+        ("who missed 2 payments", "deals with at least 2 returns"),
+        ("any outstanding emails", "emails that need a reply"),
+        ("how much is in transit", "how much is in pending payments"),
+        ("average wait for deals in review", "average days in status for deals in review"),
+        ("which merchant has bounced the most payments", "who has the most returns"),
+        ("which of the deals I'm assigned are flagged", "my deals that are flagged"),
+        ("how many offers did we put out last week", "how many offers did we send last week"),
+        ("who has more in review, me or marcus", "who has more in review, dana or marcus"),
+        ("how many subs and how many offers today", "subs, offers today"),
+        ("did all of yesterdays debits clear", "payments due yesterday by status"),
+        (
+            "up for renewal >> how much is left on each",
+            "list renewal candidates with their balance",
+        ),
         ("who bounced twice", "deals with at least 2 returns"),
         ("who is the uw on harbor hvac", "harbor hvac assignee"),
         ("what did dana do today", "status changes by dana today"),
@@ -112,6 +130,12 @@ def test_a_wording_is_read_like_its_plain_form(book, conversation, plain_questio
 
     assert expected.outcome == "answered"
     assert book.ask(conversation).interpretation == expected.interpretation
+
+
+def test_whether_the_last_payment_cleared_shows_that_it_was_returned(book):
+    (row,) = book.ask("did lakesides last payment go through").result.rows
+
+    assert "Returned" in row.cells
 
 
 def test_no_idiom_is_defined_by_itself():

@@ -16,7 +16,7 @@ FUNDING_FLAGS = (
         negated_label="that are paid off",
         expression=expressions.IS_ACTIVE,
         companions=("balance",),
-        synonyms="still paying",
+        synonyms="still paying, still has|have balance",
     ),
     funding_flag(
         "has_returns",
@@ -60,7 +60,7 @@ FUNDING_FLAGS = (
         synonyms="do not debit, not debit|pull, dnd, can|should we|i not debit|pull,"
         " not be? debited|pulled, no debit|pull, debit|ach block|blocked|hold,"
         " blocked from debit|debiting, not allowed to debit|pull, not pull from, not debiting,"
-        " not supposed to debit|pull",
+        " not supposed to debit|pull, no longer allowed to debit|pull, no longer debit|pull",
     ),
     funding_flag(
         "is_syndicated",

@@ -20,7 +20,7 @@ FUNDING_SUBJECTS = (
         " funded book, cash advance, merchant cash advance, borrowed, borrow, bankrolled, fronted,"
         " got|get|gotten|received their? money|funds from us, facility, wire out?, vintage,"
         " cohort, give|gave|given|giving money|cash|funds to?, sent|send money|funds to?,"
-        " business written, get|got the money",
+        " business written, get|got the money, put to work",
         flag="was_funded",
     ),
     Subject(

@@ -222,7 +222,7 @@ SUBJECT_LIST = (
         " mailbox, wrote|written|write to? us, wrote|written in, contacted us,"
         " got|gotten back to us, pinged, hit us up, convo, answered, reply, respond,"
         " got|get|gotten back to, write|written back to?, replied|responded|reply|respond to,"
-        " say|said|saying about, write in, any word",
+        " say|said|saying about, write in, any word from",
         flag="has_threads",
     ),
     *FUNDING_SUBJECTS,

@@ -188,7 +188,7 @@ UNDERWRITING_FIELDS = (
         negated_label="whose deposits did not fall three months in a row",
         expression=HAS_FALLING_DEPOSITS,
         companions=("deposits",),
-        synonyms=f"{FALLING} monthly? {REVENUE}, {REVENUE} are|is|keeps? {FALLING},"
+        synonyms=f"{FALLING} monthly? {REVENUE}, {REVENUE} that? are|is|keeps? {FALLING},"
         f" {REVENUE} have|has? been? {FALLING}, {REVENUE} have|has? fallen|dropped|decreased|fell,"
         f" {REVENUE} are|is|have|has? been? going|trending|gone|heading? down|downward,"
         f" downward|declining|negative {REVENUE} trend, drop|decline|decrease|dip in {REVENUE},"

@@ -91,7 +91,7 @@ CUES: dict[Term, str] = {
     " what do we|you know about, what do we have on, review of|on, assessment of, productivity,"
     " update, we get|got done, accomplish, what did|have we do|done,"
     " catching|filling|briefing|updating me|us in|up? on, up to speed on,"
-    " what|whats is? wrong with, kpis",
+    " what|whats is? wrong with, kpis, any word on",
     Cue.HOW: "how, how bad|good|badly|high|low|healthy|strong|heavy|serious|severe",
     Cue.PIPELINE: "pipeline, funnel, pipe",
     Cue.WHAT_IF: "what if, if, afford, handle, support, carry, take on, suppose, say, run, price,"

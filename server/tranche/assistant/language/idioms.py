@@ -13,7 +13,7 @@ IDIOMS = {
     "not stacked": "unstacked",
     "not funded": "unfunded",
     "not approved": "unapproved",
-    "not syndicated": "unsyndicated",
+    "not syndicated": "unsyndicated, keep|kept entirely|all? for ourselves, keep|kept in house",
     "over 80% paid": "almost|nearly paid|done off?, close|about to paying|pay|payoff off?,"
     " almost|nearly finished|repaid|complete paying?, near|nearing|approaching payoff|end,"
     " close to being? done|finished|paid off?, home stretch, about done",
@@ -40,9 +40,9 @@ IDIOMS = {
     " my next file|deal, my q, i behind on, i still? have to get through",
     "contracts out": "ready to|for be? fund|funded|funding, about to fund,"
     " close|closest to funding|closing, about to close, ready to|for wire, at|on goal line,"
-    " at|on 1|one yard line, ready to close, we need|have to fund today?",
+    " at|on 1|one yard line, ready to close, we need|have to fund",
     "total balance": "how big is book|portfolio, book|portfolio size, size of book|portfolio,"
-    " total book|portfolio",
+    " total book|portfolio, what|whats is? book at",
     "collected": "did we pull, we pulled",
     "oldest first": "oldest to newest|latest",
     "newest first": "newest|latest to oldest",
@@ -99,7 +99,7 @@ IDIOMS = {
     "total amount": "what they came|come to, what that came|comes to, what they add|added up to",
     "timeline": "who did what, what was done",
     "by position count": "by number of positions, by number positions",
-    "unanswered": "caught up on|with email|mail|inbox|messages",
+    "unanswered": "caught up on|with email|mail|inbox|messages, i? behind on email|inbox",
     "approval rate and conversion rate": "hit|success rate",
     "low revenue": "not make|making|earn|have enough money|revenue|sales",
     "due": "hitting",
@@ -120,25 +120,27 @@ IDIOMS = {
     "total daily payment": "daily take|receivables|haul, total daily take|receivables",
     "brokers not sent": "broker|iso|shop that? have? gone|going cold|stale,"
     " broker|iso|shop that? have? sent|submitted us? nothing",
-    "assigned to myself": "assigned|allocated to me, handled by me",
+    "assigned to myself": "assigned|allocated to me, handled by me, im assigned to?,"
+    " i am|was assigned to?",
     "fewest open deals per assignee": "lightest|smallest workload|caseload, lightest load",
     "broker most submissions": "biggest|top sender|submitter",
-    "payments by status": "did everyone|everybody|everything pay|clear,"
-    " did all payments|pulls|achs clear",
+    "payments by status": "did everyone|everybody|everything pay|clear",
     "average daily balance": "average ledger, average ledger balance",
-    "how are we doing this month": "how|hows is? business",
+    "how are we doing this month": "how|hows is? business, state of business",
     "those with assignee": "who|whos has|got them|those|these,"
     " who are|is they|those|these assigned to",
     "how much bounced": "how much not come in",
     "how much expected margin": "how much would|will we make|earn on|off|from",
     "summary this week": "weekly recap|summary|update|numbers",
     "summary this month": "monthly recap",
-    "summary today": "daily recap|summary|update, daily report",
+    "summary today": "daily recap|summary|update, daily report, daily numbers,"
+    " end of day report|recap|summary",
     "how much sent offers": "how much do we have out in|on offers",
     "which assignee most open deals": "who|whos is? carrying biggest|heaviest load",
     "when will": "how long through",
     "how many active not behind": "how many deals|accounts|advances|merchants are performing",
-    "at least 1 in a row": "missed|bounced|miss|bounce last|latest payment|pull|debit",
+    "at least 1 in a row": "missed|bounced|miss|bounce last|latest payment|pull|debit,"
+    " last|latest payment|pull bounced|failed",
     "brokers not sent lately": "inactive|dormant|idle broker|iso,"
     " broker|iso are|is? inactive|dormant|idle",
     "deals with deposits": "merchants|businesses averaging",
@@ -151,5 +153,7 @@ IDIOMS = {
     "myself versus": "me versus",
     "versus myself": "versus me",
     "most unanswered emails": "owe most replies|responses|answers",
-    "pending offers": "waiting on|for merchant for?",
+    "pending offers": "waiting on|for merchant for?, sitting on offer",
+    "average days in status": "average wait time?",
+    "average deal size versus": "bigger|larger|smaller deals than",
 }

@@ -46,7 +46,7 @@ Reading = tuple[Meaning, int]
 
 UNKNOWN_WORD_SCORE = -5
 RETURN_CODE_PATTERN = re.compile(r"r(\d\d?)")
-MOTION_VERBS = frozenset(list_words("go goe going went gone come came coming pull"))
+MOTION_VERBS = frozenset(list_words("go goe going went gone come came coming pull get got"))
 DEBIT_WORDS = frozenset(list_words("ach achs pulls pulling debits debiting batch"))
 FUTURE_WORDS = frozenset(
     list_words(
@@ -111,6 +111,7 @@ def list_readings(stems: Sequence[str], previous: str, calendar: Calendar) -> li
         if rest and (rest[0] == "than" or read_number(rest, "over")):
             phrases.pop()
     is_particle = stems[0] == "through" and previous in MOTION_VERBS
+    is_particle |= stems[0] == "up" and previous == "been"
     readings = [
         None if is_particle else read_period(stems, calendar),
         read_number(stems, previous),

@@ -66,7 +66,8 @@ VALUES: dict[Term, str] = {
     " pending|awaiting|needing review|decision|underwriting|approval,"
     " need review|decision|underwriting, that|which|still need approval,"
     " pending|awaiting credit review|decision",
-    PENDING: "pending, processing, in transit, unsettled, uncleared,"
+    PENDING: "pending, processing",
+    build_value(payment_status="pending"): "in transit, unsettled, uncleared,"
     " awaiting settlement|clearance, waiting to clear|settle, in process of collection",
     SCHEDULED: "scheduled",
     UPCOMING: "upcoming, expected, expect, expecting, coming up|due, anticipated, anticipate,"

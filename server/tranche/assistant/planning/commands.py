@@ -15,7 +15,7 @@ COMMAND_VERBS = frozenset(
         "approve decline deny reject fund send email message draft submit upload collect accept"
         " close kill renew debit comment note assign stop put make syndicate reply respond wire"
         " move update change flag increase set schedule mark lower pay clear answer turn refuse"
-        " pass lend finance sign charge invest skip return disburse bring"
+        " pass lend finance sign charge invest skip return disburse bring cut"
     )
 )
 # Before a name, these ask to pass something on.
@@ -24,10 +24,11 @@ RELAY_VERBS = frozenset(list_words("tell ask inform let"))
 READ_VERBS = NEUTRAL_VERBS - {"take", "hold"} | {"give", "go", "use", "keep"}
 ORDER_FILLERS = frozenset(
     word
-    for word in f"{VERBS} {NOUNS} record confirm".split()
+    for word in f"{VERBS} {NOUNS} record confirm up".split()
     if word not in READ_VERBS and not word.endswith(("ed", "ing")) and get_stem(word) == word
 )
 DELEGATED_VERBS = COMMAND_VERBS | set(list_words("take look review check handle work"))
+PHRASAL_COMMANDS = ("pass on", "sign off on", "green light", "get back to", "write back to")
 COMMAND_PARTICLES = ("", "out", "over", "to", "as", "down")
 COMMAND_LEAD = frozenset(list_words("please pls plz can could would will you go lets hey ok to"))
 QUESTION_LEAD = frozenset(list_words("did do does what how we have has any the our a an is are"))
@@ -46,6 +47,8 @@ def is_command(sentence: Sentence, tag: AnyTag) -> bool:
     is_offer = tag.text in ("offer", "quote", "advance")
     if is_offer and isinstance(following.term, NameTerm) and not following.lead:
         return len(sentence.find_all(NumberTerm)) == 1
+    if tag.text in PHRASAL_COMMANDS and isinstance(following.term, NameTerm):
+        return True
     if (
         tag.tokens[0].word not in COMMAND_VERBS
         or tag.text.partition(" ")[2] not in COMMAND_PARTICLES
@@ -67,6 +70,8 @@ def is_command(sentence: Sentence, tag: AnyTag) -> bool:
 def is_filler_command(sentence: Sentence, tag: AnyTag) -> bool:
     """Whether the fillers before `tag`, which opens a clause, are an imperative: "put Tony's"."""
     words = [word for word in tag.lead if word not in COMMAND_LEAD | INTENTION_LEAD]
+    if tag.lead == ("i", "want") and isinstance(tag.term, NameTerm):
+        return sentence.get_next(tag).term is Cue.MOVED
     if not words or not set(words[1:]) <= set(ARTICLES):
         return False
     verb = words[0]
@@ -84,7 +89,8 @@ def is_filler_command(sentence: Sentence, tag: AnyTag) -> bool:
         following = later_tags[0]
         has_recipient = isinstance(following.term, NameTerm) and following.follows_word("to", "the")
         is_merchant = tag.term.candidates[0].field == "merchant"
-        has_result = following.is_participle and len(later_tags) == 1
+        is_amount = isinstance(following.term, NumberTerm) and verb == "give"
+        has_result = (following.is_participle or is_amount) and len(later_tags) == 1
         return has_recipient or (is_merchant and (verb == "keep" or has_result))
     return False
 

@@ -163,6 +163,7 @@ def bind_field(sentence: Sentence, condition: Condition, before: AnyTag, after: 
     counted = get_tag_subject(after) if is_attached and number.unit is None else None
     if counted and counted.name == "payments" and before.term == SubjectTerm("returns"):
         # "Missed 2 payments"
+        condition.operator = condition.operator or Operator.AT_LEAST
         counted, after = get_tag_subject(before), before
     if (
         is_attached

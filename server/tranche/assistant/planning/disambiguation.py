@@ -30,6 +30,7 @@ from tranche.assistant.planning.amount_words import (
     resolve_totals,
     resolve_volume,
 )
+from tranche.assistant.planning.conditions import PARTY_COUNT_FIELDS
 from tranche.assistant.planning.decline_reasons import read_decline_reason
 from tranche.assistant.planning.draft import Draft, get_tag_field
 from tranche.assistant.planning.duration_words import resolve_durations, resolve_spans
@@ -46,6 +47,7 @@ from tranche.assistant.planning.merchant_words import (
     resolve_latest,
     resolve_merchant_figures,
 )
+from tranche.assistant.planning.outcome_words import resolve_outcomes
 from tranche.assistant.planning.payment_words import (
     resolve_frequencies,
     resolve_nsfs,
@@ -107,7 +109,10 @@ def resolve_comparatives(sentence: Sentence) -> None:
     has_group = sentence.find_fields("broker", "assignee", "syndicator") or sentence.has_cue(
         Cue.WHO
     )
-    has_operands = len(sentence.find_all(NameTerm)) > 1 or len(sentence.find_all(PeriodTerm)) > 1
+    name_count = len(sentence.find_all(NameTerm)) + (
+        sentence.has_cue(Cue.ME) and sentence.has_cue(Cue.OR)
+    )
+    has_operands = name_count > 1 or len(sentence.find_all(PeriodTerm)) > 1
     for tag in sentence.find_terms(Cue.COMPARE):
         if (
             tag.text in SUPERLATIVES
@@ -164,11 +169,26 @@ def resolve_rates(draft: Draft) -> None:
         )
 
 
-def resolve_parties(sentence: Sentence) -> None:
+def resolve_parties(draft: Draft) -> None:
     """ "Deals with investors" are the syndicated ones, and not a breakdown by investor."""
+    sentence = draft.sentence
     for tag in sentence.find_fields("broker"):
         if tag.text.startswith("partner") and sentence.find_fields("invested"):
             tag.replace_term(FieldTerm("syndicator"))
+    is_broker = draft.find_name("broker") and not (
+        draft.find_name("syndicator") or sentence.find_fields("syndicator")
+    )
+    for tag in sentence.find_fields("invested") if is_broker else []:
+        if tag.text.startswith("put"):
+            tag.replace_term(SubjectTerm("submissions"))
+    for tag in sentence.find_fields("broker"):
+        negation = sentence.get_next(tag)
+        is_excluded = negation.term == Cue.NOT and isinstance(
+            sentence.get_next(negation).term, NameTerm
+        )
+        if is_excluded and tag.follows_word("from"):
+            # "From brokers other than Summit" groups nothing.
+            sentence.remove_tag(tag)
     for tag in sentence.find_fields(*PARTY_FLAGS):
         previous = sentence.get_previous(tag)
         if previous.text == "due" and tag.follows_word("to"):
@@ -178,7 +198,9 @@ def resolve_parties(sentence: Sentence) -> None:
         )
         is_possession = tag.follows_word("have", "has", "with") or previous.term == Cue.NOT
         is_search = not sentence.has_type(NameTerm, RankTerm) and not tag.follows_word("their")
-        if has_owner and is_possession and is_search:
+        if has_owner and tag.is_plural and previous.text in ("most", "fewest"):
+            tag.replace_term(FieldTerm(PARTY_COUNT_FIELDS[tag.term.name]))
+        elif has_owner and is_possession and is_search:
             tag.replace_term(FieldTerm(PARTY_FLAGS[tag.term.name]))
 
 
@@ -209,8 +231,9 @@ def disambiguate_terms(draft: Draft) -> None:
     read_decline_reason(draft)
     resolve_postposed_values(draft.sentence)
     resolve_rates(draft)
+    resolve_outcomes(draft)
     resolve_repayment(draft)
-    resolve_parties(draft.sentence)
+    resolve_parties(draft)
     resolve_positions(draft)
     resolve_last_event(draft.sentence)
     resolve_latest(draft)

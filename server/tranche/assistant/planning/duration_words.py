@@ -113,7 +113,8 @@ def resolve_spans(draft: Draft) -> None:
             if isinstance(previous.term, ComparatorTerm)
             else previous
         )
-        if following.term == SubjectTerm("statements") and event is not previous:
+        is_count = event is not previous or previous.term == Cue.ONLY
+        if following.term == SubjectTerm("statements") and is_count:
             # "Under 4 months of statements" counts them.
             tag.replace_term(NumberTerm(number.value))
             continue

@@ -82,6 +82,13 @@ def resolve_positions(draft: Draft) -> None:
 def resolve_replies(draft: Draft) -> None:
     """ "Emails we answered" need no reply, and "did we answer Atlas" asks whether they do."""
     sentence = draft.sentence
+    for tag in (
+        sentence.find_fields("balance", "arrears") if sentence.find_subjects("threads") else []
+    ):
+        if tag.text in ("outstanding", "overdue", "behind on", "late") and not sentence.find_terms(
+            DEALS, Cue.WHO
+        ):
+            tag.replace_term(FieldTerm("needs_reply"))
     for tag in sentence.find_subjects("threads"):
         is_owned = isinstance(sentence.get_previous(tag).term, NameTerm) and not tag.lead
         if tag.text == "email" and is_owned and len(sentence.tags) == 2:
@@ -106,6 +113,10 @@ def resolve_arrivals(draft: Draft) -> None:
     if is_about(draft, Entity.THREAD, Entity.DOCUMENT, Entity.STATEMENT) and not nouns:
         for tag in sentence.find_subjects("submissions"):
             sentence.remove_tag(tag)
+    for tag in sentence.find_subjects("fundings") if sentence.find_subjects("declines") else []:
+        if tag.text.endswith(" out"):
+            # "Declines that she handed out"
+            sentence.remove_tag(tag)
     for tag in sentence.find_subjects("submissions"):
         noun = get_tag_subject(sentence.get_previous(tag))
         is_child = noun is not None and noun.name in ("collections", "returns", "comments")
@@ -118,7 +129,9 @@ def resolve_documents(draft: Draft) -> None:
     sentence, merchant = draft.sentence, draft.find_name("merchant")
     for tag in sentence.find_terms(build_value(document_kind="contract")):
         if not merchant and not is_about(draft, Entity.DOCUMENT):
-            tag.replace_term(build_value(status="contracts_out"))
+            is_absent = sentence.get_previous(tag).text in ("no", "without")
+            statuses = "contracts_out funded closed" if is_absent else "contracts_out"
+            tag.replace_term(build_value(status=statuses))
     if sentence.find_terms(build_value(status="contracts_out")) and not merchant:
         for tag in sentence.find_subjects("documents"):
             sentence.remove_tag(tag)

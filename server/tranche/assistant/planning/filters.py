@@ -112,7 +112,11 @@ def read_names(draft: Draft) -> None:
             sentence.consume_terms(FieldTerm("assignee"))
     for tag in sentence.find_terms(Cue.ME):
         following = sentence.get_next(tag)
-        target = sentence.get_next(following) if isinstance(following.term, RankTerm) else following
+        target = (
+            sentence.get_next(following)
+            if isinstance(following.term, RankTerm | ValueTerm)
+            else following
+        )
         is_shared = draft.subject.entity == Entity.THREAD or target.term == FieldTerm("broker")
         is_shared |= target.term == FieldTerm("assignee") and target.is_plural
         is_company = tag.text in ("i", "ive") and draft.subject.entity not in (

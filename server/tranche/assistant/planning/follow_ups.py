@@ -152,6 +152,9 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
     first = sentence.tags[0]
     focus = find_focus(previous)
     is_merchant = focus is not None and focus.field == "merchant"
+    is_one_row = previous.limit == 1 and SUBJECTS[previous.subject].entity != Entity.DEAL
+    if is_one_row and [tag.term for tag in sentence.tags] == [Cue.HOW_MUCH, Cue.FOCUS_REFERENCE]:
+        return Link.SUBSET
     if sentence.has_cue(Cue.FOCUS_REFERENCE) or (is_merchant and sentence.has_word("them")):
         is_grouped = previous.group_by is not None and focus is previous.focus
         if is_grouped and focus and not is_merchant and not sentence.has_cue(Cue.SUMMARY):
@@ -175,6 +178,13 @@ def classify_link(sentence: Sentence, previous: Query) -> Link:
         SubjectTerm
     ]
     is_shortlist = previous.focus is not None and previous.focus.field == "deal"
+    is_shortlist |= (
+        previous.subject == "deals"
+        and not (is_merchant or previous.measures)
+        and len(sentence.tokens) == 1
+    )
+    if sentence.tokens[-1].word == "each" and not sentence.has_type(SubjectTerm, NameTerm):
+        return Link.SUBSET
     if is_shortlist and is_bare_noun and sentence.find_subjects("positions", "offers", "documents"):
         return Link.SUBSET
     if is_fragment(sentence) and not is_merchant:

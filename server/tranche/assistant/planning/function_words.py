@@ -115,6 +115,8 @@ def resolve_modifiers(sentence: Sentence) -> None:
             and not tag.follows_word("we", "the", "a")
         ):
             tag.replace_term(Cue.LIST if following is not EDGE else tag.term)
+        elif tag.text == "one" and previous.text in DEGREE_WORDS:
+            tag.replace_term(DEALS)
         elif tag.text in ("change", "changed") and len(sentence.find_all(PeriodTerm)) == 2:
             tag.replace_term(Cue.COMPARE)
 

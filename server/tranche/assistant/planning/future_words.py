@@ -36,6 +36,10 @@ def resolve_future(draft: Draft) -> None:
             tag.replace_term(SubjectTerm("payments"))
             for term in (FieldTerm("status"), Cue.BY, Cue.HOW_MUCH):
                 sentence.insert_term(tag, term)
+    for tag in sentence.find_subjects("collections") if is_future else []:
+        if tag.follows_word("have") and not has_period(sentence) and sentence.has_word("will"):
+            # What a merchant "will have paid" in the end
+            tag.replace_term(FieldTerm("payback"))
     for tag in sentence.find_subjects("payoffs"):
         is_ongoing = tag.text in ("pay off", "paying off") and not sentence.has_word(
             "did", "has", "have", "last"

@@ -15,7 +15,15 @@ from tranche.assistant.planning.draft import Draft, Link
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.subject_selection import EVENT_FLAGS
 from tranche.assistant.planning.timeframes import build_date_filter
-from tranche.assistant.query import MAX_ROW_COUNT, Filter, Measure, Operator, Query, QueryType
+from tranche.assistant.query import (
+    MAX_ROW_COUNT,
+    Aggregation,
+    Filter,
+    Measure,
+    Operator,
+    Query,
+    QueryType,
+)
 
 ADDITION_WORDS = ("too", "also", "include", "including", "add", "plus", "well")
 LOWER_BOUNDS = (Operator.GREATER, Operator.AT_LEAST)
@@ -130,6 +138,12 @@ def inherit_shape(draft: Draft) -> None:
             draft.measure_filter = draft.measure_filter or previous.measure_filter
         is_same_period = draft.period == previous.period and draft.group_by not in DATE_UNITS
         draft.comparison = draft.comparison or (previous.comparison if is_same_period else None)
+    elif previous.measures and is_same_subject and not (draft.measures or draft.columns):
+        # The rows behind a total show the figure that was added up.
+        first = previous.measures[0]
+        draft.columns = (
+            [first.field] if first.field and first.aggregation == Aggregation.SUM else []
+        )
     elif previous.type == QueryType.LIST and not draft.measures:
         entity = draft.subject.entity
         draft.columns = draft.columns or [

@@ -43,7 +43,9 @@ def build_field_measure(
     if aggregation == Aggregation.SUM and name in ("deposits", "daily_balance"):
         aggregation = aggregation if subject.entity == Entity.STATEMENT else None
     is_size = draft.sentence.has_word("size", "ticket", "sizes") and field.type == FieldType.MONEY
-    is_size &= not draft.sentence.has_word("portfolio", "book", "pipeline", "batch", "total")
+    is_size &= not draft.sentence.has_word(
+        "portfolio", "book", "pipeline", "batch", "total", "volume"
+    )
     default = Aggregation.AVERAGE if is_size else field.aggregation
     return Measure(subject=subject.name, aggregation=aggregation or default, field=name)
 
@@ -75,7 +77,10 @@ def build_measures(draft: Draft, request: Request) -> list[Measure]:
     is_bare = not (names or is_count or request.subject) and bool(
         aggregation or request.is_how_much
     )
-    if is_bare and (figure := draft.find_previous_figure()):
+    if is_bare and draft.has_filter("arrears"):
+        # "How many are behind, and by how much"
+        names = ["arrears"]
+    elif is_bare and (figure := draft.find_previous_figure()):
         is_money = figure.type == FieldType.MONEY
         names = [figure.name] if is_money or aggregation not in (None, Aggregation.SUM) else []
     if names:
@@ -94,7 +99,8 @@ def build_measures(draft: Draft, request: Request) -> list[Measure]:
             return figures if subject.name in ("deals", "submissions") else figures[::-1]
         return [*([build_count(draft, subject)] if is_counted else []), *measures]
     count = build_count(draft, subject)
-    amount_name = get_amount_field(subject.entity)
+    is_behind = subject.name == "fundings" and draft.has_filter("arrears") and not request.subject
+    amount_name = "arrears" if is_behind else get_amount_field(subject.entity)
     amount = build_field_measure(draft, subject, amount_name, aggregation or Aggregation.SUM)
     has_amount = get_field(subject.entity, amount_name).entity == subject.entity
     if aggregation not in (None, Aggregation.SUM):

@@ -117,6 +117,13 @@ def resolve_merchant_figures(draft: Draft) -> None:
     for tag in sentence.find_subjects("payments") if sentence.has_word("can", "could") else []:
         if tag.text in ("debit", "pull") and tag.lead[-1:] in [("we",), ("i",)]:
             tag.replace_term(FieldTerm("is_do_not_debit"))
+    for tag in sentence.find_all(PeriodTerm) if len(sentence.tags) == 2 else []:
+        if tag.term.is_rolling and tag.term.unit == DateUnit.MONTH and not draft.previous:
+            # One deal has no "last 4 months" but those of its statements.
+            sentence.insert_term(tag, SubjectTerm("statements"))
+    for tag in sentence.find_all(ValueTerm):
+        if tag.text in ("underwriting", "reviewing") and sentence.get_previous(tag).term == Cue.WHO:
+            tag.replace_term(FieldTerm("assignee"))
     for tag in sentence.find_terms(Cue.SHARE):
         if tag.lead[-1:] == ("our",) and not draft.find_name("syndicator"):
             tag.replace_term(FieldTerm("company_share"))

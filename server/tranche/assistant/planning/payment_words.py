@@ -24,6 +24,7 @@ from tranche.assistant.language.terms import (
 )
 from tranche.assistant.language.values import build_value
 from tranche.assistant.planning.draft import Draft, get_tag_subject
+from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.topics import DEALS, has_period, is_about
 from tranche.assistant.query import Aggregation
 from tranche.core.permissions import Permission
@@ -116,7 +117,7 @@ def resolve_payments(draft: Draft) -> None:
     is_received = sentence.has_word("made", "make") or sentence.find_subjects("submissions")
     for tag in sentence.find_subjects("payments"):
         previous = sentence.get_previous(tag)
-        is_regular = tag.text == "payment" and not has_period(sentence)
+        is_regular = tag.text in ("payment", "remit") and not has_period(sentence)
         is_regular &= not sentence.find_subjects("returns", "collections")
         is_regular &= not isinstance(previous.term, RankTerm | ValueTerm)
         is_regular &= not sentence.find_fields("status") and not sentence.has_cue(
@@ -182,7 +183,12 @@ def is_habitual(sentence: Sentence, verb: AnyTag) -> bool:
         "debit",
         "collect",
     )
-    return is_present and is_plain and is_verb and sentence.has_cue(Cue.HOW_MUCH)
+    return (
+        is_present
+        and is_plain
+        and is_verb
+        and (sentence.has_cue(Cue.HOW_MUCH) or sentence.has_word("what"))
+    )
 
 
 def resolve_repayment(draft: Draft) -> None:
@@ -200,6 +206,8 @@ def resolve_repayment(draft: Draft) -> None:
             tag.replace_term(FieldTerm("payment"))
     for tag in sentence.find_subjects("collections"):
         is_owed = sentence.has_cue(Cue.HOW_MUCH) and tag.text in ("pay", "collect", "repay")
+        if tag.lead[-1:] == ("we",) and tag.text == "pay" and draft.find_name("broker"):
+            raise UnreadableError("we pay")
         if sentence.has_word("if") and sentence.find_fields("balance"):
             # "If they paid what they owe" supposes a payment, and selects none.
             sentence.remove_tag(tag)

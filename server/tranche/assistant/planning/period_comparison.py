@@ -117,7 +117,7 @@ def find_combined_period(sentence: Sentence, terms: list[PeriodTerm]) -> Period 
     first, second = sorted((term.period for term in terms), key=lambda item: item.start or date.min)
     is_combined = sentence.has_word("combined", "across", "together", "altogether")
     # Rows are listed for both periods, where figures are compared.
-    is_combined |= sentence.has_cue(Cue.WHO, Cue.LIST) and not (
+    is_combined |= (sentence.has_cue(Cue.WHO, Cue.LIST) or sentence.has_word("what")) and not (
         sentence.has_cue(Cue.COMPARE) or has_aggregation(sentence) or sentence.has_type(FieldTerm)
     )
     is_adjacent = first.end is not None and first.end + ONE_DAY == second.start

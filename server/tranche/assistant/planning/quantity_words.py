@@ -12,7 +12,7 @@ from tranche.assistant.language.terms import (
     SubjectTerm,
     ValueTerm,
 )
-from tranche.assistant.language.values import OPEN, PENDING, build_value
+from tranche.assistant.language.values import AMOUNT, OPEN, PENDING, build_value
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.topics import DEALS
 
@@ -78,12 +78,18 @@ def resolve_than(sentence: Sentence) -> None:
 
 def resolve_part_of_book(sentence: Sentence) -> None:
     """ "How much of our book is Summit" asks for a share of the outstanding balance."""
-    if [type(tag.term) for tag in sentence.tags] != [Cue, NameTerm]:
+    if len(sentence.tags) < 2 or not isinstance(sentence.tags[-1].term, NameTerm):
         return
-    cue, name = sentence.tags
-    if cue.term == Cue.HOW_MUCH and name.lead[:1] == ("of",) and name.follows_word("book"):
+    cue, noun, name = sentence.tags[0], sentence.tags[1], sentence.tags[-1]
+    is_part = cue.term == Cue.HOW_MUCH and noun.lead[:1] == ("of",)
+    if not is_part or name.term.candidates[0].field != "broker":
+        return
+    if name.follows_word("book") or noun.text == "portfolio":
         cue.replace_term(Cue.SHARE)
         sentence.insert_term(cue, FieldTerm("balance"))
+    elif noun.text == "funding":
+        cue.replace_term(Cue.SHARE)
+        sentence.insert_term(noun, FieldTerm(AMOUNT))
 
 
 def reject_percentiles(sentence: Sentence) -> None:

@@ -18,6 +18,7 @@ from tranche.assistant.planning.grouping import (
     ranks_single_rows,
     set_group,
 )
+from tranche.assistant.planning.screening import has_aggregation
 from tranche.assistant.planning.subject_selection import is_deal_event
 from tranche.assistant.query import Filter, Operator
 
@@ -40,7 +41,8 @@ def read_who(draft: Draft) -> None:
         set_group(draft, "merchant" if draft.counts_deals else owner)
         draft.counts_deals = False
     is_second_question = any(
-        sentence.get_previous(tag).term in (Cue.AND, Cue.BY) for tag in sentence.find_terms(Cue.WHO)
+        Cue.AND in (sentence.get_previous(tag).term, sentence.get_neighbor(tag, -2).term)
+        for tag in sentence.find_terms(Cue.WHO)
     )
     if is_second_question and subject.name == "positions" and draft.find_name("merchant"):
         # The list of positions states their number too.
@@ -51,7 +53,7 @@ def read_who(draft: Draft) -> None:
     is_passive &= sentence.has_word("we") or not any(
         tag.text.endswith("ing") for tag in sentence.find_subjects(subject.name)
     )
-    is_passive &= not is_second_question
+    is_passive &= not (is_second_question or draft.find_name("merchant"))
     is_source = sentence.has_word(*SENDER_WORDS) or sentence.tokens[-2:][0].word == "from"
     is_source |= sentence.tokens[-1].word == "from"
     name = "broker" if is_source and is_deal_event(subject) else None
@@ -72,8 +74,12 @@ def read_who(draft: Draft) -> None:
     elif draft.find_name("merchant"):
         has_field = sentence.has_type(FieldTerm) or subject.name != "deals"
         draft.columns += [name] if name else [] if has_field else ["assignee", "broker"]
-    elif name and ranks_single_rows(draft):
+    elif name and (
+        ranks_single_rows(draft) or (is_second_question and not has_aggregation(sentence))
+    ):
         draft.columns.append(name)
+        for verb in sentence.find_subjects("submissions") if is_second_question else []:
+            verb.is_used = not verb.is_plural
     elif name:
         set_group(draft, name)
     elif subject.entity == Entity.SYNDICATION and rank:

@@ -14,12 +14,21 @@ from tranche.assistant.language.terms import (
     RankTerm,
     SubjectTerm,
 )
-from tranche.assistant.planning.draft import Draft
+from tranche.assistant.planning.draft import Draft, Link
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.subject_selection import is_deal_event
 from tranche.assistant.query import Measure, Order
 
 TOP_ROW_COUNT = 10
+# "Behind the most" ranks by the figure of its condition.
+RANKED_FILTERS = (
+    "arrears",
+    "consecutive_returns",
+    "waiting_days",
+    "idle_days",
+    "nsf_count",
+    "negative_days",
+)
 
 
 def get_direction(rank: RankTerm, subject: Subject, field_name: str | None) -> bool:
@@ -79,13 +88,12 @@ def order_rows(draft: Draft, rank: AnyTag | None, names: list[str]) -> None:
     target = sentence.get_next(rank)
     if isinstance(target.term, FieldTerm) and draft.resolve_field_name(target.term.name) in names:
         names = [draft.resolve_field_name(target.term.name)]
-    filtered = [
-        item.field
-        for _, item in draft.filters
-        if item.field in ("arrears", "consecutive_returns", "waiting_days", "idle_days")
-    ]
+    filtered = [item.field for _, item in draft.filters if item.field in RANKED_FILTERS]
     is_for_each = sentence.find_terms(Cue.EVERYONE) or any(
         tag.text == "each" for tag in sentence.find_terms(Cue.PER)
+    )
+    is_for_each = is_for_each or (
+        draft.link == Link.SUBSET and sentence.has_word("they") and sentence.has_cue(Cue.WHEN)
     )
     if basis == RankBasis.RECENCY and is_for_each and rank.text in ("last", "next", "latest"):
         raise UnreadableError(f"{rank.text} for each")

@@ -130,7 +130,7 @@ def plan_what_if(draft: Draft) -> Query:
 
 
 def asks_for_payoff_date(sentence: Sentence) -> bool:
-    is_future = sentence.has_word("will", "does", "is", "projected", "expected")
+    is_future = sentence.has_word("will", "does", "is", "done", "projected", "expected")
     is_date = (sentence.has_cue(Cue.WHEN) or sentence.has_word("long")) and sentence.has_word(
         "off", "payoff", "done", "finished", "finish", "end"
     )

@@ -60,6 +60,8 @@ def split_requests(draft: Draft) -> list[Request]:
             is_listed = following.starts_clause or following.term in CONNECTORS
             if following.term in CONNECTORS:
                 following = draft.sentence.get_next(following)
+            if isinstance(following.term, AggregationTerm):
+                following = draft.sentence.get_next(following)
             is_listed &= (
                 tag.is_plural and following.is_plural and isinstance(following.term, SubjectTerm)
             )

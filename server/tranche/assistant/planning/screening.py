@@ -67,6 +67,9 @@ def reject_topics(draft: Draft) -> None:
             continue
         suggestions = [f"Rundown on {merchant.name}"] if merchant else []
         raise RefusalError(tag.term.message, suggestions)
+    is_colleague = draft.find_name("assignee") or draft.find_name("broker")
+    if is_colleague and sentence.find_fields("phone") and len(sentence.tags) == 2:
+        raise RefusalError("I only have merchants’ phone numbers.")
     if not sentence.tags:
         raise RefusalError(CAPABILITIES)
 

@@ -162,7 +162,7 @@ def resolve_statuses(draft: Draft) -> None:
         if tag.text == "new" and following.term == FieldTerm("broker") and is_modifier:
             raise UnreadableError(f"new {following.text}")
         is_dated = has_period(sentence) and not sentence.find_subjects("submissions")
-        is_dated &= sentence.get_previous(tag).term != Cue.NOT
+        is_dated &= sentence.get_previous(tag).term != Cue.NOT and not sentence.has_word("need")
         if (
             tag.text == "new"
             and not tag.follows_word("in", "are")
@@ -229,7 +229,7 @@ def resolve_sent(draft: Draft) -> None:
         for tag in sentence.find_terms(values.OPEN, values.PENDING):
             sentence.remove_tag(tag)
     for tag in sentence.find_subjects("fundings") if is_about(draft, Entity.OFFER) else []:
-        if tag.text.endswith("door"):
+        if "out" in tag.text.split():
             tag.replace_term(values.SENT)
     for tag in sentence.find_terms(values.SENT):
         if (

@@ -43,7 +43,11 @@ def find_negation(sentence: Sentence, tag: AnyTag) -> AnyTag | None:
     previous = sentence.get_previous(tag)
     if previous.term in (Cue.NOW, SubjectTerm("deals")) or previous.text in ("assigned to", "by"):
         previous = sentence.get_previous(previous) if previous.term != tag.term else previous
-    elif isinstance(tag.term, NameTerm) and isinstance(previous.term, FieldTerm):
+    elif (
+        isinstance(tag.term, NameTerm)
+        and (field := get_tag_field(previous))
+        and field.type != FieldType.FLAG
+    ):
         previous = sentence.get_previous(previous)
     return previous if previous.term == Cue.NOT and not previous.is_used else None
 

@@ -59,6 +59,8 @@ def get_default_due_period(draft: Draft) -> Period | None:
     """With no period, payments are those due so far, unless the question looks ahead."""
     sentence, today = draft.sentence, draft.asker.today
     has_status = draft.has_filter("payment_status")
+    if sentence.has_word("schedule") and sentence.has_cue(Cue.ALL):
+        return None
     if sentence.has_word("schedule") or (has_future_tense(sentence.tokens) and not has_status):
         return Period(start=today)
     if not has_status:
