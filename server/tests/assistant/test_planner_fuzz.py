@@ -55,6 +55,8 @@ EDGE_WORDS = [
     "0/0",
     "last 999 years",
     "2nd",
+    "top 3 hours",
+    "per month",
     ",",
 ]
 

@@ -64,7 +64,8 @@ POSITION_FIELDS = (
         " debt|payment to income|revenue|deposits ratio?, dti, burden, debt ratio,"
         " debt service ratio|burden, debt service percent, load|holdback|leverage percent,"
         " percent of revenue|deposits|sales|rev is? going? to positions|mca|debt|funders,"
-        " percent of revenue|deposits|sales goes to positions|mca|debt|funders payments?",
+        " percent of revenue|deposits|sales goes to positions|mca|debt|funders payments?,"
+        " revenue|deposits goes|go toward|towards|to existing? advances|positions|mca",
     ),
     deal_field(
         "is_stacked",

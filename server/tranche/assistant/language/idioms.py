@@ -61,7 +61,7 @@ IDIOMS = {
     " closest to done|finishing|finished",
     "biggest first": "bigger|larger|higher first",
     "new deals": "new business, fresh deals|subs|submissions|files|apps|meat,"
-    " deals|files are? ready for|to review",
+    " deals|files are? ready for|to review, fresh applications",
     "top broker": "top|best|biggest producer, rainmaker, cash cow, go to iso|broker|shop|partner",
     "not sent": "gone|went|been|fallen|going quiet|dark|silent|mia, dried up,"
     " dropped|fell|fallen off radar|map?, ghosted|ghosting us, stopped sending|submitting",
@@ -156,4 +156,5 @@ IDIOMS = {
     "pending offers": "waiting on|for merchant for?, sitting on offer",
     "average days in status": "average wait time?",
     "average deal size versus": "bigger|larger|smaller deals than",
+    "waiting": "hanging",
 }

@@ -175,6 +175,14 @@ def resolve_parties(draft: Draft) -> None:
     for tag in sentence.find_fields("broker"):
         if tag.text.startswith("partner") and sentence.find_fields("invested"):
             tag.replace_term(FieldTerm("syndicator"))
+    words = [token.word for token in sentence.tokens]
+    if (
+        (words[0], words[-1]) == ("where", "from")
+        and not sentence.find_fields("broker")
+        and sentence.tags
+        and not draft.find_name("merchant")
+    ):
+        sentence.insert_term(sentence.tags[-1], FieldTerm("broker"))
     is_broker = draft.find_name("broker") and not (
         draft.find_name("syndicator") or sentence.find_fields("syndicator")
     )

@@ -102,6 +102,7 @@ def resolve_modifiers(sentence: Sentence) -> None:
                 tag.text == "side by side"
                 and not sentence.has_type(NameTerm, PeriodTerm, ValueTerm)
             )
+            or (tag.text.startswith("responsible") and previous.term == FieldTerm("broker"))
             or (tag.text == "gross" and is_attributive)
             or (tag.text in RECORD_NOUNS and is_compound_head)
             or (tag.text in ("change", "increase") and is_beside_comparison)

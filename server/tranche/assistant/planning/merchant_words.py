@@ -125,7 +125,11 @@ def resolve_merchant_figures(draft: Draft) -> None:
         if tag.text in ("underwriting", "reviewing") and sentence.get_previous(tag).term == Cue.WHO:
             tag.replace_term(FieldTerm("assignee"))
     for tag in sentence.find_terms(Cue.SHARE):
-        if tag.lead[-1:] == ("our",) and not draft.find_name("syndicator"):
+        if sentence.find_fields("payback") and (verbs := sentence.find_subjects("submissions")):
+            # "What percent of their payback have we received"
+            tag.replace_term(FieldTerm("percent_paid"))
+            sentence.remove_tag(verbs[0])
+        elif tag.lead[-1:] == ("our",) and not draft.find_name("syndicator"):
             tag.replace_term(FieldTerm("company_share"))
     fundings, collections = (sentence.find_subjects(name) for name in ("fundings", "collections"))
     if (

@@ -3,7 +3,6 @@
 from datetime import date
 
 from tranche.assistant.catalog.definitions import Entity
-from tranche.assistant.catalog.registry import SUBJECTS
 from tranche.assistant.dates import DateUnit
 from tranche.assistant.language import values
 from tranche.assistant.language.sentence import AnyTag, Sentence
@@ -23,7 +22,7 @@ from tranche.assistant.language.terms import (
     ValueTerm,
 )
 from tranche.assistant.language.values import build_value
-from tranche.assistant.planning.draft import Draft, get_tag_subject
+from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.topics import DEALS, has_period, is_about
 from tranche.assistant.query import Aggregation
@@ -47,12 +46,18 @@ def resolve_frequencies(draft: Draft) -> None:
         ):
             continue
         is_predicate = tag.follows_word("are", "on") or previous.term in (Cue.OR, Cue.COMPARE)
+        is_predicate |= following.text.startswith("payer")
         is_bare = all(item.term == DEALS for item in sentence.find_all(SubjectTerm))
         is_bare &= all(item.term.name in ("day", "week") for item in sentence.find_all(FieldTerm))
         is_bare &= not (draft.previous and draft.previous.measures and len(sentence.tags) == 1)
         if not (is_payment or has_terms or is_predicate or is_bare):
             continue
-        for verb in sentence.find_subjects("payments", "collections"):
+        verbs = (
+            []
+            if following.text.startswith("payer")
+            else sentence.find_subjects("payments", "collections")
+        )
+        for verb in verbs:
             if verb is following or not isinstance(sentence.get_next(verb).term, ComparatorTerm):
                 sentence.remove_tag(verb)
         if is_per_day and previous.term == Cue.PER:
@@ -62,12 +67,13 @@ def resolve_frequencies(draft: Draft) -> None:
         is_amount &= previous.term != AggregationTerm(Aggregation.COUNT) and not is_predicate
         frequency = build_value(frequency="daily" if tag.term.name == "day" else "weekly")
         is_funded = merchant.has_funding if merchant else is_about(draft, Entity.FUNDING)
-        if not is_amount or get_tag_subject(following) in (
-            SUBJECTS["offers"],
-            SUBJECTS["positions"],
-        ):
+        is_attribute = (
+            following in sentence.find_subjects("offers", "positions") and not following.lead
+        )
+        if not is_amount or is_attribute:
             tag.replace_term(frequency)
-            if not has_terms and not is_about(draft, Entity.FUNDING):
+            is_payer = following.text.startswith("payer") and has_period(sentence)
+            if not (has_terms or is_payer or is_about(draft, Entity.FUNDING)):
                 sentence.insert_term(tag, SubjectTerm("fundings"))
         elif is_about(draft, Entity.POSITION) or (
             merchant and not (has_terms or is_funded or sentence.has_word("would", "will"))

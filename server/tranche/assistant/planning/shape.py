@@ -119,7 +119,9 @@ def read_figures(draft: Draft) -> None:
     if asks_for_rows(draft, requests, rank):
         names = [name for request in requests for name in list_field_names(draft, request)]
         if not names and any(request.is_how_much for request in requests):
-            names = [get_amount_field(draft.subject.entity)]
+            figure = draft.find_previous_figure()
+            is_money = figure is not None and figure.type == FieldType.MONEY
+            names = [figure.name if figure and is_money else get_amount_field(draft.subject.entity)]
         order_rows(draft, rank, names)
         draft.columns = list(dict.fromkeys((*names, *draft.columns)))
         draft.is_list = bool(rank or requests_rows or draft.columns or not previous)

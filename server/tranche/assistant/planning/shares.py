@@ -208,7 +208,8 @@ def read_share(draft: Draft) -> None:
     if is_about_groups and (not parts or cues[0].text in GROUP_SHARE_WORDS):
         draft.has_group_shares = True
         return
-    if not parts:
+    is_owner = any(item.field == "merchant" and tag.follows_word("of") for tag, item in parts)
+    if not parts or is_owner:
         raise UnreadableError(sentence.quote_tag(cues[0]))
     draft.share_filters = [item for _, item in parts]
     is_amount = bool(sentence.find_fields("amount", "funded_amount"))

@@ -28,6 +28,7 @@ STATUSES_BY_SUBJECT = {
     "fundings": "funded",
     "offers": "offered",
 }
+DECISION_VERBS = ("issued", "extended", "delivered", "receive", "received", "went", "go")
 AVERAGE = AggregationTerm(Aggregation.AVERAGE)
 NOT_DRAFT = ValueTerm((Filter(field="offer_status", operator=Operator.NOT_IN, values=("draft",)),))
 
@@ -164,7 +165,7 @@ def resolve_statuses(draft: Draft) -> None:
         is_dated = has_period(sentence) and not sentence.find_subjects("submissions")
         is_dated &= sentence.get_previous(tag).term != Cue.NOT and not sentence.has_word("need")
         if (
-            tag.text == "new"
+            tag.text == status == "new"
             and not tag.follows_word("in", "are")
             and not sentence.has_cue(Cue.NOW)
         ):
@@ -222,6 +223,13 @@ def resolve_acceptance(draft: Draft) -> None:
             tag.replace_term(SubjectTerm("approvals"))
 
 
+def is_verb_of_decisions(sentence: Sentence, tag: AnyTag) -> bool:
+    """In "approvals that Dana issued", the verb dates the decision and not a submission."""
+    nouns = sentence.find_subjects("approvals", "declines", "decisions")
+    has_noun = any(noun.is_plural and noun.start < tag.start for noun in nouns)
+    return has_noun and tag.tokens[0].word in DECISION_VERBS
+
+
 def resolve_sent(draft: Draft) -> None:
     """ "Sent" is a submission for a deal, and for an offer either its status or "not a draft"."""
     sentence = draft.sentence
@@ -231,6 +239,9 @@ def resolve_sent(draft: Draft) -> None:
     for tag in sentence.find_subjects("fundings") if is_about(draft, Entity.OFFER) else []:
         if "out" in tag.text.split():
             tag.replace_term(values.SENT)
+    for tag in sentence.find_subjects("submissions"):
+        if is_verb_of_decisions(sentence, tag):
+            sentence.remove_tag(tag)
     for tag in sentence.find_terms(values.SENT):
         if (
             sentence.find_terms(build_value(offer_status="draft"))
@@ -238,7 +249,9 @@ def resolve_sent(draft: Draft) -> None:
         ):
             sentence.remove_tag(sentence.get_previous(tag))
             sentence.remove_tag(tag)
-        elif is_about(draft, Entity.PAYMENT) and not is_about(draft, Entity.OFFER):
+        elif not is_about(draft, Entity.OFFER) and (
+            is_about(draft, Entity.PAYMENT) or is_verb_of_decisions(sentence, tag)
+        ):
             sentence.remove_tag(tag)
         elif sentence.get_next(tag).term == DEALS and sentence.get_previous(tag).term in (
             FieldTerm("broker"),
