@@ -152,7 +152,7 @@ if it|its|that|thats is? not too much to ask, leave|leaving|go|head home|out? fo
 ballpark|rough|estimate is fine|ok|okay, hope youre|you are? doing well|good|great, out of,
 that covers, while i was|im out|away|gone|off, while i was at lunch, give|tell|get me,
 put my mind at ease|rest, as of current|todays date, have gone, subject to, bear|stay with me,
-the 2 of them, last question, 1|one last thing|question
+the 2 of them, last question, 1|one last thing|question, answer me? this, side note
 """
 
 FILLERS = ", ".join([*f"{FUNCTION_WORDS} {REQUEST_WORDS} {VERBS} {NOUNS}".split(), FILLER_PHRASES])

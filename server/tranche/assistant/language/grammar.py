@@ -28,7 +28,7 @@ CUES: dict[Term, str] = {
     " distributed, spread across, apiece,"
     " split|splitting|divided|divide|separated it|that|them|this|those? up|out? by,"
     " segmented|segment|sliced|bucketed|stratified|stratify it|that|them|this|those? by,"
-    " disaggregated|disaggregate|categorized|organized by",
+    " disaggregated|disaggregate|categorized|organized by, cut it|that|this by",
     Cue.SORT: "sort|sorted|order|ordered|rank|ranked|ranking|rankings, leaderboard, in order of?,"
     " arrange, arranged, league table, stack rank|ranked, reorder, resort, line up",
     Cue.ASCENDING: "ascending, asc, low|lowest|smallest to high|highest|largest|biggest,"
@@ -37,7 +37,8 @@ CUES: dict[Term, str] = {
     " hi to low, most|best|big to least|fewest|worst|small, decreasing order, top down,"
     " top to bottom, from more to less, to least|lowest|smallest|fewest|worst",
     Cue.LIST: "list, which, show, display, name, pull|bring up, find, see, view, what ones,"
-    " listing, list out, rattle off, spit out, run off, which|what one, show to me, schedule of",
+    " listing, list out, rattle off, spit out, run off, which|what one, show to me, schedule of,"
+    " bring me, write down",
     Cue.ALL: "all, everything, whole, entire, full, complete list|set, every one, every 1,"
     " rest of them",
     Cue.HOW_MUCH: "how much|big|large, how much more|else|further",
@@ -91,7 +92,7 @@ CUES: dict[Term, str] = {
     " what do we|you know about, what do we have on, review of|on, assessment of, productivity,"
     " update, we get|got done, accomplish, what did|have we do|done,"
     " catching|filling|briefing|updating me|us in|up? on, up to speed on,"
-    " what|whats is? wrong with, kpis, any word on",
+    " what|whats is? wrong with, kpis, any word on, bring me|us up to date|speed on",
     Cue.HOW: "how, how bad|good|badly|high|low|healthy|strong|heavy|serious|severe",
     Cue.PIPELINE: "pipeline, funnel, pipe",
     Cue.WHAT_IF: "what if, if, afford, handle, support, carry, take on, suppose, say, run, price,"
@@ -121,7 +122,7 @@ CUES: dict[Term, str] = {
     " extend, restructure, defer, postpone, reschedule, reverse, void, reopen, restart, transfer,"
     " attach, rename, merge, escalate, ping, nudge, chase, contact, unassign, disable, enable,"
     " reset, block, undo, revoke, rescind, resend, counter, stop, set, open a new,"
-    " need to be marked|moved|changed, leave note|comment",
+    " need to be marked|moved|changed, leave note|comment, generate|produce|prepare contract|offer",
 }
 
 OPERATIONS: dict[Term, str] = {

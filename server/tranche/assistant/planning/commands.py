@@ -4,7 +4,14 @@ from tranche.assistant.language.fillers import NEUTRAL_VERBS, NOUNS, VERBS
 from tranche.assistant.language.phrases import list_words
 from tranche.assistant.language.refusals import READ_ONLY
 from tranche.assistant.language.sentence import AnyTag, Sentence
-from tranche.assistant.language.terms import Cue, NameTerm, NumberTerm, UnknownTerm
+from tranche.assistant.language.terms import (
+    Cue,
+    NameTerm,
+    NumberTerm,
+    RankTerm,
+    SubjectTerm,
+    UnknownTerm,
+)
 from tranche.assistant.language.tokens import get_stem
 from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.errors import RefusalError
@@ -15,20 +22,21 @@ COMMAND_VERBS = frozenset(
         "approve decline deny reject fund send email message draft submit upload collect accept"
         " close kill renew debit comment note assign stop put make syndicate reply respond wire"
         " move update change flag increase set schedule mark lower pay clear answer turn refuse"
-        " pass lend finance sign charge invest skip return disburse bring cut"
+        " pass lend finance sign charge invest skip return disburse cut"
     )
 )
 # Before a name, these ask to pass something on.
 RELAY_VERBS = frozenset(list_words("tell ask inform let"))
 # A filler verb that opens a clause is an order, unless it is one of these.
-READ_VERBS = NEUTRAL_VERBS - {"take", "hold"} | {"give", "go", "use", "keep"}
+READ_VERBS = NEUTRAL_VERBS - {"take", "hold"} | {"give", "go", "use", "keep", "generate", "produce"}
 ORDER_FILLERS = frozenset(
     word
-    for word in f"{VERBS} {NOUNS} record confirm up".split()
+    for word in f"{VERBS} {NOUNS} record up".split()
     if word not in READ_VERBS and not word.endswith(("ed", "ing")) and get_stem(word) == word
 )
 DELEGATED_VERBS = COMMAND_VERBS | set(list_words("take look review check handle work"))
 PHRASAL_COMMANDS = ("pass on", "sign off on", "green light", "get back to", "write back to")
+OUTPUT_CUES = (Cue.LIST, Cue.PER, Cue.SUMMARY, Cue.COMPARE, Cue.TREND)
 COMMAND_PARTICLES = ("", "out", "over", "to", "as", "down")
 COMMAND_LEAD = frozenset(list_words("please pls plz can could would will you go lets hey ok to"))
 QUESTION_LEAD = frozenset(list_words("did do does what how we have has any the our a an is are"))
@@ -77,6 +85,9 @@ def is_filler_command(sentence: Sentence, tag: AnyTag) -> bool:
     verb = words[0]
     is_name = isinstance(tag.term, NameTerm)
     later_tags = sentence.tags[sentence.tags.index(tag) + 1 :]
+    if tag.term in OUTPUT_CUES or isinstance(tag.term, RankTerm) or sentence.has_cue(Cue.SORT):
+        # "Make a list" and "put the biggest first" shape the answer.
+        return False
     if verb in ORDER_FILLERS:
         has_object = is_name or tag.term in OBJECT_CUES or bool(words[1:])
         return has_object or any(isinstance(item.term, NameTerm) for item in later_tags)
@@ -90,7 +101,8 @@ def is_filler_command(sentence: Sentence, tag: AnyTag) -> bool:
         has_recipient = isinstance(following.term, NameTerm) and following.follows_word("to", "the")
         is_merchant = tag.term.candidates[0].field == "merchant"
         is_amount = isinstance(following.term, NumberTerm) and verb == "give"
-        has_result = (following.is_participle or is_amount) and len(later_tags) == 1
+        is_event = following.is_participle and isinstance(following.term, SubjectTerm)
+        has_result = (is_event or is_amount) and len(later_tags) == 1
         return has_recipient or (is_merchant and (verb == "keep" or has_result))
     return False
 

@@ -214,7 +214,7 @@ def resolve_empty_words(sentence: Sentence) -> None:
 
 
 def resolve_function_words(draft: Draft) -> None:
-    normalize_negations(draft.sentence)
+    normalize_negations(draft)
     resolve_negated_verbs(draft)
     resolve_current(draft)
     resolve_relative_pronouns(draft.sentence)

@@ -32,21 +32,24 @@ def resolve_exceptions(sentence: Sentence) -> None:
         has_quantifier |= tag.text in QUANTIFIERS or tag.follows_word("any")
 
 
-def is_negative_question(sentence: Sentence, tag: AnyTag) -> bool:
+def is_negative_question(draft: Draft, tag: AnyTag) -> bool:
     """ "Didn't we fund Tony's" and "no deals today?" ask the same as without their negation."""
-    following = sentence.get_next(tag)
+    following = draft.sentence.get_next(tag)
     is_inverted = tag.tokens[0].text in INVERTED_NEGATIONS and not tag.lead
     is_inverted &= following.follows_word("we", "there") or isinstance(following.term, NameTerm)
     return is_inverted or (
-        tag.text == "no" and following.term == DEALS and not (tag.lead or following.starts_clause)
+        tag.text == "no"
+        and following.term == DEALS
+        and not (tag.lead or following.starts_clause or draft.previous)
     )
 
 
-def normalize_negations(sentence: Sentence) -> None:
+def normalize_negations(draft: Draft) -> None:
+    sentence = draft.sentence
     resolve_exceptions(sentence)
     for tag in sentence.find_terms(Cue.NOT):
         previous, following = sentence.get_previous(tag), sentence.get_next(tag)
-        if previous is EDGE and is_negative_question(sentence, tag):
+        if previous is EDGE and is_negative_question(draft, tag):
             sentence.remove_tag(tag)
         elif tag.text == "missing" and isinstance(following.term, NameTerm) and following.lead:
             # "What are we missing on Tony's"
