@@ -192,6 +192,8 @@ UNDERWRITING_FIELDS = (
         f" {REVENUE} have|has? been? {FALLING}, {REVENUE} have|has? fallen|dropped|decreased|fell,"
         f" {REVENUE} are|is|have|has? been? going|trending|gone|heading? down|downward,"
         f" downward|declining|negative {REVENUE} trend, drop|decline|decrease|dip in {REVENUE},"
+        f" {REVENUE} {FALLING} for? 3 months in a row,"
+        f" {REVENUE} {FALLING} 3 months running|straight,"
         " downtrend, tanking, making|bringing less and less money?",
     ),
     deal_field(

@@ -122,7 +122,7 @@ def read_condition(sentence: Sentence, tag: Tag[NumberTerm]) -> Condition:
             if other is not unit:
                 before = sentence.get_previous(other) if before is other else before
                 sentence.remove_tag(other)
-        unit.lead = ()
+        unit.lead, unit.starts_clause = (), False
     if tag.text == "twice":
         condition.operator = condition.operator or Operator.AT_LEAST
     bind_field(sentence, condition, before, after)
@@ -186,6 +186,8 @@ def bind_field(sentence: Sentence, condition: Condition, before: AnyTag, after: 
     is_factor = number.unit is None and 1 < number.value < 2
     if accepts_number(after, number) and is_attached:
         condition.field_name = after.consume().name
+        if before.text == "averaging" and not is_grouped(sentence, before):
+            before.consume()
     elif counted and not (accepts_number(before, number) and number.value != int(number.value)):
         condition.field_name = MEASURE
         if counted.count_field and not is_grouped(sentence, after):

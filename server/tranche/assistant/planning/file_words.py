@@ -58,6 +58,10 @@ def resolve_positions(draft: Draft) -> None:
         and any(tag.text.startswith("owe") for tag in sentence.tags)
     ):
         sentence.insert_term(sentence.tags[-1], SubjectTerm("positions"))
+    if sentence.has_word("reply", "response", "answer") and sentence.find_subjects("threads"):
+        for tag in sentence.find_fields("balance"):
+            if tag.text == "owe" and tag.follows_word("we", "i"):
+                tag.replace_term(FieldTerm("needs_reply"))
     is_unfunded = merchant and not merchant.has_funding and sentence.has_cue(Cue.WHO)
     for tag in sentence.find_subjects("collections") if is_unfunded else []:
         tag.replace_term(SubjectTerm("positions"))

@@ -84,6 +84,8 @@ def omits_noun(sentence: Sentence) -> bool:
 def asks_for_the_rows(sentence: Sentence) -> bool:
     """ "Which merchants?" and "which came in this week?" select among the previous rows."""
     first, *others = sentence.tags
+    if first.text == "which one":
+        return not sentence.has_word(*BOOK_WORDS)
     if first.text not in ("which", "who") and sentence.tokens[0].word != "what":
         return False
     nouns = [tag for tag in sentence.tags if tag.term not in (Cue.LIST, Cue.AND)]
