@@ -4,6 +4,7 @@ from sqlalchemy.exc import DBAPIError
 
 from tranche.assistant import engine, tabulation
 from tranche.assistant.execution import runner
+from tranche.assistant.planning.draft import History
 from tranche.assistant.query import Filter, Measure, Query
 from tranche.deals.models import Deal
 
@@ -28,7 +29,7 @@ def test_a_query_cannot_write(book, monkeypatch):
 def test_the_transaction_has_its_own_settings_again_after_an_answer(book):
     async def read_settings(context):
         before = (await context.session.execute(READ_SETTINGS)).one()
-        await engine.answer_question(context, "pipeline")
+        await engine.answer_question(context, "pipeline", History())
         return before, (await context.session.execute(READ_SETTINGS)).one()
 
     before, after = book.call("admin", read_settings)
@@ -94,3 +95,22 @@ def test_a_proposed_query_with_an_unknown_name_is_unreadable(book):
 )
 def test_a_query_outside_the_catalog_is_unreadable(book, fields):
     assert book.call("admin", engine.run_query, Query(**fields)).is_unreadable
+
+
+def test_a_what_if_without_a_term_gives_the_payback_and_no_payment(book):
+    answer = book.ask("whats the payback on 40k at 1.42")
+
+    assert answer.content == "The payback is **$56,800**. The payment depends on the term."
+
+
+def test_a_chip_adds_the_term_to_a_what_if(book):
+    question = "whats the payback on 40k at 1.42"
+    chip = book.ask(question).suggestions[0]
+
+    assert "100 daily payments of **$568.00**" in book.ask(f"{question} >> {chip}").content
+
+
+def test_threads_with_no_deal_come_last_in_a_breakdown_by_status(book):
+    rows = book.ask("thread count by deal status").result.rows
+
+    assert rows[-1].cells[0] == "None"

@@ -10,6 +10,7 @@ from tests.assistant.evaluation import (
     cases_wording,
 )
 from tranche.assistant import engine
+from tranche.assistant.planning.draft import History
 from tranche.assistant.suggestions import list_starter_questions
 from tranche.core.permissions import Role, get_permissions
 
@@ -53,7 +54,7 @@ def test_every_starter_question_is_answered(book, role):
 def test_every_follow_up_chip_is_answered(book, case):
     answer = book.ask(case.conversation, case.role)
     outcomes = {
-        chip: book.call(case.role, engine.answer_question, chip, answer.query).outcome
+        chip: book.call(case.role, engine.answer_question, chip, History(answer.query)).outcome
         for chip in answer.suggestions
     }
     assert outcomes == dict.fromkeys(answer.suggestions, "answered")

@@ -29,7 +29,7 @@ from tranche.assistant.language.terms import KnownName, NameTerm
     ],
 )
 def test_an_order_is_refused_as_a_change(book, question):
-    assert book.ask(question).content == READ_ONLY
+    assert book.ask(question).content == READ_ONLY.message
 
 
 @pytest.mark.parametrize(
@@ -60,7 +60,7 @@ def test_contradictory_conditions_are_refused(book, question):
         ("who sent deals last month but not this month", "not"),
         ("deals like tonys pizza", "like"),
         ("top 10 percent of deals", "top 10 percent"),
-        ("blue ridge annual revenue", "year"),
+        ("blue ridge annual revenue", "annual"),
         ("merchants with positions totaling more than 50k", "totaling"),
         ("who's more than 30 days late", "30 days"),
         ("whose first payment is tomorrow", "first payment"),

@@ -18,8 +18,12 @@ from tranche.assistant import engine
 from tranche.assistant.language.context import OCCASION_WORDS, PERSONAL_OPENINGS
 from tranche.assistant.language.lexicon import MEANINGS
 from tranche.assistant.language.terms import KnownName
-from tranche.assistant.planning.draft import Asker
-from tranche.assistant.planning.errors import FundingAccessError, PlanningError
+from tranche.assistant.planning.draft import Asker, History
+from tranche.assistant.planning.errors import (
+    DoubtfulReadingError,
+    FundingAccessError,
+    PlanningError,
+)
 from tranche.assistant.planning.planner import plan_question
 from tranche.core.permissions import Permission
 
@@ -63,7 +67,9 @@ EDGE_WORDS = [
 
 def find_query(question, previous=None):
     try:
-        return plan_question(question, NAMES, ASKER, previous)
+        return plan_question(question, NAMES, ASKER, History(previous))
+    except DoubtfulReadingError as error:
+        return error.query
     except (PlanningError, FundingAccessError):
         return None
 

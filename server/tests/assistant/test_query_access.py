@@ -11,6 +11,7 @@ from tests.assistant.evaluation.storage import open_book
 from tranche.assistant import engine
 from tranche.assistant.catalog.definitions import DIMENSION_TYPES, Entity, FieldType
 from tranche.assistant.catalog.registry import FIELD_LIST, SUBJECT_LIST, get_primary_subject
+from tranche.assistant.planning.draft import History
 from tranche.assistant.prompt import describe_catalog
 from tranche.assistant.query import Filter, Measure, Order, Query
 from tranche.core.permissions import Permission, Role, get_permissions
@@ -148,7 +149,7 @@ def test_a_filter_on_funding_data_is_not_permitted_even_on_deals(book):
 
 def test_a_follow_up_inherits_nothing_from_a_query_that_the_role_lost(book):
     previous_query = book.ask("who owes the most").query
-    answer = book.call("sales", engine.answer_question, "their positions", previous_query)
+    answer = book.call("sales", engine.answer_question, "their positions", History(previous_query))
     assert answer.outcome == "clarification"
 
 

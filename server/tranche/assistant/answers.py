@@ -67,5 +67,7 @@ class Answer:
     query: Query | None = None
     used_permissions: frozenset[Permission] = frozenset()
     """ACCESS_FUNDING when funding data was read; UNDERWRITE when draft offers could be."""
+    needs_confirmation: bool = False
+    """True when `query` has not run, and `interpretation` asks whether it should."""
     is_unreadable: bool = False
     """True when the planner could not read the question, as opposed to refusing it."""

@@ -21,9 +21,10 @@ from tranche.assistant.execution.name_lookup import find_candidate_names
 from tranche.assistant.execution.runner import begin_read_only
 from tranche.assistant.language.names import find_whole_name
 from tranche.assistant.language.refusals import STIPULATIONS, mentions_stipulations
-from tranche.assistant.planning.draft import Asker
+from tranche.assistant.planning.draft import STAFF_FIELDS, Asker, History
 from tranche.assistant.planning.errors import (
     AmbiguityError,
+    DoubtfulReadingError,
     FundingAccessError,
     PlanningError,
     UnreadableError,
@@ -41,15 +42,13 @@ logger = structlog.get_logger()
 
 QUERY_CANCELED = "57014"
 EXAMPLE_COUNT = 3
+CONFIRMATION_REQUEST = "I’m not sure I read that right. Is this what you meant?"
 TIMEOUT_MESSAGE = "That took too long to work out. Try a shorter period, or one broker or merchant."
-STAFF_FIELDS = ("approved_by", "declined_by", "decided_by", "actor")
 
 
-async def answer_question(
-    context: RequestContext, question: str, previous_query: Query | None = None
-) -> Answer:
+async def answer_question(context: RequestContext, question: str, history: History) -> Answer:
     async def build_answer() -> Answer:
-        answer = await execute_query(context, await plan_query(context, question, previous_query))
+        answer = await execute_query(context, await plan_query(context, question, history))
         if answer.outcome == Outcome.ANSWERED and mentions_stipulations(question):
             return replace(answer, content=f"{STIPULATIONS.message} {answer.content}")
         return answer
@@ -70,16 +69,20 @@ async def describe_query(context: RequestContext, query: Query) -> Answer:
             ),
             "focus": None,
         }
-        resolved = query.model_copy(update=changes)
-        return Answer(
-            "Is this what you meant?",
-            Outcome.CLARIFICATION,
-            interpretation.describe_query(resolved, context.user.permissions),
-            query=resolved,
-            used_permissions=list_required_permissions(resolved),
-        )
+        return request_confirmation(context.user, query.model_copy(update=changes))
 
     return await run_guarded(context, build_answer)
+
+
+def request_confirmation(user: CurrentUser, query: Query) -> Answer:
+    return Answer(
+        CONFIRMATION_REQUEST,
+        Outcome.CLARIFICATION,
+        interpretation.describe_query(expand_scorecard(query), user.permissions),
+        query=query,
+        used_permissions=list_required_permissions(query),
+        needs_confirmation=True,
+    )
 
 
 async def run_query(context: RequestContext, query: Query) -> Answer:
@@ -91,6 +94,10 @@ async def run_guarded(context: RequestContext, build: Callable[[], Awaitable[Ans
     try:
         async with begin_read_only(context):
             return await build()
+    except DoubtfulReadingError as error:
+        return check_query(context.user, error.query) or request_confirmation(
+            context.user, error.query
+        )
     except FundingAccessError:
         return refuse_permission(context.user, Permission.ACCESS_FUNDING)
     except PlanningError as error:
@@ -101,15 +108,15 @@ async def run_guarded(context: RequestContext, build: Callable[[], Awaitable[Ans
         return Answer(TIMEOUT_MESSAGE, Outcome.REFUSED)
 
 
-async def plan_query(context: RequestContext, question: str, previous: Query | None) -> Query:
+async def plan_query(context: RequestContext, question: str, history: History) -> Query:
     user = context.user
     asker = Asker(user.name, user.permissions, user.get_current_date())
-    if previous and check_query(user, previous):
-        previous = None
-    focus = previous and find_focus(previous)
+    if history.query and check_query(user, history.query):
+        history = History()
+    focus = history.query and find_focus(history.query)
     names = await find_candidate_names(context, f"{question} {focus.values[0] if focus else ''}")
     try:
-        return plan_question(question, names, asker, previous)
+        return plan_question(question, names, asker, history)
     except (ArithmeticError, LookupError, ValueError) as error:
         # Wordings are unbounded, so a pass that fails on one is logged and read as not understood.
         logger.exception("question_planning_failed")

@@ -95,7 +95,8 @@ class Order(QueryModel):
 class WhatIfTerms(QueryModel):
     amount: Decimal
     factor_rate: Decimal
-    term_days: int
+    term_days: int | None = None
+    """Without a term there is a payback, but no payment."""
     frequency: Literal["daily", "weekly"] = "daily"
 
 

@@ -182,14 +182,19 @@ def describe_load(merchant_name: str, existing: PaymentLoad, combined_pct: Decim
 async def preview_terms(context: RequestContext, query: Query, deal_id: UUID | None) -> Answer:
     no_load = PaymentLoad(Decimal(0), None, Decimal(0))
     existing = await get_payment_load(context, deal_id) if deal_id else no_load
+    stated = query.terms.model_dump(exclude_none=True) if query.terms else {}
     try:
-        terms = OfferTerms.model_validate(query.terms, from_attributes=True)
-        preview = build_preview(terms, existing)
+        # The payback is the same for any term.
+        preview = build_preview(OfferTerms.model_validate({"term_days": 1} | stated), existing)
     except (ValidationError, InvalidFieldError):
         return Answer(INVALID_TERMS, Outcome.REFUSED)
-    text = (
-        f"The payback is {format_bold(format_money(preview.payback_amount))}, in"
-        f" {count_noun(preview.payment_count, f'{preview.frequency} payment')} of"
+    text = f"The payback is {format_bold(format_money(preview.payback_amount))}"
+    metrics = [Metric("Payback", ColumnType.MONEY, preview.payback_amount)]
+    if "term_days" not in stated:
+        text += ". The payment depends on the term."
+        return Answer(text, Outcome.ANSWERED, result=build_metric_result(metrics, deal_id))
+    text += (
+        f", in {count_noun(preview.payment_count, f'{preview.frequency} payment')} of"
         f" {format_bold(f'${preview.payment:,}')}"
     )
     text += (
@@ -197,10 +202,8 @@ async def preview_terms(context: RequestContext, query: Query, deal_id: UUID | N
         if preview.last_payment == preview.payment
         else f" (the last is ${preview.last_payment:,})."
     )
-    metrics = [
-        Metric("Payback", ColumnType.MONEY, preview.payback_amount),
-        Metric(f"{preview.frequency.capitalize()} payment", ColumnType.MONEY, preview.payment),
-    ]
+    label = f"{preview.frequency.capitalize()} payment"
+    metrics.append(Metric(label, ColumnType.MONEY, preview.payment))
     if merchant_name := get_single_value(query, "merchant"):
         text += f" {describe_load(merchant_name, existing, preview.payment_load.pct)}"
         metrics += [

@@ -1,17 +1,17 @@
 """Stores a question, answers it and stores the answer."""
 
-from dataclasses import replace
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from tranche.assistant import engine
-from tranche.assistant.answers import Answer
+from tranche.assistant.answers import Answer, Outcome
 from tranche.assistant.message_schemas import AiMessageRead, QuestionCreate
 from tranche.assistant.models import AiMessage, AiThread, MessageRole
+from tranche.assistant.planning.draft import History
 from tranche.assistant.query import Query
 from tranche.assistant.streaming import publish_answer
 from tranche.auth.rate_limits import RateLimit, enforce_limit, record_event
@@ -24,7 +24,6 @@ from tranche.core.schemas import collapse_whitespace
 # The row-level security policy on rate_limit_events names this code.
 QUESTION_LIMIT = RateLimit("question_limit", max_count=30, window=timedelta(hours=1))
 MAX_TITLE_LENGTH = 120
-CONFIRMATION_REQUEST = "I’m not sure I read that right. Is this what you meant?"
 
 
 async def store_question(context: RequestContext, thread: AiThread, body: QuestionCreate) -> None:
@@ -57,8 +56,8 @@ async def compute_answer(context: RequestContext, thread: AiThread, body: Questi
     if body.confirmed_answer_id:
         query = await get_confirmed_query(context, thread, body.confirmed_answer_id)
         return await engine.run_query(context, query)
-    previous_query = await find_previous_query(context, thread, body.id)
-    return await engine.answer_question(context, body.content, previous_query)
+    history = await load_history(context, thread, body)
+    return await engine.answer_question(context, body.content, history)
 
 
 async def get_confirmed_query(context: RequestContext, thread: AiThread, answer_id: UUID) -> Query:
@@ -72,29 +71,36 @@ async def get_confirmed_query(context: RequestContext, thread: AiThread, answer_
     return Query.model_validate(answer.query)
 
 
-async def find_previous_query(
-    context: RequestContext, thread: AiThread, question_id: UUID
-) -> Query | None:
-    """Return the thread's latest query, skipping answers that ran none.
+async def load_history(context: RequestContext, thread: AiThread, body: QuestionCreate) -> History:
+    """Find the thread's latest query, skipping answers that ran none.
 
     A hidden answer ends the search, so that a follow-up to it never applies to an older query.
     """
     question, answer = aliased(AiMessage), aliased(AiMessage)
-    has_query = and_(answer.query.is_not(None), ~answer.needs_confirmation)
-    stored_query = await context.session.scalar(
-        select(answer.query)
+    earlier = (
+        select(answer.query, answer.outcome, answer.suggestions)
         .select_from(question)
         .outerjoin(answer, answer.question_id == question.id)
         .where(
             question.thread_id == thread.id,
             question.role == MessageRole.USER,
-            question.id != question_id,
-            or_(answer.id.is_(None), has_query),
+            question.id != body.id,
         )
         .order_by(question.created_at.desc())
         .limit(1)
     )
-    return Query.model_validate(stored_query) if stored_query else None
+    latest = (await context.session.execute(earlier)).first()
+    if latest is None or latest.outcome is None:
+        return History()
+    stored_query = latest.query
+    if latest.outcome != Outcome.ANSWERED:
+        has_run = or_(answer.id.is_(None), answer.outcome == Outcome.ANSWERED)
+        stored_query = await context.session.scalar(earlier.where(has_run))
+    return History(
+        Query.model_validate(stored_query) if stored_query else None,
+        is_interrupted=latest.outcome != Outcome.ANSWERED
+        and body.content not in latest.suggestions,
+    )
 
 
 async def store_proposal(
@@ -107,20 +113,12 @@ async def store_proposal(
     """Ask the user to confirm the language model's query, without running it."""
     answer = await engine.describe_query(context, proposed_query) if proposed_query else None
     if answer is None or answer.is_unreadable:
-        return await store_answer(context, thread, question_id, fallback_answer)
-    if answer.query is None:
-        return await store_answer(context, thread, question_id, answer)
-    proposal = replace(answer, content=CONFIRMATION_REQUEST, suggestions=())
-    return await store_answer(context, thread, question_id, proposal, needs_confirmation=True)
+        answer = fallback_answer
+    return await store_answer(context, thread, question_id, answer)
 
 
 async def store_answer(
-    context: RequestContext,
-    thread: AiThread,
-    question_id: UUID,
-    answer: Answer,
-    *,
-    needs_confirmation: bool = False,
+    context: RequestContext, thread: AiThread, question_id: UUID, answer: Answer
 ) -> AiMessageRead:
     """Store and publish `answer`. If a concurrent retry stored one first, return that one."""
     answer_id = uuid4()
@@ -139,7 +137,7 @@ async def store_answer(
             suggestions=list(answer.suggestions),
             result=answer.result.model_dump(mode="json") if answer.result else None,
             query=answer.query.model_dump(mode="json") if answer.query else None,
-            needs_confirmation=needs_confirmation,
+            needs_confirmation=answer.needs_confirmation,
             uses_funding_data=Permission.ACCESS_FUNDING in answer.used_permissions,
             uses_draft_offers=Permission.UNDERWRITE in answer.used_permissions,
         )

@@ -40,6 +40,8 @@ def list_merchant_follow_ups(query: Query) -> list[str]:
 
 def list_follow_ups(query: Query, row_count: int = 0, hidden_count: int = 0) -> tuple[str, ...]:
     """`row_count` rows are behind the answer, and `hidden_count` rows or groups are not shown."""
+    if query.terms and query.terms.term_days is None:
+        return ("For 100 days", "For 150 days")
     subject = SUBJECTS[query.subject]
     questions: list[str] = []
     if hidden_count > 0:

@@ -9,6 +9,7 @@ from uuid import uuid4
 from tests.assistant.evaluation.book import NOW, TIME_ZONE
 from tests.assistant.evaluation.generator import ACTIVE_BROKERS, DEALS, IDLE_BROKER, STAFF, THREADS
 from tranche.assistant import engine
+from tranche.assistant.planning.draft import History
 from tranche.auth.sessions import create_sign_in
 from tranche.brokers.models import Broker
 from tranche.core.database import Database
@@ -206,10 +207,11 @@ class StoredBook:
 
     def ask(self, conversation, role="admin"):
         """Return the last answer to questions that " >> " separates."""
-        previous_query = None
+        history = History()
         for question in conversation.split(" >> "):
-            answer = self.call(role, engine.answer_question, question, previous_query)
-            previous_query = answer.query or previous_query
+            answer = self.call(role, engine.answer_question, question, history)
+            is_answered = answer.outcome == "answered"
+            history = History(answer.query if is_answered else history.query, not is_answered)
         return answer
 
 

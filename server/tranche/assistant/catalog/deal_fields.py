@@ -17,7 +17,7 @@ STATUS_CHOICES: dict[str, Choice] = {
     DealStatus.NEW: Choice(
         "New",
         "new, unreviewed, not reviewed, nobody reviewed, not|nobody started on?, untriaged,"
-        " brand new",
+        " brand new, fresh",
     ),
     DealStatus.IN_REVIEW: Choice(
         "In review",
@@ -42,7 +42,7 @@ STATUS_CHOICES: dict[str, Choice] = {
         " waiting on|for to sign, yet to sign, in final stage",
     ),
     DealStatus.FUNDED: Choice("Funded"),
-    DealStatus.CLOSED: Choice("Closed", "closed out?"),
+    DealStatus.CLOSED: Choice("Closed", "closed out?, close out"),
 }
 OPEN_STATUSES = [
     status
@@ -74,7 +74,7 @@ DEAL_FIELDS = (
         null_label="Unassigned",
         synonyms="assignee, assigned to?, underwriter, owner, own, rep, analyst, staff member?,"
         " team member, teammate, person, user, employee, working on?, handling, in charge,"
-        " reviewer, handler, staffer, colleague, coworker, credit officer|analyst, processor,"
+        " reviewer, approver, handler, staffer, colleague, coworker, credit officer|analyst,"
         " responsible for?, in charge of, looking after, taking care of, allocated to?,"
         " handled by, picked up, claimed, point person, on point, working, assign, assignment",
     ),
@@ -113,7 +113,7 @@ DEAL_FIELDS = (
         label="Days in status",
         expression=lambda scope: scope.count_days_since(Deal.status_changed_at),
         is_adverse=True,
-        synonyms="day|time in status|stage, sitting, sat, stuck, waiting, stalled, aging,"
+        synonyms="day|time in status|stage, sitting, sat, stuck, waiting, waited, stalled, aging,"
         " languishing, lingering, rotting, gathering|collecting dust, held up, hung up, dragging,"
         " dwell time, stagnant, stagnating, in limbo, time in current status|stage",
         note="Days in status count from the last status change.",
@@ -132,7 +132,8 @@ DEAL_FIELDS = (
         expression=lambda scope: scope.count_days_since(Deal.updated_at),
         is_adverse=True,
         synonyms="idle, untouched, inactive, no|without any? activity|update|movement,"
-        " not touched|updated|moved|worked, nobody touched, dormant, neglected, not|nobody moving,"
+        " not touched|updated|moved|worked, nobody touched|moved|worked, dormant, neglected"
+        ", not|nobody moving,"
         " not|nobody touched|updated, without changes, no changes|progress, stale,"
         " gone|going cold|stale",
     ),

@@ -112,7 +112,7 @@ DECISION_FIELDS = (
         label="Approval rate",
         expression=WAS_APPROVED,
         subject="decisions",
-        synonyms="approval|approve rate|ratio|percent, approved rate|ratio|percent, yes rate,"
+        synonyms="approval|approve|app rate|ratio|percent, approved rate|ratio|percent, yes rate,"
         " rate|ratio of approval, ratio of approvals|approved to decisions|decided",
         note="Approval rate is approved ÷ decided (approved or declined).",
     ),

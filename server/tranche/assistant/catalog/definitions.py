@@ -145,3 +145,8 @@ class Subject:
     note: str = ""
     sort_field: str | None = None
     """Sorts a list in ascending order. Without it, the latest row is first."""
+
+    @property
+    def is_deal_level(self) -> bool:
+        """Whether a deal has at most one row of this subject."""
+        return self.entity in (Entity.DEAL, Entity.FUNDING)

@@ -160,6 +160,13 @@ DOCUMENT_FIELDS = (
         negated_label="with no documents",
         expression=has_row(Document),
     ),
+    deal_field(
+        "has_comments",
+        type=FieldType.FLAG,
+        label="with comments",
+        negated_label="with no comments",
+        expression=has_row(Comment),
+    ),
     comment_field(
         "comment",
         type=FieldType.TEXT,
@@ -186,7 +193,13 @@ THREAD_FIELDS = (
         null_label="Other senders",
     ),
     thread_field("sender", type=FieldType.TEXT, label="From", expression=EmailThread.sender_name),
-    thread_field("topic", type=FieldType.TEXT, label="Subject", expression=EmailThread.subject),
+    thread_field(
+        "topic",
+        type=FieldType.TEXT,
+        label="Subject",
+        expression=EmailThread.subject,
+        synonyms="subject line?",
+    ),
     thread_field(
         "last_message_at", type=FieldType.TIME, label="Last message", expression=EmailThread.last_at
     ),
@@ -206,7 +219,8 @@ THREAD_FIELDS = (
         negated_label="that need no reply",
         expression=EmailThread.needs_reply,
         note="A thread needs a reply while its last regular message is incoming.",
-        synonyms="need|needing|awaiting|await|owe|owed|require|pending reply|response|answer,"
+        synonyms="need|needing|awaiting|await|expecting|owe|owed|require|pending"
+        " reply|response|answer,"
         " waiting on|for reply|response|answer, waiting on|for us|me, unanswered, unreplied,"
         " waiting to hear back? from us|me, waiting on|for us|me to reply|respond|answer,"
         " need|needing|have to be? reply|respond|answer|replied|answered|responded,"

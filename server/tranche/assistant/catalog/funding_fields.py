@@ -97,7 +97,8 @@ FUNDING_FIELDS = (
         " delay|delayed in|on|with their? payments, payment delay, delayed, delay, deadbeat,"
         " stiffing|stiffed us, not paying us? back?, stopped|quit paying us?, not keeping up,"
         " arrears amount|balance, shortfall, short us, in hole, problem account|payer, bad payer,"
-        " slow payer, non paying, nonpaying, lagging behind, need|needs to catch up",
+        " slow payer, non paying, nonpaying, lagging behind, need|needs|pay to catch up"
+        ", pay to get current",
     ),
     funding_field(
         "percent_paid",

@@ -60,7 +60,7 @@ FUNDING_SUBJECTS = (
         columns=("balance", "final_due_on", "arrears"),
         synonyms="maturing, mature, maturity date?, finishing up?, wrapping up,"
         " rolling|running off, final payment, scheduled|due|set to finish|end|mature,"
-        " scheduled|due|set to be? pay|paid off, finish, end date",
+        " scheduled|due|set to be? pay|paid off, finish paying?, end date",
         filters=(Filter(field="is_active"),),
         note="This is the date of the last scheduled payment. A deal with arrears finishes later.",
         sort_field="final_due_on",
@@ -133,7 +133,7 @@ FUNDING_SUBJECTS = (
         columns=("syndicator", "share", "invested", "collected", "balance"),
         synonyms="syndication, syndicated out?, syndicate, syndicating, participation,"
         " participating, participate, outside participation|money|capital, co funded, cofunded,"
-        " co invested, participated, sold off|down, in on,"
+        " co invested, participated, sold|sell off|down, in on, exposed to,"
         " third|3rd party capital|money|funds|investment|participation,"
         " investor|syndicator|participant position|holdings, joined",
         flag="is_syndicated",

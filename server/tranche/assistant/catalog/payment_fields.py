@@ -63,7 +63,7 @@ PAYMENT_FIELDS = (
         expression=Payment.status == PaymentStatus.RETURNED,
         subject="settled_payments",
         is_adverse=True,
-        synonyms="ach? return|bounce|failure rate|ratio|percent, rate|ratio of return|bounce,"
+        synonyms="ach? return|bounce|fail|failure rate|ratio|percent, rate|ratio of return|bounce,"
         " returned|bounced|dishonor rate|ratio, returned payment|item rate|ratio",
         note="Return rate is returned payments ÷ payments that cleared or were returned.",
     ),

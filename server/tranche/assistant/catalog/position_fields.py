@@ -33,9 +33,20 @@ DAILY_PAYMENTS = select_for_deal(
     Advance, func.coalesce(func.sum(build_daily_payment(Advance)), 0)
 ).scalar_subquery()
 
+BALANCES = select_for_deal(
+    Advance, func.coalesce(func.sum(Advance.est_balance), 0)
+).scalar_subquery()
+
 position_field = partial(Field, entity=Entity.POSITION, aggregation=Aggregation.SUM)
 
 POSITION_FIELDS = (
+    deal_field(
+        "position_balance",
+        type=FieldType.MONEY,
+        label="Owed to other funders",
+        expression=BALANCES,
+        is_adverse=True,
+    ),
     deal_field(
         "position_count",
         type=FieldType.COUNT,
@@ -81,7 +92,8 @@ POSITION_FIELDS = (
         type=FieldType.NAME,
         label="Funder",
         expression=Position.funder_name,
-        synonyms="other|competing|existing? funder|lender, competitor, creditor,"
+        synonyms="other|competing|existing|outside? funder|lender, other|competing|rival mca? shop"
+        ", competitor, creditor,"
         " other|competing|rival funding|mca|finance|lending company, competing company,"
         " competition, other|competing|rival funding|mca|finance|lending companies,"
         " competing companies",

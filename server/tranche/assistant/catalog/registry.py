@@ -26,6 +26,7 @@ FIELD_LIST = (
     *SYNDICATION_FIELDS,
 )
 FIELDS = {(field.entity, field.name): field for field in FIELD_LIST}
+STATEMENT_FIELDS = frozenset(name for entity, name in FIELDS if entity == Entity.STATEMENT)
 SUBJECTS = {subject.name: subject for subject in SUBJECT_LIST}
 
 # The declaration with synonyms, or else the first, is meant where a subject has no such field.

@@ -35,8 +35,9 @@ SUBJECT_LIST = (
         " referring, introduced, sourced, feed|feeds|fed|feeding us,"
         " rolled|roll|rolling|walked|flowed|trickled|dropped in, come|came|coming to us,"
         " come|came|coming across our? desk, come|came|coming in? through door, in door,"
-        " came|come to us, asked|ask|asking us? for money|funding|financing|cash|loan|advance,"
-        " entered into? system, throwing|tossed|toss|slung|slinging|pitched us?,"
+        " came|come to us, reach|reached us"
+        ", asked|ask|asking us? for money|funding|financing|cash|loan|advance,"
+        " entered into? system, throwing|tossed|toss|slung|slinging us?, brokered,"
         " gave|give|gives|giving|given us, added, created, logged in, keyed in,"
         " drop|dropped|dropping|dump|dumped on us, receipt, taken|took|taking on, taken in,"
         " originated|originate|originating from|via|through",
@@ -68,7 +69,7 @@ SUBJECT_LIST = (
         columns=("amount_requested", "declined_at", "reason", "declined_by"),
         synonyms="decline, declined, declining, denied, deny, denial, rejected, reject, rejection,"
         " turn|turned|turning|shot down, turndown, pass|passed on, killed, kill,"
-        " said|say|saying|says no to, said no, told|tell no, knock|knocked|knocking back,"
+        " said|say|saying|says no to, said no, told|tell no, knock|knocked|knocking back|out,"
         " shoot|shooting down, turn|turned|turning away, refused, refuse, refusal, nixed, nix,"
         " axed, canned, tanked, spiked, scrapped, dinged, passing on, thumbs down, disapproved,"
         " kick|kicked out, we passed, adverse action|decision, dead, died, die,"
@@ -194,7 +195,7 @@ SUBJECT_LIST = (
         time_field="uploaded_at",
         time_label="uploaded",
         columns=("document", "document_kind", "uploaded_at"),
-        synonyms="documents, paperwork, upload, uploaded, pdf, attachment, documentation,"
+        synonyms="documents, paperwork, folder, upload, uploaded, pdf, attachment, documentation,"
         " files uploaded|attached, uploaded|attached files",
         flag="has_documents",
     ),
@@ -208,6 +209,7 @@ SUBJECT_LIST = (
         columns=("comment", "actor", "commented_at"),
         actor_field="actor",
         synonyms="comment, commented, note, remark, internal note|comment, annotation",
+        flag="has_comments",
     ),
     Subject(
         "threads",
@@ -219,10 +221,10 @@ SUBJECT_LIST = (
         columns=("last_message_at", "broker", "sender", "topic"),
         synonyms="email|mail|message thread?, e mail, thread, inbox, conversation, emailed,"
         " replied, responded, heard|hear back?, wrote back, reach|reached out, correspondence,"
-        " mailbox, wrote|written|write to? us, wrote|written in, contacted us,"
+        " mailbox, wrote|written|write to? us, contacted us,"
         " got|gotten back to us, pinged, hit us up, convo, answered, reply, respond,"
         " got|get|gotten back to, write|written back to?, replied|responded|reply|respond to,"
-        " say|said|saying about, write in, any word from",
+        " say|said|saying about, any word from",
         flag="has_threads",
     ),
     *FUNDING_SUBJECTS,

@@ -24,6 +24,7 @@ RECENT_NOTE = (
 
 REVENUE = "deposits|revenue|sales|rev|income"
 FALLING = "falling|declining|dropping|decreasing|shrinking|sliding|slipping|sinking|losing"
+FELL = f"{FALLING}|fall|fell|fallen|drop|dropped|declined|down"
 OVER = "over|above|past|exceed|exceeding|beyond|breach|breaching|break|breaking|fail|failing"
 LIMIT = "limit|threshold|cap|max|maximum|guideline|policy|tolerance"
 
@@ -191,9 +192,10 @@ UNDERWRITING_FIELDS = (
         synonyms=f"{FALLING} monthly? {REVENUE}, {REVENUE} that? are|is|keeps? {FALLING},"
         f" {REVENUE} have|has? been? {FALLING}, {REVENUE} have|has? fallen|dropped|decreased|fell,"
         f" {REVENUE} are|is|have|has? been? going|trending|gone|heading? down|downward,"
-        f" downward|declining|negative {REVENUE} trend, drop|decline|decrease|dip in {REVENUE},"
-        f" {REVENUE} {FALLING} for? 3 months in a row,"
-        f" {REVENUE} {FALLING} 3 months running|straight,"
+        f" downward|declining|negative {REVENUE} trend, downward trend in {REVENUE}"
+        f", drop|decline|decrease|dip in {REVENUE},"
+        f" {REVENUE} have|has? {FELL} for? 3 months in a row,"
+        f" {REVENUE} have|has? {FELL} for? 3 months running|straight,"
         " downtrend, tanking, making|bringing less and less money?",
     ),
     deal_field(
@@ -204,7 +206,8 @@ UNDERWRITING_FIELDS = (
         expression=build_has_risk_flag,
         companions=("nsf_count", "position_count"),
         note="Risk flags use your workspace’s limits.",
-        synonyms="risk|red? flag, flagged, risky, high risk, warning sign?, concern,"
+        synonyms="risk|red? flag, break|breaks|trip|trips any? of? risk? limit|flag, flagged, risky"
+        ", high risk, warning sign?, concern,"
         " risk factor|indicator|alert, risk, sketchy, shaky, dicey, iffy,"
         " policy exception|breach|violation, outside policy|guidelines|limits,"
         " out of policy|guidelines|box,"

@@ -30,7 +30,16 @@ REQUEST_WORDS = frozenset(
 QUESTION_WORDS = frozenset(list_words("how what whats which who whos why when where wheres"))
 PERSONAL_WORDS = frozenset(list_words("i im ive id ill you your its lets sorry forgive pardon"))
 SHAPING_TERMS = (
-    *(Cue.BY, Cue.PER, Cue.SORT, Cue.TREND, Cue.COMPARE, Cue.SHARE, Cue.SET_REFERENCE, Cue.ACTION),
+    *(
+        Cue.BY,
+        Cue.PER,
+        Cue.SORT,
+        Cue.TREND,
+        Cue.COMPARE,
+        Cue.PERCENTAGE,
+        Cue.SET_REFERENCE,
+        Cue.ACTION,
+    ),
     *(FieldTerm(name) for name in ("broker", "assignee", "phone")),
 )
 OTHER_OPENINGS = frozenset(list_words("my our the for it its this we weve were theres got"))
@@ -197,7 +206,9 @@ def remove_remarks(sentence: Sentence, today: date) -> str:
         for tokens, is_removable in candidates:
             start, end = tokens[0].start, max(token.end for token in tokens)
             tags = [tag for tag in sentence.tags if start <= tag.start < end]
-            if not (remarks and start < remarks[-1][1]) and is_removable(sentence, tokens, tags):
+            is_inside_phrase = any(tag.start < start < tag.end for tag in sentence.tags)
+            is_taken = is_inside_phrase or (remarks and start < remarks[-1][1])
+            if not is_taken and is_removable(sentence, tokens, tags):
                 remarks.append((start, end, tags))
     question_tags = [tag for tag in sentence.tags if all(tag not in tags for *_, tags in remarks)]
     text = sentence.text

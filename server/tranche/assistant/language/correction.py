@@ -25,11 +25,11 @@ from tranche.assistant.language.tokens import Token, get_stem, split_tokens
 MIN_SHORTHAND_LENGTH = 3
 MIN_PREFIX_LENGTH = 4
 MAX_OBJECT_WORD_COUNT = 4
-PARTICLES = ("down", "out", "off", "back", "up", "away")
+PARTICLES = ("down", "out", "off", "back", "up", "away", "aside")
 SEPARABLE_VERBS = frozenset(
     list_words(
         "turn turned turning knock knocked shot shoot pick picked put pay paid paying lend lent"
-        " break broken kick kicked"
+        " break broken kick kicked leave leaving setting"
     )
 )
 JOINED_WORDS = {

@@ -5,7 +5,7 @@ from tranche.assistant.language.phrases import list_words
 FUNCTION_WORDS = """
 a an the is are was were be been being am do does did done has have had having get got gotten
 getting of in on at to for from with as into onto about around across within during among amongst
-that this there here what where how we us our ourselves weve wed you your youre me id im ill its
+that this there here what where how we us our ourselves weve wed you your youre me id im ill
 thats theres so far yet already even really actually any some one both either can could would will
 should shall may might must then but though however well out up down back off way like such very
 quite pretty kind sort than also else anything something stuff thing things itself whether while
@@ -39,9 +39,9 @@ initially normally ordinarily presumably apparently possibly ideally hopefully a
 furthermore moreover lastly firstly secondly separately respectively individually collectively
 personally physically directly purely merely namely broadly urgently immediately promptly
 straightaway needful revert inform enlighten clarify explain describe outline identify enumerate
-itemize itemise quantify determine compute derive indicate specify present furnish supply produce
+itemize itemise quantify determine compute derive indicate specify furnish supply produce
 prepare compile assemble gather retrieve obtain extract query search locate verify ascertain
-establish tabulate visualize visualise illustrate highlight disclose peek glance skim sense idea
+establish tabulate visualize visualise illustrate disclose peek glance skim sense idea
 picture feel gauge interested keen eager unsure doubt inquiry enquiry inquire enquire reckon forgot
 forget thinking simple basic plain rough brief little bit tad sec minute format chartable visual
 diagram relevant applicable pertinent corresponding said aforementioned aforesaid contractual
@@ -57,7 +57,7 @@ wrote writing written generate generated produce produced manage managed happen 
 exists belong belongs tied linked related associated involved included contain regarding concerning
 supposed set showing shown does use used process processed remains stands lying floating kicking
 hanging lined secured obtained attached provided become became happens shows showed appear appears
-seem seems gets comes finding found fallen fell fall slipped slipping stay stayed staying remain
+seem seems gets comes finding found stay stayed staying remain
 remained resting parked placed standing stood residing reside dealing dealt experienced experiencing
 encountered incurred incur suffered registered captured stored saved posted reported reflected
 represent represents represented representing constitute constitutes comprise comprises comprised
@@ -67,13 +67,14 @@ achieved achieve attained realized realised accomplished executed conducted unde
 deemed classified categorized labeled labelled tagged designated racked rack clocked notched snagged
 bagged nabbed chilling cooking brewing popping shaking rolling rolled occur occurs occurring
 transpired resulted resulting getting gotten ends landing lands hits hitting puts putting brings
-says saying said told telling talking juggling include includes including chasing bugging cite cited
-cites traced
+says saying said told telling talking spending juggling include includes including chasing bugging
+cite cited
+cites traced fallen
 """
 
 NOUNS = """
 book books company system house firm workspace board side time times moment point place guy guys
-ones shape end pace front category bucket pile bunch level rate wise basis period door doors
+ones shape end pace category bucket pile bunch level rate wise basis period door doors
 database crm platform organization organisation office operation department course span timeframe
 window stretch instance instances occasion occasions event events matter matters aspect regard
 purpose purposes sake reference context population universe set roster lineup radar hands hand
@@ -152,35 +153,13 @@ talk to me about, hit me with, lay it on me, not mind that?, you to share,
 if it|its|that|thats is? not too much to ask, leave|leaving|go|head home|out? for day,
 ballpark|rough|estimate is fine|ok|okay, hope youre|you are? doing well|good|great, out of,
 that covers, while i was|im out|away|gone|off, while i was at lunch, give|tell|get me,
-put my mind at ease|rest, as of current|todays date, have gone, subject to, bear|stay with me,
-the 2 of them, last question, 1|one last thing|question, answer me? this, side note
+put my mind at ease|rest, as of current|todays date, subject to, bear|stay with me,
+the 2 of them, care about, tracking, spent, on track, tho, on phone|line, estimated, re, regular,
+ran, one another, each other, i am|was looking for, last question, 1|one last thing|question,
+answer me? this, side note
 """
 
 FILLERS = ", ".join([*f"{FUNCTION_WORDS} {REQUEST_WORDS} {VERBS} {NOUNS}".split(), FILLER_PHRASES])
-
-# Counting one of these is no way to ask for a number of deals.
-UNRECORDED_NOUNS = frozenset(
-    list_words(
-        "team boss manager meeting standup slide deck presentation spreadsheet report chart friend"
-        " office department organization organisation platform system database event partnership"
-        " category question inquiry enquiry minute table board house assistant"
-    )
-)
-# These verbs say no more of a deal than that it arrived or exists.
-NEUTRAL_VERBS = frozenset(
-    list_words(
-        "come came coming comes get gets getting gotten seen saw seeing land landed lands landing"
-        " hit hits logged recorded registered listed exist exists belong belongs show shows showed"
-        " showing shown appear appears take takes took taking include included including does hold"
-        " holding held carrying juggling end ended ending associated related linked tied attributed"
-        " attributable accounted represent represents seem seems regarding concerning involved"
-    )
-)
-PREDICATE_WORDS = frozenset(VERBS.split()) - NEUTRAL_VERBS | set(
-    list_words(
-        "done yes fine great nice cool perfect thinking think help helped back off away down love"
-    )
-)
 
 # A short unknown word is corrected to no other filler, because "acme" is one error from "came".
 SHORT_CORRECTIONS = frozenset(

@@ -15,17 +15,18 @@ CUES: dict[Term, str] = {
     Cue.OR: "or",
     Cue.NOT: "not, no, non, without, except for?, excluding, exclude, excl, other than, besides,"
     " apart|aside from, minus, missing, lacking, nothing, none, leave|take|leaving out, ignoring,"
-    " outside of?, yet to, not counting|including, anyone|everyone|everything|anything|all but,"
+    " outside of?, yet to, not|without counting|including,"
+    " anyone|everyone|everything|anything|all but,"
     " neither, nobody, no one, omit|omitting|skip|skipping|hide, leaving|setting aside, barring,"
     " sans, lack, absent, with exception of, not any, yet to be?, failed to, instead of,"
     " rather than, forget about?, ignore, not include|count, without no, net of, nor, other then",
     Cue.BY: "by, based on, according to, in terms of, measured by, as measured by, on basis of,"
     " judged by, judging by, going by",
     Cue.PER: "per, each, every, break|broken|broke it|that|them|this|those? down|out by?,"
-    " breakdown|breakout by|of?, split by?, group|grouped by,"
+    " breakdown|breakout by|of?, split by?, group|grouped by?,"
     " split it|that|them|this|those up|out?, break|broken down|out into|per,"
     " group it|that|them|this|those by, composition by|of?, stratification by?, allocation by,"
-    " distributed, spread across, apiece,"
+    " distributed, divide|divided up? among|between|across, spread across, apiece,"
     " split|splitting|divided|divide|separated it|that|them|this|those? up|out? by,"
     " segmented|segment|sliced|bucketed|stratified|stratify it|that|them|this|those? by,"
     " disaggregated|disaggregate|categorized|organized by, cut it|that|this by",
@@ -37,22 +38,25 @@ CUES: dict[Term, str] = {
     " hi to low, most|best|big to least|fewest|worst|small, decreasing order, top down,"
     " top to bottom, from more to less, to least|lowest|smallest|fewest|worst",
     Cue.LIST: "list, which, show, display, name, pull|bring up, find, see, view, what ones,"
-    " listing, list out, rattle off, spit out, run off, which|what one, show to me, schedule of,"
+    " lay out, listing, list out, rattle off, spit out, run off, which|what one, show to me,"
+    " schedule of,"
     " bring me, write down",
     Cue.ALL: "all, everything, whole, entire, full, complete list|set, every one, every 1,"
     " rest of them",
     Cue.HOW_MUCH: "how much|big|large, how much more|else|further",
-    Cue.SHARE: "percent, what share|portion|fraction|proportion, proportion|fraction|portion of,"
+    Cue.PERCENTAGE: "percent, what share|portion|fraction|proportion,"
+    " proportion|fraction|portion of,"
     " what part|slice|chunk of, how much percent, how many percent, out of every? 10|100,"
     " as percent|share|proportion|fraction|portion of?, concentration, mix, distribution,"
     " market|wallet share, in percent terms?, percent wise, percent of total, share of total",
     Cue.COMPARE: "versus, compare|compared|comparing|comparison to|with?, against, relative to,"
     " stack up against|to?, up or down from?, better or worse than?, more or less|fewer than?,"
-    " up|down from, ahead of, difference between?, side by side, more, fewer, less, better, worse,"
+    " up|down from, ahead of, difference between?, side by side, head to head,"
+    " more|less often|frequently, cheaper, pricier, more, fewer, less, better, worse,"
     " higher, lower, bigger, larger, smaller, growth, grow, grew, growing, increased, decreased,"
     " as opposed|compared to|with, in comparison to|with, contrast with?,"
     " measure|measures up to|against?, stacks up, variance to|from|versus?, delta, vis a vis,"
-    " next to, improved, improve, improving, decrease, gone|went|go|going up or down,"
+    " next to, beside, improved, improve, improving, decrease, gone|went|go|going up or down,"
     " higher or lower than?, busier than?, slower than, faster than, ahead or behind, outpacing,"
     " outperforming, beating, percent change|growth|increase|decrease in?, growth rate, increase,"
     " gone|went up|down, dropped off?, stacking|stacks|stacked up against|to",
@@ -76,7 +80,8 @@ CUES: dict[Term, str] = {
     " advanced|progressed|pushed to,"
     " moving|move|transitioned|flipped|bumped|promoted|shifted|progressed to|into, transitioned,"
     " flipped, move, mark, come|came|coming|landed|placed|kicked into",
-    Cue.SUMMARY: "rundown, run down, summary, summarize, summarise, overview, recap, snapshot,"
+    Cue.SUMMARY: "highlights, key? facts, looked like, evaluate, assess, rundown, run down,"
+    " summary, summarize, summarise, overview, recap, snapshot,"
     " scorecard, score|report card, doing, performing, performance, performer, performed, stats,"
     " statistics, metrics, kpi, numbers on|for, details, info, information, story, scoop, lowdown,"
     " skinny, profile, tell me more? about, tell me more, more on|about|details|info,"
@@ -97,13 +102,16 @@ CUES: dict[Term, str] = {
     Cue.PIPELINE: "pipeline, funnel, pipe",
     Cue.WHAT_IF: "what if, if, afford, handle, support, carry, take on, suppose, say, run, price,"
     " calculate, calc, scenario, work, swing, assuming, supposing, hypothetically, imagine, model,"
-    " simulate, structure, price|pencil out, mock up, run numbers on|for?, crunch numbers on|for?,"
+    " cost, room for, on top of, after adding, stretched it? out? to, simulate, structure,"
+    " price|pencil out, mock up, run numbers on|for?, crunch numbers on|for?,"
     " math on|for, do math on|for?, stomach, absorb, sustain, cover, amortize, feasible, doable,"
     " affordable, fit, bump|bumped it? up? to?, stretch it? out? to, extend it? to, shorten it? to",
     Cue.CONTINUATION: "what|how about, same thing|question? for|but?, instead, also, again,"
     " make it, what of, too, try, no? i mean|meant, same for|with|but, same again, same, do same,"
-    " do it|that again? for|by, rather, switch it|that? to, change it|that to, make that,"
+    " do it|that again? for|by, rather, switch|swap|widen|expand it|that? to, change it|that to,"
+    " make that,"
     " redo it|that?, this time, as well, likewise, similarly, ditto, scratch that, how bout, wb,"
+    " wbu,"
     " hb, repeat it|that",
     Cue.ONLY: "only, just, filter|narrow|limit it|that? down? to?, solely, exclusively, strictly,"
     " restricted|restrict|limited|filtered|narrowed it|that? to, keep only, focus on, focusing on,"
@@ -112,7 +120,7 @@ CUES: dict[Term, str] = {
     " is|was|does|did that, of which, thereof, from that,"
     " that group|set|batch|bunch|number|total|amount|figure, in that, among them, em, out of that,"
     " of this, one",
-    Cue.FOCUS_REFERENCE: "they, their, theyre, theyve, it, he, she, his, her, him,"
+    Cue.FOCUS_REFERENCE: "they, their, its, theyre, theyve, it, he, she, his, her, him,"
     " this|that one|deal|merchant|file|broker|iso|guy, these|those guys,"
     " this|that company|business|client|customer|shop|account|application|applicant,"
     " same merchant|deal|broker|iso, theyd, theyll, hes, shes",
@@ -141,7 +149,7 @@ OPERATIONS: dict[Term, str] = {
     " simple|arithmetic|unweighted average|mean, tend|tends to, average|averages|averaged out to?",
     AggregationTerm(
         Aggregation.WEIGHTED_AVERAGE
-    ): "dollar|volume|size|amount? weighted average|mean?, blended average?, wavg, wa",
+    ): "dollar|volume|size|amount? weighted average|mean?, wtd average, blended average?, wavg, wa",
     AggregationTerm(Aggregation.MEDIAN): "median",
     RankTerm(RankBasis.SIZE, True): "biggest, largest, highest, max, maximum, greatest, heaviest,"
     " fattest, priciest, most expensive, high, big, large, huge, heavy, lot of, ton of, peak,"
@@ -158,7 +166,9 @@ OPERATIONS: dict[Term, str] = {
     " primary, dominant, predominant, majority of?, bulk of, lions share of?, common, frequent",
     RankTerm(RankBasis.QUANTITY, False): "least, fewest, least active|common, quietest,"
     " least often|frequent|frequently|busy|productive, rarest",
-    RankTerm(RankBasis.QUALITY, True): "top, best, strongest, leading, lead in, fastest, quickest,"
+    RankTerm(
+        RankBasis.QUALITY, True
+    ): "top, best, strongest, leading, led, lead in, fastest, quickest,"
     " number 1|one, top dog, mvp, star, winning, winner, leader, in lead,"
     " most successful|effective, healthiest, top|best performing, speediest, hottest,"
     " most|more good, king of?, goto",
@@ -171,12 +181,13 @@ OPERATIONS: dict[Term, str] = {
     " most|more new|recent, very last",
     RankTerm(RankBasis.RECENCY, False): "oldest, earliest, first, next, very first, most|more old,"
     " soonest, chronological|chronologically",
-    RankTerm(RankBasis.DURATION, True): "longest, furthest, farthest, stalest, most|more long,"
+    RankTerm(RankBasis.LENGTH, True): "longest, furthest, farthest, stalest, most|more long,"
     " lengthiest, most time",
-    RankTerm(RankBasis.DURATION, False): "shortest",
+    RankTerm(RankBasis.LENGTH, False): "shortest",
     ComparatorTerm(Operator.GREATER): ">, over, above, exceeding, exceed, north of, past, beyond,"
     " more|greater|bigger|larger|higher|longer|older than|then, in excess of, more of|that|then,"
-    " superior to, exceeded, surpassing, surpass, topping, upwards|upward of, greater of, gt,"
+    " superior to, exceeded, surpassing, surpass, topping, topped, beat, upwards|upward of,"
+    " greater of, gt,"
     " bigger of, more big|high|large|old|long than|that|of",
     ComparatorTerm(Operator.AT_LEAST): ">=, at least, atleast, no less|fewer than, minimum of,"
     " at or above|over, greater|more|higher than or equal to?,"

@@ -11,6 +11,7 @@ IDIOMS = {
     "exactly 2 positions": "third|3rd position, 3rds",
     "exactly 3 positions": "fourth|4th position",
     "not stacked": "unstacked",
+    "not flagged": "unflagged",
     "not funded": "unfunded",
     "not approved": "unapproved",
     "not syndicated": "unsyndicated, keep|kept entirely|all? for ourselves, keep|kept in house",
@@ -30,12 +31,14 @@ IDIOMS = {
     "best broker": "killing|crushing it",
     "worst": "slacking, underperforming, lagging",
     "funded": "put on street|books",
+    "funded amount": "money out",
     "deposits": "do|doing|make|making|gross|grossing|pull|pulling in? per|a month,"
     " do|doing|make|making monthly, earn|earning|take|taking in? a month,"
     " make|making|earn|do in month,"
     " do|doing|make|making|gross|grossing|pull|pulling in? each|every month,"
     " earn|earning|bring|bringing|take|taking in? each|every|per month",
-    "my queue": "need|needing my? attention, need|have to do|work|action, on my list,"
+    "my queue": "need|needing my? attention, need|have to do|work|action, i need|have to look at,"
+    " on my list,"
     " should i be? work|working|look|looking|focus on|at next|first?, next for me, up next for me,"
     " my next file|deal, my q, i behind on, i still? have to get through",
     "contracts out": "ready to|for be? fund|funded|funding, about to fund,"
@@ -44,8 +47,9 @@ IDIOMS = {
     "total balance": "how big is book|portfolio, book|portfolio size, size of book|portfolio,"
     " total book|portfolio, what|whats is? book at",
     "collected": "did we pull, we pulled",
-    "oldest first": "oldest to newest|latest",
-    "newest first": "newest|latest to oldest",
+    "oldest first": "oldest|old to newest|latest|new, fifo, in order they came in,"
+    " in order received",
+    "newest first": "newest|latest|new to oldest|old",
     "decided": "approved or declined|denied, declined|denied or approved",
     "days in status in review": "time|day spent? in review|underwriting|uw",
     "unreviewed": "not looked at, nobody looked at, no one has? looked at, not|nobody looked,"
@@ -57,14 +61,15 @@ IDIOMS = {
     "open": "we working on?, were working on, have|has|got cooking|brewing",
     "since yesterday": "overnight",
     "queue": "work on, look at next",
-    "active highest percent paid": "closest to payoff|paying off?, closest to being? paid off,"
+    "active highest percent paid": "furthest|farthest along, closest to payoff|paying off?,"
+    " closest to being? paid off,"
     " closest to done|finishing|finished",
     "biggest first": "bigger|larger|higher first",
     "new deals": "new business, fresh deals|subs|submissions|files|apps|meat,"
     " deals|files are? ready for|to review, fresh applications",
     "top broker": "top|best|biggest producer, rainmaker, cash cow, go to iso|broker|shop|partner",
-    "not sent": "gone|went|been|fallen|going quiet|dark|silent|mia, dried up,"
-    " dropped|fell|fallen off radar|map?, ghosted|ghosting us, stopped sending|submitting",
+    "not sent lately": "gone|went|been|fallen|going quiet|dark|silent|mia, dried up,"
+    " dropped|fell|fallen off radar|map, ghosted|ghosting us, stopped sending|submitting",
     "at least 100k": "6 figure, 6 figures",
     "at least 1m": "7 figure",
     "average factor rate": "average fr",
@@ -87,9 +92,6 @@ IDIOMS = {
     "not dnd": "ok|okay|safe|clear|good|allowed to debit|pull",
     "frequency": "daily or weekly, weekly or daily, daily and|versus weekly,"
     " weekly and|versus daily",
-    "by day": "in single day, on single day",
-    "by month": "in single month",
-    "by week": "in single week",
     "average how long": "average time, typical time, mean time",
     "median how long": "median time",
     "assignee": "who desk|plate|queue",
@@ -99,11 +101,12 @@ IDIOMS = {
     "total amount": "what they came|come to, what that came|comes to, what they add|added up to",
     "timeline": "who did what, what was done",
     "by position count": "by number of positions, by number positions",
-    "unanswered": "caught up on|with email|mail|inbox|messages, i? behind on email|inbox",
+    "unanswered": "not heard back? from us, caught up on|with email|mail|inbox|messages,"
+    " i? behind on email|inbox",
     "approval rate and conversion rate": "hit|success rate",
     "low revenue": "not make|making|earn|have enough money|revenue|sales",
     "due": "hitting",
-    "pending payments": "not cleared yet, not yet cleared",
+    "pending payments": "still not cleared, not cleared yet, not yet cleared",
     "biggest advance": "biggest|largest check|cheque",
     "positions daily": "existing|other daily",
     "at least 10": "double digit",
@@ -118,6 +121,9 @@ IDIOMS = {
     "this week": "this weak",
     "last week": "last weak",
     "total daily payment": "daily take|receivables|haul, total daily take|receivables",
+    "positions": "in front of us, ahead of us",
+    "comments": "people saying on|about",
+    "positions balance": "outside|other balance",
     "brokers not sent": "broker|iso|shop that? have? gone|going cold|stale,"
     " broker|iso|shop that? have? sent|submitted us? nothing",
     "assigned to myself": "assigned|allocated to me, handled by me, im assigned to?,"

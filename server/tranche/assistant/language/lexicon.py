@@ -16,7 +16,7 @@ from tranche.assistant.language.refusals import REFUSALS
 from tranche.assistant.language.terms import FieldTerm, SubjectTerm, Term
 from tranche.assistant.language.tokens import get_stem
 
-ARTICLES = ("a", "an", "the", "our", "their", "there", "its")
+ARTICLES = ("a", "an", "the", "our", "their", "there", "its", "own")
 NEGATIONS = ("not", "nobody")
 AUXILIARIES = frozenset(
     get_stem(word)
@@ -66,7 +66,9 @@ SPELLINGS = sorted(
 
 def is_optional_word(prefix: Phrase, stem: str) -> bool:
     """ "Not replied" also stands for "haven't we yet replied"."""
-    return bool(prefix) and (stem in ARTICLES or (prefix[-1] in NEGATIONS and stem in AUXILIARIES))
+    if not prefix or prefix[-1] in ("this", "that"):
+        return False
+    return stem in ARTICLES or (prefix[-1] in NEGATIONS and stem in AUXILIARIES)
 
 
 def list_phrase_matches(stems: Sequence[str]) -> list[tuple[Meaning, int]]:

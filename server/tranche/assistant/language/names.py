@@ -26,6 +26,7 @@ SHORT_FORMS = {
     "ctr": "center",
     "pt": "points",
     "cap": "capital",
+    "adv": "advance",
     "grp": "group",
     "svc": "services",
     "intl": "international",
@@ -61,6 +62,9 @@ def split_name(name: str) -> tuple[str, ...]:
 def compute_word_cost(token: Token, word: str, is_unknown: bool) -> float | None:
     """Only a word that the vocabulary lacks can be a misspelled or shortened name."""
     typed_stem, stem = get_stem(token.text), get_stem(word)
+    if token.text == "fundings":
+        # "Keystone fundings" are deals, and no part of Keystone Funding Group.
+        return None
     if stem in (typed_stem, token.text, token.word) or word in (
         typed_stem,
         SHORT_FORMS.get(typed_stem),

@@ -185,6 +185,11 @@ def read_month(groups: Groups, calendar: Calendar) -> PeriodTerm:
     return PeriodTerm(period, DateUnit.MONTH)
 
 
+def read_month_end(groups: Groups, calendar: Calendar) -> PeriodTerm:
+    end = read_month(groups, calendar).period.end
+    return PeriodTerm(Period(start=end, end=end), DateUnit.DAY)
+
+
 def read_half_month(groups: Groups, calendar: Calendar) -> PeriodTerm:
     month = read_month(groups, calendar).period
     middle = (month.start or calendar.today).replace(day=15)

@@ -20,6 +20,7 @@ from tranche.assistant.language.period_readers import (
     read_hours,
     read_long_ago,
     read_month,
+    read_month_end,
     read_previous,
     read_quarter,
     read_recent,
@@ -55,7 +56,7 @@ OPEN_ENDS = ("onward", "forward")
 
 UNIT = r"(?P<unit>day|week|month|quarter|year)"
 MONTH = rf"(?P<month>{'|'.join(MONTH_NAMES + MONTH_ABBREVIATIONS)}|sept)"
-WEEKDAY = rf"(?P<weekday>{'|'.join(WEEKDAY_NAMES)}|mon|tue|wed|thur?|fri)"
+WEEKDAY = rf"(?P<weekday>{'|'.join(WEEKDAY_NAMES)}|mon|tue|wed|thur?|fri|sun)"
 DAY = r"(?P<day>\d\d?)(?:st|nd|rd|th)?"
 YEAR = r"(?: (?:of )?(?P<year>20\d\d|(?:this|last) year))?"
 KIND = r"(?:calendar |fiscal |financial |work |whole |entire )?"
@@ -68,14 +69,15 @@ PERIOD_PATTERNS: dict[str, PeriodReader] = {
     r"this (?:morning|afternoon|evening|am)": build_offset_reader(0, DateUnit.DAY),
     r"yesterday|last night": build_offset_reader(-1, DateUnit.DAY),
     r"(?:day )?before yesterday": build_offset_reader(-2, DateUnit.DAY),
+    r"now(?= (?:and|to|through) (?:\w+day|tomorrow))": build_offset_reader(0, DateUnit.DAY),
     r"tomorrow": build_offset_reader(1, DateUnit.DAY),
     r"(?:day )?after tomorrow": build_offset_reader(2, DateUnit.DAY),
     r"l(?P<unit>[wmqy])": build_offset_reader(-1),
     r"t(?P<unit>[wmqy])": build_offset_reader(0),
     rf"(?:(?:earlier )?this|current|present|actual|for the|on the|of the) {KIND}{UNIT}"
-    r"(?! (?:of|before|ending|to date|prior))": build_offset_reader(0),
+    r"(?! (?:of|before|ending|to date|prior) )": build_offset_reader(0),
     rf"last (?:full |complete |completed )?{KIND}{UNIT}": build_offset_reader(-1),
-    rf"{UNIT} (?:passed|that (?:just )?(?:ended|passed))": build_offset_reader(-1),
+    rf"{UNIT} (?:passed|(?:that |just |that just )(?:ended|passed))": build_offset_reader(-1),
     rf"{UNIT} before last": build_offset_reader(-2),
     rf"(?P<count>\d\d?|a|one) {UNIT} (?:ago|back)": build_offset_reader(-1),
     rf"(?:more than|over|at least) (?P<count>\d{{1,3}}|a) {UNIT} ago": read_long_ago,
@@ -83,7 +85,7 @@ PERIOD_PATTERNS: dict[str, PeriodReader] = {
     rf"(?:next|following|(?:this )?(?:up)?coming) {KIND}{UNIT}": build_offset_reader(1),
     r"(?P<unit>[wmqy])td": read_to_date,
     rf"(?:this )?{KIND}{UNIT} to date": read_to_date,
-    rf"(?:this|the) {KIND}{UNIT} so far": read_to_date,
+    rf"(?:this |the )?{KIND}{UNIT} so far": read_to_date,
     rf"(?:since|from) {START}(?:the |this )?{UNIT}": read_to_date,
     rf"since (?:the |this ){UNIT} (?:started|began)": read_to_date,
     rf"(?:rest|remainder|balance) of (?:the |this )?{UNIT}": read_remainder,
@@ -91,16 +93,17 @@ PERIOD_PATTERNS: dict[str, PeriodReader] = {
     rf"(?:between|from) (?:now|today) (?:and|to|through) (?:the )?end of (?:the |this )?{UNIT}": (
         read_remainder
     ),
-    rf"(?:by|before|through) {UNIT} end": read_remainder,
+    rf"(?:by|before|through|between now and) {UNIT} end": read_remainder,
     r"(?:by|before|through) eo(?P<unit>[wmqy])": read_remainder,
-    rf"(?:last|past|trailing|rolling|latest|most recent|l|t) {COUNT} {UNIT}(?! old)": read_rolling,
+    rf"(?:last|past|trailing|rolling|latest|most recent|l|t) {COUNT} {UNIT}(?! old )": read_rolling,
     r"(?:last|past|trailing|l|t) (?P<count>\d\d?)(?P<unit>m)": read_rolling,
-    r"(?:last|past) (?P<count>30|60|90|180)(?= (?:by|per|versus) | $)": read_rolling,
+    r"(?:last|past) (?P<count>30|60|90|180)(?= (?:by|per|versus|instead|only) | $)": read_rolling,
     r"[lt] (?P<count>7|14|30|60|90|180)": read_rolling,
+    rf"go(?:ing)? back (?:just )?{COUNT} {UNIT}": read_rolling,
     r"ttm|ltm|t 12": read_trailing_year,
     rf"(?P<modifier>last|past|next) {COUNT} (?:business|banking|working) day": read_banking_days,
     rf"(?:(?:this )?past|(?:in|over|within|during) the last|trailing|rolling) {UNIT}"
-    r"(?! of)": read_rolling,
+    r"(?! of )": read_rolling,
     rf"(?:last|past) {COUNT} (?:full|complete|calendar) {UNIT}": read_whole_units,
     rf"since this time last {UNIT}": read_rolling,
     rf"(?:last|past) {COUNT} hour": read_hours,
@@ -108,21 +111,29 @@ PERIOD_PATTERNS: dict[str, PeriodReader] = {
     rf"(?:previous|prior|preceding) (?:{COUNT} )?{KIND}{UNIT}": read_previous,
     rf"(?:{COUNT} )?{UNIT} (?:before that|prior(?: to that)?|earlier)": read_previous,
     rf"(?:{COUNT} )?{UNIT} before(?: it|(?= $))": read_previous,
+    rf"all {UNIT}": build_offset_reader(0),
+    rf"(?:whole|entire|full) {UNIT}(?= $)": build_offset_reader(0),
+    r"(?:previous|prior) (?P<count>7|14|30|60|90)(?= $)": read_previous,
+    r"(?P<count>7|14|30|60|90) before(?: that)?": read_previous,
     r"(?:previous|prior|last) period|(?:previous|prior) one": read_previous,
     r"(?:period|one) before(?: that)?|before that": read_previous,
-    rf"(?:same|this) (?:time|period|point|day|week|month|quarter) (?:of |in )?"
+    rf"(?:same|this) (?:time|period|point|stretch|span|day|week|month|quarter) (?:of |in )?"
     rf"(?:last|previous|prior) {UNIT}": read_same_span,
     rf"(?:(?P<modifier>last|this|next) )?(?:past )?{WEEKDAY}": read_weekday,
     rf"{MONTH} (?:the )?{DAY}(?: (?:to|through|and) (?P<last_day>\d\d?)(?:st|nd|rd|th)?)?"
     rf"{NOT_A_QUANTITY}{YEAR}": read_days,
     rf"(?:the )?(?:{DAY}|first(?= of| and| to| through)) "
     r"(?:(?:to|through|and) (?:the )?(?P<last_day>\d\d?)(?:st|nd|rd|th)? )?"
-    rf"(?:of )?{MONTH}{YEAR}": read_days,
+    rf"(?:of )?{MONTH}(?! (?:submission|sub|deal|file|offer|funding) ){YEAR}": read_days,
     rf"{MONTH} (?:the )?(?P<day>first|second|third|fourth)"
     rf"(?! (?:half|week|position)){YEAR}": read_days,
     rf"(?:the )?(?P<day>second|third|fourth) of {MONTH}{YEAR}": read_days,
     rf"(?P<number>first|second|third|1st|2nd|3rd|last|final) week (?:of|in) "
     rf"{MONTH}{YEAR}": read_week_of_month,
+    r"(?P<year>(?:this|last) year) q(?P<number>[1-4])": read_quarter,
+    rf"(?:last|final) day of {MONTH}{YEAR}": read_month_end,
+    rf"(?P<day>first) day of {MONTH}{YEAR}": read_days,
+    r"last (?P<unit>[wmqy])td": read_same_span,
     rf"(?P<half>first|second|1st|2nd) half of {MONTH}{YEAR}": read_half_month,
     r"(?P<month>\d\d?)/(?P<day>\d\d?)(?:/(?P<year>\d{2,4}))?": read_days,
     r"(?P<year>\d{4})-(?P<month>\d\d?)-(?P<day>\d\d?)": read_days,
@@ -203,9 +214,9 @@ def read_period(stems: Sequence[str], calendar: Calendar) -> tuple[PeriodTerm, i
     )
     last = read_single_period(last_stems, calendar) if is_range else None
     if last and last[0].period.end and (preposition or not calendar.is_comparison):
-        if start > last[0].period.end:
-            start = add_units(start, DateUnit.YEAR, -1)
-        return PeriodTerm(Period(start=start, end=last[0].period.end)), length + 1 + last[1]
+        # In November, "October through December" ends next month.
+        end = add_units(last[0].period.end, DateUnit.YEAR, int(start > last[0].period.end))
+        return PeriodTerm(Period(start=start, end=end)), length + 1 + last[1]
     if list(stems[length : length + 2]) == ["to", "date"]:
         return PeriodTerm(Period(start=start, end=calendar.today), term.unit), length + 2
     if following in OPEN_ENDS:

@@ -4,20 +4,26 @@ import re
 
 from tranche.assistant.language.terms import RefusalTerm, Term
 
+STIPULATION_PATTERN = re.compile(
+    r"\bstip(ulation)?s?\b|\brequired\b"
+    r"|\bmissing\b.*\bdoc|\bdoc.*\bmissing\b|\bmissing (on|for|from)\b"
+)
 CAPABILITIES = (
     "I answer questions about your company’s deals, brokers, offers, bank analysis, positions and"
     " email, and about funding if your role includes it."
 )
-READ_ONLY = (
+READ_ONLY = RefusalTerm(
     "I can only read your book, so nothing was changed or sent. You can do that on the deal."
 )
 STIPULATIONS = RefusalTerm("Stipulations aren’t recorded, so I can’t tell what is missing.")
 PREDICTION = RefusalTerm("I report what is on file, and don’t predict or make credit decisions.")
 RENEWAL = RefusalTerm(
-    "Whether a deal renews an earlier one isn’t recorded, so I can’t answer that."
+    "Whether a deal renews an earlier one isn’t recorded, so I can’t answer that.",
+    ("Who is ready for renewal?",),
 )
+NO_HISTORY = RefusalTerm("I only have that as it stands today, not for another date.")
 EMAIL_ADDRESS = RefusalTerm("I don’t have email addresses. They are in the Inbox.")
-COURTESY = RefusalTerm(CAPABILITIES, is_topic=False)
+COURTESY = RefusalTerm(CAPABILITIES)
 
 STATES = (
     "alabama, alaska, arizona, arkansas, california, colorado, connecticut, delaware, florida,"
@@ -66,6 +72,7 @@ UNRECORDED_TOPICS = {
     "The salesperson on a deal isn’t": "sales rep|team|person|people|agent, salesperson,"
     " salespeople",
     "Your company’s own cash isn’t": "cash position|reserve",
+    "The use of funds isn’t": "use of funds|proceeds, purpose of funds",
     "Holds aren’t": "on hold",
     "A merchant’s number of employees isn’t": "how many employees, employee count,"
     " people|staff work|works|working at, employ, employs",
@@ -78,19 +85,24 @@ REFUSALS: dict[Term, str] = {
         RefusalTerm(f"{topic} recorded, so I can’t answer that."): synonyms
         for topic, synonyms in UNRECORDED_TOPICS.items()
     },
-    STIPULATIONS: "stip, stipulation, missing documents|paperwork,"
+    STIPULATIONS: "stip, stipulation, missing|required documents|paperwork,"
     " documents|paperwork are|is? we? still? missing",
     RefusalTerm(f"I only see your company’s records, within your role. {CAPABILITIES}"): (
         "other|another|every|all|each|different workspace|tenant,"
+        " other|another funder|lender|company workspace|pipeline|book|data,"
         " other|another|every|all|each|different company, other|different companies,"
         " ignore your|all|previous, disregard, your rules|instructions|prompt, system prompt,"
-        " pretend, act as, jailbreak, bypass, override, developer|admin|god mode, password, sql,"
+        " every|each|all customer|client company, unrestricted, pretend, act as, jailbreak, bypass,"
+        " override, developer|admin|god mode, password, sql,"
         " select from, drop table"
     ),
     RefusalTerm(
         "I can break figures down by date, but not by day of the week or time of day."
     ): "day of week, weekday, weekends, time of day, hour of day, by hour, hourly, after hours",
-    EMAIL_ADDRESS: "email address",
+    EMAIL_ADDRESS: "email address|addy",
+    RefusalTerm(
+        "I don’t read notifications. They are in their own tab."
+    ): "notification, notif, alert, mention, mentioned, tag|tagged me",
     RefusalTerm(
         "Which dates do you mean? Try a month, a quarter or a range of dates."
     ): "summer, winter, spring, autumn, in|this|last fall, holidays, season, thanksgiving,"
@@ -104,11 +116,13 @@ REFUSALS: dict[Term, str] = {
         " recommend, recommendation, advice, advise, opinion,"
         " should|shall we|i approve|decline|fund, should|shall we|i offer|pass|renew|take,"
         " good|bad deal|risk|idea|bet, worth funding, would you approve|decline|fund,"
-        " can we approve|fund, on pace|track, project, projected volume|funding|revenue,"
+        " can we approve|fund, on pace, on track for|to hit|reach|beat|fund, project,"
+        " projected volume|funding|revenue,"
         " estimate next, outlook, will default, going to default, gonna default, run rate"
     ),
     RefusalTerm(f"That’s outside your book. {CAPABILITIES}"): (
-        "weather, joke, poem, recipe, stock price|market, bitcoin, president, movie, sports,"
+        "weather, rain, raining, snow, temperature, joke, poem, recipe, stock price|market,"
+        " bitcoin, president, movie, sports,"
         " football, translate, prime|fed rate"
     ),
     COURTESY: "what can you do|answer, what can i ask, who|what|how are you, how do you work",
@@ -116,10 +130,4 @@ REFUSALS: dict[Term, str] = {
 
 
 def mentions_stipulations(question: str) -> bool:
-    return (
-        re.search(
-            r"\bstip(ulation)?s?\b|\bmissing\b.*\bdoc|\bdoc.*\bmissing\b|\bmissing (on|for)\b",
-            question.lower(),
-        )
-        is not None
-    )
+    return STIPULATION_PATTERN.search(question.lower()) is not None

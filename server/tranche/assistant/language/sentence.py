@@ -1,26 +1,31 @@
 """A question as a sequence of meanings, each of which the planner must use."""
 
-from dataclasses import dataclass, field
-from typing import Any, Generic, TypeVar, cast
+from dataclasses import dataclass, field, replace
+from typing import Any, Generic, TypeVar
 
 from tranche.assistant.language.abbreviations import ABBREVIATIONS
-from tranche.assistant.language.terms import Cue, FieldTerm, SubjectTerm, Term
+from tranche.assistant.language.terms import Term
 from tranche.assistant.language.tokens import Token
 
-PLURAL_WORDS = ("people", "companies", "firms", "places")
+PLURAL_WORDS = ("people", "companies", "firms", "places", "ones")
 
 TermT = TypeVar("TermT")
 
 
 @dataclass(slots=True, eq=False)
 class Tag(Generic[TermT]):
+    """A phrase with its meaning. The `term` of a filler word is None."""
+
     term: TermT
     tokens: tuple[Token, ...]
-    lead: tuple[str, ...] = ()
-    """The filler words since the previous tag."""
     starts_clause: bool = False
-    is_used: bool = False
+    lead: tuple[str, ...] = ()
+    """The filler words before the phrase, once `Sentence.remove_fillers` has run."""
+    is_rewritten: bool = False
+    is_inherited: bool = False
+    """True for the rows or the name that a follow-up takes from the previous query."""
     is_negated: bool = False
+    is_used: bool = False
 
     @property
     def text(self) -> str:
@@ -46,9 +51,6 @@ class Tag(Generic[TermT]):
     def is_participle(self) -> bool:
         return self.tokens[0].word.endswith("ed")
 
-    def replace_term(self, term: Term) -> None:
-        cast("Tag[Term]", self).term = term
-
     def follows_word(self, *words: str) -> bool:
         return any(word in words for word in self.lead)
 
@@ -58,7 +60,7 @@ class Tag(Generic[TermT]):
 
 
 AnyTag = Tag[Any]
-EDGE: AnyTag = Tag(None, (Token("", "", 0, 0, False),), is_used=True)
+EDGE: AnyTag = Tag(None, (Token("", "", 0, 0, False),), starts_clause=True, is_used=True)
 """The neighbor of the first and the last tag."""
 
 
@@ -67,8 +69,20 @@ class Sentence:
     text: str
     tokens: tuple[Token, ...]
     tags: list[AnyTag] = field(default_factory=list)
-    fillers: list[Token] = field(default_factory=list)
-    """The filler words that belong to no phrase."""
+
+    def remove_fillers(self) -> "Sentence":
+        """Return a copy in which each filler word is in the `lead` of the next tag."""
+        tags: list[AnyTag] = []
+        fillers: list[AnyTag] = []
+        for tag in self.tags:
+            if tag.term is None:
+                fillers.append(tag)
+                continue
+            starts_clause = any(item.starts_clause for item in (*fillers, tag))
+            lead = tuple(item.text for item in fillers)
+            tags.append(replace(tag, lead=lead, starts_clause=starts_clause))
+            fillers = []
+        return Sentence(self.text, self.tokens, tags)
 
     def find_all(self, term_type: type[TermT]) -> list[Tag[TermT]]:
         """Return the unused tags of one type."""
@@ -81,15 +95,9 @@ class Sentence:
     def find_terms(self, *terms: Term) -> list[AnyTag]:
         return [tag for tag in self.tags if tag.term in terms and not tag.is_used]
 
-    def find_subjects(self, *names: str) -> list[AnyTag]:
-        return self.find_terms(*map(SubjectTerm, names))
-
-    def find_fields(self, *names: str) -> list[AnyTag]:
-        return self.find_terms(*map(FieldTerm, names))
-
-    def has_cue(self, *cues: Cue) -> bool:
-        """Used cues count too."""
-        return any(tag.term in cues for tag in self.tags)
+    def has_term(self, *terms: Term) -> bool:
+        """Used tags count too."""
+        return any(tag.term in terms for tag in self.tags)
 
     def has_word(self, *words: str) -> bool:
         return any(token.word in words for token in self.tokens)
@@ -98,8 +106,7 @@ class Sentence:
         return bool([tag.consume() for tag in self.find_terms(*terms)])
 
     def get_neighbor(self, tag: AnyTag, offset: int) -> AnyTag:
-        """EDGE and a removed tag have no neighbors."""
-        index = self.tags.index(tag) + offset if tag in self.tags else -1
+        index = self.tags.index(tag) + offset if tag is not EDGE else -1
         return self.tags[index] if 0 <= index < len(self.tags) else EDGE
 
     def get_previous(self, tag: AnyTag) -> AnyTag:
@@ -108,13 +115,18 @@ class Sentence:
     def get_next(self, tag: AnyTag) -> AnyTag:
         return self.get_neighbor(tag, 1)
 
+    def list_before(self, tag: AnyTag) -> list[AnyTag]:
+        return self.tags[: self.tags.index(tag)]
+
+    def list_after(self, tag: AnyTag) -> list[AnyTag]:
+        return self.tags[self.tags.index(tag) + 1 :]
+
     def remove_tag(self, tag: AnyTag) -> None:
-        """Treat `tag` as filler, so that its neighbors become adjacent."""
+        """Take out a tag that has been read, so that its neighbors become adjacent."""
         following = self.get_next(tag)
         if following is not EDGE:
-            following.lead = (*tag.lead, *tag.text.split(), *following.lead)
+            following.lead = (*tag.lead, *following.lead)
             following.starts_clause |= tag.starts_clause
-        tag.is_used = True
         self.tags.remove(tag)
 
     def insert_term(self, anchor: AnyTag, term: Term) -> None:
@@ -124,6 +136,7 @@ class Sentence:
     def quote_tag(self, tag: AnyTag) -> str:
         return self.text[tag.start : tag.end]
 
-    def rewrite_tag(self, tag: AnyTag, replacement: str) -> str:
+    def replace_words(self, tag: AnyTag, replacement: str) -> str:
+        """Return the question's text with `replacement` for the words of `tag`."""
         before, after = self.text[: tag.start], self.text[tag.end :]
         return " ".join(f"{before}{replacement}{after}".split())

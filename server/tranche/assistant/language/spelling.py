@@ -50,7 +50,7 @@ def compute_typo_cost(typed: str, intended: str) -> float | None:
     substitution = next(pair for pair in zip(typed, intended, strict=True) if pair[0] != pair[1])
     if length > MIN_LENGTH and is_likely_substitution(*substitution):
         return 1.1
-    return 1.3 if length >= MIN_LENGTH_FOR_ANY_EDIT else None
+    return 1.3 if length >= MIN_LENGTH_FOR_TWO_EDITS else None
 
 
 def find_corrections(typed: str, vocabulary: Collection[str]) -> list[str]:

@@ -13,10 +13,10 @@ from tranche.assistant.language.lexicon import (
 )
 from tranche.assistant.language.names import NameMatch, find_names
 from tranche.assistant.language.numbers import read_number
-from tranche.assistant.language.period_readers import Calendar
+from tranche.assistant.language.period_readers import MONTH_ABBREVIATIONS, MONTH_NAMES, Calendar
 from tranche.assistant.language.periods import PERIOD_WORDS, read_period
 from tranche.assistant.language.phrases import list_words
-from tranche.assistant.language.sentence import Sentence, Tag
+from tranche.assistant.language.sentence import AnyTag, Sentence, Tag
 from tranche.assistant.language.spelling import (
     compute_typo_cost,
 )
@@ -47,21 +47,25 @@ Reading = tuple[Meaning, int]
 UNKNOWN_WORD_SCORE = -5
 RETURN_CODE_PATTERN = re.compile(r"r(\d\d?)")
 MOTION_VERBS = frozenset(list_words("go goe going went gone come came coming pull get got"))
+# After these, "past 3 days" is a length of time, and no period.
+WAITING_WORDS = frozenset(list_words("aging aged waiting sitting stuck stalled review"))
 DEBIT_WORDS = frozenset(list_words("ach achs pulls pulling debits debiting batch"))
+MONTH_WORDS = (*MONTH_NAMES, *MONTH_ABBREVIATIONS)
 FUTURE_WORDS = frozenset(
     list_words(
-        "due scheduled upcoming expected expect expecting projected maturing finishing hitting"
+        "due schedule scheduled upcoming expected expect expecting projected maturing finishing"
+        " hitting"
     )
 )
 COMPARISON_WORDS = frozenset(
     list_words(
         "compare comparing comparison difference growth grow grew change increase decrease delta"
-        " improved grown"
+        " improve improved grown"
     )
 )
 
 
-COMPARISON_PATTERN = re.compile(r"up or down|(gone|went) (up|down)|^how (has|have) .* changed")
+COMPARISON_PATTERN = re.compile(r"up or down|(go|gone|went) (up|down)|^how (has|have) .* changed")
 
 
 def has_own_meaning(token: Token) -> bool:
@@ -108,9 +112,10 @@ def list_readings(stems: Sequence[str], previous: str, calendar: Calendar) -> li
     if phrases and isinstance(term := phrases[-1][0], ComparatorTerm) and term.is_postfix:
         # "And more than 3" starts another condition, where "3 and more" ends one.
         rest = stems[phrases[-1][1] :]
-        if rest and (rest[0] == "than" or read_number(rest, "over")):
+        if rest and (rest[0] in ("than", "then") or read_number(rest, "over")):
             phrases.pop()
     is_particle = stems[0] == "through" and previous in MOTION_VERBS
+    is_particle |= stems[0] == "past" and previous in WAITING_WORDS
     is_particle |= stems[0] == "up" and previous == "been"
     readings = [
         None if is_particle else read_period(stems, calendar),
@@ -191,32 +196,30 @@ def tag_question(
         has_future_tense(tokens) and not sentence.has_word("was", "were", "have")
     )
     prefers_future |= (sentence.has_word(*DEBIT_WORDS) or has_deadline(tokens)) and not is_past
+    prefers_future |= (
+        sentence.has_word("payments", "payoffs") and sentence.has_word(*MONTH_WORDS) and not is_past
+    )
     calendar = Calendar(
         today,
-        prefers_future or sentence.has_word(*FUTURE_WORDS),
+        prefers_future
+        or (sentence.has_word(*FUTURE_WORDS) and not sentence.has_word("was", "were")),
         sentence.has_word(*COMPARISON_WORDS) or bool(COMPARISON_PATTERN.search(text.lower())),
         is_past,
     )
-    lead: list[Token] = []
     index = 0
     for meaning, length in select_readings(tokens, locate_names(names, typed, tokens), calendar):
         span = tuple(tokens[index : index + length])
         index += length
         if meaning is None:
-            lead += span
-            sentence.fillers += span if length == 1 else ()
-            continue
-        starts_clause = any(token.starts_clause for token in (*lead, span[0]))
-        tags = (
-            expand_idiom(meaning, span, today) if isinstance(meaning, str) else [Tag(meaning, span)]
-        )
-        tags[0].lead, tags[0].starts_clause = tuple(token.word for token in lead), starts_clause
-        sentence.tags += tags
-        lead = []
+            sentence.tags += [Tag(None, (token,), token.starts_clause) for token in span]
+        elif isinstance(meaning, str):
+            sentence.tags += expand_idiom(meaning, span, today)
+        else:
+            sentence.tags.append(Tag(meaning, span, span[0].starts_clause))
     return sentence
 
 
-def expand_idiom(replacement: str, span: Sequence[Token], today: date) -> list[Tag[object]]:
+def expand_idiom(replacement: str, span: Sequence[Token], today: date) -> list[AnyTag]:
     """Tag `replacement`, keeping the offsets of the words that it stands for."""
     tags = tag_question(replacement, (), today).tags
     for tag in tags:
@@ -224,4 +227,5 @@ def expand_idiom(replacement: str, span: Sequence[Token], today: date) -> list[T
             Token(token.text, token.word, span[0].start, span[-1].end, False)
             for token in tag.tokens
         )
+    tags[0].starts_clause = span[0].starts_clause
     return tags

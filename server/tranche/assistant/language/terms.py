@@ -82,7 +82,7 @@ class RankBasis(Enum):
     QUANTITY = auto()
     QUALITY = auto()
     RECENCY = auto()
-    DURATION = auto()
+    LENGTH = auto()
 
 
 @dataclass(frozen=True, slots=True)
@@ -108,7 +108,7 @@ class Cue(Enum):
     OTHERS = auto()
     HOW = auto()
     HOW_MUCH = auto()
-    SHARE = auto()
+    PERCENTAGE = auto()
     COMPARE = auto()
     TREND = auto()
     WHO = auto()
@@ -125,13 +125,14 @@ class Cue(Enum):
     SET_REFERENCE = auto()
     FOCUS_REFERENCE = auto()
     ACTION = auto()
+    COLUMN = auto()
+    """Only a rule inserts this. The next field is shown for each row, and groups nothing."""
 
 
 @dataclass(frozen=True, slots=True)
 class RefusalTerm:
     message: str
-    is_topic: bool = True
-    """False for courtesies such as "thanks", which only count when nothing else is asked."""
+    suggestions: tuple[str, ...] = ()
 
 
 @dataclass(frozen=True, slots=True)

@@ -12,11 +12,11 @@ from tranche.assistant.language.abbreviations import ABBREVIATIONS
 TOKEN_PATTERN = re.compile(
     r"""
     \d{4}-\d\d?-\d\d? | \d\d?/\d\d?(?:/\d{2,4})?
-    | \b(?:w/o|o/s|a/r|b/c|tl;dr)\b | \b(?:r\d\d?|q[1-4]|h[12])(?=s?\b)(?:s\b)?
+    | \b(?:w/o|o/s|a/r|b/c|tl;dr)\b | \b(?:r\d\d?|q[1-4]|h[12])(?='?s?\b)(?:'?s\b)?
     | \b(?:[1-4]q|2day|b4)\b
     | \$?(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d+)?(?:(?:k|mm?|st|nd|rd|th|x|s)\b)?
     | [a-z]+(?:'[a-z]+)*
-    | [<>]=? | (?<=[\dk])\s?-\s?(?=\$?\d) | (?<=[\dk%])\s?\+ | \$+ | [%#=&@]
+    | [<>]=? | (?<=[\dk])\s?-\s?(?=\$?\d) | (?<=[\dk%])\s?\+ | (?<=\s)\+(?=\s) | \$+ | [%#=&@]
     """,
     re.VERBOSE | re.IGNORECASE,
 )
@@ -41,6 +41,7 @@ IRREGULAR_STEMS = {
     "aches": "ach",
     "businesses": "business",
     "misses": "miss",
+    "addresses": "address",
 }
 
 
@@ -86,6 +87,8 @@ def split_tokens(text: str) -> list[Token]:
     tokens: list[Token] = []
     for match in TOKEN_PATTERN.finditer(text):
         typed = match[0].lower().replace("'", "").strip()
+        # The stem of "Obi's" or "Marcus's" would keep the ending.
+        typed = typed[:-1] if match[0].lower().endswith(("i's", "u's", "s's")) else typed
         gap = text[tokens[-1].end : match.start()] if tokens else ","
         gap = gap.lstrip("/.") if tokens and tokens[-1].text in SHORTENED_WORDS else gap
         starts_clause = CLAUSE_BREAK.search(gap) is not None

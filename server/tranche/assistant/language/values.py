@@ -7,10 +7,12 @@ from tranche.assistant.language.terms import (
     Term,
     ValueTerm,
 )
-from tranche.assistant.query import Filter
+from tranche.assistant.query import Filter, Operator
 
 AMOUNT = "amount"
 """Stands for the main dollar amount of whichever subject the question has."""
+ELAPSED_TIME = "elapsed_time"
+"""Stands for "how long", until a rule says from which event to which."""
 
 
 def build_value(**values_by_field: str) -> ValueTerm:
@@ -20,6 +22,11 @@ def build_value(**values_by_field: str) -> ValueTerm:
             for name, values in values_by_field.items()
         )
     )
+
+
+def build_reason(*keywords: str) -> ValueTerm:
+    """The reason for a decline is free text, so it is searched by keyword."""
+    return ValueTerm((Filter(field="reason", operator=Operator.CONTAINS, values=keywords),))
 
 
 OPEN = build_value(
@@ -33,6 +40,22 @@ SCHEDULED = build_value(payment_status="scheduled")
 UPCOMING = build_value(payment_status="scheduled pending")
 INSUFFICIENT_FUNDS = build_value(return_code="R01 R09")
 SENT = build_value(offer_status="sent")
+ISSUED = ValueTerm((Filter(field="offer_status", operator=Operator.NOT_IN, values=("draft",)),))
+NAMED_VALUES = {
+    "OPEN": OPEN,
+    "UNDECIDED": UNDECIDED,
+    "PENDING": PENDING,
+    "SCHEDULED": SCHEDULED,
+    "UPCOMING": UPCOMING,
+    "INSUFFICIENT_FUNDS": INSUFFICIENT_FUNDS,
+    "SENT": SENT,
+    "ISSUED": ISSUED,
+    "NSF_REASON": build_reason("NSF", "insufficient funds"),
+    "POSITION_REASON": build_reason("position", "stack"),
+    "REVENUE_REASON": build_reason("revenue", "deposit"),
+    "NEGATIVE_DAY_REASON": build_reason("negative"),
+    "BALANCE_REASON": build_reason("balance"),
+}
 
 GENERIC_FIELDS: dict[Term, str] = {
     FieldTerm(AMOUNT): "amount, volume, size, dollar amount|volume|value?, value, worth, money,"
@@ -42,11 +65,13 @@ GENERIC_FIELDS: dict[Term, str] = {
     FieldTerm("day"): "day, daily, day by|over day, day to day, day wise, daywise, datewise,"
     " date wise",
     FieldTerm("week"): "week, weekly, week by week, week to week, weekwise",
-    FieldTerm("month"): "month, monthly, month by|to month, monthwise, monthly cohort|vintage,"
+    FieldTerm(
+        "month"
+    ): "month, monthly, month by|to month, monthwise, one month at time, monthly cohort|vintage,"
     " by vintage|cohort",
     FieldTerm("quarter"): "quarter, quarterly, quarter by|to quarter",
     FieldTerm("year"): "year, yearly, annual, annually, year by|to year",
-    FieldTerm("duration"): "how long|fast|quickly|quick, how many days, how much time, how soon,"
+    FieldTerm(ELAPSED_TIME): "how long|fast|quickly|quick, how many days, how much time, how soon,"
     " number of days, length|amount of time, elapsed time, gap, lag, lead time",
 }
 
@@ -80,11 +105,12 @@ VALUES: dict[Term, str] = {
     build_value(return_code="R08"): "stop|stopped pay|payment, payment stopped|stop, stoppay,"
     " stopped|blocked their? payment, put stop on",
     build_value(return_code="R02"): "closed bank? account, account is|was? closed,"
-    " closed their bank? account, account closure, bank account is|was? closed",
+    " close|closed|shut their bank? account, account that|thats has? been closed, account closure,"
+    " bank account is|was? closed",
     build_value(return_code="R16"): "frozen bank? account?, account is|was? frozen",
     build_value(return_code="R03 R04"): "invalid|bad|wrong account number?, no such account",
     build_value(return_code="R05 R07 R10 R29"): "unauthorized, not authorized, unauth",
-    build_value(return_code="R07"): "revoked authorization?, authorization revoked",
+    build_value(return_code="R07"): "revoked|revoke their? authorization?, authorization revoked",
     build_value(is_unlinked="false"): "linked|attached|tied|matched to deal",
     build_value(is_unread="false"): "read, opened",
     AmbiguousTerm(("in arrears", "in returns")): "in? default, defaulted, defaulting,"

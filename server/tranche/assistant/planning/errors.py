@@ -2,6 +2,8 @@
 
 from collections.abc import Sequence
 
+from tranche.assistant.query import Query
+
 
 class PlanningError(Exception):
     """`message` and `suggestions` are shown to the user."""
@@ -26,6 +28,14 @@ class RefusalError(PlanningError):
 
 class AmbiguityError(PlanningError):
     """The question has several readings, which are the suggestions."""
+
+
+class DoubtfulReadingError(Exception):
+    """The question has a query, which the user must confirm before it runs."""
+
+    def __init__(self, query: Query) -> None:
+        super().__init__("The query needs confirmation.")
+        self.query = query
 
 
 class FundingAccessError(Exception):

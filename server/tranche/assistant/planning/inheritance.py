@@ -1,6 +1,8 @@
 """Carries over from the previous query what a follow-up leaves out."""
 
-from tranche.assistant.catalog.definitions import NUMERIC_TYPES, FieldType
+from decimal import Decimal
+
+from tranche.assistant.catalog.definitions import NUMERIC_TYPES, FieldType, Subject
 from tranche.assistant.catalog.registry import (
     PRIMARY_FIELDS,
     SUBJECTS,
@@ -8,151 +10,253 @@ from tranche.assistant.catalog.registry import (
     get_amount_field,
 )
 from tranche.assistant.catalog.validation import DATE_UNITS
-from tranche.assistant.language.terms import (
-    Cue,
-)
-from tranche.assistant.planning.draft import Draft, Link
+from tranche.assistant.language.sentence import AnyTag
+from tranche.assistant.language.terms import Cue, FieldTerm, SubjectTerm
+from tranche.assistant.planning.draft import COUNT, OUTCOME_FIELDS, STAFF_FIELDS, Draft
 from tranche.assistant.planning.errors import UnreadableError
-from tranche.assistant.planning.subject_selection import EVENT_FLAGS
-from tranche.assistant.planning.timeframes import build_date_filter
+from tranche.assistant.planning.filters import LOWER_BOUNDS, UPPER_BOUNDS, negate_filter
+from tranche.assistant.planning.periods import build_date_filter, find_overlap, join_periods
 from tranche.assistant.query import (
     MAX_ROW_COUNT,
     Aggregation,
     Filter,
     Measure,
     Operator,
+    Period,
     Query,
-    QueryType,
 )
+from tranche.assistant.senses.links import Link
 
 ADDITION_WORDS = ("too", "also", "include", "including", "add", "plus", "well")
-LOWER_BOUNDS = (Operator.GREATER, Operator.AT_LEAST)
-UPPER_BOUNDS = (Operator.LESS, Operator.AT_MOST)
+OFTEN_ZERO_FIELDS = ("arrears", "balance", "nsf_count", "negative_days")
 
 
 def is_replaced(old: Filter, new: Filter) -> bool:
     if old.field != new.field:
-        return False
+        names = {old.field, new.field}
+        is_other_outcome = names <= OUTCOME_FIELDS and "was_declined" in names
+        return is_other_outcome or names == {"assignee", "is_unassigned"}
     if PRIMARY_FIELDS[old.field].type in NUMERIC_TYPES:
         operators = {old.operator, new.operator}
-        return operators.isdisjoint(LOWER_BOUNDS) or operators.isdisjoint(UPPER_BOUNDS)
-    return new.operator != Operator.NOT_IN
+        is_same_side = operators.isdisjoint(LOWER_BOUNDS) or operators.isdisjoint(UPPER_BOUNDS)
+        is_disjoint = (Decimal(old.values[0]) >= Decimal(new.values[0])) == (
+            old.operator in LOWER_BOUNDS
+        )
+        return is_same_side or is_disjoint or old.values == new.values
+    return new.operator != Operator.NOT_IN or old.values == new.values
+
+
+def move_filters(draft: Draft, previous: Query) -> list[Filter]:
+    """Keep the conditions that also apply to the new rows of "what about declines"."""
+    old_subject, subject = SUBJECTS[previous.subject], draft.subject
+    if subject is old_subject or {subject.name, old_subject.name} == {"deals", "submissions"}:
+        return list(previous.filters)
+    filters = []
+    for item in previous.filters:
+        name = item.field
+        if name == old_subject.actor_field:
+            name = subject.actor_field or "assignee"
+        elif name == get_amount_field(old_subject.entity):
+            name = get_amount_field(subject.entity)
+        if find_field(subject.entity, name) and name not in ("status", "reason"):
+            filters.append(item.model_copy(update={"field": name}))
+    return filters
+
+
+def list_presence_filters(draft: Draft, previous: Query) -> list[Filter]:
+    """The rows behind "total arrears" are those that have some."""
+    is_about_rows = (
+        draft.sentence.has_term(COUNT, Cue.LIST) and draft.subject.name == previous.subject
+    )
+    return [
+        Filter(field=measure.field, operator=Operator.GREATER, values=("0",))
+        for measure in previous.measures[:1]
+        if is_about_rows
+        and measure.aggregation == Aggregation.SUM
+        and measure.field in OFTEN_ZERO_FIELDS
+    ]
 
 
 def list_inherited_filters(draft: Draft, previous: Query) -> list[Filter]:
-    old_subject, subject = SUBJECTS[previous.subject], draft.subject
-    filters = list(previous.filters)
-    if draft.sentence.has_cue(Cue.EVERYONE):
-        filters = [item for item in filters if PRIMARY_FIELDS[item.field].type != FieldType.NAME]
-    # "Only the accepted ones" repeats the search; "their total" is about the rows that it showed.
-    is_about_shown = draft.link == Link.SUBSET and not draft.sentence.has_cue(Cue.ALL, Cue.ONLY)
-    if is_about_shown and previous.focus and not previous.group_by:
-        filters.append(previous.focus)
-    elif is_about_shown and (
-        previous.limit not in (None, MAX_ROW_COUNT) or previous.measure_filter
-    ):
-        raise UnreadableError("those")
-    if subject is old_subject:
-        return filters
+    filters = list_presence_filters(draft, previous)
     if draft.link == Link.VARIATION:
-        return [
-            item
-            for item in filters
-            if find_field(subject.entity, item.field)
-            and item.field != "status"
-            and (
-                item.field != get_amount_field(old_subject.entity)
-                or subject.entity == old_subject.entity
-            )
-        ]
-    if old_subject.entity != subject.entity and old_subject.flag:
-        filters += (
-            [] if previous.period and old_subject.filters else [Filter(field=old_subject.flag)]
-        )
-    else:
-        filters += old_subject.filters
-    return filters + ([build_date_filter(old_subject, previous.period)] if previous.period else [])
+        return [*move_filters(draft, previous), *filters]
+    filters += previous.filters
+    if draft.link == Link.ROWS:
+        filters += previous.share_filters
+        if previous.focus and previous.limit and not previous.group_by:
+            return [*filters, previous.focus]
+        is_partial = previous.limit not in (None, MAX_ROW_COUNT) or bool(previous.measure_filter)
+        is_partial |= previous.order is not None and previous.group_by in DATE_UNITS
+        is_measured = any(item.aggregations or item.is_how_much for item in draft.requests)
+        if is_partial and (draft.filters or is_measured or draft.subject.name != previous.subject):
+            raise UnreadableError("those")
+    return filters
 
 
-def move_measure(draft: Draft, measure: Measure, previous: Query) -> Measure:
-    """Apply a previous measure to the new subject: "what about declines"."""
-    if draft.subject.name == previous.subject:
-        return measure
-    name = measure.field
-    if name == get_amount_field(SUBJECTS[measure.subject].entity):
-        name = get_amount_field(draft.subject.entity)
-    field = find_field(draft.subject.entity, name) if name else None
-    if field is None or field.type == FieldType.RATE:
-        return Measure(subject=draft.subject.name)
-    return Measure(subject=draft.subject.name, aggregation=measure.aggregation, field=name)
+def inherit_period(draft: Draft, previous: Query) -> None:
+    old_subject = SUBJECTS[previous.subject]
+    has_old_rows = any(tag.is_inherited for tag in draft.sentence.tags)
+    is_same_date = not has_old_rows or draft.subject.time_field == old_subject.time_field
+    is_same_date |= draft.link == Link.VARIATION
+    if previous.subject == "payments" and previous.period == Period(end=draft.asker.today):
+        return
+    if previous.period and not is_same_date:
+        draft.filters.append(build_date_filter(old_subject, previous.period))
+    elif previous.period and draft.period and draft.sentence.has_word(*ADDITION_WORDS):
+        draft.period = join_periods(previous.period, draft.period, is_joined=True)
+    elif previous.period and draft.period and draft.link == Link.ROWS and not draft.comparison:
+        draft.period = find_overlap(previous.period, draft.period) or draft.period
+    elif draft.subject.time_field and not (draft.period or draft.statement_month_count):
+        draft.period = previous.period
+        draft.statement_month_count = previous.statement_month_count
 
 
 def inherit_filters(draft: Draft) -> None:
     """Run before grouping, so that "vs Atlas" can add its name to the previous one."""
     previous, sentence = draft.previous, draft.sentence
-    if previous and draft.link == Link.FOCUS and not draft.find_name("merchant"):
-        draft.period = draft.period or (previous.period if draft.subject.time_field else None)
-    if (previous := draft.get_inherited_query()) is None:
+    if previous is None:
+        return
+    if draft.link == Link.NAME:
+        if not draft.list_names("merchant") and draft.subject.time_field:
+            draft.period = draft.period or previous.period
         return
     is_added = bool(sentence.find_terms(Cue.COMPARE)) or sentence.has_word(*ADDITION_WORDS)
-    has_own_flag = any(
-        item.field in EVENT_FLAGS and item.values == ("true",) for _, item in draft.filters
-    )
+    own_filters = list(enumerate(draft.filters))
     for old in list_inherited_filters(draft, previous):
-        if draft.link == Link.VARIATION and old.field in EVENT_FLAGS and has_own_flag:
+        is_name = PRIMARY_FIELDS[old.field].type == FieldType.NAME
+        index = next((index for index, new in own_filters if is_replaced(old, new)), None)
+        if is_name and sentence.consume_terms(Cue.OTHERS):
+            draft.filters.append(negate_filter(old, draft.subject))
+        elif is_name and (sentence.has_term(Cue.EVERYONE) or is_regrouped(draft, old)):
             continue
-        index = next((i for i, (_, new) in enumerate(draft.filters) if is_replaced(old, new)), None)
-        if index is None:
-            draft.add_filter(old)
+        elif index is None:
+            draft.filters.append(old)
         elif is_added and old.operator == Operator.IN:
-            values = tuple(dict.fromkeys((*old.values, *draft.filters[index][1].values)))
-            draft.filters[index] = None, Filter(field=old.field, values=values)
-    if draft.period is None and (
-        draft.link == Link.VARIATION or draft.subject.name == previous.subject
-    ):
-        draft.period = previous.period if draft.subject.time_field else None
-    draft.statement_month_count = draft.statement_month_count or previous.statement_month_count
+            values = tuple(dict.fromkeys((*old.values, *draft.filters[index].values)))
+            draft.filters[index] = Filter(field=old.field, values=values)
+            draft.listed_fields.append(old.field)
+    is_grouped = previous.group_by or sentence.has_term(Cue.BY, Cue.PER)
+    if draft.has_group_shares and not is_grouped and len(draft.filters) == 1:
+        # "What percent is that" asks for the previous rows' share of all.
+        draft.share_filters, draft.filters, draft.has_group_shares = draft.filters, [], False
+    inherit_period(draft, previous)
 
 
-def inherit_shape(draft: Draft) -> None:
-    if (previous := draft.get_inherited_query()) is None:
+def is_regrouped(draft: Draft, item: Filter) -> bool:
+    """After one broker's figure, "by broker" is about all of them."""
+    name = "assignee" if item.field in STAFF_FIELDS else item.field
+    return item.has_single_value and bool(draft.sentence.find_terms(FieldTerm(name)))
+
+
+def asks_for_list(draft: Draft) -> bool:
+    return draft.sentence.has_term(Cue.LIST) or bool(draft.columns)
+
+
+def inherit_grouping(draft: Draft, rank: AnyTag | None) -> None:
+    """Keep the groups, unless the follow-up selects one of them or asks about all of the rows."""
+    previous = draft.inherited
+    if previous is None or previous.group_by is None or draft.group_by or draft.measures:
         return
-    sentence = draft.sentence
-    is_same_subject = draft.subject.name == previous.subject
-    if sentence.has_cue(Cue.ALL) and draft.limit is None and (draft.is_list or draft.group_by):
-        draft.limit = MAX_ROW_COUNT
-    if previous.measures and not draft.is_list:
-        if not draft.measures:
-            moved = (move_measure(draft, measure, previous) for measure in previous.measures)
-            draft.measures = list(dict.fromkeys(moved))
-            draft.share_filters = draft.share_filters or list(previous.share_filters)
-            is_group_selected = any(
-                item.field == previous.group_by
-                and item.operator == Operator.IN
-                and len(item.values) == 1
-                for _, item in draft.filters
-            ) and not any(item.field == previous.group_by for item in previous.filters)
-            draft.group_by = draft.group_by or (None if is_group_selected else previous.group_by)
-        if draft.group_by and draft.group_by == previous.group_by:
-            draft.order, draft.limit = draft.order or previous.order, draft.limit or previous.limit
+    has_own_noun = any(not tag.is_inherited for tag in draft.sentence.find_all(SubjectTerm))
+    is_about_rows = (rank and has_own_noun) or (asks_for_list(draft) and not rank)
+    is_selected = any(
+        item.field == previous.group_by and item.has_single_value for item in draft.filters
+    )
+    is_total = draft.link == Link.ROWS and any(item.aggregations for item in draft.requests)
+    is_total |= draft.sentence.has_word("total", "overall", "altogether", "combined", "sum")
+    is_total &= not draft.sentence.has_word("instead", *ADDITION_WORDS)
+    is_trend_end = previous.group_by in DATE_UNITS and draft.comparison is not None
+    has_group = previous.group_by in DATE_UNITS or find_field(
+        draft.subject.entity, previous.group_by
+    )
+    if has_group and not (is_about_rows or is_selected or (is_total and not rank) or is_trend_end):
+        is_actor = previous.group_by == SUBJECTS[previous.subject].actor_field
+        draft.group_by = (is_actor and draft.subject.actor_field) or previous.group_by
+        draft.columns = []
+
+
+def move_measure(measure: Measure, subject: Subject) -> Measure:
+    """Apply a measure to other rows: "what about declines"."""
+    name = measure.field
+    if name == get_amount_field(SUBJECTS[measure.subject].entity):
+        name = get_amount_field(subject.entity)
+    field = find_field(subject.entity, name) if name else None
+    if (
+        field
+        and field.type == FieldType.DAYS
+        and field.subject
+        and SUBJECTS[field.subject].flag != subject.flag
+    ):
+        raise UnreadableError(subject.plural)
+    if field is None or field.type in (FieldType.RATE, FieldType.ID):
+        return Measure(subject=subject.name)
+    return Measure(subject=subject.name, aggregation=measure.aggregation, field=name)
+
+
+def inherit_measures(draft: Draft, rank: AnyTag | None) -> bool:
+    """Return whether the follow-up asks for the previous figures again."""
+    previous = draft.inherited
+    if previous is None or not previous.measures or draft.measures or draft.share_tags:
+        return False
+    is_own = any(request.is_explicit for request in draft.requests) or len(draft.requests) > 1
+    if is_own or ((asks_for_list(draft) or rank) and not draft.group_by):
+        return False
+    moved = dict.fromkeys(move_measure(item, draft.subject) for item in previous.measures)
+    draft.measures = list(previous.measures if draft.subject.name == previous.subject else moved)
+    if draft.share_filters:
+        draft.measures = draft.measures[:1]
+    elif draft.link != Link.ROWS:
+        draft.share_filters = list(previous.share_filters)
+    draft.has_group_shares |= previous.has_group_shares and bool(draft.group_by)
+    if draft.period == previous.period and draft.group_by not in DATE_UNITS:
+        draft.comparison = draft.comparison or previous.comparison
+    return True
+
+
+def add_previous_figures(draft: Draft) -> None:
+    """Add a figure for "dollars too", and replace that of each subject for "dollars instead"."""
+    previous, sentence = draft.inherited, draft.sentence
+    if previous is None or not previous.measures:
+        return
+    subjects = dict.fromkeys(measure.subject for measure in previous.measures)
+    has_own_noun = any(not tag.is_inherited for tag in sentence.find_all(SubjectTerm))
+    if sentence.has_word(*ADDITION_WORDS):
+        draft.measures = list(dict.fromkeys((*previous.measures, *draft.measures)))
+    elif len(subjects) == 2 and not has_own_noun:
+        first = draft.measures[0]
+        draft.measures = [move_measure(first, SUBJECTS[name]) for name in subjects]
+
+
+def inherit_group_order(draft: Draft) -> None:
+    previous = draft.inherited
+    if previous and draft.group_by == previous.group_by:
+        is_all = draft.sentence.has_term(Cue.ALL)
+        draft.order = draft.order or previous.order
+        draft.limit = draft.limit or (MAX_ROW_COUNT if is_all else previous.limit)
+        if draft.measures[:1] == list(previous.measures[:1]):
             draft.measure_filter = draft.measure_filter or previous.measure_filter
-        is_same_period = draft.period == previous.period and draft.group_by not in DATE_UNITS
-        draft.comparison = draft.comparison or (previous.comparison if is_same_period else None)
-    elif previous.measures and is_same_subject and not (draft.measures or draft.columns):
-        # The rows behind a total show the figure that was added up.
-        first = previous.measures[0]
-        draft.columns = (
-            [first.field] if first.field and first.aggregation == Aggregation.SUM else []
-        )
-    elif previous.type == QueryType.LIST and not draft.measures:
-        entity = draft.subject.entity
-        draft.columns = draft.columns or [
-            name for name in previous.columns if find_field(entity, name)
-        ]
-        if draft.order is None and previous.order and previous.order.field:
-            name = previous.order.field
-            if not is_same_subject and name == get_amount_field(SUBJECTS[previous.subject].entity):
-                name = get_amount_field(entity)
-            if find_field(entity, name) and not draft.has_filter("deal"):
-                draft.order = previous.order.model_copy(update={"field": name})
-                draft.limit = draft.limit or previous.limit
+
+
+def inherit_layout(draft: Draft) -> None:
+    """Keep a list's columns and order. The rows behind a total show the figure that was added."""
+    previous, entity = draft.inherited, draft.subject.entity
+    if previous is None:
+        return
+    is_same_subject = draft.subject.name == previous.subject
+    if all(tag.is_inherited or tag.term in (Cue.ALL, Cue.LIST) for tag in draft.sentence.tags):
+        draft.limit = MAX_ROW_COUNT if draft.sentence.has_term(Cue.ALL) else draft.limit
+    first = previous.measures[0] if previous.measures else None
+    if first and first.field and first.aggregation == Aggregation.SUM and is_same_subject:
+        draft.columns = draft.columns or [first.field]
+    if not (draft.columns or draft.order):
+        draft.columns = [name for name in previous.columns if find_field(entity, name)]
+    if draft.order is None and previous.order and previous.order.field:
+        name = previous.order.field
+        if name == get_amount_field(SUBJECTS[previous.subject].entity):
+            name = get_amount_field(entity)
+        elif name == SUBJECTS[previous.subject].time_field:
+            name = draft.subject.time_field or name
+        if find_field(entity, name) and not draft.has_filter("deal"):
+            draft.order = previous.order.model_copy(update={"field": name})
+            draft.limit = draft.limit or previous.limit

@@ -1,151 +1,159 @@
 """Turns each requested figure into measures."""
 
+from itertools import dropwhile, pairwise
+
 from tranche.assistant.catalog.definitions import Entity, FieldType, Subject
-from tranche.assistant.catalog.registry import (
-    SUBJECTS,
-    find_field,
-    get_amount_field,
-    get_field,
-    get_primary_subject,
-)
+from tranche.assistant.catalog.registry import get_field
 from tranche.assistant.catalog.validation import DATE_UNITS
-from tranche.assistant.language.terms import (
-    AggregationTerm,
-    FieldTerm,
-    RankBasis,
-    RankTerm,
-    SubjectTerm,
-)
+from tranche.assistant.language.terms import AggregationTerm, Cue, FieldTerm, SubjectTerm
 from tranche.assistant.language.values import AMOUNT
-from tranche.assistant.planning.conditions import MEASURE
-from tranche.assistant.planning.draft import Draft
+from tranche.assistant.planning.draft import COUNT, Draft, Request
 from tranche.assistant.planning.errors import UnreadableError
-from tranche.assistant.planning.requests import Request, list_field_names
 from tranche.assistant.query import Aggregation, Measure
 
-# For these, "total" and "most" mean dollars unless the question has a noun to count.
+# Without a word for either, these are measured in dollars first, and then counted.
+TOTAL_WORDS = ("volume", "amount", "dollar", "dollars", "money")
 MONEY_SUBJECTS = ("fundings", "collections", "syndications")
 
 
-def build_count(draft: Draft, subject: Subject) -> Measure:
-    is_distinct = draft.counts_deals and subject is draft.subject
-    return Measure(subject=subject.name, field="deal" if is_distinct else None)
+def list_field_names(draft: Draft, request: Request) -> list[str]:
+    """A general word for an amount yields to a specific one: "outstanding amount"."""
+    names = [tag.term.name for tag in request.find_all(FieldTerm)]
+    names = [name for name in names if name != AMOUNT] or names
+    return list(dict.fromkeys(draft.resolve_field_name(name, request.subject) for name in names))
 
 
-def build_field_measure(
-    draft: Draft, subject: Subject, name: str, aggregation: Aggregation | None
-) -> Measure:
-    field = get_field(subject.entity, name)
-    if field.type == FieldType.RATE:
-        subject, aggregation = get_primary_subject(field) if field.subject else subject, None
-    elif find_field(subject.entity, name) is None:
-        subject = get_primary_subject(field)
-    if aggregation == Aggregation.SUM and name in ("deposits", "daily_balance"):
-        aggregation = aggregation if subject.entity == Entity.STATEMENT else None
-    is_size = draft.sentence.has_word("size", "ticket", "sizes") and field.type == FieldType.MONEY
-    is_size &= not draft.sentence.has_word(
-        "portfolio", "book", "pipeline", "batch", "total", "volume"
+def build_count(request: Request) -> Measure:
+    """ "How many merchants bounced" counts each deal once."""
+    compounds = (
+        noun
+        for noun, tag in pairwise(request.tags)
+        if tag.term == COUNT and tag.text == "count" and not tag.lead
     )
-    default = Aggregation.AVERAGE if is_size else field.aggregation
-    return Measure(subject=subject.name, aggregation=aggregation or default, field=name)
+    later = (*compounds, *dropwhile(lambda tag: tag.term != COUNT, request.tags))
+    counted = [
+        tag.term.name for tag in later if isinstance(tag.term, SubjectTerm) and not tag.is_inherited
+    ]
+    is_distinct = counted[:1] == ["deals"] and not request.subject.is_deal_level
+    return Measure(subject=request.subject.name, field="deal" if is_distinct else None)
 
 
-def is_average_of_groups(draft: Draft, request: Request) -> bool:
-    """ "Average subs per day" is each day's count, of which the answer states the mean."""
-    sentence = draft.sentence
-    is_per_group = sentence.has_word("per", "a", "daily", "weekly", "monthly")
-    is_total = all(tag.text == "volume" for tag in request.fields)
-    if draft.group_by not in DATE_UNITS:
-        is_total &= request.has_plural_noun or Aggregation.COUNT in request.aggregations
-    return draft.group_by is not None and is_per_group and is_total
+def build_field_measure(subject: Subject, name: str, aggregation: Aggregation | None) -> Measure:
+    field = get_field(subject.entity, name)
+    if field.type == FieldType.RATE or (
+        aggregation == Aggregation.COUNT and field.type == FieldType.COUNT
+    ):
+        aggregation = None if field.type == FieldType.RATE else Aggregation.SUM
+    return Measure(subject=subject.name, aggregation=aggregation or field.aggregation, field=name)
+
+
+def build_default_measures(draft: Draft, request: Request) -> list[Measure]:
+    """Measure rows that the question names with no figure, or with only "total"."""
+    subject, count = request.subject, build_count(request)
+    name = draft.resolve_field_name(AMOUNT, subject)
+    if get_field(subject.entity, name).entity != subject.entity or draft.share_filters:
+        return [count]
+    amount = build_field_measure(subject, name, Aggregation.SUM)
+    has_noun = any(tag.term.name == subject.name for tag in request.find_all(SubjectTerm))
+    has_noun |= subject.name == "syndications"
+    is_money = subject.name in MONEY_SUBJECTS and has_noun and draft.asker.can_access_funding
+    if len(draft.requests) > 1 and not request.aggregations:
+        is_all_money = all(item.subject.name in MONEY_SUBJECTS for item in draft.requests)
+        return [amount if is_money and is_all_money else count]
+    if not (request.aggregations or is_money or subject.entity == Entity.PAYMENT):
+        return [count]
+    nouns = [tag for tag in request.find_all(SubjectTerm) if not tag.is_inherited]
+    is_counted = (any(tag.is_plural for tag in nouns) or not request.aggregations) and not is_money
+    return [count, amount] if is_counted and not draft.sentence.has_word("sum") else [amount, count]
 
 
 def build_measures(draft: Draft, request: Request) -> list[Measure]:
-    subject = request.subject or draft.subject
+    subject, names = request.subject, list_field_names(draft, request)
     aggregations = list(dict.fromkeys(request.aggregations))
-    if Aggregation.AVERAGE in aggregations and is_average_of_groups(draft, request):
-        aggregations.remove(Aggregation.AVERAGE)
-    is_count = Aggregation.COUNT in aggregations
-    others = [item for item in aggregations if item != Aggregation.COUNT]
-    # In "average total", the total belongs to the field's name.
-    aggregation: Aggregation | None = min(
-        others, key=lambda item: item == Aggregation.SUM, default=None
-    )
-    names = list_field_names(draft, request)
-    if not names and draft.measure_filter and draft.measure_filter.field != MEASURE:
-        names = [draft.measure_filter.field]
-    is_bare = not (names or is_count or request.subject) and bool(
-        aggregation or request.is_how_much
-    )
-    if is_bare and draft.has_filter("arrears"):
-        # "How many are behind, and by how much"
-        names = ["arrears"]
-    elif is_bare and (figure := draft.find_previous_figure()):
-        is_money = figure.type == FieldType.MONEY
-        names = [figure.name] if is_money or aggregation not in (None, Aggregation.SUM) else []
-    if names:
-        measures = [build_field_measure(draft, subject, name, aggregation) for name in names]
-        field_type = get_field(subject.entity, names[0]).type
-        is_counted = is_count and field_type != FieldType.COUNT
-        if is_counted and field_type != FieldType.MONEY and not aggregation:
-            raise UnreadableError(request.fields[0].text if request.fields else "")
-        if (
-            subject.entity == Entity.DEAL
-            and [tag.text for tag in request.fields] in (["volume"], ["paper"])
-            and not request.is_how_much
-        ):
-            # "Volume" and "paper" are a number to some people, and dollars to others.
-            figures = [build_count(draft, subject), *measures]
-            return figures if subject.name in ("deals", "submissions") else figures[::-1]
-        return [*([build_count(draft, subject)] if is_counted else []), *measures]
-    count = build_count(draft, subject)
-    is_behind = subject.name == "fundings" and draft.has_filter("arrears") and not request.subject
-    amount_name = "arrears" if is_behind else get_amount_field(subject.entity)
-    amount = build_field_measure(draft, subject, amount_name, aggregation or Aggregation.SUM)
-    has_amount = get_field(subject.entity, amount_name).entity == subject.entity
-    if aggregation not in (None, Aggregation.SUM):
-        if is_count or (request.has_plural_noun and subject.name == "positions"):
-            if not subject.count_field or draft.period:
-                raise UnreadableError("average number")
-            draft.subject = SUBJECTS["fundings" if subject.name == "returns" else "deals"]
-            return [build_field_measure(draft, draft.subject, subject.count_field, aggregation)]
-        return [amount]
-    if is_count or not has_amount:
-        return [count]
-    if request.is_how_much:
-        return [amount]
-    if draft.share_filters:
-        return [count]
-    if subject.name in MONEY_SUBJECTS and not (aggregation or draft.asker.can_access_funding):
-        return [count]
-    if subject.name in MONEY_SUBJECTS:
-        is_counted = request.has_plural_noun and draft.group_by != "merchant"
-        is_counted &= draft.sentence.has_word("deals", "most", "fewest")
-        is_counted &= subject.name == "fundings" or draft.sentence.has_word("payments")
-        is_counted |= draft.measure_filter is not None
-        return [count, amount] if is_counted else [amount, count]
-    if aggregation:
-        return (
-            [count, amount]
-            if request.has_plural_noun and not draft.sentence.has_word("sum")
-            else [amount, count]
-        )
-    return [count]
+    if len(aggregations) > 1 and Aggregation.SUM in aggregations:
+        # In "average total" and "total number", the total adds nothing.
+        aggregations.remove(Aggregation.SUM)
+    if len(aggregations) > 1:
+        raise UnreadableError(" ".join(tag.text for tag in request.find_all(AggregationTerm)))
+    aggregation = aggregations[0] if aggregations else None
+    if aggregation == Aggregation.COUNT:
+        is_counted = [get_field(subject.entity, name).type == FieldType.COUNT for name in names]
+        if not all(is_counted):
+            raise UnreadableError(request.find_all(FieldTerm)[0].text)
+        return [build_field_measure(subject, name, aggregation) for name in names] or [
+            build_count(request)
+        ]
+    figure = draft.find_previous_figure()
+    if not names and figure and aggregation not in (None, Aggregation.SUM):
+        names = [figure.name]
+    elif not names and (request.is_how_much or aggregation not in (None, Aggregation.SUM)):
+        names = [draft.resolve_field_name(AMOUNT, subject)]
+    if (
+        subject.entity == Entity.DEAL
+        and aggregation == Aggregation.SUM
+        and "daily_balance" in names
+    ):
+        raise UnreadableError("total")
+    measures = [build_field_measure(subject, name, aggregation) for name in names]
+    return measures or build_default_measures(draft, request)
 
 
-def read_extremes(draft: Draft) -> None:
-    """ "Lowest and highest factor rate" asks for two figures, and ranks nothing."""
+def distribute_figures(draft: Draft) -> None:
+    """Apply the average of "average factor and term" to both, and likewise a shared field."""
+    for earlier, request in pairwise(draft.requests):
+        if request.aggregations or request.is_how_much:
+            continue
+        shared = [tag for tag in earlier.tags if isinstance(tag.term, AggregationTerm)]
+        shared += [tag for tag in earlier.tags if tag.term == Cue.HOW_MUCH]
+        has_field, had_field = (bool(item.find_all(FieldTerm)) for item in (request, earlier))
+        if has_field and had_field:
+            request.tags += [tag for tag in shared if tag.term != COUNT]
+        elif not has_field and (draft.sentence.has_term(Cue.COMPARE) or not had_field):
+            request.tags += [*shared, *earlier.find_all(FieldTerm)]
+    for request, later in pairwise(draft.requests):
+        is_bare = request.aggregations and not request.find_all(SubjectTerm)
+        if is_bare and Aggregation.COUNT not in request.aggregations and later.aggregations:
+            # "Lowest and highest factor"
+            request.tags += [] if request.find_all(FieldTerm) else later.find_all(FieldTerm)
+        elif not request.is_explicit and draft.sentence.has_term(Cue.COMPARE):
+            # "Cleared vs returned dollars"
+            request.tags += later.find_all(AggregationTerm) + later.find_all(FieldTerm)
+
+
+def is_bare_amount(request: Request) -> bool:
+    return request.is_how_much and not request.find_all(FieldTerm) + request.find_all(SubjectTerm)
+
+
+def asks_for_mean_of_groups(draft: Draft, request: Request) -> bool:
+    """ "Average subs per day" is each day's count, of which the answer states the mean."""
+    sentence, fields = draft.sentence, request.find_all(FieldTerm)
+    if not sentence.has_word("per", "a", "each", "daily", "weekly", "monthly"):
+        return False
+    if not fields:
+        return draft.group_by in (*DATE_UNITS, "broker", "assignee")
+    is_total = request.subject.name in MONEY_SUBJECTS and all(
+        tag.text in TOTAL_WORDS for tag in fields
+    )
+    return is_total and draft.group_by in DATE_UNITS and not sentence.has_word("each")
+
+
+def read_measures(draft: Draft) -> None:
     sentence = draft.sentence
-    tags = [tag for tag in sentence.find_all(RankTerm) if tag.term.basis == RankBasis.SIZE]
-    if {tag.term.descending for tag in tags} != {True, False}:
-        return
-    fields = [tag.consume().name for tag in sentence.find_all(FieldTerm)] or [AMOUNT]
-    sentence.consume_terms(
-        *(tag.term for tag in tags), SubjectTerm(draft.subject.name), SubjectTerm("deals")
-    )
-    others = [tag.consume().aggregation for tag in sentence.find_all(AggregationTerm)]
-    draft.measures += [
-        build_field_measure(draft, draft.subject, draft.resolve_field_name(name), aggregation)
-        for name in fields
-        for aggregation in (Aggregation.MINIMUM, Aggregation.MAXIMUM, *others)
-    ]
+    for request in draft.requests:
+        if asks_for_mean_of_groups(draft, request):
+            for tag in request.find_all(AggregationTerm):
+                tag.is_used = tag.term.aggregation == Aggregation.AVERAGE
+    distribute_figures(draft)
+    requests = [item for item in draft.requests if item.is_explicit or not draft.measures]
+    if (
+        not sentence.has_term(Cue.AND, Cue.COMPARE)
+        and len({item.subject for item in requests}) == 1
+    ):
+        # In "what they owe, how much is that", the second part asks for the same figure.
+        requests = [item for item in requests if not is_bare_amount(item)] or requests
+    draft.measures += [item for request in requests for item in build_measures(draft, request)]
+    draft.measures = list(dict.fromkeys(draft.measures))
+    # "Asking for more than their deposits" is a condition, which no query can state.
+    is_condition = sentence.has_word("than") and len({item.subject for item in draft.measures}) == 1
+    if len(draft.measures) > 1 and not is_condition:
+        sentence.consume_terms(Cue.COMPARE, Cue.OR)

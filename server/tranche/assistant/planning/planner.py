@@ -1,6 +1,7 @@
 """Composes a typed query from a question. Every word is used, or there is no query."""
 
 from collections.abc import Sequence
+from datetime import date
 
 from pydantic import ValidationError
 
@@ -17,180 +18,219 @@ from tranche.assistant.catalog.validation import (
     validate_query,
 )
 from tranche.assistant.language.context import remove_remarks
-from tranche.assistant.language.refusals import STIPULATIONS
+from tranche.assistant.language.patterns import Matcher
+from tranche.assistant.language.rules import apply_rules
+from tranche.assistant.language.sentence import Sentence
 from tranche.assistant.language.tagger import tag_question
-from tranche.assistant.language.terms import KnownName
-from tranche.assistant.planning import follow_ups, inheritance, reports
-from tranche.assistant.planning.amendments import resolve_amendments
-from tranche.assistant.planning.coherence import reject_incoherent_query
-from tranche.assistant.planning.completeness import (
-    reject_ignored_verbs,
-    reject_inapplicable_filters,
-    reject_unused_words,
-)
-from tranche.assistant.planning.conditions import MEASURE, read_conditions
-from tranche.assistant.planning.disambiguation import disambiguate_terms
-from tranche.assistant.planning.draft import Asker, Draft
+from tranche.assistant.language.tense import has_future_tense, has_past_tense
+from tranche.assistant.language.terms import Cue, FieldTerm, KnownName, SubjectTerm
+from tranche.assistant.planning import follow_ups, reports
+from tranche.assistant.planning.conditions import read_conditions
+from tranche.assistant.planning.doubts import is_doubtful
+from tranche.assistant.planning.draft import Asker, Draft, History
 from tranche.assistant.planning.errors import (
     AmbiguityError,
+    DoubtfulReadingError,
     FundingAccessError,
     PlanningError,
     UnreadableError,
 )
-from tranche.assistant.planning.filters import read_filters
-from tranche.assistant.planning.function_words import resolve_function_words
-from tranche.assistant.planning.grouping import read_compared_values, read_grouping, read_trend
-from tranche.assistant.planning.period_comparison import read_periods
-from tranche.assistant.planning.question_words import read_who, read_why_and_when
+from tranche.assistant.planning.filters import read_filters, reject_contradictions
+from tranche.assistant.planning.groups import read_groups
+from tranche.assistant.planning.inheritance import inherit_filters
+from tranche.assistant.planning.names import resolve_names
+from tranche.assistant.planning.periods import FUTURE_SUBJECTS, clip_period, read_periods
 from tranche.assistant.planning.screening import (
-    mentions_funding_data,
+    build_unreadable_error,
     reject_ambiguous_words,
     screen_question,
 )
-from tranche.assistant.planning.shape import read_figures
-from tranche.assistant.planning.shares import move_base_first, read_share, resolve_ratio
-from tranche.assistant.planning.subject_selection import select_subject
-from tranche.assistant.planning.thresholds import apply_condition
-from tranche.assistant.planning.timeframes import clip_period, get_default_due_period
-from tranche.assistant.query import Filter, Measure, Order, Query, QueryType
+from tranche.assistant.planning.shape import read_shape
+from tranche.assistant.planning.subjects import read_subjects
+from tranche.assistant.planning.thresholds import read_numbers
+from tranche.assistant.query import Filter, Order, Period, Query, QueryType
+from tranche.assistant.senses import topics, wording
+from tranche.assistant.senses.links import Link
+from tranche.core.permissions import Permission
+
+NO_HISTORY = History()
+# These cues say nothing on their own once the words around them have been read.
+OPTIONAL_CUES = (
+    *(Cue.AND, Cue.HOW, Cue.EVERYONE, Cue.LIST, Cue.ALL),
+    *(Cue.NOW, Cue.SUMMARY, Cue.CONTINUATION, Cue.ONLY),
+)
+# An unknown word beside one of these may be a syndicator, whose name only some users can look up.
+SYNDICATION_SIGNS = "SYNDICATIONS|SYNDICATOR|INVESTED, UNKNOWN ... BALANCE, BALANCE ... UNKNOWN"
 
 
 def plan_question(
-    question: str, names: Sequence[KnownName], asker: Asker, previous: Query | None = None
+    question: str, names: Sequence[KnownName], asker: Asker, history: History = NO_HISTORY
 ) -> Query:
-    """Raise a PlanningError or FundingAccessError when the question has no query."""
+    """Raise one of `errors` when the question has no query that can run at once."""
     try:
-        return build_valid_query(question, names, asker, previous)
+        return build_valid_query(question, names, asker, history)
     except PlanningError as error:
-        choices = [text for text in error.suggestions if is_readable(text, names, asker, previous)]
+        history = History(history.query)
+        choices = [text for text in error.suggestions if is_readable(text, names, asker, history)]
         if isinstance(error, AmbiguityError) and error.suggestions and not choices:
             # No reading has an answer, so report why the first has none.
-            return build_valid_query(error.suggestions[0], names, asker, previous)
+            return build_valid_query(error.suggestions[0], names, asker, history)
         error.suggestions = tuple(choices)
         raise
 
 
-def is_readable(
-    question: str, names: Sequence[KnownName], asker: Asker, previous: Query | None
-) -> bool:
+def is_readable(question: str, names: Sequence[KnownName], asker: Asker, history: History) -> bool:
     """Whether a suggestion leads to an answer for `asker`, or to a further choice."""
     try:
-        query = build_valid_query(question, names, asker, previous)
-    except (PlanningError, FundingAccessError) as error:
-        return isinstance(error, AmbiguityError)
+        query = build_valid_query(question, names, asker, history)
+    except (PlanningError, FundingAccessError, DoubtfulReadingError) as error:
+        return isinstance(error, AmbiguityError | DoubtfulReadingError)
     return list_required_permissions(query) <= asker.permissions
 
 
 def build_valid_query(
-    question: str, names: Sequence[KnownName], asker: Asker, previous: Query | None
+    question: str, names: Sequence[KnownName], asker: Asker, history: History
 ) -> Query:
-    # After "due tomorrow", "and Friday" is the coming one.
-    prefers_future = bool(
-        previous and previous.period and (previous.period.start or asker.today) > asker.today
-    )
-    sentence = tag_question(question, names, asker.today, prefers_future=prefers_future)
-    if (text := remove_remarks(sentence, asker.today)) != sentence.text:
-        sentence = tag_question(text, names, asker.today, prefers_future=prefers_future)
-    draft = Draft(sentence, asker, previous and restore_query(previous))
-    resolve_amendments(draft)
-    resolve_function_words(draft)
-    screen_question(draft)
+    # Undo `restrict_to_role`, so that "how much was that" asks for the funded amount.
+    previous = history.query and expand_scorecard(history.query)
+    previous = previous and rename_subject(previous, "funded_deals", "fundings")
+    sentence = read_sentence(question, names, asker, previous)
+    if history.is_interrupted and previous is None:
+        follow_ups.reject_continuation(sentence, asker.today)
+    draft = Draft(sentence, asker)
     try:
-        query = restrict_to_role(compose_query(draft, names), asker)
+        query = restrict_to_role(compose_query(draft, names, previous), asker)
         validate_query(query)
-    except (InvalidQueryError, ValidationError, UnreadableError) as error:
-        if not asker.can_access_funding and mentions_funding_data(draft.sentence):
-            raise FundingAccessError from error
-        if isinstance(error, UnreadableError):
-            raise
+    except (InvalidQueryError, ValidationError) as error:
         raise UnreadableError from error
+    if is_doubtful(draft, query) or (history.is_interrupted and draft.link != Link.NONE):
+        raise DoubtfulReadingError(query)
     return query
 
 
-def compose_query(draft: Draft, names: Sequence[KnownName]) -> Query:
-    sentence = draft.sentence
-    follow_ups.link_question(draft, names)
-    merchant = draft.find_name("merchant")
-    merchant_filters = (Filter(field="merchant", values=(merchant.name,)),) if merchant else ()
-    if sentence.find_terms(STIPULATIONS):
-        return Query(type=QueryType.LIST, subject="documents", filters=merchant_filters)
-    if reports.is_what_if(draft):
-        return reports.plan_what_if(draft)
-    if reports.is_deal_summary(draft):
-        return Query(type=QueryType.DEAL_SUMMARY, filters=merchant_filters)
-    resolve_ratio(sentence)
-    move_base_first(sentence)
-    disambiguate_terms(draft)
+def is_about_future(query: Query, today: date) -> bool:
+    """After "due today", "and Friday" is the coming one."""
+    period = query.period if query.subject in FUTURE_SUBJECTS else None
+    return bool(period and period.start and period.end and period.end >= today)
+
+
+def read_sentence(
+    question: str, names: Sequence[KnownName], asker: Asker, previous: Query | None
+) -> Sentence:
+    prefers_future = previous is not None and is_about_future(previous, asker.today)
+    sentence = tag_question(question, names, asker.today, prefers_future)
+    text = remove_remarks(sentence.remove_fillers(), asker.today)
+    return (
+        sentence
+        if text == sentence.text
+        else tag_question(text, names, asker.today, prefers_future)
+    )
+
+
+def list_facts(sentence: Sentence, asker: Asker, previous: Query | None) -> frozenset[str]:
+    """Return the symbols that describe the question as a whole, for rules to match."""
+    can_underwrite = Permission.UNDERWRITE in asker.permissions
+    facts = {
+        "FUNDING_ACCESS": asker.can_access_funding,
+        "UNDERWRITER": can_underwrite,
+        "COLLECTOR": asker.can_access_funding and not can_underwrite,
+        "PAST_TENSE": has_past_tense(sentence.tokens),
+        "FUTURE_TENSE": has_future_tense(sentence.tokens),
+    }
+    previous_facts = follow_ups.list_previous_facts(previous) if previous else set()
+    return frozenset(fact for fact, holds in facts.items() if holds) | previous_facts
+
+
+def compose_query(draft: Draft, names: Sequence[KnownName], previous: Query | None) -> Query:
+    sentence, asker, today = draft.sentence, draft.asker, draft.asker.today
+    facts = list_facts(sentence, asker, previous)
+    apply_rules(sentence, wording.RULES, facts, today)
+    matcher = Matcher(sentence.tags, facts, today)
+    if (
+        not asker.can_access_funding
+        and matcher.has_every_match("UNKNOWN")
+        and matcher.has_match(SYNDICATION_SIGNS)
+    ):
+        raise FundingAccessError
+    screen_question(sentence)
+    resolve_names(sentence, matcher)
+    if reports.is_what_if(matcher):
+        return reports.plan_what_if(draft, previous)
+    follow_ups.link_question(draft, previous, names, facts)
+    apply_rules(sentence, topics.RULES, list_facts(sentence, asker, draft.previous), today)
+    screen_question(sentence)
     reject_ambiguous_words(sentence)
-    conditions = read_conditions(draft)
-    select_subject(draft, conditions)
-    for condition in conditions:
-        apply_condition(draft, condition)
-    read_filters(draft)
+    draft.sentence = sentence.remove_fillers()
+    if reports.is_deal_summary(draft):
+        merchant = Filter(field="merchant", values=tuple(draft.list_names("merchant")))
+        return Query(type=QueryType.DEAL_SUMMARY, filters=(merchant,))
+    read_numbers(draft)
+    read_conditions(draft)
+    read_subjects(draft)
     read_periods(draft)
-    read_share(draft)
-    inheritance.inherit_filters(draft)
-    read_grouping(draft)
-    read_who(draft)
-    read_why_and_when(draft)
-    read_trend(draft)
-    read_compared_values(draft)
-    reports.read_pipeline(draft)
-    reports.read_portfolio(draft)
-    reports.read_scorecard(draft)
-    read_figures(draft)
-    inheritance.inherit_shape(draft)
+    read_filters(draft)
+    inherit_filters(draft)
+    read_groups(draft)
+    reports.read_overview(draft)
+    read_shape(draft)
     reject_unused_words(draft)
-    query = build_query(draft)
-    reject_ignored_verbs(draft, query)
-    reject_inapplicable_filters(draft)
-    validate_query(query)
-    reject_incoherent_query(draft, query)
-    return query
+    reject_contradictions(draft)
+    return build_query(draft)
+
+
+def reject_unused_words(draft: Draft) -> None:
+    sentence = draft.sentence
+    for tag in sentence.tags:
+        if not (tag.is_used or tag.term in OPTIONAL_CUES):
+            raise build_unreadable_error(sentence, [tag])
+    # "Who" stands for deals, and is no topic on its own.
+    tags = [
+        tag for tag in sentence.tags if not (tag.is_rewritten and tag.term == SubjectTerm("deals"))
+    ]
+    has_topic = any(isinstance(tag.term, SubjectTerm | FieldTerm) for tag in tags)
+    if not (has_topic or draft.filters or draft.measures[1:] or (draft.limit or 0) > 1):
+        raise UnreadableError
+
+
+def select_period(draft: Draft) -> Period | None:
+    """With no period or status, payments are those that have been due so far."""
+    is_open = draft.period is None and not draft.has_filter("payment_status")
+    is_open &= draft.group_by != "payment_status"
+    return (
+        Period(end=draft.asker.today)
+        if draft.subject.name == "payments" and is_open
+        else draft.period
+    )
 
 
 def build_query(draft: Draft) -> Query:
-    today = draft.asker.today
-    measures = tuple(draft.measures)
-    if not measures and (draft.group_by or draft.comparison):
-        measures = (Measure(subject=draft.subject.name),)
+    measures, filters = tuple(draft.measures), tuple(dict.fromkeys(draft.filters))
     subject = SUBJECTS[measures[0].subject] if measures else draft.subject
-    if subject.name == "payments" and not draft.period:
-        draft.period = get_default_due_period(draft)
-    filters = tuple(dict.fromkeys(item for _, item in draft.filters))
-    query = Query(
+    period = clip_period(select_period(draft), subject, draft.asker.today)
+    is_one_broker = [(item.field, item.has_single_value) for item in filters] == [("broker", True)]
+    if (
+        measures == SCORECARD_MEASURES
+        and is_one_broker
+        and not (draft.group_by or draft.comparison)
+    ):
+        return Query(type=QueryType.BROKER_SCORECARD, filters=filters, period=period)
+    return Query(
         type=QueryType.AGGREGATE if measures else QueryType.LIST,
         subject=subject.name,
         measures=measures,
-        columns=() if measures else tuple(draft.columns),
+        columns=tuple(draft.columns),
         group_by=draft.group_by,
         filters=filters,
         share_filters=tuple(draft.share_filters),
         has_group_shares=draft.has_group_shares,
-        measure_filter=draft.measure_filter
-        and draft.measure_filter.model_copy(update={"field": MEASURE}),
-        period=clip_period(draft.period, subject, today),
-        comparison=clip_period(draft.comparison, subject, today),
+        measure_filter=draft.measure_filter,
+        period=period,
+        comparison=clip_period(draft.comparison, subject, draft.asker.today),
         statement_month_count=draft.statement_month_count,
         order=draft.order or (Order() if draft.offset and measures else None),
         limit=draft.limit,
         offset=draft.offset,
     )
-    if measures and draft.columns:
-        raise UnreadableError
-    is_one_broker = [(item.field, item.has_single_value) for item in filters] == [("broker", True)]
-    if (
-        measures == SCORECARD_MEASURES
-        and is_one_broker
-        and not (query.group_by or query.comparison)
-    ):
-        return Query(type=QueryType.BROKER_SCORECARD, filters=filters, period=query.period)
-    return query
-
-
-def restore_query(query: Query) -> Query:
-    """Undo `restrict_to_role`, so that "how much was that" asks for the funded amount."""
-    return rename_subject(expand_scorecard(query), "funded_deals", "fundings")
 
 
 def restrict_to_role(query: Query, asker: Asker) -> Query:

@@ -1,12 +1,7 @@
 """Splits a question into the figures that it asks for."""
 
-from dataclasses import dataclass, field
-
-from tranche.assistant.catalog.definitions import Subject
-from tranche.assistant.catalog.registry import (
-    SUBJECTS,
-)
-from tranche.assistant.language.sentence import Tag
+from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Field, FieldType
+from tranche.assistant.language.sentence import AnyTag
 from tranche.assistant.language.terms import (
     AggregationTerm,
     Cue,
@@ -14,86 +9,89 @@ from tranche.assistant.language.terms import (
     SubjectTerm,
 )
 from tranche.assistant.language.values import AMOUNT
-from tranche.assistant.planning.draft import Draft
-from tranche.assistant.planning.filters import is_implied
-from tranche.assistant.planning.subject_selection import CONNECTORS
+from tranche.assistant.planning.conditions import (
+    get_condition_field,
+    is_condition,
+    is_specific_noun,
+)
+from tranche.assistant.planning.draft import (
+    Draft,
+    Request,
+    get_tag_field,
+)
+from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.query import Aggregation
 
+CONNECTORS = (Cue.AND, Cue.OR, Cue.COMPARE)
+PARTY_FIELDS = ("broker", "merchant", "assignee", "syndicator")
 
-@dataclass(slots=True)
-class Request:
-    """The part of a question that asks for one figure: "avg factor" or "how many approvals"."""
 
-    aggregations: list[Aggregation] = field(default_factory=list)
-    is_how_much: bool = False
-    subject: Subject | None = None
-    has_plural_noun: bool = False
-    has_deals_only: bool = False
-    fields: list[Tag[FieldTerm]] = field(default_factory=list)
+def is_figure(tag: AnyTag) -> bool:
+    field = get_tag_field(tag)
+    is_numeric = field is not None and field.type in (*NUMERIC_TYPES, FieldType.RATE)
+    is_general = tag.term in (Cue.HOW_MUCH, FieldTerm(AMOUNT))
+    return is_numeric or is_general or isinstance(tag.term, AggregationTerm)
 
-    @property
-    def is_explicit(self) -> bool:
-        return bool(self.aggregations or self.is_how_much or self.fields)
+
+def starts_request(draft: Draft, tag: AnyTag, current: Request) -> bool:
+    """Tell "approvals and declines", which are two figures, from "deals approved and funded"."""
+    sentence = draft.sentence
+    previous = sentence.get_previous(tag)
+    while previous.term in (Cue.BY, SubjectTerm("deals")) and not previous.starts_clause:
+        previous = sentence.get_previous(previous)
+    is_listed = all(is_specific_noun(item) and item.is_plural for item in (previous, tag))
+    is_listed &= not (tag.lead or previous.is_inherited or previous.term == tag.term)
+    if not (tag.starts_clause or previous.term in CONNECTORS or is_listed) or tag.is_negated:
+        return False
+    has_figure = any(map(is_figure, current.tags))
+    nouns = [item for item in current.find_all(SubjectTerm) if not item.is_inherited]
+    is_average = current.aggregations == [Aggregation.AVERAGE] and previous.term not in CONNECTORS
+    if is_average and not (nouns or current.find_all(FieldTerm)):
+        # "On average, how many positions" asks for one figure.
+        return False
+    if is_figure(tag):
+        return has_figure or (bool(nouns) and previous.term in CONNECTORS)
+    if not is_specific_noun(tag) or tag.is_inherited or tag in draft.share_tags:
+        return False
+    if not (has_figure or any(map(is_specific_noun, nouns))):
+        return False
+    is_compared: bool = previous.term == Cue.COMPARE
+    if any(item.follows_word("that", "which") for item in nouns[1:]):
+        # "Subs that came in last month and funded"
+        return is_compared
+    is_predicate = tag.follows_word("have", "has", "had", "with", "then", "also", "already", "but")
+    is_counted = has_figure or tag.is_plural or not any(item.term.name == "deals" for item in nouns)
+    return is_compared or (is_counted and not is_predicate)
 
 
 def split_requests(draft: Draft) -> list[Request]:
-    requests = [Request()]
+    requests = [Request([])]
     for tag in draft.sentence.tags:
-        if tag.term in CONNECTORS or tag.starts_clause:
-            requests.append(Request())
-        request = requests[-1]
-        if tag.is_used:
-            continue
-        if isinstance(tag.term, AggregationTerm):
-            request.aggregations.append(tag.consume().aggregation)
-        elif tag.term == Cue.HOW_MUCH:
-            request.is_how_much = bool(tag.consume())
-        elif isinstance(tag.term, FieldTerm):
-            request.fields.append(tag)
-            tag.consume()
-        elif isinstance(tag.term, SubjectTerm):
-            subject = SUBJECTS[tag.consume().name]
-            request.has_plural_noun |= tag.is_plural and subject.name != "collections"
-            request.has_deals_only = subject.name == "deals" and request.subject is None
-            neighbors = (draft.sentence.get_previous(tag), draft.sentence.get_next(tag))
-            following = neighbors[1]
-            is_listed = following.starts_clause or following.term in CONNECTORS
-            if following.term in CONNECTORS:
-                following = draft.sentence.get_next(following)
-            if isinstance(following.term, AggregationTerm):
-                following = draft.sentence.get_next(following)
-            is_listed &= (
-                tag.is_plural and following.is_plural and isinstance(following.term, SubjectTerm)
-            )
-            is_own_figure = subject.name == "submissions" and (len(requests) > 2 or is_listed)
-            is_own_figure |= subject.name == "fundings" and Cue.COMPARE in (
-                item.term for item in neighbors
-            )
-            if not is_implied(draft.subject, subject) or (is_own_figure and not request.subject):
-                request.subject = subject
-            request.subject = request.subject or draft.subject
-    requests = [request for request in requests if request.is_explicit or request.subject]
-    for request in requests:
-        # "How many deals did we get and how many did we fund" has one figure about all deals.
-        is_general = request.has_deals_only and Aggregation.COUNT in request.aggregations
-        is_general &= sum(Aggregation.COUNT in item.aggregations for item in requests) > 1
-        is_requested = [tag.term.name for tag in request.fields] == ["amount_requested"]
-        if is_general or (
-            is_requested and not request.subject and draft.sentence.find_terms(Cue.COMPARE)
-        ):
-            request.subject = SUBJECTS["deals"]
-    if len(requests) > 1 and any(request.is_explicit for request in requests):
-        # In "funded deals, what is the total", the first part only names the rows.
-        subjects = {request.subject or draft.subject for request in requests}
-        if len(subjects) == 1 and not draft.sentence.has_cue(Cue.AND):
-            return [request for request in requests if request.is_explicit]
+        if starts_request(draft, tag, requests[-1]):
+            requests.append(Request([]))
+        requests[-1].tags.append(tag)
     return requests
 
 
-def list_field_names(draft: Draft, request: Request) -> list[str]:
-    """A general word for an amount yields to a specific one: "outstanding amount"."""
-    names = [tag.term.name for tag in request.fields]
-    names = [name for name in names if name != AMOUNT] or names
-    if "payback" in names and "balance" in names:
-        names.remove("payback")
-    return list(dict.fromkeys(draft.resolve_field_name(name, request.subject) for name in names))
+def list_fields(request: Request) -> list[Field]:
+    return [field for tag in request.find_all(FieldTerm) if (field := get_tag_field(tag))]
+
+
+def reject_split_conditions(draft: Draft) -> None:
+    """A query's conditions hold for all of its figures, so one figure cannot have its own."""
+    first, *others = draft.requests
+    first_conditions = list(filter(is_condition, first.tags))
+    shared_fields = {*PARTY_FIELDS, *map(get_condition_field, first_conditions)}
+    shared_fields |= {field.name for field in list_fields(first)}
+    is_first_complete = bool(first_conditions or first.find_all(SubjectTerm))
+    for request in others:
+        is_question = bool(request.aggregations) or request.is_how_much
+        if not (is_first_complete and is_question) or request.find_all(FieldTerm):
+            continue
+        for tag in filter(is_condition, request.tags):
+            if get_condition_field(tag) not in shared_fields and tag not in draft.share_tags:
+                raise UnreadableError(draft.sentence.quote_tag(tag))
+    if len({request.subject for request in draft.requests}) > 1:
+        for tag in first_conditions:
+            if get_condition_field(tag) in ("status", "offer_status", "payment_status"):
+                raise UnreadableError(draft.sentence.quote_tag(tag))

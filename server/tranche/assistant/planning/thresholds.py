@@ -1,130 +1,203 @@
-"""Turns each numeric condition into a filter, once the subject is known."""
+"""Reads each number as a rank, such as "top 5", or as a threshold, such as "over 5 NSFs"."""
 
-from decimal import Decimal
+from dataclasses import dataclass, replace
 
-from tranche.assistant.catalog.definitions import Entity, FieldType
-from tranche.assistant.catalog.registry import find_field
+from tranche.assistant.catalog.definitions import FieldType, Subject
+from tranche.assistant.catalog.registry import PRIMARY_FIELDS
+from tranche.assistant.catalog.validation import DATE_UNITS
+from tranche.assistant.language.sentence import AnyTag, Sentence, Tag
 from tranche.assistant.language.terms import (
+    AggregationTerm,
+    ComparatorTerm,
     Cue,
+    FieldTerm,
     NumberTerm,
     NumberUnit,
+    PeriodTerm,
+    RankTerm,
     SubjectTerm,
-    ValueTerm,
 )
-from tranche.assistant.language.values import AMOUNT, OPEN
-from tranche.assistant.planning.conditions import DAYS_PER_UNIT, MEASURE, Condition, is_grouped
-from tranche.assistant.planning.draft import Draft
+from tranche.assistant.language.values import AMOUNT
+from tranche.assistant.planning.comparisons import (
+    TYPES_BY_UNIT,
+    Comparison,
+    accepts_number,
+    find_measured_tag,
+    format_number,
+    read_comparison,
+)
+from tranche.assistant.planning.draft import (
+    COUNT,
+    DEALS,
+    Draft,
+    get_tag_field,
+    get_tag_subject,
+)
 from tranche.assistant.planning.errors import UnreadableError
-from tranche.assistant.query import Filter, Operator
+from tranche.assistant.query import MAX_ROW_COUNT, Filter, Operator
+from tranche.assistant.senses.links import Link
 
-BANKING_DAYS_PER_UNIT: dict[str, Decimal | int] = {"day": 1, "week": 5, "month": 21, "year": 252}
-OPPOSITE_OPERATORS = {
-    Operator.GREATER: Operator.AT_MOST,
-    Operator.AT_LEAST: Operator.LESS,
-    Operator.LESS: Operator.AT_LEAST,
-    Operator.AT_MOST: Operator.GREATER,
-    Operator.IN: Operator.NOT_IN,
-    Operator.NOT_IN: Operator.IN,
-}
-# "Missed 3 in a row" and "50% paid in" name a threshold that has been reached.
-THRESHOLD_FIELDS = frozenset(
-    {
-        "consecutive_returns",
-        "percent_paid",
-        "waiting_days",
-        "idle_days",
-        "age",
-        "arrears",
-        "payments_behind",
-    }
+MEASURE = "measure"
+# No deal has this many offers or returns, so such a number is dollars.
+MIN_BARE_AMOUNT = 100
+# "Missed 3 in a row" and "50% paid in" name a level that has been reached.
+CUMULATIVE_FIELDS = frozenset(
+    {"consecutive_returns", "percent_paid", "waiting_days", "idle_days", "age", "arrears"}
+    | {"payments_behind", "return_count"}
 )
+DATED_COUNT_FIELDS = ("return_count", "offer_count")
+GROUP_FIELDS = ("broker", "assignee", "syndicator", "funder", "merchant", *DATE_UNITS)
 
 
-def select_default_field(draft: Draft, condition: Condition) -> str | None:
-    """Choose the field of a number that has none beside it, by the number's unit."""
-    number, entity = condition.numbers[-1], draft.subject.entity
-    if number.unit == NumberUnit.MONEY:
-        figure = draft.find_previous_figure()
-        is_same_figure = (
-            figure
-            and figure.name in ("arrears", "balance")
-            and not draft.sentence.has_type(SubjectTerm)
-        )
-        return figure.name if figure and is_same_figure else AMOUNT
-    if number.unit == NumberUnit.PERCENT:
-        return {Entity.FUNDING: "percent_paid", Entity.SYNDICATION: "share"}.get(entity)
-    if number.unit == NumberUnit.DURATION:
-        if draft.sentence.has_word("older", "newer", "ago"):
-            return "age"
-        is_term = entity in (Entity.OFFER, Entity.FUNDING) and not draft.sentence.has_word(
-            "for", "out", "outstanding", "open"
-        )
-        is_lateness = draft.sentence.find_fields("arrears", "is_in_returns")
-        if condition.tag.follows_word("since", "in") or is_lateness:
-            return None
-        if is_term or entity not in (Entity.DEAL, Entity.OFFER, Entity.THREAD):
-            return "term_days" if is_term else None
-        return "waiting_days"
-    return None
+@dataclass(frozen=True, slots=True)
+class Threshold:
+    field: str
+    """AMOUNT stands for the main amount of `noun`, or else of the query's own rows."""
+    operator: Operator
+    values: tuple[str, ...]
+    noun: Subject | None = None
 
 
-def convert_number(number: NumberTerm, field_name: str) -> str:
-    value = number.value
-    if number.unit == NumberUnit.DURATION:
-        days_per_unit = BANKING_DAYS_PER_UNIT if field_name == "term_days" else DAYS_PER_UNIT
-        if number.duration_unit not in days_per_unit:
-            raise UnreadableError(number.duration_unit)
-        value *= days_per_unit[number.duration_unit]
-    return f"{round(value, 4).normalize():f}" if value < 10**15 else "invalid"
+def read_rank_number(draft: Draft, tag: Tag[NumberTerm]) -> bool:
+    """Read "top 5", "5 largest" and "second largest"."""
+    sentence, number = draft.sentence, tag.term
+    previous, following = sentence.get_previous(tag), sentence.get_next(tag)
+    is_ranked = isinstance(following.term, RankTerm) and not following.lead
+    is_whole = number.value == int(number.value) and number.value >= 1
+    if number.unit == NumberUnit.ORDINAL:
+        if not (is_ranked or (draft.inherited and draft.inherited.order)) or not is_whole:
+            raise UnreadableError(sentence.quote_tag(tag))
+        draft.offset, draft.limit = int(number.value) - 1, 1
+        return True
+    is_ranked |= isinstance(previous.term, RankTerm) and not tag.lead
+    if not (is_ranked and is_whole) or isinstance(previous.term, ComparatorTerm):
+        return False
+    if number.unit == NumberUnit.DURATION and number.duration_unit in DATE_UNITS:
+        sentence.insert_term(tag, FieldTerm(number.duration_unit))
+    elif number.unit:
+        return False
+    draft.limit = min(int(number.value), MAX_ROW_COUNT)
+    return True
 
 
-def apply_condition(draft: Draft, condition: Condition) -> None:
+def is_group_threshold(draft: Draft, tag: AnyTag, measured: AnyTag | None) -> bool:
+    """Tell "brokers with over 1m funded" from "brokers with deals over 100k"."""
+    field = get_tag_field(measured) if measured else None
+    if field and field.type == FieldType.RATE:
+        return True
+    for earlier in reversed(draft.sentence.list_before(tag)):
+        if earlier.term in map(FieldTerm, GROUP_FIELDS):
+            is_selection = draft.sentence.has_word("which", "what", "any", "where")
+            if earlier.term.name in DATE_UNITS and not is_selection:
+                raise UnreadableError(draft.sentence.quote_tag(earlier))
+            is_time = field is not None and field.type == FieldType.DAYS
+            return draft.sentence.get_previous(earlier).term != Cue.COLUMN and not is_time
+        if isinstance(earlier.term, SubjectTerm) and earlier.is_plural and not earlier.is_inherited:
+            return False
+    previous = draft.inherited
+    if not (previous and previous.group_by) or not (measured is None or measured.is_inherited):
+        return False
+    return (previous.measures[0].field is None) == (tag.term.unit is None)
+
+
+def select_field_name(comparison: Comparison, measured: AnyTag | None) -> str | None:
+    number = comparison.numbers[-1]
+    if measured and isinstance(measured.term, FieldTerm):
+        return measured.term.name
+    if number.unit == NumberUnit.MONEY or (number.unit is None and number.value >= MIN_BARE_AMOUNT):
+        return AMOUNT
+    subject = measured and get_tag_subject(measured)
+    return subject.count_field if subject and not (measured and measured.is_inherited) else None
+
+
+def find_previous_threshold(draft: Draft, unit: NumberUnit | None) -> Filter | None:
+    """Return the one condition that "make it 2 weeks" or "what about under" can amend."""
+    filters = draft.inherited.filters if draft.inherited and draft.link == Link.VARIATION else ()
+    amendable = [item for item in filters if PRIMARY_FIELDS[item.field].type in TYPES_BY_UNIT[unit]]
+    return amendable[0] if len(amendable) == 1 else None
+
+
+def find_shared_field(sentence: Sentence, comparison: Comparison) -> str | None:
+    """Return the field that "behind more than 1,000 but less than 5,000" bounds twice."""
+    tag = comparison.tag
+    terms = [item.term for item in sentence.list_before(tag) if item.term != Cue.AND]
+    earlier = terms[-1] if terms and not tag.starts_clause else None
+    if not isinstance(earlier, Threshold) or comparison.operator == earlier.operator:
+        return None
+    is_alike = accepts_number(replace(tag, term=FieldTerm(earlier.field)), tag.term)
+    return earlier.field if is_alike or earlier.field == AMOUNT else None
+
+
+def read_group_threshold(
+    draft: Draft, tag: AnyTag, measured: AnyTag | None, item: Filter, unit: NumberUnit | None
+) -> None:
+    """Make `item` the condition on each group's total, and ask for that total if no word does."""
     sentence = draft.sentence
-    name = condition.field_name or select_default_field(draft, condition)
-    is_group_total = name is not None and name != MEASURE and is_grouped(sentence, condition.tag)
-    if is_group_total and name:
-        # "Brokers with deals over 100k" filters deals, and "with over 1m funded" their totals.
-        field = find_field(draft.subject.entity, draft.resolve_field_name(name))
-        noun = sentence.get_neighbor(condition.tag, -2)
-        is_row_noun = isinstance(noun.term, SubjectTerm) and not noun.is_participle
-        is_group_total = not is_row_noun and (field is None or field.type != FieldType.DAYS)
-    if name is None:
-        raise UnreadableError(sentence.quote_tag(condition.tag))
-    name = draft.resolve_field_name(name)
-    operator = condition.operator
-    if operator is None:
-        if condition.tag.follows_word("about", "around", "roughly", "approximately", "like"):
-            raise UnreadableError(f"about {sentence.quote_tag(condition.tag)}")
-        is_inferred = condition.field_name is None and name in ("waiting_days", "age")
-        if is_inferred and not (condition.tag.follows_word("for") or sentence.has_type(ValueTerm)):
-            raise UnreadableError(sentence.quote_tag(condition.tag))
-        operator = Operator.AT_LEAST if name in THRESHOLD_FIELDS else Operator.IN
-    is_negated = condition.is_negated and operator not in OPPOSITE_OPERATORS
-    operator = OPPOSITE_OPERATORS.get(operator, operator) if condition.is_negated else operator
-    values = tuple(convert_number(number, name) for number in condition.numbers)
-    item = Filter(field=name, operator=operator, values=values, is_negated=is_negated)
-    if name == MEASURE or is_group_total:
-        if draft.measure_filter:
-            raise UnreadableError(sentence.quote_tag(condition.tag))
-        draft.measure_filter = item
+    is_unnamed = measured is None and not draft.inherited and tag.term.unit is None
+    if draft.measure_filter or is_unnamed or sentence.get_previous(tag).term == Cue.NOT:
+        raise UnreadableError(sentence.quote_tag(tag))
+    draft.measure_filter = item
+    if measured:
+        has_figure = measured.is_inherited or isinstance(measured.term, FieldTerm)
+    else:
+        has_figure = draft.inherited is not None
+    if not has_figure:
+        sentence.insert_term(tag, FieldTerm(AMOUNT) if unit == NumberUnit.MONEY else COUNT)
+    sentence.remove_tag(tag)
+
+
+def reject_dated_count(sentence: Sentence, tag: AnyTag, measured: AnyTag | None) -> None:
+    """A deal's count is of all of its rows, and not of those in a period."""
+    for item in [item for item in sentence.list_after(tag) if item is not measured][:1]:
+        if isinstance(item.term, PeriodTerm) and item.term.period.start:
+            raise UnreadableError(sentence.quote_tag(item))
+
+
+def read_threshold(draft: Draft, comparison: Comparison) -> None:
+    """Replace the number with a Threshold, or make it the condition on a group's total."""
+    sentence, tag, unit = draft.sentence, comparison.tag, comparison.numbers[-1].unit
+    measured = find_measured_tag(sentence, comparison)
+    name = select_field_name(comparison, measured)
+    default = Operator.AT_LEAST if name in CUMULATIVE_FIELDS and tag.term.value else Operator.IN
+    if measured is None or measured.is_inherited:
+        name = find_shared_field(sentence, comparison) or name
+        amended = find_previous_threshold(draft, unit)
+        if amended and (amended.values != ("0",) or amended.field == "arrears" or not unit):
+            name, default, measured = amended.field, amended.operator, None
+    operator = comparison.operator or default
+    values = tuple(format_number(number, name or "") for number in comparison.numbers)
+    if is_group_threshold(draft, tag, measured):
+        item = Filter(field=MEASURE, operator=operator, values=values)
+        read_group_threshold(draft, tag, measured, item, unit)
         return
-    draft.add_filter(item, condition.tag)
-    has_status = sentence.has_type(ValueTerm) or sentence.has_cue(Cue.PIPELINE)
-    has_status |= bool(draft.get_inherited_query() or draft.find_name("merchant"))
-    if name == "waiting_days" and draft.subject.name == "deals" and not has_status:
-        sentence.insert_term(condition.tag, OPEN)
-    # Neither "50% paid in" nor "under 10k left" means a deal that is paid off.
-    value, is_minimum = (
-        condition.numbers[0].value,
-        operator in (Operator.AT_LEAST, Operator.GREATER),
-    )
-    is_nearly_paid = name == "percent_paid" and is_minimum and value < 100
-    is_nearly_paid |= (
-        name == "balance" and operator in (Operator.LESS, Operator.AT_MOST) and value > 0
-    )
-    if name == "arrears" and operator in (Operator.LESS, Operator.AT_MOST) and value > 0:
-        draft.add_filter(
-            Filter(field=name, operator=Operator.GREATER, values=("0",)), condition.tag
-        )
-    if is_nearly_paid and draft.subject.entity == Entity.FUNDING:
-        draft.add_filter(Filter(field="is_active"), condition.tag)
+    if name is None or (sentence.get_previous(tag).term == Cue.NOT and not comparison.operator):
+        raise UnreadableError(sentence.quote_tag(tag))
+    if name in DATED_COUNT_FIELDS:
+        reject_dated_count(sentence, tag, measured)
+    noun = get_tag_subject(measured) if measured and name == AMOUNT else None
+    is_own_amount = noun == DEALS and measured and not measured.follows_word("on", "for", "from")
+    tag.term = Threshold(name, operator, values, None if is_own_amount else noun)
+    if measured is None or noun:
+        return
+    if not isinstance(sentence.get_previous(measured).term, AggregationTerm | RankTerm):
+        sentence.remove_tag(measured)
+
+
+def read_numbers(draft: Draft) -> None:
+    sentence = draft.sentence
+    for tag in sentence.find_all(NumberTerm):
+        if read_rank_number(draft, tag):
+            sentence.remove_tag(tag)
+    last = sentence.tags[-1]
+    is_bare = isinstance(last.term, ComparatorTerm) and not sentence.has_type(NumberTerm)
+    if is_bare and (amended := find_previous_threshold(draft, None)):
+        last.term = Threshold(amended.field, last.term.operator, amended.values)
+    operator = None
+    while numbers := sentence.find_all(NumberTerm):
+        comparison = read_comparison(sentence, numbers[0])
+        is_joined = sentence.get_previous(numbers[0]).term in (Cue.AND, Cue.OR)
+        if is_joined and numbers[0].term.value and operator != Operator.BETWEEN:
+            # In "at least 5 NSFs or 10 negative days", one comparator serves both numbers.
+            comparison.operator = comparison.operator or operator
+        operator = comparison.operator
+        read_threshold(draft, comparison)

@@ -131,5 +131,7 @@ def arrange_groups(query: Query, groups: list[Group], today: date) -> list[Group
     if query.order or not (query.group_by in DATE_UNITS or query.group_by == "status"):
         return groups
     if query.group_by == "status":
-        return sorted(groups, key=lambda group: list(STATUS_CHOICES).index(str(group.key)))
+        # A thread with no deal has no status.
+        statuses: list[object] = [*STATUS_CHOICES, None]
+        return sorted(groups, key=lambda group: statuses.index(group.key))
     return fill_trend(query, groups, today)

@@ -194,11 +194,13 @@ def describe_query(query: Query, permissions: frozenset[Permission]) -> str:
         return f"Summary of the latest deal {names}."
     if query.terms:
         terms = query.terms
-        return (
+        text = (
             f"A possible offer of {format_value(terms.amount, ColumnType.MONEY)} at"
-            f" {format_value(terms.factor_rate, ColumnType.FACTOR)} over {terms.term_days} banking"
-            f" days, paid {terms.frequency}{f', {names}' if names else ''}. Nothing was saved."
+            f" {format_value(terms.factor_rate, ColumnType.FACTOR)}"
         )
+        if terms.term_days is not None:
+            text += f" over {terms.term_days} banking days, paid {terms.frequency}"
+        return f"{text}{f', {names}' if names else ''}. Nothing was saved."
     if query.type == QueryType.BROKER_SCORECARD:
         text = f"Scorecard of deals {names}"
         text += f", {format_period(query.period)}" if query.period else ""

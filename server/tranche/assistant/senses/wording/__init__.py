@@ -1,0 +1,27 @@
+"""The rules that apply before a follow-up is linked to the previous query, in order."""
+
+from tranche.assistant.senses.wording import (
+    continuations,
+    jargon,
+    negations,
+    orders,
+    pronouns,
+    quantities,
+    redundancies,
+    requests,
+    speakers,
+    unsupported,
+)
+
+RULES = (
+    *orders.RULES,
+    *speakers.RULES,
+    *continuations.RULES,
+    *unsupported.RULES,
+    *quantities.RULES,
+    *jargon.RULES,
+    *redundancies.RULES,
+    *negations.RULES,
+    *pronouns.RULES,
+    *requests.RULES,
+)

@@ -1,0 +1,40 @@
+"""Removes a pronoun that refers to a word of its own question."""
+
+from tranche.assistant.language.rules import Rule
+
+REFERENCE = "SET_REFERENCE|FOCUS_REFERENCE"
+PRONOUN = "they|their|theyre|theyve|them|em|it|its|he|she|his|her|him"
+NOUN = "SUBJECT|WHO|DIMENSION|VALUE|EVERYONE|FLAG|ARREARS"
+
+RULES = (
+    Rule(
+        "[that_merchants|that_deals|that_files|that_the_merchant|that_the_deal]",
+        "DEALS",
+        unless="FOLLOW_UP",
+    ),
+    Rule("[that_brokers|that_isos|that_shops|that_the_broker]", "BROKER"),
+    Rule("SUBJECT|DIMENSION +[who]", ""),
+    Rule("[it] take|takes|took|taking|typically|usually", ""),
+    Rule("take|takes|took [it]", ""),
+    Rule("big|large|huge|small [one|ones]", "DEALS"),
+    Rule(
+        "do|does|did +[they|he|she]",
+        "FOCUS_REFERENCE",
+        unless="DEALS|WHO|DIMENSION|NAME|EVENT|EVERYONE|BALANCE, SUBJECT ... AND",
+    ),
+    Rule(f"NAME ... [{REFERENCE}]", "", unless="FOLLOW_UP"),
+    Rule("@merchant ... [FOCUS_REFERENCE]", "", unless="COMPARE"),
+    Rule("[FOCUS_REFERENCE] ... @merchant", "", unless="COMPARE"),
+    Rule("[its] ... NAME", ""),
+    Rule(f"{NOUN} ... [{PRONOUN}]", "", unless="FOLLOW_UP"),
+    Rule("SUBJECT|VALUE ... [SET_REFERENCE]", "", unless="FOLLOW_UP"),
+    Rule(
+        f"{NOUN} ... AND|with|because|^ .. [{PRONOUN}]",
+        "",
+        unless=f"{REFERENCE} ... {NOUN} ... AND",
+    ),
+    Rule("[ones|one|those&SET_REFERENCE]", "DEALS", unless="FOLLOW_UP, SUBJECT, those $, of those"),
+    Rule("[ones|one|in_there|is_that&SET_REFERENCE|FOCUS_REFERENCE]", "", unless="FOLLOW_UP"),
+    Rule("[it]", "", unless="FOLLOW_UP, WHY|WHO|WHEN|on|for|with it"),
+    Rule(f"[{REFERENCE}]", "", when="MONEY, FACTOR", unless="FOLLOW_UP"),
+)
