@@ -43,7 +43,7 @@ POSITION_FIELDS = (
     deal_field(
         "position_balance",
         type=FieldType.MONEY,
-        label="Owed to other funders",
+        label="Position balances",
         expression=BALANCES,
         is_adverse=True,
     ),

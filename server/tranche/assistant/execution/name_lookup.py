@@ -22,6 +22,7 @@ from sqlalchemy import (
 from tranche.assistant.execution.rows import AnySelect
 from tranche.assistant.language.tagger import list_name_words
 from tranche.assistant.language.terms import KnownName
+from tranche.assistant.language.tokens import get_stem
 from tranche.brokers.models import Broker
 from tranche.core.database import RequestContext
 from tranche.core.pagination import match_page_ids
@@ -41,6 +42,11 @@ MAX_CANDIDATE_COUNT = 60
 AFFIX_LENGTH = 3
 MAX_INDEXED_TEXT_LENGTH = 200
 AFFIXES = bindparam("affixes", type_=ARRAY(Text))
+NEVER = false()
+# A first name can be a word of the vocabulary, which has no affixes.
+HAS_FIRST_NAME = func.split_part(User.search_text, " ", 2) == any_(
+    bindparam("stems", type_=ARRAY(Text))
+)
 
 
 def select_candidates(
@@ -49,6 +55,7 @@ def select_candidates(
     search_text: SQLColumnExpression[str],
     has_funding: SQLColumnExpression[bool],
     *conditions: ColumnElement[bool],
+    is_named: ColumnElement[bool] = NEVER,
 ) -> AnySelect:
     """Select the names that the text holds whole, and then those that share most with it."""
     is_whole = func.strpos(bindparam("text", type_=Text), search_text) > 0
@@ -59,7 +66,7 @@ def select_candidates(
             func.bool_or(has_funding).label("has_funding"),
             func.bool_or(is_whole).label("is_whole"),
         )
-        .where(is_whole | search_text.like(any_(AFFIXES)), *conditions)
+        .where(is_whole | is_named | search_text.like(any_(AFFIXES)), *conditions)
         .group_by(name)
         .subquery()
     )
@@ -104,7 +111,9 @@ def select_names(scope: Scope, *, has_funding_access: bool) -> CompoundSelect[*t
             CONDITIONS_BY_SCOPE[scope],
         ),
         select_candidates("broker", Broker.name, Broker.search_text, false()),
-        select_candidates("assignee", User.name, User.search_text, false()),
+        select_candidates(
+            "assignee", User.name, User.search_text, false(), is_named=HAS_FIRST_NAME
+        ),
         select_candidates("funder", FUNDER, func.concat(" ", func.lower(FUNDER)), false()),
     ]
     if has_funding_access:
@@ -129,6 +138,7 @@ async def find_candidate_names(context: RequestContext, text: str) -> list[Known
     parameters: dict[str, Any] = {
         "text": plain_text,
         "affixes": affixes,
+        "stems": [get_stem(word) for word in plain_text.split()],
         "patterns": [*affixes, *(f"% {word}%" for word in words)],
     }
     if len(plain_text) <= MAX_INDEXED_TEXT_LENGTH:

@@ -42,6 +42,10 @@ SHAPING_TERMS = (
     ),
     *(FieldTerm(name) for name in ("broker", "assignee", "phone")),
 )
+MIN_STATEMENT_WORD_COUNT = 3
+RESTRICTION_WORDS = frozenset(
+    list_words("only not no without except excluding exclude ones those in with")
+)
 OTHER_OPENINGS = frozenset(list_words("my our the for it its this we weve were theres got"))
 PERSONAL_OPENINGS = frozenset(
     list_words("i im ive id ill sorry apologies before after because since thanks hope hoping")
@@ -166,13 +170,23 @@ def shapes_answer(tag: AnyTag) -> bool:
     return tag.term in SHAPING_TERMS or tag.text in ("mine", "myself") or is_about_records(tag)
 
 
+def is_statement(sentence: Sentence, clause: Sequence[Token]) -> bool:
+    """Whether a clause is a sentence of its own, and no condition such as "Texas only"."""
+    before, after = sentence.text[: clause[0].start].rstrip(), sentence.text[clause[-1].end :]
+    is_whole = before[-1:] in ("", ".", "?", "!") and after[:1] in (".", "!")
+    is_limit = not RESTRICTION_WORDS.isdisjoint(token.word for token in clause)
+    return is_whole and len(clause) >= MIN_STATEMENT_WORD_COUNT and not is_limit
+
+
 def is_off_topic_clause(
     sentence: Sentence, clause: Sequence[Token], tags: Sequence[AnyTag]
 ) -> bool:
     """Whether a whole clause is about the speakers, as "it's my first week here" is."""
     others = [tag for tag in sentence.tags if tag not in tags]
     has_question = any(is_about_records(tag) or isinstance(tag.term, NameTerm) for tag in others)
-    is_personal = any(token.word in PERSONAL_WORDS for token in clause)
+    is_aside = is_statement(sentence, clause) or any(
+        token.word in PERSONAL_WORDS for token in clause
+    )
     is_question = any(token.word in QUESTION_WORDS for token in clause)
     has_content = any(
         shapes_answer(tag)
@@ -180,7 +194,7 @@ def is_off_topic_clause(
         or could_be_name(sentence, tag, clause)
         for tag in tags
     )
-    return has_question and is_personal and not (is_question or has_content)
+    return has_question and is_aside and not (is_question or has_content)
 
 
 def sets_topic(tag: AnyTag, question_tags: Sequence[AnyTag], today: date) -> bool:

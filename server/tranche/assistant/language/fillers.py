@@ -143,7 +143,7 @@ if you had to pick|choose|say|guess, trouble|bother you for, give|need|want me? 
 what are chances you can|could, while back|ago, with any luck, as usual, what is damage,
 whats damage, any chance you? could|can?, off hand, offhand, im|am|was looking for, just? asked me,
 request you to, out of interest, for my own? sanity|benefit|understanding|education,
-while i have you, find|finding out, interested in, go over, no need for details,
+while i have you, find|finding out, interested in, no need for details,
 according to records|system|data|books, much obliged, in plain english|words|language|terms,
 refresh|jog my memory, forgive|pardon|excuse my ignorance|english|typos|spelling,
 sorry for my? english|typos|spelling, what im after is, all i need|want is, lets start|begin with,

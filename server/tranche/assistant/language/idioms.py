@@ -37,6 +37,7 @@ IDIOMS = {
     " make|making|earn|do in month,"
     " do|doing|make|making|gross|grossing|pull|pulling in? each|every month,"
     " earn|earning|bring|bringing|take|taking in? each|every|per month",
+    "we per month": "we do|make in? each|every|per|a month",
     "my queue": "need|needing my? attention, need|have to do|work|action, i need|have to look at,"
     " on my list,"
     " should i be? work|working|look|looking|focus on|at next|first?, next for me, up next for me,"

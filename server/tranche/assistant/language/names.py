@@ -62,7 +62,7 @@ def split_name(name: str) -> tuple[str, ...]:
 def compute_word_cost(token: Token, word: str, is_unknown: bool) -> float | None:
     """Only a word that the vocabulary lacks can be a misspelled or shortened name."""
     typed_stem, stem = get_stem(token.text), get_stem(word)
-    if token.text == "fundings":
+    if token.text == "fundings" and not token.has_apostrophe:
         # "Keystone fundings" are deals, and no part of Keystone Funding Group.
         return None
     if stem in (typed_stem, token.text, token.word) or word in (

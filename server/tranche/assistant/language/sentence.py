@@ -4,7 +4,7 @@ from dataclasses import dataclass, field, replace
 from typing import Any, Generic, TypeVar
 
 from tranche.assistant.language.abbreviations import ABBREVIATIONS
-from tranche.assistant.language.terms import Term
+from tranche.assistant.language.terms import NameTerm, Term
 from tranche.assistant.language.tokens import Token
 
 PLURAL_WORDS = ("people", "companies", "firms", "places", "ones")
@@ -87,6 +87,13 @@ class Sentence:
     def find_all(self, term_type: type[TermT]) -> list[Tag[TermT]]:
         """Return the unused tags of one type."""
         return [tag for tag in self.tags if isinstance(tag.term, term_type) and not tag.is_used]
+
+    def list_common_words(self) -> list[Token]:
+        """Return the tokens that are no part of a name."""
+        names = [
+            token for tag in self.tags if isinstance(tag.term, NameTerm) for token in tag.tokens
+        ]
+        return [token for token in self.tokens if token not in names]
 
     def has_type(self, *term_types: type) -> bool:
         """Whether an unused tag has one of `term_types`."""

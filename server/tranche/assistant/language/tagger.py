@@ -49,8 +49,8 @@ RETURN_CODE_PATTERN = re.compile(r"r(\d\d?)")
 MOTION_VERBS = frozenset(list_words("go goe going went gone come came coming pull get got"))
 # After these, "past 3 days" is a length of time, and no period.
 WAITING_WORDS = frozenset(list_words("aging aged waiting sitting stuck stalled review"))
-DEBIT_WORDS = frozenset(list_words("ach achs pulls pulling debits debiting batch"))
-MONTH_WORDS = (*MONTH_NAMES, *MONTH_ABBREVIATIONS)
+DEBIT_WORDS = frozenset(list_words("ach achs pulls pulling debits debiting batch coming"))
+MONTH_WORDS = frozenset((*MONTH_NAMES, *MONTH_ABBREVIATIONS))
 FUTURE_WORDS = frozenset(
     list_words(
         "due schedule scheduled upcoming expected expect expecting projected maturing finishing"
@@ -163,7 +163,8 @@ def select_readings(
 
 def is_likelier_a_word(match: NameMatch, typed: Token, corrected: Token) -> bool:
     """ "Sumit" is as near to "submit" as to Summit. Merchants are too many to win such a tie."""
-    if match.end - match.start > 1 or is_unknown_word(corrected):
+    is_possessive = typed.has_apostrophe and match.name.field != "merchant" and match.is_certain
+    if match.end - match.start > 1 or is_possessive or is_unknown_word(corrected):
         return False
     word_cost = compute_typo_cost(typed.word, corrected.word) or 0
     is_tie_lost = match.cost > 0 and match.cost == word_cost and match.name.field == "merchant"
@@ -184,30 +185,39 @@ def locate_names(
     return spans
 
 
+def build_calendar(
+    text: str, tokens: Sequence[Token], today: date, prefers_future: bool
+) -> Calendar:
+    """Decide from `tokens` whether "Friday" is the last or the next."""
+    words = {token.word for token in tokens}
+    is_past, has_past_verb = has_past_tense(tokens), bool(words & {"was", "were"})
+    is_scheduled = bool(words & DEBIT_WORDS) or has_deadline(tokens)
+    is_scheduled |= bool(words & {"payments", "payoffs"} and words & MONTH_WORDS)
+    is_expected = bool(words & FUTURE_WORDS) or (has_future_tense(tokens) and "have" not in words)
+    prefers_future |= has_obligation(tokens) or (is_scheduled and not is_past)
+    prefers_future |= is_expected and not has_past_verb
+    is_comparison = bool(words & COMPARISON_WORDS or COMPARISON_PATTERN.search(text.lower()))
+    return Calendar(today, prefers_future, is_comparison, is_past)
+
+
 def tag_question(
     question: str, names: Iterable[KnownName], today: date, prefers_future: bool = False
 ) -> Sentence:
     text = normalize_question(question)
     typed = read_tokens(text)
     tokens = [correct_spelling(token) for token in typed]
+    name_spans = locate_names(names, typed, tokens)
+    name_indexes = {
+        start + offset for start, (_, length) in name_spans.items() for offset in range(length)
+    }
+    common_words = [token for index, token in enumerate(tokens) if index not in name_indexes]
+    calendar = build_calendar(text, common_words, today, prefers_future)
+    # The word of a name stays as typed, so that "Marcus this year" is not read as March.
+    for index in name_indexes:
+        tokens[index] = typed[index]
     sentence = Sentence(text, tuple(tokens))
-    is_past = has_past_tense(tokens)
-    prefers_future |= has_obligation(tokens) or (
-        has_future_tense(tokens) and not sentence.has_word("was", "were", "have")
-    )
-    prefers_future |= (sentence.has_word(*DEBIT_WORDS) or has_deadline(tokens)) and not is_past
-    prefers_future |= (
-        sentence.has_word("payments", "payoffs") and sentence.has_word(*MONTH_WORDS) and not is_past
-    )
-    calendar = Calendar(
-        today,
-        prefers_future
-        or (sentence.has_word(*FUTURE_WORDS) and not sentence.has_word("was", "were")),
-        sentence.has_word(*COMPARISON_WORDS) or bool(COMPARISON_PATTERN.search(text.lower())),
-        is_past,
-    )
     index = 0
-    for meaning, length in select_readings(tokens, locate_names(names, typed, tokens), calendar):
+    for meaning, length in select_readings(tokens, name_spans, calendar):
         span = tuple(tokens[index : index + length])
         index += length
         if meaning is None:

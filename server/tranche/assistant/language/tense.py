@@ -10,7 +10,10 @@ PAST_WORDS = frozenset(list_words("did was were went came returns bounces reject
 # A modal of the speakers, as in "will you show" and "I should know", predicts nothing.
 FUTURE_PATTERN = re.compile(
     r"(?<!\bi )(?<!\byou )(?<!\bim )(?<!\bam )(?<!\bwe not )"
-    r"\b(will|should|supposed|gonna|going to|we might|might we)\b(?! (i|you)\b)"
+    r"\b(will|should|supposed|gonna|we might|might we)\b(?! (i|you)\b)"
+    r"|(?<!\bim )(?<!\bam )\bgoing to (be|get|go|do|have|make|take|see|come|bring|pay|owe|fund|hit"
+    r"|clear|bounce|miss|default|collect|pull|debit|accept|sign|close|approve|decline|send|receive"
+    r"|finish|end|renew|run)\b"
 )
 DEADLINE_PATTERN = re.compile(r"\b(payments|coming in) (by|through|up to) \w+day\b")
 OBLIGATION_PATTERN = re.compile(

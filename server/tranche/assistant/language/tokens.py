@@ -59,6 +59,10 @@ class Token:
     def stem(self) -> str:
         return get_stem(self.word)
 
+    @property
+    def has_apostrophe(self) -> bool:
+        return self.end - self.start > len(self.text)
+
     def replace_word(self, word: str) -> "Token":
         return replace(self, word=word)
 

@@ -54,7 +54,7 @@ def apply_negations(draft: Draft) -> None:
     sentence = draft.sentence
     for negation in sentence.find_terms(Cue.NOT):
         target = sentence.get_next(negation)
-        while target.term in (
+        while target.is_inherited or target.term in (
             Cue.NOW,
             Cue.BY,
             Cue.LIST,

@@ -10,7 +10,7 @@ from tranche.assistant.catalog.registry import (
     list_entity_chain,
 )
 from tranche.assistant.language.sentence import AnyTag
-from tranche.assistant.language.terms import Cue, SubjectTerm
+from tranche.assistant.language.terms import Cue, FieldTerm, SubjectTerm
 from tranche.assistant.planning.draft import DEALS, Draft, get_tag_subject
 from tranche.assistant.query import Filter, Query, QueryType
 
@@ -38,7 +38,7 @@ def is_inherent(subject: Subject, field_name: str) -> bool:
     return (
         entity == subject.entity
         or field_name in NAME_FIELDS | USUAL_DEAL_FIELDS.get(subject.entity, set())
-        or (entity == Entity.FUNDING and subject.entity != Entity.OFFER)
+        or (entity == Entity.FUNDING and subject.entity not in (Entity.OFFER, Entity.THREAD))
         or (entity == Entity.DEAL and subject.is_deal_level)
     )
 
@@ -92,6 +92,15 @@ def lists_deals_by_default(draft: Draft, query: Query) -> bool:
     return is_plain and sentence.has_term(Cue.SUMMARY, Cue.HOW) and not has_noun
 
 
+def reads_money_as_requested(draft: Draft, query: Query) -> bool:
+    """Whether "money" became the requested amount, though no status says that none has moved."""
+    names = [*(measure.field for measure in query.measures), *query.columns]
+    has_status = draft.has_filter("status") or query.group_by == "status"
+    is_money = any(tag.text in ("money", "cash", "funds") for tag in draft.sentence.tags)
+    is_stated = has_status or draft.sentence.has_term(FieldTerm("amount_requested"))
+    return is_money and query.subject == "deals" and "amount_requested" in names and not is_stated
+
+
 def dates_one_deal(draft: Draft, query: Query) -> bool:
     """Whether a period only tests when one merchant's deal was received: "Harbor in May"."""
     return query.subject == "deals" and draft.is_about_one_merchant and query.period is not None
@@ -114,5 +123,6 @@ def is_doubtful(draft: Draft, query: Query) -> bool:
         or (joins_unrelated_rows(query) and not joins_unrelated_rows(previous))
         or (mixes_figures(query) and not mixes_figures(previous))
         or lists_deals_by_default(draft, query)
+        or reads_money_as_requested(draft, query)
         or dates_one_deal(draft, query)
     )

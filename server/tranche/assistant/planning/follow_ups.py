@@ -10,7 +10,7 @@ from tranche.assistant.language.sentence import AnyTag, Sentence, Tag
 from tranche.assistant.language.terms import Cue, FieldTerm, KnownName, NameTerm, SubjectTerm, Term
 from tranche.assistant.planning.draft import OUTCOME_FIELDS, STAFF_FIELDS, Draft
 from tranche.assistant.planning.errors import AmbiguityError
-from tranche.assistant.query import Filter, Query, QueryType
+from tranche.assistant.query import Aggregation, Filter, Query, QueryType
 from tranche.assistant.senses.links import PERSON, REFERENCE, TOPIC, Link, classify_link
 
 FOCUS_FIELDS = ("merchant", "broker", "syndicator", "funder", *STAFF_FIELDS)
@@ -50,6 +50,10 @@ def list_previous_facts(previous: Query) -> set[str]:
         "AFTER_RATE": figure is not None and PRIMARY_FIELDS[figure].type == FieldType.RATE,
         "AFTER_POSITIONS": previous.subject == "positions",
         "AFTER_OUTCOME": not OUTCOME_FIELDS.isdisjoint(field_names),
+        "AFTER_SYNDICATIONS": previous.subject == "syndications",
+        "AFTER_MEAN": figure is not None
+        and previous.measures[0].aggregation == Aggregation.AVERAGE,
+        "AFTER_STACKED": "is_stacked" in field_names,
         "AFTER_THREADS": previous.subject == "threads",
         "AFTER_FUNDING": SUBJECTS[previous.subject].entity
         in (Entity.FUNDING, Entity.SYNDICATION, Entity.POSITION),
@@ -76,7 +80,7 @@ def reject_dangling_references(sentence: Sentence, matcher: Matcher) -> None:
         raise AmbiguityError(f"{message} Ask again with a name or a period.")
     is_fragment = not matcher.has_match(
         f"{TOPIC}, NAME ... NAME|PERIOD, SUBJECT&!ones|RATE, SORT DIMENSION|VALUE, RANK FIGURE"
-        ", PER NAME, leaderboard"
+        ", PER NAME|PIPELINE, leaderboard"
     )
     if is_fragment and matcher.has_match("START CONTINUATION|ONLY|AND|COMPARE|BY|PER|SORT"):
         raise AmbiguityError(NOTHING_TO_CONTINUE)

@@ -100,6 +100,8 @@ def read_compared_values(draft: Draft) -> None:
     is_compared |= len(sentence.find_terms(COUNT)) > 1
     is_figure = sentence.has_type(AggregationTerm, FieldTerm) or sentence.has_term(Cue.HOW_MUCH)
     is_figure |= bool(draft.inherited and draft.inherited.measures)
+    is_figure &= not (draft.inherited and draft.inherited.group_by)
+    is_figure &= not sentence.has_term(Cue.SORT)
     is_each = (
         is_figure and sentence.has_term(Cue.AND) and not sentence.has_word("combined", "together")
     )

@@ -204,6 +204,8 @@ def inherit_measures(draft: Draft, rank: AnyTag | None) -> bool:
         return False
     moved = dict.fromkeys(move_measure(item, draft.subject) for item in previous.measures)
     draft.measures = list(previous.measures if draft.subject.name == previous.subject else moved)
+    if draft.sentence.has_word(*ADDITION_WORDS):
+        draft.measures = list(dict.fromkeys((*previous.measures, *draft.measures)))
     if draft.share_filters:
         draft.measures = draft.measures[:1]
     elif draft.link != Link.ROWS:
@@ -251,9 +253,19 @@ def inherit_layout(draft: Draft) -> None:
         draft.columns = draft.columns or [first.field]
     if not (draft.columns or draft.order):
         draft.columns = [name for name in previous.columns if find_field(entity, name)]
+    if draft.order and draft.sentence.has_word("instead"):
+        draft.limit = draft.limit or previous.limit
     if draft.order is None and previous.order and previous.order.field:
         name = previous.order.field
-        if name == get_amount_field(SUBJECTS[previous.subject].entity):
+        if draft.link == Link.VARIATION and previous.columns == (name,) and len(draft.columns) == 1:
+            # "Same for NSFs" ranks by the new figure, if it is one.
+            is_figure = PRIMARY_FIELDS[draft.columns[0]].type in NUMERIC_TYPES
+            name = (
+                draft.columns[0]
+                if is_figure and draft.sentence.has_word("same", "instead")
+                else name
+            )
+        elif name == get_amount_field(SUBJECTS[previous.subject].entity):
             name = get_amount_field(entity)
         elif name == SUBJECTS[previous.subject].time_field:
             name = draft.subject.time_field or name

@@ -127,10 +127,14 @@ def is_bare_amount(request: Request) -> bool:
 def asks_for_mean_of_groups(draft: Draft, request: Request) -> bool:
     """ "Average subs per day" is each day's count, of which the answer states the mean."""
     sentence, fields = draft.sentence, request.find_all(FieldTerm)
-    if not sentence.has_word("per", "a", "each", "daily", "weekly", "monthly"):
+    if not sentence.has_word("per", "a", "an", "each", "daily", "weekly", "monthly"):
+        return False
+    if len(draft.requests) > 1 and not request.find_all(SubjectTerm):
         return False
     if not fields:
-        return draft.group_by in (*DATE_UNITS, "broker", "assignee")
+        is_counted = any(tag.is_plural for tag in request.find_all(SubjectTerm))
+        parties = ("broker", "assignee") if is_counted and not request.is_how_much else ()
+        return draft.group_by in (*DATE_UNITS, *parties)
     is_total = request.subject.name in MONEY_SUBJECTS and all(
         tag.text in TOTAL_WORDS for tag in fields
     )

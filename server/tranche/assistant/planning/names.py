@@ -36,17 +36,17 @@ def select_candidates(matcher: Matcher, tag: AnyTag) -> list[KnownName]:
     return [name for name in candidates if name.field not in unlikely_kinds] or candidates
 
 
-def find_merchant_prefix(matcher: Matcher, tag: AnyTag, candidates: list[KnownName]) -> str:
-    """ "The Alder Creek deals" are all of the merchants whose names start with those words."""
+def find_shared_words(matcher: Matcher, tag: AnyTag, candidates: list[KnownName]) -> str:
+    """Return the words that select several merchants, as in "the Alder Creek deals"."""
+    if {name.field for name in candidates} != {"merchant"}:
+        return ""
+    if [tag] in matcher.iterate_matches("[NAME] in name"):
+        is_spelled = all(tag.text in name.name.lower() for name in candidates)
+        return tag.text if is_spelled else ""
     is_plural = [tag] in matcher.iterate_matches("[NAME] +DEALS&PLURAL")
     is_plural |= [tag] in matcher.iterate_matches("anything|ALL [NAME]")
     prefixes = {" ".join(name.name.split()[: len(tag.tokens)]) for name in candidates}
-    is_merchant = {name.field for name in candidates} == {"merchant"}
-    return (
-        prefixes.pop()
-        if is_plural and is_merchant and tag.term.is_certain and len(prefixes) == 1
-        else ""
-    )
+    return prefixes.pop() if is_plural and tag.term.is_certain and len(prefixes) == 1 else ""
 
 
 def build_name_question(sentence: Sentence, tag: AnyTag, names: list[KnownName]) -> AmbiguityError:
@@ -66,9 +66,9 @@ def resolve_names(sentence: Sentence, matcher: Matcher) -> None:
         candidates = select_candidates(matcher, tag)
         if len(candidates) == 1 and tag.term.is_certain:
             term: NameTerm | ValueTerm = NameTerm((candidates[0],))
-        elif prefix := find_merchant_prefix(matcher, tag, candidates):
+        elif words := find_shared_words(matcher, tag, candidates):
             term = ValueTerm(
-                (Filter(field="merchant", operator=Operator.CONTAINS, values=(prefix,)),)
+                (Filter(field="merchant", operator=Operator.CONTAINS, values=(words,)),)
             )
         else:
             raise build_name_question(sentence, tag, candidates)

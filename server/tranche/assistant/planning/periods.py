@@ -51,7 +51,13 @@ def clip_period(period: Period | None, subject: Subject, today: date) -> Period 
 def count_statement_months(draft: Draft, tag: Tag[PeriodTerm], noun: AnyTag | None) -> int | None:
     """ "NSFs in the last 3 months" means each deal's latest 3 statements, whatever their dates."""
     sentence, term = draft.sentence, tag.term
-    tags = (sentence.get_previous(tag), sentence.get_next(tag)) if noun else sentence.tags
+    tags = sentence.tags
+    if noun:
+        following = sentence.get_next(tag)
+        tags = [
+            sentence.get_previous(tag),
+            *([] if following.follows_word("with") else [following]),
+        ]
     names = {get_condition_field(item) for item in tags}
     names |= {item.term.name for item in tags if isinstance(item.term, FieldTerm)}
     if names.isdisjoint(STATEMENT_FIELDS) and draft.subject.entity != Entity.STATEMENT:
@@ -85,6 +91,8 @@ def read_period(draft: Draft, tag: Tag[PeriodTerm]) -> PeriodTerm | None:
     if dates_own_rows(draft, noun) and not tag.is_negated:
         return term
     if (period := clip_period(term.period, owner, today)) is None:
+        if tag.is_negated:
+            raise UnreadableError(draft.sentence.quote_tag(tag))
         return None
     is_negated = tag.is_negated or bool(noun and noun.is_negated)
     if noun in draft.alternative_tags or (is_negated and owner.name == "payments"):

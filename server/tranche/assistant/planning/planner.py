@@ -18,6 +18,7 @@ from tranche.assistant.catalog.validation import (
     validate_query,
 )
 from tranche.assistant.language.context import remove_remarks
+from tranche.assistant.language.homonyms import expand_first_names, has_homonym
 from tranche.assistant.language.patterns import Matcher
 from tranche.assistant.language.rules import apply_rules
 from tranche.assistant.language.sentence import Sentence
@@ -97,13 +98,15 @@ def build_valid_query(
     sentence = read_sentence(question, names, asker, previous)
     if history.is_interrupted and previous is None:
         follow_ups.reject_continuation(sentence, asker.today)
+    is_ambiguous = has_homonym(sentence, names)
     draft = Draft(sentence, asker)
     try:
         query = restrict_to_role(compose_query(draft, names, previous), asker)
         validate_query(query)
     except (InvalidQueryError, ValidationError) as error:
         raise UnreadableError from error
-    if is_doubtful(draft, query) or (history.is_interrupted and draft.link != Link.NONE):
+    is_ambiguous |= history.is_interrupted and draft.link != Link.NONE
+    if is_ambiguous or is_doubtful(draft, query):
         raise DoubtfulReadingError(query)
     return query
 
@@ -119,12 +122,11 @@ def read_sentence(
 ) -> Sentence:
     prefers_future = previous is not None and is_about_future(previous, asker.today)
     sentence = tag_question(question, names, asker.today, prefers_future)
-    text = remove_remarks(sentence.remove_fillers(), asker.today)
-    return (
-        sentence
-        if text == sentence.text
-        else tag_question(text, names, asker.today, prefers_future)
-    )
+    if (text := expand_first_names(sentence, names)) != sentence.text:
+        sentence = tag_question(text, names, asker.today, prefers_future)
+    if (text := remove_remarks(sentence.remove_fillers(), asker.today)) != sentence.text:
+        sentence = tag_question(text, names, asker.today, prefers_future)
+    return sentence
 
 
 def list_facts(sentence: Sentence, asker: Asker, previous: Query | None) -> frozenset[str]:
@@ -134,8 +136,8 @@ def list_facts(sentence: Sentence, asker: Asker, previous: Query | None) -> froz
         "FUNDING_ACCESS": asker.can_access_funding,
         "UNDERWRITER": can_underwrite,
         "COLLECTOR": asker.can_access_funding and not can_underwrite,
-        "PAST_TENSE": has_past_tense(sentence.tokens),
-        "FUTURE_TENSE": has_future_tense(sentence.tokens),
+        "PAST_TENSE": has_past_tense(sentence.list_common_words()),
+        "FUTURE_TENSE": has_future_tense(sentence.list_common_words()),
     }
     previous_facts = follow_ups.list_previous_facts(previous) if previous else set()
     return frozenset(fact for fact, holds in facts.items() if holds) | previous_facts

@@ -143,6 +143,8 @@ def select_sort_field(draft: Draft, rank: AnyTag | None, names: list[str]) -> st
         return "term_days" if entity in (Entity.OFFER, Entity.FUNDING) else "waiting_days"
     if name := find_context_figure(draft, rank):
         return name
+    if entity == Entity.THREAD:
+        raise UnreadableError(rank.text if rank else "sort")
     if rank and basis != RankBasis.SIZE and rank.text not in AMOUNT_RANKS:
         raise UnreadableError(rank.text)
     return draft.resolve_field_name(AMOUNT)

@@ -59,7 +59,9 @@ def starts_request(draft: Draft, tag: AnyTag, current: Request) -> bool:
     if any(item.follows_word("that", "which") for item in nouns[1:]):
         # "Subs that came in last month and funded"
         return is_compared
-    is_predicate = tag.follows_word("have", "has", "had", "with", "then", "also", "already", "but")
+    is_predicate = tag.follows_word(
+        "have", "has", "had", "with", "then", "also", "already", "but", "got"
+    )
     is_counted = has_figure or tag.is_plural or not any(item.term.name == "deals" for item in nouns)
     return is_compared or (is_counted and not is_predicate)
 

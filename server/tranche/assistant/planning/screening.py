@@ -25,7 +25,7 @@ DATA_TERMS = (SubjectTerm, FieldTerm, ValueTerm, NameTerm, PeriodTerm)
 DEFINITION_PATTERN = re.compile(
     r"^what('?s| is) an? (?!typical|average|normal)[\w -]{1,16}\W*$"
     r"|can you (answer|do|help with)\W*$"
-    r"|^what do(es)? .* (mean|stand for)\W*$|\bmeaning( of .*)?\W*$|^define "
+    r"|(^|[.?] )what do(es)? .* (mean|stand for)\W*$|\bmeaning( of .*)?\W*$|^define "
     r"|^how .*(calculated|calcd|figured|computed|defined|work out)\b"
     r"|^(explain|what'?s|what is) r\d+\W*$"
 )

@@ -50,15 +50,17 @@ def find_dated_noun(sentence: Sentence, period: AnyTag) -> AnyTag | None:
     following = sentence.get_next(period)
     is_attribute = not (following.lead or following.starts_clause or following.is_participle)
     before, after = sentence.list_before(period), sentence.list_after(period)
-    tags = [*([following] if is_attribute else []), *reversed(before), *after]
-    nouns = (tag for tag in tags if is_specific_noun(tag) and not tag.is_inherited)
-    nouns = (tag for tag in nouns if not (tag.is_negated and period.follows_word("from")))
-    nouns = (
-        tag
-        for tag in nouns
-        if not (tag.is_negated and tag.term.name in ("statements", "documents"))
-    )
-    return next((tag for tag in nouns if is_datable(SUBJECTS[tag.term.name])), None)
+    # In "not declined, last month", the period dates the deals.
+    is_detached = period.starts_clause or period.follows_word("from")
+    for tag in (*([following] if is_attribute else []), *reversed(before), *after):
+        if not is_specific_noun(tag) or tag.is_inherited:
+            continue
+        is_skipped = tag.is_negated and (
+            is_detached or tag.term.name in ("statements", "documents")
+        )
+        if is_datable(SUBJECTS[tag.term.name]) and not is_skipped:
+            return tag
+    return None
 
 
 def is_datable(subject: Subject) -> bool:

@@ -34,8 +34,8 @@ PERSON = "they|their|its|theyre|theyve|he|she|his|her|him|~broker|~iso|~shop|~gu
 BOOK = "we|weve|our|us|book|ALL|EVERYONE|PIPELINE|ME"
 # A word that names something to list or measure, and does not only narrow or arrange it.
 TOPIC = (
-    "!BY|PER|NOT|SORT|ONLY|NUMBER|COMPARATOR|RANK SUBJECT|FIELD|PIPELINE|SUMMARY|UNDECIDED"
-    "&!AMOUNT|DATE_UNIT !COMPARATOR|NUMBER"
+    "!BY|PER|NOT|SORT|ONLY|NUMBER|COMPARATOR|RANK"
+    " SUBJECT|FIELD|PIPELINE|SUMMARY|UNDECIDED&!AMOUNT|DATE_UNIT !COMPARATOR|NUMBER"
     ", which|what|COUNT VALUE|FLAG? DEALS&!ones ... FIELD|NUMBER, RANK SUBJECT|DIMENSION"
     ", what|whats|anything|WHO|COUNT|HOW_MUCH ... VALUE|NUMBER"
 )
@@ -62,7 +62,7 @@ LINK_RULES = (
     LinkRule(Link.VARIATION, "each END, AFTER_GROUPS", unless="SUBJECT"),
     LinkRule(
         Link.VARIATION,
-        "START AND|CONTINUATION ... VALUE|PARTICIPLE ones END",
+        "START AND|CONTINUATION ... VALUE|PARTICIPLE ones|one END",
         unless="AFTER_MERCHANT|ONLY|NOT",
     ),
     # A pronoun for the merchant or broker: "how many positions do they have"
@@ -72,6 +72,8 @@ LINK_RULES = (
         unless="@merchant, DEALS|SUBJECT that, AFTER_PERIOD ... ones|those|these|them",
     ),
     LinkRule(Link.NAME, f"{REFERENCE}, AFTER_ONE_ROW", unless="@merchant, ones|those|these"),
+    LinkRule(Link.VARIATION, "START do it in|BY|as, AFTER_GROUPS"),
+    LinkRule(Link.VARIATION, "they each, AFTER_GROUPS"),
     LinkRule(Link.NAME, f"{PERSON}|them|it&{REFERENCE}, AFTER_NAME|AFTER_LEADER, RATE|SUMMARY"),
     LinkRule(
         Link.NAME,
@@ -94,7 +96,7 @@ LINK_RULES = (
     LinkRule(Link.ROWS, REFERENCE),
     # A further condition: "only over 50k", "not Summit"
     LinkRule(Link.NARROWING, "START AND|show|list? ONLY|NOT", unless="AGGREGATION|HOW_MUCH|WHO"),
-    LinkRule(Link.NARROWING, "ONLY END", unless="AGGREGATION|HOW_MUCH|WHO|which|what"),
+    LinkRule(Link.NARROWING, "ONLY $", unless="AGGREGATION|HOW_MUCH|WHO|which|what"),
     LinkRule(Link.NARROWING, "START NOW FLAG|VALUE END"),
     LinkRule(
         Link.NARROWING,
@@ -110,6 +112,9 @@ LINK_RULES = (
         "START came_in|received|submitted PERIOD END, AFTER_LIST&AFTER_NARROWED",
         unless="AFTER_PERIOD|AFTER_MERCHANT",
     ),
+    LinkRule(Link.ROWS, "START COUNT|which are|were NAME END"),
+    LinkRule(Link.NARROWING, "START that EVENT&PARTICIPLE END"),
+    LinkRule(Link.VARIATION, "START PARTICIPLE|VALUE DEALS END, AFTER_MEAN&AFTER_STATUS"),
     LinkRule(Link.NONE, "PIPELINE"),
     # A connective: "and declines?", "what about October"
     LinkRule(
@@ -145,7 +150,11 @@ LINK_RULES = (
 # These apply to a question with a topic of its own.
 ELLIPSIS_RULES = (
     # Anything that a deal's file can answer: "any NSFs?"
-    LinkRule(Link.NAME, "AFTER_MERCHANT", unless=BROAD),
+    LinkRule(
+        Link.NAME,
+        "AFTER_MERCHANT",
+        unless=f"{BROAD}, AFTER_PERIOD COUNT|HOW_MUCH|which|any PARTICIPLE|#payment&!PLURAL",
+    ),
     LinkRule(
         Link.NAME,
         "AFTER_MERCHANT, #document|#offer|#position|#statement|#comment do|did we have|offer|send"
@@ -164,7 +173,7 @@ ELLIPSIS_RULES = (
     LinkRule(Link.NONE, "the SYNDICATOR&PLURAL .. in_total"),
     LinkRule(
         Link.ROWS,
-        "START COUNT|which|PERCENTAGE are|were|is|was|have|has|had|got|came",
+        "START COUNT|which|PERCENTAGE are|were|is|was|have|has|had|got|came|went",
         unless=f"{BOOK}, DEALS, NAME ... SUBJECT",
     ),
     LinkRule(
@@ -174,11 +183,6 @@ ELLIPSIS_RULES = (
         unless=f"{BOOK}, DEALS, SUBJECT&PLURAL",
     ),
     LinkRule(Link.ROWS, "AFTER_NARROWED, START COUNT|which did|have we SUBJECT&!PLURAL END"),
-    LinkRule(
-        Link.ROWS,
-        "START any|COUNT|which|anything get|got|getting PARTICIPLE",
-        unless=f"{BOOK}, DEALS|PERIOD",
-    ),
     LinkRule(
         Link.ROWS,
         "START any have|has|had|with|got|need|get|from|NOW|NOT|VALUE|FLAG",
@@ -197,12 +201,9 @@ ELLIPSIS_RULES = (
     LinkRule(Link.ROWS, "any END", unless="PERIOD|NAME"),
     LinkRule(Link.ROWS, "each END, AFTER_NARROWED", unless="SUBJECT&PLURAL"),
     # A detail of the rows: "which brokers", "who declined", "total balance"
-    LinkRule(
-        Link.ROWS,
-        "DIMENSION|DATE_UNIT, RANK",
-        unless=f"{BOOK}, SUBJECT|FIGURE|VALUE|FLAG|QUALITY|PERIOD&!SENT",
-    ),
     LinkRule(Link.ROWS, "START LIST|what|WHO DEALS|DIMENSION END", unless=BOOK),
+    LinkRule(Link.ROWS, "START LIST the SUBJECT END, AFTER_GROUPS", unless=BOOK),
+    LinkRule(Link.VARIATION, "START HOW_MUCH SUBJECT&!PLURAL END, AFTER_PERIOD"),
     LinkRule(Link.ROWS, "START DEALS|DIMENSION AND DIMENSION END"),
     LinkRule(
         Link.ROWS,
@@ -220,6 +221,7 @@ ELLIPSIS_RULES = (
         "AFTER_POSITIONS&AFTER_NARROWED, BALANCE|PAYMENT|DAILY_PAYMENT",
         unless=f"{BOOK}, SUBJECT|PERIOD|NAME|~rtr",
     ),
+    LinkRule(Link.NAME, "AFTER_SYNDICATIONS&AFTER_NAME, START HOW_MUCH NOW? FIELD END"),
     LinkRule(Link.NAME, "START COUNT SUBJECT END, AFTER_NAME", unless="AFTER_LIST"),
     LinkRule(
         Link.ROWS,
@@ -229,6 +231,11 @@ ELLIPSIS_RULES = (
     ),
     LinkRule(Link.ROWS, "START SUBJECT END, AFTER_RANKING, AFTER_LIST", unless="DEALS|EVENT"),
     # A leading preposition: "by month", "for open deals"
+    LinkRule(
+        Link.NARROWING,
+        "START for|on|among DEALS EVENT&PARTICIPLE",
+        unless="what|whats|which|WHO|COUNT|HOW_MUCH|LIST",
+    ),
     LinkRule(
         Link.VARIATION,
         "START for|on|among|with|BY|PER|SORT|in",

@@ -19,13 +19,12 @@ EARNINGS = RefusalTerm(
 RULES = (
     # A merchant earns its deposits. What anyone else earns is not recorded.
     Rule("what .. [sell|sells]", "UNKNOWN", unless="RANK"),
-    Rule("we|weve +[earn|earned|earning]", EARNINGS),
     Rule("[earn|earned|earning]", EARNINGS, unless="@merchant|DEALS|WHO"),
     Rule(
         "[revenue|income]",
         EARNINGS,
         when="we|weve|our|PERIOD",
-        unless="@merchant|WHO|SUBJECT&!STATEMENTS|VALUE|NUMBER|FOLLOW_UP",
+        unless="SUBJECT&!STATEMENTS, @merchant|WHO|VALUE|NUMBER|FOLLOW_UP",
     ),
     Rule("[check|checks|cheque] we|weve cut|wrote|written", "FUNDINGS"),
     Rule("we|weve [cut]", "", when="FUNDINGS"),
@@ -60,11 +59,6 @@ RULES = (
         "we +[take_in|took_in|taken_in|bring_in|brought_in]",
         "COLLECTIONS",
         unless="DEALS|COUNT|AMOUNT_REQUESTED",
-    ),
-    Rule(
-        "HOW_MUCH we [SUBMISSIONS&!PLURAL]",
-        "COLLECTIONS",
-        unless="FIELD|@broker|DEALS|SUBMISSIONS&PLURAL",
     ),
     Rule("HOW_MUCH [came_in|come_in]", "COLLECTIONS", when="COLLECTOR"),
     Rule(
@@ -124,12 +118,6 @@ RULES = (
     Rule(
         "[balance|balances]",
         "DAILY_BALANCE",
-        when="status=&!status=funded&!status=closed",
-        unless="POSITIONS",
-    ),
-    Rule(
-        "[balance|balances]",
-        "DAILY_BALANCE",
         when="APPROVALS|DECLINES|SUBMISSIONS",
         unless="POSITIONS|FUNDINGS|SUM",
     ),
@@ -139,7 +127,6 @@ RULES = (
         when="UNDERWRITER",
         unless="FUNDING_ACCESS|@merchant|FUNDINGS|POSITIONS|SUM|~rtr",
     ),
-    Rule("RANK AVERAGE [balance|balances]", "DAILY_BALANCE", unless="POSITIONS|FUNDINGS|DIMENSION"),
     Rule(
         "DEALS COMPARATOR [MONEY] .. FUNDINGS",
         "$1 AMOUNT_REQUESTED",
@@ -160,12 +147,6 @@ RULES = (
         unless="POSITIONS|@merchant|IS_ACTIVE|SYNDICATOR",
     ),
     Rule("[PAYBACK]", "", when="BALANCE", unless="AND|COMPARE"),
-    Rule(
-        "[FUNDINGS] AMOUNT? AND|COMPARE|^ SUM? FUNDING_FIELD&FIGURE",
-        "FUNDED_AMOUNT",
-        when="SUM|HOW_MUCH|AMOUNT",
-        unless="PERIOD|COUNT",
-    ),
     # The terms of one merchant's deal are those of its funding, or else of its offers.
     Rule(
         "[FACTOR_RATE|TERM_DAYS|PAYMENT|PAYBACK]",

@@ -21,11 +21,12 @@ RULES = (
     Rule("!NUMBER|FIGURE|SUBJECT [or_more] in|VALUE", "COMPARE"),
     Rule("NUMBER +[plus]", "or_more"),
     Rule("NUMBER FIELD|SUBJECT +[plus] $", "or_more"),
-    Rule("!COMPARATOR [twice|thrice] !POSTFIX", "at_least $1"),
     Rule("[~than|more_of|less_of&COMPARATOR] !NUMBER", "COMPARE"),
     Rule("[exactly|=&COMPARATOR] !NUMBER|FIELD&!$", ""),
     Rule(
-        "[over|past&COMPARATOR] PERIOD|ALL_TIME|STATEMENTS|RECENCY", "", unless="PERIOD over PERIOD"
+        "[over|past&COMPARATOR] ALL? PERIOD|ALL_TIME|STATEMENTS|RECENCY",
+        "",
+        unless="PERIOD over PERIOD",
     ),
     Rule("PERIOD [over] PERIOD", "COMPARE"),
     Rule("[under] @assignee|ME|OFFERS|SENT|PER", ""),
@@ -46,10 +47,8 @@ RULES = (
     Rule("[HOW_MUCH] did SUBJECT&PLURAL&!#payment|#funding grow|increase|decrease", "COUNT"),
     Rule("more [decided]", "APPROVALS COMPARE DECLINES"),
     Rule("[than] PERIOD|NAME|last|ME", "COMPARE"),
-    Rule("[than]", "UNKNOWN", unless="COMPARE"),
     Rule("START +are|is|were|was ... [up|down]", "COMPARE", unless="COMPARE|WHO|TREND|@merchant"),
     Rule("[change|changed|changes]", "COMPARE", when="PERIOD ... PERIOD"),
-    Rule("[change|increase] RELATIVE|COMPARE", ""),
     Rule("COMPARE|AND|OR [last] $|on|for|in|BY", "previous_period", when="PERIOD|AFTER_PERIOD"),
     Rule("COMPARE [this] END", "this_month", when="MONTHS"),
     Rule(

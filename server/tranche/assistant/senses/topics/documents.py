@@ -17,13 +17,13 @@ RULES = (
     Rule("[STATEMENTS|DOCUMENTS missing]", "NOT $1"),
     Rule("[type|types]", "UNKNOWN", unless="DOCUMENTS"),
     Rule("[STATEMENTS]", "document_kind=statement", when="DOCUMENTS"),
+    Rule("document_kind= [uploaded]", "", when="DEALS|SUBMISSIONS", unless="PERIOD|WHO|WHEN"),
     Rule(
         "[STATEMENTS] +on +file",
         "document_kind=statement",
         when="@merchant",
         unless="COUNT|BANK_FIGURE|~months",
     ),
-    Rule("[application|app] +on +file", "document_kind=application"),
     Rule("NOT an|the [application|app]", "document_kind=application"),
     Rule("an|the [application|app]", "document_kind=application", when="DOCUMENTS"),
 )

@@ -50,12 +50,10 @@ RULES = (
     Rule("[ELAPSED_TIME] since", "UNKNOWN"),
     Rule("[PULL_THROUGH]", "APPROVALS FUNDINGS", when="ELAPSED_TIME"),
     Rule("[CONVERSION_RATE]", "FUNDINGS", when="ELAPSED_TIME"),
-    Rule("ELAPSED_TIME .. [money|cash|funds]", "FUNDINGS"),
     Rule("[ELAPSED_TIME]", "DAYS_APPROVAL_TO_FUNDING", when="APPROVALS ... FUNDINGS"),
     Rule(
         "[ELAPSED_TIME]", "UNKNOWN", when=f"COLLECTIONS|PAYOFFS|PAYBACK, {TAKE}", unless="@merchant"
     ),
-    Rule("[ELAPSED_TIME] .. PAYOFFS|MATURITIES", "WHEN"),
     Rule("[ELAPSED_TIME] .. COLLECTIONS|PAYBACK", "TERM_DAYS"),
     Rule("[COLLECTIONS|PAYBACK]", "", when="TERM_DAYS&!~term&!~terms&!~length"),
     Rule(
@@ -86,16 +84,9 @@ RULES = (
         unless=f"{TAKE}, @merchant open",
     ),
     Rule("[ELAPSED_TIME]", "UNKNOWN"),
-    Rule(
-        "[SUBMISSIONS&!PLURAL]",
-        "",
-        when=EVENT_TIMES,
-        unless="PERIOD +SUBMISSIONS, SUBMISSIONS PERIOD",
-    ),
     Rule("[APPROVALS]", "", when="DAYS_APPROVAL_TO_FUNDING"),
     Rule("[FUNDINGS]", "FUNDED_DEALS", when="DAYS_TO_FUNDING|DAYS_APPROVAL_TO_FUNDING"),
     Rule("in +[days]", "", when="DAY_FIGURE"),
-    Rule("WAITING_DAYS&REWRITTEN .. [WAITING_DAYS]", ""),
     Rule("[days] .. WAITING_DAYS|status=", "WAITING_DAYS", unless="INTEGER, WAITING_DAYS"),
     # "Sitting" and "waiting" measure time only beside a duration, an average or "longest".
     Rule("[waiting] on|for|to DECISIONS", "UNDECIDED"),
@@ -112,14 +103,9 @@ RULES = (
         unless=TIMED,
     ),
     Rule("[sitting|sat|waiting]", "UNDECIDED", unless=TIMED),
-    # With no duration, "stale" is over a week.
-    Rule(
-        "[~touched&IDLE_DAYS]",
-        "status=new",
-        unless=f"NUMBER|RANK|PERIOD|AGGREGATION|{THREAD}|OFFERS|@merchant",
-    ),
     Rule("[nothing] in|for COMPARATOR? DURATION", "IDLE_DAYS"),
     Rule("[IDLE_DAYS] ... IDLE_DAYS", ""),
+    # With no duration, "stale" is over a week.
     Rule(
         "[IDLE_DAYS]",
         "$1 over 7_days",
@@ -150,11 +136,6 @@ RULES = (
         unless="NOT|APPROVALS|DECISIONS",
     ),
     # A duration with no field beside it
-    Rule(
-        "[DURATION] POSTFIX? +DEALS|OFFERS|FUNDINGS|paper",
-        "$1 TERM_DAYS",
-        unless="status=|DAY_FIGURE|older_than",
-    ),
     Rule("[older_than|newer_than|younger_than] DURATION", "AGE $1"),
     Rule("ARREARS|IS_IN_RETURNS .. [DURATION]", "UNKNOWN"),
     Rule("[DURATION] POSTFIX? ARREARS", "UNKNOWN"),
@@ -176,7 +157,6 @@ RULES = (
         unless="DAY_FIGURE|NEGATIVE_DAYS|NOT|#payment|FUNDINGS",
     ),
     Rule("been .. [DURATION]", "$1 AGE IS_ACTIVE", when="FUNDINGS", unless="DAY_FIGURE"),
-    Rule("RATE|EVENT|#payment&PLURAL [DURATION] $", "last_$1", unless="DAY_FIGURE|FUNDINGS"),
     Rule("RATE|TREND|DIMENSION|DATE_UNIT ^? [DURATION] $", "last_$1", unless="DAY_FIGURE"),
     Rule(
         "[DURATION]",

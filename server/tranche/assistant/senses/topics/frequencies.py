@@ -19,7 +19,11 @@ RULES = (
     Rule("NOT [PAYMENTS] COLLECTIONS", ""),
     Rule("[final_payment]", "PAYOFFS", when="made|PAST_PERIOD|ROLLING"),
     Rule("[weekly] INHERITED", "frequency=weekly"),
-    Rule("[daily] INHERITED", "frequency=daily"),
+    Rule(
+        "[daily +PAYMENTS] SUM",
+        "frequency=daily IS_ACTIVE FUNDINGS PAYMENT",
+        unless="PERIOD|@merchant|#offer|#position",
+    ),
     Rule(
         "SUM [daily +remittance|remit|pull|collections|collection]",
         "frequency=daily IS_ACTIVE FUNDINGS PAYMENT",
@@ -27,7 +31,6 @@ RULES = (
     ),
     Rule("DATE_UNIT .. [brought_in|bring_in|took_in] .. money|cash", "COLLECTIONS"),
     Rule("PAYMENTS .. [not settled]", "payment_status=pending"),
-    Rule("PAYMENTS .. [not cleared]", "payment_status=pending,returned"),
     Rule("[how_often] .. PAYMENTS|COLLECTIONS", "FREQUENCY", when="@merchant", unless="PERIOD"),
     Rule(f"[{PAYING}]", "", when="FREQUENCY", unless="PERIOD|RETURNS"),
     # "How much does Lakeside pay" asks for the regular payment, and not for the total so far.
@@ -38,6 +41,12 @@ RULES = (
         unless="PAST_TENSE|PERIOD|AGGREGATION|RANK|FIGURE|POSITIONS|still|left|back|VALUE|WHEN",
     ),
     Rule("[PER|a DAY|WEEK]", "", when="@merchant, PAYMENT"),
+    Rule(
+        f"{PAYING} COMPARATOR [INTEGER] PER|a day|week",
+        "$1_dollars",
+        when="DEALS|WHO",
+        unless="#position",
+    ),
     Rule(
         "MONEY POSTFIX? [PER|a? day|daily]",
         "PAYMENT frequency=daily IS_ACTIVE",
@@ -83,6 +92,7 @@ RULES = (
             Rule(f"[{word}]", value, when="AFTER_FREQUENCY"),
             Rule(f"START INHERITED [{word}] ONLY END", value),
             Rule(f"[{word}] OR|COMPARE frequency=", value),
+            Rule(f"LIST [{word}] +PAYMENTS&PLURAL", value, when="SHORT_PERIOD"),
         )
     ),
     Rule(
@@ -91,5 +101,4 @@ RULES = (
         when="FUNDING_ACCESS",
         unless="offer_status=|#offer|#position|#funding|#payment, @merchant&!@funded",
     ),
-    Rule("[frequency=|FREQUENCY]", "$1 OFFERS", unless="#offer|#position|#funding|#payment"),
 )

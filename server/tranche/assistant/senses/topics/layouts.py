@@ -10,8 +10,8 @@ GROUPED = "BY|PER DIMENSION|DATE_UNIT"
 NUMERIC_GROUP = "TERM_DAYS|FACTOR_RATE|POSITION_COUNT|NSF_COUNT|NEGATIVE_DAYS"
 # With no other predicate, such a verb is the question: "which deals did we put back".
 LIGHT_VERBS = (
-    "make|made|go|goes|went|gone|going|put|keep|kept|give|gave|given|wrote|write|done|back|off"
-    "|away|down|use|used|manage|managed|processed|secured|found|stay|stayed|told|said|saw"
+    "make|made|go|goes|went|gone|going|put|keep|kept|give|gave|given|wrote|write|done|back|off|away"
+    "|down|use|used|manage|managed|processed|secured|found|stay|stayed|told|said|saw"
 )
 
 RULES = (
@@ -24,9 +24,10 @@ RULES = (
         unless="LIST&which DEALS",
     ),
     Rule(
-        "INHERITED [LIST] ONLY|BY|PER|PERIOD|NAME|ALL|RANK|DIMENSION|DATE_UNIT",
-        "",
-        when="AFTER_GROUPS",
+        "[STATEMENTS&INHERITED]",
+        "DEALS",
+        when="@merchant, AVERAGE DEPOSITS|DAILY_BALANCE END",
+        unless="AFTER_PERIOD",
     ),
     # A deal's deposits and daily balance are averages already.
     Rule(
@@ -51,14 +52,8 @@ RULES = (
     Rule("START INHERITED [with] FIGURE !COMPARATOR|NUMBER", "LIST", when="AFTER_LIST"),
     Rule("ALL [INTEGER] $", ""),
     Rule(
-        "which [INTEGER] !FIGURE|SUBJECT",
-        "top $1",
-        when="RANK",
-        unless="RANK INTEGER, INTEGER RANK",
-    ),
-    Rule(
-        "LIST|ALL|ONLY|START|the INHERITED? [INTEGER] VALUE|FLAG|PARTICIPLE|PERIOD?"
-        " +DEALS|EVENT|OFFERS|DIMENSION&PLURAL",
+        "LIST|ALL|ONLY|START|the INHERITED? [INTEGER] VALUE|FLAG|PARTICIPLE|PERIOD|NAME?"
+        " +DEALS|EVENT|OFFERS|THREADS|DIMENSION&PLURAL",
         "top $1",
         when="RANK",
         unless="RANK INTEGER, INTEGER RANK",
@@ -75,8 +70,6 @@ RULES = (
     Rule("[first] $", "highest", when="AFTER_GROUPS", unless="RANK .. RANK, SUBJECT&!INHERITED"),
     Rule("[SIZE&HIGHEST DEALS? last] $", "ASCENDING"),
     Rule("RANK ... [last] $", "UNKNOWN"),
-    Rule("[highest|biggest|largest] .. to lowest|smallest", "DESCENDING"),
-    Rule("DESCENDING .. to [lowest|smallest]", ""),
     Rule("[min +max]", "$1 AND $2"),
     Rule("[SIZE&LOWEST] AND|COMPARE|^ SIZE&HIGHEST", "MINIMUM"),
     Rule("[SIZE&HIGHEST] AND|COMPARE|^ SIZE&LOWEST", "MAXIMUM"),
@@ -96,10 +89,8 @@ RULES = (
         when="THREADS|UPDATED_DEALS",
     ),
     Rule("SUBJECT&PLURAL|whose .. [RECENCY +SUBJECT&!PLURAL] PERIOD", "UNKNOWN"),
-    Rule("[RECENCY] RETURN_CODE", "$1 RETURNS"),
     Rule("[RECENCY] .. each|EVERYONE", "UNKNOWN"),
     Rule("each|EVERYONE .. [RECENCY]", "UNKNOWN"),
-    Rule("a +[recent]", "recently"),
     Rule("AVERAGE [COUNT? STATEMENTS] PER DEALS", "STATEMENT_COUNT"),
     Rule("AVERAGE [COLLECTIONS] PER DEALS", "COLLECTED", unless="PERIOD"),
     # "Each" and "per deal"
@@ -112,8 +103,7 @@ RULES = (
     ),
     Rule("[COUNT? OFFERS&PLURAL PER] EVENT? DEALS", "OFFER_COUNT", when="AVERAGE"),
     Rule("[COUNT? RETURNS&PLURAL PER] EVENT? DEALS", "RETURN_COUNT", when="AVERAGE"),
-    Rule("[each] $", "", when="AFTER_GROUPS"),
-    Rule("DIMENSION ... [each] !DIMENSION|DATE_UNIT", ""),
+    Rule("[each] $|FIELD", "", when="AFTER_GROUPS"),
     Rule("[each|every] SUBJECT|INHERITED|$|one", "LIST", unless=f"COUNT, {CHILD} ... each DEALS"),
     Rule("[each] !DIMENSION|DATE_UNIT|SUBJECT|RANK", "LIST", unless="COUNT"),
     Rule("BY|PER [DEALS&!PLURAL] !FIELD|COUNT", "MERCHANT"),
@@ -121,10 +111,6 @@ RULES = (
         "START [PER INHERITED] END",
         AmbiguousTerm(("by broker", "by month", "by week", "by status")),
     ),
-    Rule("[PER] INHERITED BY|PER", ""),
-    Rule("DIMENSION [~by&PER] FIGURE", "BY"),
-    Rule("[PER] .. BY DIMENSION|DATE_UNIT", "", unless="PER DIMENSION|DATE_UNIT"),
-    Rule("[BY WHEN]", "BY DAY", unless="SORT"),
     Rule(
         f"[BY] {NUMERIC_GROUP}",
         "PER",
@@ -150,13 +136,18 @@ RULES = (
         "[DEALS] BY|with RANK? SUM? AMOUNT? RETURNS|COLLECTIONS",
         "MERCHANT",
         when="RANK|SORT, AMOUNT|PERIOD",
-        unless="collected END",
+        unless="BY collected END",
     ),
-    Rule(f"[DEALS] BY COUNT {CHILD}", "MERCHANT", when="RANK|SORT"),
+    Rule(f"[DEALS] BY COUNT|SUM {CHILD}|#syndication", "MERCHANT", when="RANK|SORT"),
+    Rule("which [DEALS] COLLECTIONS&!PLURAL COMPARATOR MONEY", "MERCHANT", when="PERIOD"),
+    Rule("INTEGER [DEALS] QUANTITY SYNDICATOR? AMOUNT? INVESTED", "MERCHANT"),
+    Rule("MERCHANT QUANTITY [SYNDICATOR] AMOUNT|INVESTED", ""),
+    Rule("[DEALS] COMPARE RETURNS ^? @merchant OR @merchant", "RETURN_COUNT"),
+    Rule("RETURN_COUNT COMPARE [RETURNS]", ""),
     Rule("[DEALS] with COMPARATOR MONEY +in +#payment", "MERCHANT"),
     Rule(f"INHERITED&{CHILD} LIST? [DEALS] QUANTITY $", "MERCHANT"),
     Rule(
-        "RANK INTEGER? BY AMOUNT? [COLLECTIONS]",
+        "RANK INTEGER? BY [AMOUNT? COLLECTIONS]",
         "COLLECTED",
         unless="DIMENSION|DATE_UNIT|PERIOD|PAYMENTS|AFTER_GROUPS",
     ),
@@ -178,7 +169,13 @@ RULES = (
         when="DIMENSION|DATE_UNIT|AFTER_GROUPS",
         unless="COUNT|FIGURE",
     ),
-    Rule("[BY] FIGURE AND FIGURE", "", when="DIMENSION", unless="RANK|SORT"),
+    Rule(
+        "SUBJECT&PLURAL BY|PER DIMENSION|DATE_UNIT [with] AGGREGATION|FIGURE",
+        "COUNT AND",
+        unless="COUNT|NUMBER|RANK, AGGREGATION ... with",
+    ),
+    Rule("PER [DEALS&!PLURAL] +DIMENSION", ""),
+    Rule("[PER DECLINES&!PLURAL] +DIMENSION", "$2 $1"),
     Rule("[BY] our|the DEALS&PLURAL", ""),
     Rule("BY [DEALS&PLURAL]", "COUNT $1", unless="COUNT|FIGURE"),
     Rule(
@@ -211,7 +208,7 @@ RULES = (
         "COLUMN $1",
         unless=GROUPED,
     ),
-    Rule("SIZE FIGURE +[any +DIMENSION&!PLURAL]", "COLUMN $2", unless="AGGREGATION|RATE"),
+    Rule("SIZE FIGURE +[any|a|an +DIMENSION&!PLURAL]", "COLUMN $2", unless="AGGREGATION|RATE"),
     Rule(
         "!COLUMN [DIMENSION] ... LENGTH|RECENCY",
         "COLUMN $1",
@@ -264,6 +261,5 @@ RULES = (
         when="DEALS",
         unless="VALUE|PIPELINE|SUMMARY|NUMBER|PERCENTAGE, SUBJECT&!DEALS, FIELD&!AMOUNT",
     ),
-    Rule("[WHEN]", "UNKNOWN", unless="SUBJECT|NAME|VALUE|FIELD"),
     Rule("[because|else|despite]", "UNKNOWN", unless="POSITIONS, reason=|return_code="),
 )

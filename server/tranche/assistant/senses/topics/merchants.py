@@ -33,8 +33,8 @@ RULES = (
     Rule("WHY [NOT @merchant APPROVALS|FUNDINGS]", "$2 STATUS_CHANGES"),
     Rule("WHY .. [NOT APPROVALS|FUNDINGS]", "STATUS_CHANGES", when=MERCHANT),
     Rule("[WHY]", "", when=f"{MERCHANT}, STATUS_CHANGES"),
-    Rule("[~break&PER]", "SUMMARY", when=MERCHANT, unless="SUBJECT|FIELD"),
     Rule("[open]", "SUMMARY", when=f"{MERCHANT}, IMPERATIVE&open"),
+    Rule("anything|whats [new] on|with|for @merchant", "SUMMARY"),
     Rule(
         "[paying]",
         "SUMMARY",
@@ -75,12 +75,6 @@ RULES = (
         unless="POSITIONS",
     ),
     Rule(
-        "[bring_in|brings_in|bringing_in|take_in|takes_in]",
-        "DEPOSITS",
-        when=f"{MERCHANT}, HOW_MUCH|what",
-        unless="we",
-    ),
-    Rule(
         "BANK_FIGURE|PAYMENT_LOAD|AMOUNT_REQUESTED AND|^ [POSITIONS]",
         "POSITION_COUNT",
         when=MERCHANT,
@@ -93,7 +87,6 @@ RULES = (
         when=f"{MERCHANT}, BANK_FIGURE",
         unless="PERIOD, NAME ... NAME, FIELD ... FIELD",
     ),
-    Rule("TREND [OR TREND]", ""),
     Rule(
         "[versus RELATIVE&MONTHS]",
         "TREND",
@@ -121,6 +114,9 @@ RULES = (
     Rule("[NOT] ARREARS|IS_DO_NOT_DEBIT", "", when=MERCHANT),
     Rule("can|could|allowed we|i|to NOW? [debit|pull]", "IS_DO_NOT_DEBIT", when=MERCHANT),
     Rule("[behind]", "PAYMENTS_BEHIND", when=f"{MERCHANT}, COUNT"),
+    Rule("START [WHO] in @funded END", "SYNDICATOR", when="FUNDING_ACCESS"),
+    Rule("is @merchant with [@assignee OR @assignee]", "COLUMN ASSIGNEE"),
+    Rule("is the [application|app] in", "document_kind=application", when=MERCHANT),
     Rule("WHO [underwriting|reviewing]", "ASSIGNEE", when=MERCHANT),
     Rule("[own|owns|owner|owners]", "SHARE", when=f"{MERCHANT}, @syndicator"),
     Rule(
@@ -160,6 +156,7 @@ RULES = (
     Rule("[files]", "DOCUMENTS", when=MERCHANT),
     Rule("DEALS +[like] +@merchant", "UNKNOWN"),
     Rule("[YEAR]", "UNKNOWN", when=f"{MERCHANT}, DEPOSITS"),
+    Rule("[~need&IS_UNASSIGNED]", "UNKNOWN", when=MERCHANT),
     Rule("what|which +[day]", "WHEN", when=MERCHANT),
     Rule("[application|app]", "document_kind=application", when=f"{MERCHANT}, on +file"),
     Rule("what did we [FUNDINGS] @merchant", "FUNDED_AMOUNT", unless="FIGURE +FUNDINGS"),
@@ -177,7 +174,6 @@ RULES = (
     Rule("will|WHEN .. [done|finished|finish]", "MATURITIES", when=MERCHANT),
     Rule("[RETURN_CODE]", "REASON", when=f"{MERCHANT}|DECLINES", unless="@funded|RETURNS"),
     Rule("[INSUFFICIENT_FUNDS]", "NSF_COUNT", when=MERCHANT, unless="@funded"),
-    Rule("[~owner&IS_UNASSIGNED]", "UNKNOWN", when=MERCHANT),
     Rule("what .. AMOUNT [for] END", "UNKNOWN", when=MERCHANT),
     Rule("did|has NAME [open|opened]", "UNKNOWN", unless="ELAPSED_TIME"),
 )

@@ -52,13 +52,12 @@ RULES = (
     Rule("NOT [SENT] .. OFFERS", "offer_status=sent,accepted,rejected"),
     Rule("to|be +[SENT&~send|~sent]", "offer_status=draft", when="OFFERS"),
     Rule("@broker +[SENT&!out|REWRITTEN]", "SUBMISSIONS", unless="SENT +OFFERS"),
-    Rule("BROKER|WHO [SENT] DEALS", "SUBMISSIONS"),
     Rule("any|the|ALL +[sent] +OFFERS", "offer_status=sent", unless="PERIOD"),
     Rule(
         "[SENT&!out|REWRITTEN]",
         "ISSUED",
         when=f"{OFFER}|TERM_DAYS, PERIOD|we|weve|did|were|been",
-        unless="NOW|WAITING_DAYS, COMPARE VALUE, VALUE COMPARE",
+        unless="NOW|WAITING_DAYS, COMPARE VALUE, VALUE COMPARE, SENT AND|OR VALUE",
     ),
     Rule("[SENT]", "offer_status=sent", when=OFFER),
     Rule("still [out]", "BALANCE", when="#syndication|#funding|@syndicator|SYNDICATOR"),
@@ -68,7 +67,14 @@ RULES = (
         when="HOW_MUCH|SUM",
         unless="SUBJECT&!DEALS, VALUE&!SENT, FIGURE&!AMOUNT",
     ),
-    Rule("[out]", ""),
+    Rule("have|NOW +[out]", "offer_status=sent OFFERS", when="TERM_DAYS|FACTOR_RATE"),
+    Rule("have|NOW +[out]", "BALANCE", when="FUNDINGS|AMOUNT", unless="VALUE&!SENT"),
+    Rule(
+        "[out]",
+        "",
+        when="status=|FUNDINGS|BALANCE|POSITIONS|WHAT_IF|work|out&SENT, SUBJECT|FIELD|VALUE&!SENT",
+        unless="COMPANY_AMOUNT",
+    ),
     Rule("we|weve +RANK? +[SENT&~send|~sent]", "UNKNOWN", unless="FUNDINGS"),
     Rule(
         "[SENT&!ISSUED&~send|~sent|~sends|~sending|~issued|~delivered|~forwarded|~shipped|~floated"
@@ -76,6 +82,7 @@ RULES = (
         "SUBMISSIONS",
     ),
     Rule("[SENT&~out]", "", when="FUNDINGS"),
+    Rule("[SENT&~out]", "UNKNOWN", unless="FOLLOW_UP"),
     Rule(
         "DEALS|NAME [received|receive] .. FUNDINGS|OFFERS",
         "",
@@ -90,7 +97,7 @@ RULES = (
     Rule("what|whats|anything [landed|land|hit]", "SUBMISSIONS", unless="SUBJECT|VALUE"),
     Rule("need|have|ME to [look_at|review]", "UNDECIDED", when="ME", unless="SUBJECT&!DEALS"),
     Rule("NOT [SUBMISSIONS|originate|originated&!PLURAL] BY? @broker", ""),
-    Rule("!EVENT PERIOD +[DEALS]", "FUNDINGS", when="#payment|FUNDING_FIELD"),
+    Rule("[DEALS +PERIOD] NOT EVENT|OFFERS", "SUBMISSIONS $2"),
     Rule("!EVENT|OFFERS PERIOD +[DEALS] .. EVENT|OFFERS", "SUBMISSIONS"),
     Rule("[DEALS] +from PERIOD .. EVENT|OFFERS", "SUBMISSIONS"),
     Rule("[DEALS] VALUE in OFFERS", ""),

@@ -7,6 +7,7 @@ OTHER_FUNDER = "FUNDER|@funder"
 PAYING = "COLLECTIONS|PAYMENTS"
 
 RULES = (
+    Rule("@funder [weekly] END", "frequency=weekly POSITIONS", unless="HOW_MUCH|AGGREGATION"),
     Rule(
         "DEALS|WHO [~owe|~owes|paying|pay] @funder !COMPARATOR|NUMBER|RANK",
         "",
@@ -31,6 +32,9 @@ RULES = (
     ),
     Rule("[~owe|~owes|~owing] FUNDER COMPARATOR MONEY", "POSITION_BALANCE"),
     Rule("DEALS|WHO .. [~owe|~owes|~owing] QUANTITY to FUNDER", "POSITION_BALANCE"),
+    Rule("DEALS|WHO .. [~owe|~owes|~owing] FUNDER QUANTITY", "POSITION_BALANCE"),
+    Rule("DEALS BY|with RANK? SUM POSITIONS [BALANCE]", "POSITION_BALANCE"),
+    Rule("DEALS .. POSITIONS [SUM] COMPARATOR MONEY", "POSITION_BALANCE"),
     Rule("[FUNDER|POSITIONS|SUM]", "", when="POSITION_BALANCE"),
     Rule("FUNDER [DEPOSITS] END", "MONTHLY_COST", when="@merchant, HOW_MUCH"),
     Rule(
@@ -40,7 +44,9 @@ RULES = (
         unless="BY|PER|which|what|RANK FUNDER",
     ),
     Rule(f"[{OTHER_FUNDER}]", "$1 POSITIONS", when=f"{PAYING}|BALANCE|DAY", unless="POSITIONS"),
-    Rule("POSITIONS .. [paid] daily|weekly", ""),
+    Rule("POSITIONS .. [paid daily]", "frequency=daily"),
+    Rule("POSITIONS .. [paid weekly]", "frequency=weekly"),
+    Rule("POSITIONS .. frequency= COMPARATOR [NUMBER] $", "$1 PAYMENT"),
     Rule("[dailies]", "frequency=daily", unless="SUM|HOW_MUCH"),
     Rule("[weeklies|weeklys]", "frequency=weekly"),
     Rule("NUMBER POSTFIX? [PER|a WEEK]", "PAYMENT frequency=weekly", when="POSITIONS"),
@@ -83,5 +89,4 @@ RULES = (
     Rule("DEALS|WHO|VALUE .. QUANTITY [POSITIONS|FUNDER&PLURAL]", "POSITION_COUNT"),
     Rule("BY [POSITIONS&PLURAL]", "POSITION_COUNT", unless="FUNDER"),
     Rule("DEALS|FUNDINGS .. have|has|with|NOT [FUNDER]", "IS_STACKED", unless="RANK|NAME"),
-    Rule("NOT [FUNDER]", "IS_STACKED"),
 )

@@ -39,7 +39,7 @@ RULES = (
         "ARREARS",
         unless="BALANCE, AMOUNT of|on ARREARS, ARREARS +DEALS, RANK DEALS",
     ),
-    Rule(f"[ARREARS] BY? {MEASURED}", "ARREARS"),
+    Rule(f"[ARREARS] BY? {MEASURED}", "ARREARS", unless="ARREARS COMPARATOR? PERCENT"),
     Rule("[arrears|~amount|~balance&ARREARS]", "ARREARS", unless="with|in|have|has arrears, COUNT"),
     Rule(
         "[ARREARS&~in|~arrears|~behind|~past|~overdue|~late|~delinquent|~paying|~payer|~payers"
@@ -70,5 +70,12 @@ RULES = (
         when="DEALS|status=",
         unless="SUBJECT&!DEALS, from PERIOD",
     ),
-    Rule("SUM [DEPOSITS]", "STATEMENTS $1", unless="SUBJECT&!DEALS"),
+    Rule("[DEPOSITS] ^? SUM", "STATEMENTS $1", when="@merchant", unless="SUBJECT"),
+    Rule(
+        "MONTHS&ROLLING +of [BANK_FIGURE]",
+        "STATEMENTS $1 BY MONTH",
+        when="@merchant",
+        unless="SUBJECT|AGGREGATION",
+    ),
+    Rule("SUM @merchant? [DEPOSITS]", "STATEMENTS $1", unless="SUBJECT&!DEALS"),
 )

@@ -22,10 +22,12 @@ RULES = (
                 when="DECLINES",
                 unless="@merchant",
             ),
-            Rule(f"[high|low? {cause}] +DECLINES&!PARTICIPLE", reason),
+            Rule(f"[high|low? {cause}&!stacked] +DECLINES&!PARTICIPLE", reason),
             Rule(f"NOT [high|low {cause}]", reason, when="DECLINES"),
             Rule(f"DECLINES +[low {cause}] $", reason),
             Rule(f"DECLINES +[~too&{cause}] $", reason),
+            Rule(f"DECLINES&INHERITED CONTINUATION [~too&{cause}]", reason),
+            Rule(f"DECLINES .. NOT about [{cause}] $", reason),
             Rule(f"DECLINES are|were [high|low? {cause}] $", reason),
             Rule(f"DECLINES .. for|REASON .. NOT [{cause}] !COMPARATOR|NUMBER", reason),
             Rule(f"[high|low? {cause}] the REASON", reason),
@@ -39,5 +41,4 @@ RULES = (
             "I can’t search decline reasons for that, but I can list them.", ("Declines by reason",)
         ),
     ),
-    Rule("[due|REASON] reason=", ""),
 )

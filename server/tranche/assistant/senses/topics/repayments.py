@@ -2,6 +2,7 @@
 
 from tranche.assistant.language.refusals import NO_HISTORY
 from tranche.assistant.language.rules import Rule
+from tranche.assistant.language.terms import AmbiguousTerm
 
 DEBTOR = "DEALS|WHO"
 STATE = (
@@ -17,7 +18,6 @@ RULES = (
         when="@merchant",
         unless="PERIOD",
     ),
-    Rule("START did|has|have ALL .. PAYMENTS .. [COLLECTIONS|RETURNS]", "BY STATUS"),
     Rule("START did|has|have ALL .. PAYMENTS .. [COLLECTIONS|RETURNS]", "BY STATUS"),
     Rule("[NOT ~paid&COLLECTIONS]", "RETURNS", when="ONE_DAY"),
     Rule(
@@ -86,6 +86,7 @@ RULES = (
     Rule("[PAYMENTS&!due]", "RETURNS", when="return_code=|RETURN_CODE", unless="PERCENTAGE"),
     # Debts and running totals
     Rule("we [pay|paid] @broker", "UNKNOWN"),
+    Rule("[COLLECTIONS] COMPARE BALANCE", "COLLECTED", unless="PERIOD"),
     Rule(
         "[COLLECTIONS&~pay|~collect|~repay]",
         "BALANCE",
@@ -110,6 +111,12 @@ RULES = (
     Rule("[current] $|NOW|AND|OR|BY|PER|COMPARE|on|with", "IS_ACTIVE NOT ARREARS"),
     Rule("[in_flight|in_process|in_progress]", "PENDING", when="PAYMENTS"),
     Rule("[PENDING]", "$1 PAYMENTS", when="COLLECTOR", unless="SUBJECT&!merchant"),
+    Rule(
+        "HOW_MUCH NOW? [pending] END",
+        AmbiguousTerm(("in pending payments", "requested on open deals")),
+        when="FUNDING_ACCESS",
+        unless="FOLLOW_UP|SUBJECT",
+    ),
     # A state is on file only as it stands today.
     Rule(
         "[TODAY]",
@@ -133,6 +140,6 @@ RULES = (
         "[DATE_UNIT|TREND]",
         NO_HISTORY,
         when="BALANCE|ARREARS|DELINQUENCY_RATE",
-        unless="FUNDINGS&!INHERITED|POSITIONS|#payment|~vintage|~cohort",
+        unless="FUNDINGS&!INHERITED, POSITIONS|#payment|~vintage|~cohort",
     ),
 )

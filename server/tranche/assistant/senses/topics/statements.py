@@ -21,9 +21,8 @@ RULES = (
         unless="SUBJECT|NUMBER|@merchant|status=|BANK_FIGURE&!NSF_COUNT",
     ),
     Rule("BANK_FIGURE [VAGUE]", "", unless="@merchant"),
-    Rule("[bank] FIELD", ""),
+    Rule("[bank SUMMARY]", "STATEMENTS", when="@merchant"),
     Rule("[bank]", "", when="#payment|return_code=|DECLINES"),
-    Rule("HOW_MUCH .. in [bank]", "DAILY_BALANCE"),
     Rule("[bank]", "UNKNOWN"),
     Rule("[day_to_day]", "", when="DAILY_BALANCE"),
     Rule(
@@ -59,7 +58,6 @@ RULES = (
     ),
     Rule("[DEPOSITS] ... MONEY POSTFIX? ^? DEPOSITS", ""),
     Rule("MONEY POSTFIX? ^? DEPOSITS [DEPOSITS]", ""),
-    Rule("MONEY POSTFIX? DEPOSITS ^? [PER? month|monthly]", ""),
     Rule("DEPOSITS [PER|a month]", "", unless="@merchant", when="AVERAGE|NUMBER|RANK"),
     Rule(
         "[AVERAGE|SUM|COUNT] BANK_FIGURE|POSITION_COUNT COMPARATOR|NUMBER",
@@ -77,7 +75,7 @@ RULES = (
         "",
         when="BANK_FIGURE|HAS_RISK_FLAG",
         unless="@merchant|DATE_UNIT, NOT STATEMENTS, STATEMENTS&REWRITTEN, START STATEMENTS with"
-        ", PERIOD&!ROLLING, RANK|which STATEMENTS, AGGREGATION STATEMENTS"
+        ", PERIOD&!ROLLING, RANK|which|single STATEMENTS, AGGREGATION STATEMENTS"
         ", INTEGER STATEMENTS&PLURAL",
     ),
 )

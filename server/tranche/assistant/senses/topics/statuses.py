@@ -27,7 +27,7 @@ RULES = (
         "[approved]",
         "status=approved",
         when="NOW",
-        unless="PERIOD|@merchant|FUNDINGS, approved BY, were|was approved",
+        unless="PERIOD|@merchant|FUNDINGS, approved BY, were|was|we NOW? approved",
     ),
     Rule(
         "[offered]",
@@ -39,14 +39,26 @@ RULES = (
     Rule(
         "[offered]", "status=offered", when="AMOUNT_REQUESTED", unless="PERIOD|AND|COMPARE|we|were"
     ),
-    Rule("[offered] +DEALS", "status=offered", unless="PERIOD"),
+    Rule(
+        "[offered] +DEALS", "status=offered", unless="PERIOD +offered, offered DEALS +in? +PERIOD"
+    ),
+    Rule("are|is|among NOW? [offered]", "status=offered", unless="PERIOD|@merchant"),
+    Rule("DEALS .. ^ [offered] END", "status=offered"),
+    Rule("START [offered] ^", "status=offered"),
+    Rule("POSITIONS|BANK_FIGURE AND [offered] END", "status=offered"),
+    Rule("[APPROVALS&PARTICIPLE] AND|OR status=offered DEALS", "status=approved"),
     Rule("at +[offer]", "status=offered"),
     # "New" is a status, or only says that the rows are recent.
     Rule("[new +BROKER]", "UNKNOWN"),
     Rule("[new] RETURNS", "since_yesterday", unless="PERIOD"),
-    Rule("[new] +SUBJECT&!#deal", ""),
-    Rule("[new]", "SUBMISSIONS", when="PERIOD|DATE_UNIT", unless="in|are|NOW|NOT|MOVED new, need"),
-    Rule("[closed_out]", "new_status=closed", when="PERIOD"),
+    Rule(
+        "[new]",
+        "SUBMISSIONS",
+        when="PERIOD|DATE_UNIT",
+        unless="in|are|NOW|NOT|MOVED new, need, BANK_FIGURE MONTHS&ROLLING"
+        ", SUBMISSIONS&!PLURAL ~ago|~before",
+    ),
+    Rule("[closed_out|close_out]", "new_status=closed", when="PERIOD"),
     Rule("we|weve [closed]", AmbiguousTerm(("funded", "moved to closed")), unless="NOT|AND|OR"),
     Rule("[closed]", "new_status=closed", when="PERIOD", unless="NOT|SUBMISSIONS|AND|OR"),
     Rule("MOVED @merchant|DEALS [to_review]", "status=in_review"),
@@ -127,10 +139,11 @@ RULES = (
         f"[{WORKLOAD}]",
         "$1 OPEN",
         when="DEALS|ME|@assignee|ASSIGNEE|BROKER|IS_UNASSIGNED|AMOUNT_REQUESTED",
-        unless="VALUE|PERIOD|PIPELINE|SUMMARY|@merchant|FOLLOW_UP, SUBJECT&!DEALS"
+        unless="VALUE|PERIOD|PIPELINE|SUMMARY|@merchant|FOLLOW_UP, still our, SUBJECT&!DEALS"
         ", FIELD&!ASSIGNEE|BROKER|AMOUNT|AMOUNT_REQUESTED|IS_UNASSIGNED",
     ),
     Rule("[~need|~needs|~needing&IS_UNASSIGNED]", "$1 OPEN", unless="VALUE"),
+    Rule("[happened] on ME|NAME DEALS", "STATUS_CHANGES", when="PERIOD"),
     # What someone "did today" is in the status history.
     Rule(
         "@assignee|ME [do|done]",

@@ -21,6 +21,7 @@ RULES = (
     Rule("from the [BROKER]", "", when="@merchant, THREADS"),
     Rule("[OPEN NOT ARREARS]", "NEEDS_REPLY", when="THREADS"),
     Rule("[owe] .. THREADS|NEEDS_REPLY", "NEEDS_REPLY", when="we|ME owe"),
+    Rule("[most overdue] THREADS", "longest NEEDS_REPLY"),
     Rule(
         "[outstanding|overdue|behind_on|late|left|remaining|waiting]",
         "NEEDS_REPLY",
@@ -43,7 +44,7 @@ RULES = (
     Rule(
         f"we|weve|ME [{REPLY}&THREADS]",
         "$1 COLUMN NEEDS_REPLY",
-        when="NAME, START did|have",
+        when="NAME|INHERITED, did|have we|i",
         unless="~hear|~heard|NEEDS_REPLY",
     ),
     Rule(
@@ -55,7 +56,6 @@ RULES = (
     Rule("[new] THREADS", "IS_UNREAD", unless="PERIOD"),
     Rule("[NEEDS_REPLY]", "offer_status=sent", when="OFFERS&!offered"),
     # A deal that is "waiting on us" needs a decision, and a broker needs a reply.
-    Rule("[NEEDS_REPLY to DECISIONS|APPROVALS]", "UNDECIDED"),
     Rule("[waiting_on_me|waiting_for_me]", "UNDECIDED ME", unless="THREADS|WHO|BROKER|@broker"),
     Rule("[waiting_on_us|waiting_for_us]", "UNDECIDED", unless="THREADS|WHO|BROKER|@broker"),
     Rule("[ME]", "", when=THREAD, unless="ME DEALS|VALUE"),

@@ -11,6 +11,7 @@ from tranche.assistant.senses.wording import (
     requests,
     speakers,
     unsupported,
+    verbs,
 )
 
 RULES = (
@@ -18,6 +19,7 @@ RULES = (
     *speakers.RULES,
     *continuations.RULES,
     *unsupported.RULES,
+    *verbs.RULES,
     *quantities.RULES,
     *jargon.RULES,
     *redundancies.RULES,

@@ -3,27 +3,52 @@
 from tranche.assistant.language.rules import Rule
 
 RULES = (
+    # Another period
     Rule("[last INTEGER] ONLY? $", "last_$2_weeks", when="AFTER_WEEKS"),
     Rule("[last INTEGER] ONLY? $", "last_$2_months", when="AFTER_MONTHS"),
-    Rule("DIMENSION .. RANK +[one] END", "CONTINUATION", when="AFTER_RATE"),
-    Rule("START [COMPARATOR once] END", "MERCHANT $1 1", when="FOLLOW_UP"),
-    Rule("START [daily +breakdown|split] END", "BY DAY"),
-    Rule("START [weekly +breakdown|split] END", "BY WEEK"),
-    Rule("START [monthly +breakdown|split] END", "BY MONTH"),
-    Rule("START ONLY +[count] +the|those|SUBJECT", "", when="FOLLOW_UP"),
-    Rule("SUBJECT +[behind +that|those|this|it]", "SET_REFERENCE", when="FOLLOW_UP"),
-    Rule("[other +DIMENSION&PLURAL] END", "OTHERS", when="FOLLOW_UP"),
     Rule(
         "for|AND|CONTINUATION [last] END",
         "previous_period",
         when="AFTER_PERIOD",
         unless="AFTER_RANKING, the last",
     ),
+    Rule(
+        "START AND|CONTINUATION [next] END", "UNKNOWN", when="AFTER_PERIOD", unless="AFTER_RANKING"
+    ),
+    # Another grouping
+    Rule("START [daily +breakdown|split] END", "BY DAY"),
+    Rule("START [weekly +breakdown|split] END", "BY WEEK"),
+    Rule("START [monthly +breakdown|split] END", "BY MONTH"),
     Rule("[chart|graph|plot]", "CONTINUATION", when="AFTER_GROUPS", unless="SUBJECT|FIELD"),
     Rule("[chart|graph|plot] it|that|them|$", "TREND", when="FOLLOW_UP", unless="SUBJECT|FIELD"),
     Rule("START [slice|cut] that|it|them? BY", ""),
-    Rule("START [toss] the", "NOT", when="FOLLOW_UP"),
-    Rule("START NAME +[number|numbers] END", "", when="FOLLOW_UP"),
     Rule("START [BROKER] BY BROKER END", ""),
+    # Another condition
+    Rule("START [COMPARATOR once] END", "MERCHANT $1 1", when="FOLLOW_UP"),
+    Rule("START ONLY +[count] +the|those|SUBJECT", "", when="FOLLOW_UP"),
+    Rule("START [count] ONLY", "", when="FOLLOW_UP"),
+    Rule("[other +DIMENSION&PLURAL] END", "OTHERS", when="FOLLOW_UP"),
+    Rule("START [toss] the", "NOT", when="FOLLOW_UP"),
+    Rule("START [take|leave NAME out|off] END", "NOT $2", when="FOLLOW_UP"),
+    Rule("START NOT [WHO WHO?]", "", when="FOLLOW_UP"),
+    Rule("START [any AMOUNT] END", "UNKNOWN"),
+    Rule("NAME +[paper]", "", when="FOLLOW_UP"),
+    Rule("START ONLY? [INTEGER] POSTFIX END", "$1 POSITIONS", when="AFTER_STACKED"),
+    Rule("START NAME +[number|numbers] END", "", when="FOLLOW_UP"),
+    # Another figure
+    Rule("START AND|CONTINUATION? [max|maximum] END", "MAXIMUM", when="AFTER_MEAN"),
+    Rule("START AND|CONTINUATION? [min|minimum] END", "MINIMUM", when="AFTER_MEAN"),
+    Rule("HOW_MUCH [came_back] END", "COLLECTED", when="AFTER_SYNDICATIONS"),
+    Rule("START [that happened] WHEN", "STATUS_CHANGES", when="AFTER_MERCHANT"),
+    # Another order
+    Rule("DIMENSION .. RANK +[one] END", "CONTINUATION", when="AFTER_RATE"),
+    Rule("SORT [BY it|that]", "", when="FOLLOW_UP"),
+    Rule("START which [SENT] QUANTITY END", "", when="AFTER_GROUPS"),
+    Rule("[by] FACTOR_RATE|PAYMENT instead", "SORT BY", when="AFTER_RANKING&AFTER_LIST"),
+    # The rows behind a figure
+    Rule("SUBJECT +[behind +that|those|this|it]", "LIST SET_REFERENCE", when="FOLLOW_UP"),
     Rule("let me [see] SET_REFERENCE", "LIST"),
+    Rule("START [show] the SUBJECT END", "LIST", when="AFTER_GROUPS"),
+    Rule("START [open] the RANK|ORDINAL", "UNKNOWN", when="FOLLOW_UP"),
+    Rule("START [deal BY deal]", "LIST", when="FOLLOW_UP"),
 )

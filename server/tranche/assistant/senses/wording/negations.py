@@ -14,11 +14,12 @@ RULES = (
     Rule("START AND? [now] !END", "CONTINUATION", when="FOLLOW_UP"),
     # The reach of a negation
     Rule("[besides] NAME|VALUE", "NOT"),
-    Rule("ALL|EVERYONE|PER|WHO|any DEALS|BROKER|SUBJECT? [+but] NAME|VALUE|PARTICIPLE", "NOT"),
-    Rule("NOT NAME +[ones]", ""),
+    Rule(
+        "ALL|EVERYONE|PER|WHO|any DEALS|BROKER|SUBJECT? [+but] +NAME|VALUE|PARTICIPLE|the|for|from",
+        "NOT",
+    ),
     Rule("[NAME NOT SENT] $", "$2 $1"),
-    Rule("NOT [ones|those|ALL|ever|anything] !$", "", unless="FOLLOW_UP"),
-    Rule("NOT [ever|ALL]", ""),
+    Rule("NOT [ALL_TIME|ALL]", ""),
     Rule("[NAME NOT] $", "$2 $1"),
     Rule("NOT [single]", ""),
     Rule("THREADS .. [NOT THREADS&reply|response|answer]", "NEEDS_REPLY"),
@@ -28,6 +29,5 @@ RULES = (
     Rule("SUBJECT ... [not +SUBJECT&PLURAL] END", ""),
     Rule("[instead_of|rather_than BY? NAME|FIELD|SUBJECT|PERIOD|VALUE] $", "CONTINUATION"),
     Rule("PERIOD $ [not PERIOD] $", ""),
-    Rule("NOT [OTHERS]", ""),
     Rule("START AND|CONTINUATION? [ALL BROKER|ASSIGNEE] NOW? END", "EVERYONE", when="FOLLOW_UP"),
 )

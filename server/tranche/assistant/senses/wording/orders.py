@@ -16,6 +16,7 @@ ORDER_VERBS = (
 OBJECT = "NAME|PER|UNKNOWN|NUMBER|ALL|ME|SET_REFERENCE|FOCUS_REFERENCE|the|a|an|this|that|PERIOD"
 SHAPING_VERBS = "make|put|keep|take|bring|cut|turn|change|set|move|share|send"
 OUTPUT = "LIST|PER|SUMMARY|COMPARE|TREND|RANK|SORT|AGGREGATION|chart|table|graph|breakdown"
+TEAM = RefusalTerm("I don’t answer questions about staff and their roles.")
 
 RULES = (
     # Verbs of change that only shape the answer: "drop the Summit ones", "lower it to 1.3"
@@ -32,6 +33,7 @@ RULES = (
         when="FOLLOW_UP",
         unless="@merchant",
     ),
+    Rule("[add it|them ALL? up]", "SUM", when="FOLLOW_UP"),
     Rule(
         "[add|put] NAME|FIELD|SUBJECT|PERIOD|AGGREGATION",
         "CONTINUATION",
@@ -47,15 +49,8 @@ RULES = (
     Rule("[return&IMPERATIVE] ALL|the DEALS", "LIST"),
     # "I need to call Lakeside, what do they owe" and "Lakeside called"
     Rule("need|want|have|going|about|gotta +to +[ACTION] .. $ !END", "", unless="you to"),
-    Rule("can|should +i|we +[call|contact|chase]", "", when="WHO|which"),
-    Rule("NAME +[called] !END", ""),
     Rule("DEALS +[called] NAME", ""),
     Rule("START +[dont|not] +debit|pull|fund|approve|send|contact", READ_ONLY),
-    Rule(
-        "START [dont_debit|dont_pull|do_not_debit|do_not_pull] +@merchant",
-        READ_ONLY,
-        when="UNKNOWN|PERIOD|CONTINUATION",
-    ),
     # Orders
     Rule("[ACTION&IMPERATIVE]", READ_ONLY),
     Rule("[IS_DO_NOT_DEBIT]", READ_ONLY, when="@merchant, PERIOD&!TODAY"),
@@ -65,7 +60,8 @@ RULES = (
         f"[{ORDER_VERBS}&IMPERATIVE] +{OBJECT}",
         READ_ONLY,
         unless=f"{SHAPING_VERBS} !NAME|OFFERS .. {OUTPUT}|NUMBER|PERIOD|ONLY"
-        f", {SHAPING_VERBS} {OUTPUT}, put ... COMPARE",
+        f", {SHAPING_VERBS} {OUTPUT}, take @merchant out END, FOLLOW_UP bring that|it .. NUMBER"
+        ", put ... COMPARE",
     ),
     Rule(f"^ +we|i +need|want +you? +to +[{ORDER_VERBS}] +{OBJECT}", READ_ONLY, unless=OUTPUT),
     Rule("[approve|deny|send&IMPERATIVE] !$|RATE|COUNT|COMPARE|AND|OR|PERCENTAGE", READ_ONLY),
@@ -78,13 +74,19 @@ RULES = (
         "[give|get&IMPERATIVE] +@merchant|SET_REFERENCE|FOCUS_REFERENCE ALL? to|the NAME", READ_ONLY
     ),
     Rule("[hand&IMPERATIVE] +@merchant", READ_ONLY),
+    Rule("[bring&IMPERATIVE] the FIELD .. @merchant .. to NUMBER", READ_ONLY),
     Rule("[get&IMPERATIVE] .. OFFERS out", READ_ONLY),
     Rule("[get&IMPERATIVE] +@merchant +EVENT&PARTICIPLE $", READ_ONLY),
     Rule(f"[have&IMPERATIVE] +@assignee +{ORDER_VERBS}|look|review|check|handle|work", READ_ONLY),
+    Rule("so [move] it to", READ_ONLY),
+    Rule("[send_the_money&IMPERATIVE]", READ_ONLY),
     # Advice and forecasts
     Rule("can|could +we|i +[offer|lend|advance|fund]", PREDICTION, unless="FACTOR"),
     Rule("we|i +can|could|should +[offer|lend|advance|fund]", PREDICTION, unless="FACTOR"),
     Rule("[APPROVALS|DECLINES|accept|sign]", PREDICTION, when="FUTURE_TENSE", unless="FACTOR"),
+    Rule("should i|we [APPROVALS|DECLINES|FUNDINGS&!PARTICIPLE]", PREDICTION),
+    Rule("what would you [do]", PREDICTION),
+    Rule("youd|would you? [approve|offer|fund]", PREDICTION),
     # Topics that are not recorded, in words that mean something else elsewhere
     Rule("[missing] on|for|from @merchant", "DOCUMENTS"),
     Rule(
@@ -121,4 +123,9 @@ RULES = (
         RefusalTerm("Why a merchant turned down an offer isn’t recorded."),
         when="OFFERS, DECLINES",
     ),
+    Rule("START WHO our|the [ASSIGNEE&PLURAL] END", TEAM, unless="FOLLOW_UP"),
+    Rule("COUNT [people] .. staff|work|team", TEAM, unless="NAME|SUBJECT&!people"),
+    Rule("what does @assignee [do] here|END", TEAM, unless="PERIOD"),
+    Rule("WHO on the [team] does", TEAM),
+    Rule("[role|roles]", TEAM),
 )

@@ -14,9 +14,6 @@ RULES = (
     ),
     Rule("[that_brokers|that_isos|that_shops|that_the_broker]", "BROKER"),
     Rule("SUBJECT|DIMENSION +[who]", ""),
-    Rule("[it] take|takes|took|taking|typically|usually", ""),
-    Rule("take|takes|took [it]", ""),
-    Rule("big|large|huge|small [one|ones]", "DEALS"),
     Rule(
         "do|does|did +[they|he|she]",
         "FOCUS_REFERENCE",
@@ -35,6 +32,10 @@ RULES = (
     ),
     Rule("[ones|one|those&SET_REFERENCE]", "DEALS", unless="FOLLOW_UP, SUBJECT, those $, of those"),
     Rule("[ones|one|in_there|is_that&SET_REFERENCE|FOCUS_REFERENCE]", "", unless="FOLLOW_UP"),
-    Rule("[it]", "", unless="FOLLOW_UP, WHY|WHO|WHEN|on|for|with it"),
+    Rule(
+        "[it]",
+        "",
+        unless="FOLLOW_UP, WHY|WHO|WHEN|on|for|with it, START did|is|was|has it SUBJECT|FLAG END",
+    ),
     Rule(f"[{REFERENCE}]", "", when="MONEY, FACTOR", unless="FOLLOW_UP"),
 )

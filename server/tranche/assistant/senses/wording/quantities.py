@@ -9,7 +9,6 @@ RULES = (
     Rule("[after] DURATION", "over", when="status="),
     Rule("[crossed|reached|hit|passed] PERCENT", "at_least"),
     Rule("[halfway point|mark]", "at_least 50%"),
-    Rule("ONLY +[INTEGER] SUBJECT|FIELD", "exactly $1"),
     Rule("[INTEGER] SUBJECT|FIELD ONLY $", "exactly $1", unless="COMPARATOR|RANK|AND|OR"),
     Rule("[COMPARE SUBJECT|FIELD than] NUMBER", "$2 over"),
     Rule("[min|minimum] +NUMBER", "at_least"),
@@ -21,10 +20,13 @@ RULES = (
     Rule("[2 OR 3]", "between 2 AND 3"),
     Rule("[INTEGER POSTFIX|plus +hour|hours|day|days|week|weeks|month|months]", "$2 $1_$3"),
     Rule("[plus DURATION]", "at_least $2", unless="NUMBER plus"),
-    Rule("[POSTFIX DURATION]", "$2 $1", unless="NUMBER POSTFIX"),
+    Rule("ONLY ever had [one|INTEGER] SUBJECT", "exactly $1"),
+    Rule("gone [a week] IDLE_DAYS", "over 7_days"),
+    Rule("[still_have_a_balance] COMPARATOR", "BALANCE"),
     # Ranges
     Rule("min AND max ... [min AND max] END", ""),
     Rule("[FIGURE min AND max]", "$2 $3 $4 $1"),
+    Rule("from [MONEY up_to MONEY]", "between $1 AND $3"),
     # Superlatives
     Rule("with us [LENGTH]", "oldest"),
     Rule("which|what [DURATION]", "top $1", when="RANK"),
@@ -36,6 +38,9 @@ RULES = (
         "[priciest|pricier|most_expensive money?]", "highest FACTOR_RATE", unless="FIGURE&!AMOUNT"
     ),
     Rule("[slowest] +DATE_UNIT", "fewest"),
+    Rule("[SIZE ticket?] +SUBJECT&PLURAL COMPARATOR MONEY", "", when="small|big|large"),
+    Rule("[LENGTH waiting INTEGER] in", "top $3 $1 $2"),
+    Rule("[low|high] $", "", when="DECLINES .. because"),
     # A superlative that sorts, and does not select: "oldest first"
     Rule("[beginning with] RANK", "SORT"),
     Rule("RANK ... [first|1st] $|AND|ONLY", "SORT"),
@@ -59,9 +64,11 @@ RULES = (
     Rule("[INTEGER latest|most_recent STATEMENTS]", "last_$1_months", when="BANK_FIGURE"),
     Rule("[each|every STATEMENTS&!PLURAL]", "BY MONTH", when="BANK_FIGURE"),
     Rule("single +[month]", "STATEMENTS", when="BANK_FIGURE"),
-    Rule("in|on a|any +[single] +DATE_UNIT", "BY"),
     Rule("[how_many_days ago]", "WHEN"),
     Rule("[each] +of MONTHS&ROLLING", "BY MONTH"),
-    Rule("NOT [recent] SUBJECT", "recently"),
+    Rule("NOT [recent SUBJECT]", "$2 recently"),
     Rule("TREND [OR falling|declining|dropping|shrinking|down]", ""),
+    Rule("BANK_FIGURE [go|went down|up PERIOD]", "$3 COMPARE previous_period", when="@merchant"),
+    Rule("SUBJECT&PLURAL getting [bigger|larger|smaller]", "AVERAGE AMOUNT"),
+    Rule("[from here on]", "UPCOMING"),
 )

@@ -5,20 +5,17 @@ from tranche.assistant.language.rules import Rule
 RULES = (
     Rule("[share&IMPERATIVE] +the|me|a|LIST", ""),
     Rule("[pull&IMPERATIVE] !END", ""),
-    Rule("see|check|know|wondering|tell|ask|asking|curious|confirm|me|asked [if]", ""),
     Rule("@assignee|ME [say|said|~say|~said]", "COMMENTS", unless="yes|no|NUMBER|~yes|~no"),
     Rule("[run|work|say|calculate|calc|carry&WHAT_IF]", "", unless="FACTOR, MONEY"),
     Rule("[take_on]", "SUMMARY", unless="NUMBER"),
-    Rule("[handle|handles]", "ASSIGNEE", unless="NUMBER"),
+    Rule("[handle|handles]", "ASSIGNEE", unless="NUMBER, can|could @merchant"),
     Rule("[flagged] IS_DO_NOT_DEBIT", ""),
     Rule("[big|large|huge|small|tiny|jumbo|major|whales|monster] !FIELD", "", when="MONEY"),
     Rule("[BY +the +merchant]", ""),
     Rule("[gross] +SUBJECT|FIELD", ""),
     Rule("SUBJECT|FIELD&!DEALS +[history|log|timeline]", ""),
-    Rule("[people] +from|at", ""),
     Rule("BROKER [~responsible]", ""),
     Rule("[side_by_side]", "", unless="NAME|VALUE, PERIOD ... PERIOD, FOLLOW_UP ... PERIOD"),
-    Rule("START +[out] +of", ""),
     Rule("[VAGUE]", "", when="PERIOD ... PERIOD"),
     # Requests for an overview
     Rule("[numbers]", "SUMMARY"),
@@ -26,5 +23,4 @@ RULES = (
     Rule("HOW|SUMMARY|hows the +[week]", "SUMMARY this_week", unless="PERIOD"),
     Rule("HOW|SUMMARY|hows the +[quarter]", "SUMMARY this_quarter", unless="PERIOD"),
     Rule("HOW|SUMMARY|hows the +[year]", "SUMMARY this_year", unless="PERIOD"),
-    Rule("START [hows]", "HOW"),
 )

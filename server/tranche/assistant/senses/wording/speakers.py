@@ -8,8 +8,8 @@ RULES = (
     # "I" selects the user's rows in "what did I approve", and not in "I'd like to know".
     Rule("do|did|have|had|am|was +[i&ME]", "ME"),
     Rule(
-        "[i|ive&ME] +SUBJECT|FIELD|VALUE|NOT|NOW|MOVED|made|did|gotta|must|have|had|got|am|was"
-        "|already",
+        "[i|ive&ME] +SUBJECT|FIELD|VALUE|NOT|NOW|MOVED|ALL_TIME|made|did|gotta|must|have|had|got|am"
+        "|was|already",
         "ME",
         unless="i have|gotta|must to? tell|ask|call|know|see|check|explain|answer",
     ),
@@ -17,11 +17,9 @@ RULES = (
     Rule("ASSIGNEE|NOT|belong|belongs [to_me]", "ME"),
     Rule("[to_me]", ""),
     Rule("[my] +way|end|side|question|understanding|boss", ""),
-    Rule("my +[own]", ""),
     Rule("[2] +me", "ME", when="ASSIGNEE"),
     Rule("[left for me]", "ME"),
     Rule("CONTINUATION|AND for? [me] END", "ME", when="FOLLOW_UP"),
-    Rule("for +[me] +to", "ME"),
     Rule(
         "VALUE|DEALS|EVENT|DATE_UNIT +for +[me] $|PERIOD",
         "ME",
@@ -32,4 +30,5 @@ RULES = (
     Rule(f"[@assignee] is|was|just|keeps? +{RELAY}", "", unless="FOCUS_REFERENCE"),
     Rule("tell +[@broker] ... @merchant", ""),
     Rule(f"[BROKER&!PLURAL] is|was|just|keeps? +{RELAY}", ""),
+    Rule("START [@assignee here] ^", ""),
 )
