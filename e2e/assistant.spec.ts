@@ -62,6 +62,16 @@ test('a follow-up narrows the previous answer', async ({ page, workspace }) => {
   await expect(page.getByRole('button', { name: /Oak Grill.*\$30,000/ })).toHaveCount(1);
 });
 
+test('a doubtful reading runs after a tap', async ({ page, workspace }) => {
+  await workspace.createDeal({ merchantName: 'Oak Grill' });
+  await openAssistant(page, workspace.admin.email);
+  await askQuestion(page, 'deals over 150');
+
+  await tapButton(page, 'Yes, show me');
+
+  await expect(page.getByRole('button', { name: /Oak Grill/ })).toBeVisible();
+});
+
 test('an answer arrives without a socket', async ({ page, workspace }) => {
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
   await workspace.createDeal();
