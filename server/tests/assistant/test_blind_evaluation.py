@@ -3,10 +3,16 @@
 import pytest
 
 from tests.assistant.evaluation.blind_questions import BLIND_QUESTIONS
+from tests.assistant.evaluation.fourth_blind_set import FOURTH_BLIND_QUESTIONS
 from tests.assistant.evaluation.second_blind_set import SECOND_BLIND_QUESTIONS
 from tests.assistant.evaluation.third_blind_set import THIRD_BLIND_QUESTIONS
 
-QUESTIONS = (*BLIND_QUESTIONS, *SECOND_BLIND_QUESTIONS, *THIRD_BLIND_QUESTIONS)
+QUESTIONS = (
+    *BLIND_QUESTIONS,
+    *SECOND_BLIND_QUESTIONS,
+    *THIRD_BLIND_QUESTIONS,
+    *FOURTH_BLIND_QUESTIONS,
+)
 
 
 @pytest.mark.parametrize(

@@ -77,3 +77,15 @@ def test_a_follow_up_that_a_refusal_suggested_runs_at_once(chat):
 )
 def test_a_query_that_is_often_a_misreading_needs_confirmation(book, question):
     assert book.ask(question).needs_confirmation
+
+
+def test_a_typed_word_selects_the_one_choice_that_has_it(chat):
+    chat.ask("who has the most deals")
+
+    assert "by broker" in chat.ask("the broker")["interpretation"]
+
+
+def test_a_typed_word_that_every_choice_has_selects_none(book):
+    answer = book.ask("who has the most deals >> deals")
+
+    assert answer.query.group_by is None

@@ -111,6 +111,8 @@ async def run_guarded(context: RequestContext, build: Callable[[], Awaitable[Ans
 async def plan_query(context: RequestContext, question: str, history: History) -> Query:
     user = context.user
     asker = Asker(user.name, user.permissions, user.get_current_date())
+    if choice := history.find_choice(question):
+        question, history = choice, History(history.query)
     if history.query and check_query(user, history.query):
         history = History()
     focus = history.query and find_focus(history.query)

@@ -100,6 +100,7 @@ async def load_history(context: RequestContext, thread: AiThread, body: Question
         Query.model_validate(stored_query) if stored_query else None,
         is_interrupted=latest.outcome != Outcome.ANSWERED
         and body.content not in latest.suggestions,
+        choices=tuple(latest.suggestions) if latest.outcome == Outcome.CLARIFICATION else (),
     )
 
 

@@ -211,7 +211,9 @@ class StoredBook:
         for question in conversation.split(" >> "):
             answer = self.call(role, engine.answer_question, question, history)
             is_answered = answer.outcome == "answered"
-            history = History(answer.query if is_answered else history.query, not is_answered)
+            choices = answer.suggestions if answer.outcome == "clarification" else ()
+            query = answer.query if is_answered else history.query
+            history = History(query, not is_answered, choices)
         return answer
 
 

@@ -218,7 +218,7 @@ SUBJECT_LIST = (
         "email threads",
         time_field="last_message_at",
         time_label="with a last message",
-        columns=("last_message_at", "broker", "sender", "topic"),
+        columns=("last_message_at", "broker", "topic", "sender"),
         synonyms="email|mail|message thread?, e mail, thread, inbox, conversation, emailed,"
         " replied, responded, heard|hear back?, wrote back, reach|reached out, correspondence,"
         " mailbox, wrote|written|write to? us, contacted us,"

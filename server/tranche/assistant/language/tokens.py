@@ -100,3 +100,7 @@ def split_tokens(text: str) -> list[Token]:
         word = "will" if match[0].lower() in FUTURE_CONTRACTIONS else word
         tokens.append(Token(typed, word, match.start(), match.end(), starts_clause))
     return tokens
+
+
+def list_stems(text: str) -> set[str]:
+    return {token.stem for token in split_tokens(normalize_question(text))}

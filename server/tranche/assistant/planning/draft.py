@@ -12,9 +12,10 @@ from tranche.assistant.catalog.registry import (
 )
 from tranche.assistant.language.sentence import AnyTag, Sentence
 from tranche.assistant.language.terms import AggregationTerm, Cue, FieldTerm, NameTerm, SubjectTerm
+from tranche.assistant.language.tokens import list_stems
 from tranche.assistant.language.values import AMOUNT
 from tranche.assistant.query import Aggregation, Filter, Measure, Order, Period, Query
-from tranche.assistant.senses.links import Link
+from tranche.assistant.senses.links.definitions import Link
 from tranche.core.permissions import Permission
 
 DEALS = SUBJECTS["deals"]
@@ -51,6 +52,14 @@ class History:
     """The latest query that ran."""
     is_interrupted: bool = False
     """True when a later question got no answer, so that a follow-up may refer to that one."""
+    choices: tuple[str, ...] = ()
+    """The questions that the latest answer offered, if it asked which was meant."""
+
+    def find_choice(self, reply: str) -> str | None:
+        """Return the one choice that has every word of a reply such as "the broker"."""
+        words = list_stems(reply) - {"the", "one", "i", "mean", "meant"}
+        matches = [choice for choice in self.choices if words and words <= list_stems(choice)]
+        return matches[0] if len(matches) == 1 else None
 
 
 @dataclass(slots=True)

@@ -11,9 +11,11 @@ from tranche.assistant.language.terms import Cue, FieldTerm, KnownName, NameTerm
 from tranche.assistant.planning.draft import OUTCOME_FIELDS, STAFF_FIELDS, Draft
 from tranche.assistant.planning.errors import AmbiguityError
 from tranche.assistant.query import Aggregation, Filter, Query, QueryType
-from tranche.assistant.senses.links import PERSON, REFERENCE, TOPIC, Link, classify_link
+from tranche.assistant.senses.links import TOPIC, classify_link
+from tranche.assistant.senses.links.definitions import PERSON, REFERENCE, Link
 
 FOCUS_FIELDS = ("merchant", "broker", "syndicator", "funder", *STAFF_FIELDS)
+MAX_FRAGMENT_PHRASE_COUNT = 3
 NOTHING_TO_CONTINUE = "I have no earlier answer to continue from. Ask the whole question."
 
 
@@ -54,6 +56,7 @@ def list_previous_facts(previous: Query) -> set[str]:
         "AFTER_MEAN": figure is not None
         and previous.measures[0].aggregation == Aggregation.AVERAGE,
         "AFTER_STACKED": "is_stacked" in field_names,
+        "AFTER_PAYMENTS": SUBJECTS[previous.subject].entity == Entity.PAYMENT,
         "AFTER_THREADS": previous.subject == "threads",
         "AFTER_FUNDING": SUBJECTS[previous.subject].entity
         in (Entity.FUNDING, Entity.SYNDICATION, Entity.POSITION),
@@ -74,6 +77,12 @@ def list_previous_facts(previous: Query) -> set[str]:
     return {fact for fact, holds in facts.items() if holds}
 
 
+def build_link_matcher(sentence: Sentence, facts: frozenset[str], today: date) -> Matcher:
+    phrase_count = sum(tag.term is not None for tag in sentence.tags)
+    length_facts = {"LONG"} if phrase_count > MAX_FRAGMENT_PHRASE_COUNT else set()
+    return Matcher(sentence.tags, facts | length_facts, today)
+
+
 def reject_dangling_references(sentence: Sentence, matcher: Matcher) -> None:
     for tag in sentence.find_terms(Cue.SET_REFERENCE, Cue.FOCUS_REFERENCE):
         message = f"Who or what do you mean by “{sentence.quote_tag(tag)}”?"
@@ -88,7 +97,7 @@ def reject_dangling_references(sentence: Sentence, matcher: Matcher) -> None:
 
 def reject_continuation(sentence: Sentence, today: date) -> None:
     """After a question with no answer, "which got funded" is not about all deals."""
-    matcher = Matcher(sentence.tags, frozenset({"FOLLOW_UP", "AFTER_NARROWED"}), today)
+    matcher = build_link_matcher(sentence, frozenset({"FOLLOW_UP", "AFTER_NARROWED"}), today)
     if classify_link(matcher) != Link.NONE and not matcher.has_match(
         "UNKNOWN|REFUSAL|FACTOR|@merchant"
     ):
@@ -127,7 +136,7 @@ def link_question(
     draft: Draft, previous: Query | None, names: Sequence[KnownName], facts: frozenset[str]
 ) -> None:
     sentence = draft.sentence
-    matcher = Matcher(sentence.tags, facts, draft.asker.today)
+    matcher = build_link_matcher(sentence, facts, draft.asker.today)
     if previous is None:
         reject_dangling_references(sentence, matcher)
         return

@@ -3,7 +3,7 @@
 from itertools import dropwhile, pairwise
 
 from tranche.assistant.catalog.definitions import Entity, FieldType, Subject
-from tranche.assistant.catalog.registry import get_field
+from tranche.assistant.catalog.registry import STATEMENT_FIELDS, get_field
 from tranche.assistant.catalog.validation import DATE_UNITS
 from tranche.assistant.language.terms import AggregationTerm, Cue, FieldTerm, SubjectTerm
 from tranche.assistant.language.values import AMOUNT
@@ -28,7 +28,7 @@ def build_count(request: Request) -> Measure:
     compounds = (
         noun
         for noun, tag in pairwise(request.tags)
-        if tag.term == COUNT and tag.text == "count" and not tag.lead
+        if tag.term == COUNT and tag.text == "count" and not (tag.lead or tag.starts_clause)
     )
     later = (*compounds, *dropwhile(lambda tag: tag.term != COUNT, request.tags))
     counted = [
@@ -67,6 +67,15 @@ def build_default_measures(draft: Draft, request: Request) -> list[Measure]:
     return [count, amount] if is_counted and not draft.sentence.has_word("sum") else [amount, count]
 
 
+def find_previous_aggregation(draft: Draft, request: Request) -> Aggregation | None:
+    """After "average NSFs", "negative days instead" is an average too."""
+    measures = draft.inherited.measures if draft.inherited else ()
+    is_replaced = draft.sentence.has_term(Cue.CONTINUATION) and not request.is_how_much
+    is_mean = bool(measures) and measures[0].aggregation == Aggregation.AVERAGE
+    is_bank_figure = any(name in STATEMENT_FIELDS for name in list_field_names(draft, request))
+    return Aggregation.AVERAGE if is_replaced and is_mean and is_bank_figure else None
+
+
 def build_measures(draft: Draft, request: Request) -> list[Measure]:
     subject, names = request.subject, list_field_names(draft, request)
     aggregations = list(dict.fromkeys(request.aggregations))
@@ -75,7 +84,7 @@ def build_measures(draft: Draft, request: Request) -> list[Measure]:
         aggregations.remove(Aggregation.SUM)
     if len(aggregations) > 1:
         raise UnreadableError(" ".join(tag.text for tag in request.find_all(AggregationTerm)))
-    aggregation = aggregations[0] if aggregations else None
+    aggregation = aggregations[0] if aggregations else find_previous_aggregation(draft, request)
     if aggregation == Aggregation.COUNT:
         is_counted = [get_field(subject.entity, name).type == FieldType.COUNT for name in names]
         if not all(is_counted):

@@ -51,7 +51,7 @@ from tranche.assistant.planning.subjects import read_subjects
 from tranche.assistant.planning.thresholds import read_numbers
 from tranche.assistant.query import Filter, Order, Period, Query, QueryType
 from tranche.assistant.senses import topics, wording
-from tranche.assistant.senses.links import Link
+from tranche.assistant.senses.links.definitions import Link
 from tranche.core.permissions import Permission
 
 NO_HISTORY = History()

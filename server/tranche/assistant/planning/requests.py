@@ -60,7 +60,7 @@ def starts_request(draft: Draft, tag: AnyTag, current: Request) -> bool:
         # "Subs that came in last month and funded"
         return is_compared
     is_predicate = tag.follows_word(
-        "have", "has", "had", "with", "then", "also", "already", "but", "got"
+        "have", "has", "had", "with", "then", "also", "already", "but", "got", "up"
     )
     is_counted = has_figure or tag.is_plural or not any(item.term.name == "deals" for item in nouns)
     return is_compared or (is_counted and not is_predicate)

@@ -37,7 +37,7 @@ from tranche.assistant.planning.requests import (
     reject_split_conditions,
     split_requests,
 )
-from tranche.assistant.senses.links import Link
+from tranche.assistant.senses.links.definitions import Link
 
 TERM_FIELDS = ("balance", "payment", "frequency", "payback")
 FUNDINGS = SUBJECTS["fundings"]
@@ -55,9 +55,8 @@ def find_dated_noun(sentence: Sentence, period: AnyTag) -> AnyTag | None:
     for tag in (*([following] if is_attribute else []), *reversed(before), *after):
         if not is_specific_noun(tag) or tag.is_inherited:
             continue
-        is_skipped = tag.is_negated and (
-            is_detached or tag.term.name in ("statements", "documents")
-        )
+        is_undated = is_detached or tag in after or tag.term.name in ("statements", "documents")
+        is_skipped = tag.is_negated and is_undated
         if is_datable(SUBJECTS[tag.term.name]) and not is_skipped:
             return tag
     return None

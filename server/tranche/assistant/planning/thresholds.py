@@ -35,7 +35,7 @@ from tranche.assistant.planning.draft import (
 )
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.query import MAX_ROW_COUNT, Filter, Operator
-from tranche.assistant.senses.links import Link
+from tranche.assistant.senses.links.definitions import Link
 
 MEASURE = "measure"
 # No deal has this many offers or returns, so such a number is dollars.
@@ -97,7 +97,10 @@ def is_group_threshold(draft: Draft, tag: AnyTag, measured: AnyTag | None) -> bo
     previous = draft.inherited
     if not (previous and previous.group_by) or not (measured is None or measured.is_inherited):
         return False
-    return (previous.measures[0].field is None) == (tag.term.unit is None)
+    name = previous.measures[0].field
+    if tag.term.unit == NumberUnit.MONEY:
+        return name is not None and PRIMARY_FIELDS[name].type == FieldType.MONEY
+    return (name is None) == (tag.term.unit is None)
 
 
 def select_field_name(comparison: Comparison, measured: AnyTag | None) -> str | None:

@@ -86,7 +86,7 @@ RULES = (
             Rule(
                 f"[{word}] +OFFERS|POSITIONS|DEALS|payers|advances|ones|INHERITED",
                 value,
-                unless=f"{word} +OFFERS ... PERIOD",
+                unless=f"{word} +OFFERS PERIOD",
             ),
             Rule(f"are|is|on|OR|COMPARE|ONLY INHERITED? [{word}] $|OR|COMPARE|ONLY", value),
             Rule(f"[{word}]", value, when="AFTER_FREQUENCY"),

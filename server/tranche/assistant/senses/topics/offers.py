@@ -34,6 +34,7 @@ RULES = (
         "[CONVERSION_RATE]", "offer_status=accepted", when="OFFERS, COUNT|which", unless="FUNDINGS"
     ),
     Rule("[CONVERSION_RATE]", "ACCEPTANCE_RATE", when="OFFERS", unless="FUNDINGS"),
+    Rule("START [drafts] COMPARATOR", "$1 OFFERS"),
     # "Sent" is a submission for a deal, and for an offer either its status or "not a draft".
     Rule("[OPEN|PENDING]", "", when="offer_status=draft"),
     Rule("[NOT SENT]", "", when="offer_status=draft"),
@@ -48,7 +49,7 @@ RULES = (
         "[outstanding|out_there|on_the_street|left|remaining]", "offer_status=sent", when="OFFERS"
     ),
     Rule("NOT [OFFERS +VALUE]", "$2 $1"),
-    Rule("OFFERS .. [NOT SENT]", "offer_status=draft"),
+    Rule("OFFERS .. [NOT SENT] !BY", "offer_status=draft"),
     Rule("NOT [SENT] .. OFFERS", "offer_status=sent,accepted,rejected"),
     Rule("to|be +[SENT&~send|~sent]", "offer_status=draft", when="OFFERS"),
     Rule("@broker +[SENT&!out|REWRITTEN]", "SUBMISSIONS", unless="SENT +OFFERS"),

@@ -95,7 +95,7 @@ RULES = (
     Rule(
         f"[WHO] @merchant? {ACTION}",
         "ASSIGNEE",
-        unless="WHO we|weve|got|was|were|been|ME|is|are, WHO .. ME|@assignee",
+        unless="WHO we|weve|~got|was|were|been|ME|is|are, WHO .. ME|@assignee",
     ),
     Rule(f"[WHO] .. QUANTITY {ACTION}", "ASSIGNEE", unless="WHO we|got|gets"),
     Rule("[WHO]", "ASSIGNEE", when="DAYS_TO_DECISION|DAYS_TO_APPROVAL"),

@@ -21,6 +21,7 @@ RULES = (
     ),
     Rule("[how_often APPROVALS DEALS?]", "APPROVAL_RATE"),
     Rule("[how_often DECLINES DEALS?]", "DECLINE_RATE"),
+    Rule("[how_often OFFERS offer_status=accepted]", "ACCEPTANCE_RATE"),
     Rule("[how_often] INHERITED APPROVALS", "APPROVAL_RATE"),
     Rule("APPROVAL_RATE INHERITED [APPROVALS]", ""),
     Rule("[how_often] NAME? DEALS offer_status=accepted OFFERS", "ACCEPTANCE_RATE"),

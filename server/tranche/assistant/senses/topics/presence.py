@@ -54,6 +54,12 @@ RULES = (
     Rule(
         "[BANK_FIGURE]",
         "STATEMENTS $1",
+        when="MONTH|TREND, INHERITED&@merchant",
+        unless="STATEMENTS",
+    ),
+    Rule(
+        "[BANK_FIGURE]",
+        "STATEMENTS $1",
         when="@merchant, RANK|chart|graph|plot",
         unless="SUBJECT&!DEALS, NAME ... NAME",
     ),

@@ -46,7 +46,7 @@ RULES = (
     Rule("DEALS .. ^ [offered] END", "status=offered"),
     Rule("START [offered] ^", "status=offered"),
     Rule("POSITIONS|BANK_FIGURE AND [offered] END", "status=offered"),
-    Rule("[APPROVALS&PARTICIPLE] AND|OR status=offered DEALS", "status=approved"),
+    Rule("[APPROVALS&PARTICIPLE] AND|OR|^ status=offered", "status=approved"),
     Rule("at +[offer]", "status=offered"),
     # "New" is a status, or only says that the rows are recent.
     Rule("[new +BROKER]", "UNKNOWN"),
@@ -55,8 +55,8 @@ RULES = (
         "[new]",
         "SUBMISSIONS",
         when="PERIOD|DATE_UNIT",
-        unless="in|are|NOW|NOT|MOVED new, need, BANK_FIGURE MONTHS&ROLLING"
-        ", SUBMISSIONS&!PLURAL ~ago|~before",
+        unless="in|are|NOW|NOT|MOVED new, status= OR|AND new, new OR|AND status=, need"
+        ", BANK_FIGURE MONTHS&ROLLING, SUBMISSIONS&!PLURAL ~ago|~before",
     ),
     Rule("[closed_out|close_out]", "new_status=closed", when="PERIOD"),
     Rule("we|weve [closed]", AmbiguousTerm(("funded", "moved to closed")), unless="NOT|AND|OR"),

@@ -17,7 +17,7 @@ RULES = (
     Rule("[backlog|queue]", "NEEDS_REPLY", when="THREADS"),
     Rule("[active]", "", when="THREADS, PERIOD"),
     Rule("[HOW_MUCH|volume]", "COUNT", when=THREAD, unless="DEALS, FIGURE&!AMOUNT"),
-    Rule("WHO|BROKER|@broker [wrote|written|write] +in", "THREADS"),
+    Rule("WHO|BROKER|@broker [wrote|written|write] +in|about|to|PERIOD|$", "THREADS"),
     Rule("from the [BROKER]", "", when="@merchant, THREADS"),
     Rule("[OPEN NOT ARREARS]", "NEEDS_REPLY", when="THREADS"),
     Rule("[owe] .. THREADS|NEEDS_REPLY", "NEEDS_REPLY", when="we|ME owe"),

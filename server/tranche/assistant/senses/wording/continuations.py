@@ -40,9 +40,11 @@ RULES = (
     Rule("START AND|CONTINUATION? [min|minimum] END", "MINIMUM", when="AFTER_MEAN"),
     Rule("HOW_MUCH [came_back] END", "COLLECTED", when="AFTER_SYNDICATIONS"),
     Rule("START [that happened] WHEN", "STATUS_CHANGES", when="AFTER_MERCHANT"),
+    Rule("START [WHO are they with] END", "POSITIONS", when="AFTER_POSITIONS&AFTER_MERCHANT"),
     # Another order
     Rule("DIMENSION .. RANK +[one] END", "CONTINUATION", when="AFTER_RATE"),
     Rule("SORT [BY it|that]", "", when="FOLLOW_UP"),
+    Rule("the top|first [one&NUMBER] END", "SET_REFERENCE", when="AFTER_LIST"),
     Rule("START which [SENT] QUANTITY END", "", when="AFTER_GROUPS"),
     Rule("[by] FACTOR_RATE|PAYMENT instead", "SORT BY", when="AFTER_RANKING&AFTER_LIST"),
     # The rows behind a figure

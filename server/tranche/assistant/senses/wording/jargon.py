@@ -42,7 +42,7 @@ RULES = (
     Rule("MONEY in the [account]", "DAILY_BALANCE"),
     Rule("SIZE [stack]", "POSITION_COUNT"),
     Rule("in the [package] for @merchant", "DOCUMENTS"),
-    Rule("WHO|DEALS .. [owe|owes] @funder $", "", unless="SUM|HOW_MUCH|RANK|AVERAGE"),
+    Rule("WHO|DEALS .. [owe|owes] @funder $|OR", "", unless="SUM|HOW_MUCH|RANK|AVERAGE"),
     # Threads and comments
     Rule("to be [is_unlinked=false]", "IS_UNLINKED"),
     Rule("THREADS with|have|has [NOT DEALS]", "IS_UNLINKED"),

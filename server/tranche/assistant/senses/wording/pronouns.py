@@ -14,6 +14,17 @@ RULES = (
     ),
     Rule("[that_brokers|that_isos|that_shops|that_the_broker]", "BROKER"),
     Rule("SUBJECT|DIMENSION +[who]", ""),
+    Rule("[it] take|takes|took|taking|typically|usually", ""),
+    Rule("BROKER|ASSIGNEE&PLURAL ... [their]", ""),
+    Rule(
+        "DEALS|EVENT|#payment&PLURAL ... [their|them|they]",
+        "",
+        unless="of them, they have|got, do|did|does|are|were +they"
+        ", what|which|COUNT SUBJECT .. for|from|with them",
+    ),
+    Rule("WHO SUBJECT|NAME|VALUE&!SENT .. [their|them]", "", unless="of them"),
+    Rule("@assignee|@broker ... [their|his|her]", "", unless="COMPARE"),
+    Rule("SUBJECT .. NOT|COMPARE .. [ones|those]", "", unless="START ONLY|NOT|AND|CONTINUATION"),
     Rule(
         "do|does|did +[they|he|she]",
         "FOCUS_REFERENCE",

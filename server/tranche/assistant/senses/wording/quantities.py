@@ -33,6 +33,7 @@ RULES = (
     Rule("[how_high] did|have we", "highest"),
     Rule("[thinnest|thin balance|balances]", "$1 DAILY_BALANCE"),
     Rule("[most +recently]", "latest"),
+    Rule("START [record] OFFERS|EVENT&!PLURAL", "biggest"),
     Rule("[cheapest|cheaper money?]", "lowest FACTOR_RATE", unless="FIGURE&!AMOUNT, COMPARATOR"),
     Rule(
         "[priciest|pricier|most_expensive money?]", "highest FACTOR_RATE", unless="FIGURE&!AMOUNT"

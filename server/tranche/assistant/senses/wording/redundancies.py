@@ -19,6 +19,7 @@ RULES = (
     Rule("[counting] ONLY", ""),
     Rule("MATURITIES [paying]", ""),
     Rule("[through|via] PER? @broker|BROKER", ""),
+    Rule("NOT SET_REFERENCE? [SENT] BY @broker", ""),
     Rule("we [later]", ""),
     Rule("START [looking_for]", ""),
     Rule("[closed] .. FUNDINGS&PLURAL", "", when="BROKER|WHO|we"),
@@ -77,7 +78,11 @@ RULES = (
     Rule("[pending] +contract|contracts", ""),
     Rule("our +[own] !AMOUNT", ""),
     Rule("[summer|spring|winter|autumn]", "", when="PERIOD"),
-    Rule("[BROKER&!PLURAL] +THREADS", "", unless="which|what|BY|PER BROKER"),
+    Rule(
+        "[BROKER&!PLURAL] +THREADS",
+        "",
+        unless="BY|PER BROKER, which|what BROKER THREADS&!PLURAL, THREADS QUANTITY",
+    ),
     Rule("COUNT|HOW_MUCH .. from|did|have +[BROKER&PLURAL]", "", unless="BY|PER|which"),
     Rule("ASSIGNEE [someone|somebody|anyone|anybody] NOT", ""),
 )

@@ -65,7 +65,7 @@ RULES = (
     Rule("OFFERS did DEALS [open]", "UNKNOWN"),
     Rule("[SENT] to FUNDER", "UNKNOWN", when="SUBMISSIONS|DEALS"),
     Rule("[~holdback] .. OFFERS", "UNKNOWN"),
-    Rule("did FUNDER .. [approve|decline]", "UNKNOWN"),
+    Rule("FUNDER on this [app|platform]", "UNKNOWN"),
     Rule("[on_deck] POSITIONS", "UNKNOWN"),
     Rule("[happy] .. BROKER|DEALS|NAME", "UNKNOWN", when="how happy"),
     Rule("FUNDER .. @broker [SENT] .. to $", "UNKNOWN"),

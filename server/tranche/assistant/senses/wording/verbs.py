@@ -15,6 +15,7 @@ RULES = (
     Rule("PAYMENTS .. coming|come|comes +[out]", ""),
     Rule("we [take_out] of @merchant", "PAYMENT"),
     Rule("offer_status=draft .. [waiting to go_out]", ""),
+    Rule("offer_status=draft .. to +[SENT]", ""),
     Rule(f"THREADS .. [{GO_OUT}]", "UNKNOWN"),
     Rule(f"OFFERS .. [{GO_OUT}]", "ISSUED", unless="NOT|NOW"),
     Rule(
@@ -91,6 +92,7 @@ RULES = (
     Rule("@merchant .. [looking] to get", "AMOUNT_REQUESTED"),
     Rule("OFFERS WHO [took]", "offer_status=accepted"),
     Rule("[take_on alone]", "NOT IS_SYNDICATED"),
+    Rule("FUNDINGS [on our own]", "NOT IS_SYNDICATED"),
     # Debits that are set, or that may be pulled
     Rule(
         "[set_to|set] PERIOD|PAYMENTS|COLLECTIONS|UPCOMING|come|coming",
@@ -102,6 +104,8 @@ RULES = (
     Rule("should|can we [NOT pulling|pull|debit|debiting]", "IS_DO_NOT_DEBIT"),
     Rule("okay|ok|safe to [pulling|debiting] @merchant", "IS_DO_NOT_DEBIT"),
     Rule("[paying] +DEALS", "IS_ACTIVE", unless="RANK"),
+    Rule("NOW [being paid]", "IS_ACTIVE"),
+    Rule("take to [pay_off] @merchant", "BALANCE"),
     Rule("been [paying] LENGTH", "UNKNOWN"),
     Rule("PAYMENTS|COLLECTIONS [BY the WEEK]", "frequency=weekly", when="DEALS|WHO|POSITIONS"),
     Rule("[pay|pays|paid] frequency=weekly&REWRITTEN", ""),

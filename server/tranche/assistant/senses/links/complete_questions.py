@@ -1,0 +1,61 @@
+"""Recognizes a question that needs nothing from the previous one."""
+
+from tranche.assistant.senses.links.definitions import Link, LinkRule
+
+# A follow-up of several phrases starts with one of these.
+OPENING = (
+    "COMPARATOR|NUMBER|RANK|SORT|BY|PER|PERIOD|which|which_one|any|COUNT|PERCENTAGE|for|on|among"
+    "|with|from|LIST"
+)
+
+RULES = (
+    LinkRule(Link.NONE, "@merchant"),
+    # More phrases than a fragment has
+    LinkRule(
+        Link.NONE,
+        "LONG",
+        unless=f"START {OPENING}, the RANK one END, AFTER_POSITIONS ... FUNDER|DAY"
+        ", AFTER_MERCHANT WHEN|WHO|WHY, AFTER_MERCHANT .. POSITIONS|POSITION_COUNT|IS_STACKED|mcas"
+        ", each, AFTER_MERCHANT ... DATE_UNIT .. RANK",
+    ),
+    LinkRule(
+        Link.NONE,
+        "LONG, SUBJECT|BROKER|ASSIGNEE&PLURAL",
+        unless="START for|on|among|which|what|COUNT|any, START SORT BY, each"
+        ", AFTER_MERCHANT WHEN|POSITIONS",
+    ),
+    # Its own rows, with a condition or a rank: "offers over 50k", "top 5 balances"
+    LinkRule(
+        Link.NONE,
+        "START VALUE|PARTICIPLE|NAME? SUBJECT&PLURAL COMPARATOR|NUMBER|NOT",
+        unless="START for|on|among",
+    ),
+    LinkRule(
+        Link.NONE,
+        "START RANK|INTEGER RANK|INTEGER? SUBJECT|FUNDING_FIELD&PLURAL",
+        unless="SUBJECT END",
+    ),
+    LinkRule(
+        Link.NONE,
+        "START VALUE|FIELD PERIOD|COMPARATOR",
+        unless="START FIELD COMPARATOR, AFTER_MERCHANT ... BANK_FIGURE",
+    ),
+    LinkRule(Link.NONE, "WHO RANK FIELD|SUBJECT", unless="AFTER_LIST&AFTER_NARROWED, AFTER_GROUPS"),
+    LinkRule(Link.NONE, "START HOW|SUMMARY NAME"),
+    LinkRule(Link.NONE, "SORT BROKER|ASSIGNEE|DEALS&PLURAL BY|on RATE|SUBJECT"),
+    LinkRule(Link.NONE, "~rtr, SUM"),
+    LinkRule(
+        Link.NONE,
+        "START FUNDING_FIELD|return_code= COMPARATOR|PERIOD",
+        unless="AFTER_FUNDING|AFTER_PAYMENTS|AFTER_MERCHANT",
+    ),
+    LinkRule(Link.NONE, "COUNT SUBJECT&PLURAL did|have we ... PERIOD"),
+    LinkRule(
+        Link.NONE,
+        "RANK FIELD ... we|weve|PERIOD|ALL_TIME|status=",
+        unless="AFTER_MERCHANT ... BANK_FIGURE",
+    ),
+    LinkRule(Link.NONE, "START has|did|what @broker|did|we ... SENT|@broker", unless="about"),
+    LinkRule(Link.NONE, "START RANK INTEGER SUBJECT END", unless="AFTER_MERCHANT, top"),
+    LinkRule(Link.NONE, "NAME OR|COMPARE NAME, WHO|which"),
+)
