@@ -161,3 +161,12 @@ def test_an_exception_in_the_planner_is_a_refusal(book):
         answer = book.ask("how many deals are in review")
 
     assert (answer.outcome, answer.is_unreadable) == ("refused", True)
+
+
+@pytest.mark.parametrize("template", ["hey, {}", "{} please", "{}? thanks"])
+def test_courtesy_around_a_follow_up_changes_nothing(book, template):
+    expected = book.ask("subs last week >> the week before")
+
+    answer = book.ask(f"subs last week >> {template.format('the week before')}")
+
+    assert answer.interpretation == expected.interpretation

@@ -1,5 +1,6 @@
 """Removes the remarks around a question, such as "Sorry to bother you, but"."""
 
+import re
 from collections.abc import Sequence
 from datetime import date
 
@@ -42,6 +43,7 @@ SHAPING_TERMS = (
     ),
     *(FieldTerm(name) for name in ("broker", "assignee", "phone")),
 )
+SIGN_OFF_PATTERN = re.compile(r"(?<=\w) (please|pls|plz|thanks|thx)[.!?]*$", re.IGNORECASE)
 MIN_STATEMENT_WORD_COUNT = 3
 RESTRICTION_WORDS = frozenset(
     list_words("only not no without except excluding exclude ones those in with")
@@ -80,6 +82,11 @@ POLYSEMOUS_WORDS = frozenset(
     )
 )
 GENERAL_FIELDS = frozenset(list_words("assignee broker phone day week month quarter year share"))
+
+
+def remove_sign_off(question: str) -> str:
+    """A phrase such as "the week before" is a period only where it ends its clause."""
+    return SIGN_OFF_PATTERN.sub("", question)
 
 
 def list_clauses(tokens: Sequence[Token]) -> list[list[Token]]:

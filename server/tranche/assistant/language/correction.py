@@ -93,6 +93,15 @@ def is_safe_correction(typed: str, word: str) -> bool:
     return len(typed) >= MIN_LENGTH_FOR_ANY_EDIT and (compute_typo_cost(typed, word) or 0) <= 1
 
 
+def list_undoubled_words(typed: str) -> list[str]:
+    """Return the known words that are `typed` without one of a doubled letter."""
+    words = (
+        typed[: match.start()] + typed[match.start() + 1 :]
+        for match in re.finditer(r"(.)\1", typed)
+    )
+    return [word for word in words if word in WORDS and is_safe_correction(typed, word)]
+
+
 def list_verb_forms(typed: str) -> list[str]:
     """Return the shortest known form of the verb `typed`, which is not an order."""
     forms = VERB_FORMS.get(get_root(typed), [])
@@ -122,7 +131,12 @@ def correct_spelling(token: Token) -> Token:
     """Accept a correction only when the likeliest ones have one meaning."""
     if not is_unknown_word(token) or not DISTINCT_WORDS.isdisjoint((token.word, token.stem)):
         return token
-    for list_corrections in (list_verb_forms, list_typo_corrections, list_shorthand_expansions):
+    for list_corrections in (
+        list_undoubled_words,
+        list_verb_forms,
+        list_typo_corrections,
+        list_shorthand_expansions,
+    ):
         words = list_corrections(token.word)
         priority = max(map(get_priority, words), default=0)
         words = [word for word in words if get_priority(word) == priority]

@@ -6,7 +6,7 @@ base bath beef beer bell bill bills bitter black blow boat boom boring brad brak
 brother brunch bus butter cafe cancer car carey caroline carrier cars causing cease cell center
 charger charitable cheated clause cleaning closer closet coating coding college committee computer
 core corner courier courtesy covering crash credited currency custom cutting dairy dance dave
-deadline decade deceased deduction delivery dental worrying destination develop diet dirty
+deadline decade deceased deduction delivery dental spa worrying destination develop diet dirty
 distributor
 dividend dock donation drive dying earl easier easiest editing employed employer estate excel expert
 expose extent fact factory fake farm farming father fellow fight filed fishing flaw flower fly forge

@@ -92,8 +92,12 @@ def list_elements(tags: Sequence[AnyTag], facts: frozenset[str], today: date) ->
     """`facts` are symbols of the whole question, such as the user's permissions."""
     elements = [Element(BOUNDARY | facts | {"START"})]
     is_imperative = True
-    for tag in tags:
-        if tag.starts_clause and len(elements) > 1:
+    # The commas of "hey, ..., thanks" are no boundaries, so that START and END are beside content.
+    content = [
+        index for index, tag in enumerate(tags) if tag.term is not None and not tag.is_inherited
+    ] or [0]
+    for index, tag in enumerate(tags):
+        if tag.starts_clause and content[0] < index <= content[-1]:
             elements.append(Element(BOUNDARY))
         is_imperative |= tag.starts_clause
         symbols = list_symbols(tag, today) | ({"IMPERATIVE"} if is_imperative else set())

@@ -139,6 +139,7 @@ class Draft:
             return None
         names = [measure.field for measure in previous.measures[:1]]
         names += [previous.order.field if previous.order else None, *previous.columns]
+        names += [item.field for item in previous.filters if item.field == "balance"]
         fields = (find_field(self.subject.entity, name) for name in names if name)
         return next((item for item in fields if item and item.type in NUMERIC_TYPES), None)
 

@@ -57,6 +57,8 @@ def list_previous_facts(previous: Query) -> set[str]:
         and previous.measures[0].aggregation == Aggregation.AVERAGE,
         "AFTER_STACKED": "is_stacked" in field_names,
         "AFTER_PAYMENTS": SUBJECTS[previous.subject].entity == Entity.PAYMENT,
+        "AFTER_DEALS": previous.subject in ("deals", "submissions"),
+        "AFTER_OFFERS": SUBJECTS[previous.subject].entity == Entity.OFFER,
         "AFTER_THREADS": previous.subject == "threads",
         "AFTER_FUNDING": SUBJECTS[previous.subject].entity
         in (Entity.FUNDING, Entity.SYNDICATION, Entity.POSITION),

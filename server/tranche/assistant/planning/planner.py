@@ -17,7 +17,7 @@ from tranche.assistant.catalog.validation import (
     list_required_permissions,
     validate_query,
 )
-from tranche.assistant.language.context import remove_remarks
+from tranche.assistant.language.context import remove_remarks, remove_sign_off
 from tranche.assistant.language.homonyms import expand_first_names, has_homonym
 from tranche.assistant.language.patterns import Matcher
 from tranche.assistant.language.rules import apply_rules
@@ -121,7 +121,7 @@ def read_sentence(
     question: str, names: Sequence[KnownName], asker: Asker, previous: Query | None
 ) -> Sentence:
     prefers_future = previous is not None and is_about_future(previous, asker.today)
-    sentence = tag_question(question, names, asker.today, prefers_future)
+    sentence = tag_question(remove_sign_off(question), names, asker.today, prefers_future)
     if (text := expand_first_names(sentence, names)) != sentence.text:
         sentence = tag_question(text, names, asker.today, prefers_future)
     if (text := remove_remarks(sentence.remove_fillers(), asker.today)) != sentence.text:

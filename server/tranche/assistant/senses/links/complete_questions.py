@@ -58,4 +58,25 @@ RULES = (
     LinkRule(Link.NONE, "START has|did|what @broker|did|we ... SENT|@broker", unless="about"),
     LinkRule(Link.NONE, "START RANK INTEGER SUBJECT END", unless="AFTER_MERCHANT, top"),
     LinkRule(Link.NONE, "NAME OR|COMPARE NAME, WHO|which"),
+    # Rows of its own, in a word or two: "stop payments", "drafts", "list of brokers"
+    LinkRule(
+        Link.NONE,
+        "START return_code=|offer_status=draft END",
+        unless="AFTER_PAYMENTS|AFTER_OFFERS, any",
+    ),
+    LinkRule(Link.NONE, "START status= COUNT? END", unless="AFTER_DEALS|AFTER_STATUS, any"),
+    LinkRule(
+        Link.NONE,
+        "START RANK|SUM? BALANCE|ARREARS SUM? END",
+        unless="AFTER_FUNDING|AFTER_MERCHANT|AFTER_NAME, any",
+    ),
+    LinkRule(Link.NONE, "START RANK INTEGER SUBMISSIONS|DEALS END, AFTER_MERCHANT"),
+    LinkRule(
+        Link.NONE,
+        "AFTER_MERCHANT, which|leaderboard ... BROKER|leaderboard",
+        unless="which BROKER !SENT|SUBMISSIONS, which BROKER SENT|SUBMISSIONS !RANK",
+    ),
+    LinkRule(Link.NONE, "RANK BROKER BY FUNDINGS|SUBMISSIONS"),
+    LinkRule(Link.NONE, "RANK .. in the book"),
+    LinkRule(Link.NONE, "START PARTICIPLE NOT SUBJECT END, AFTER_MERCHANT"),
 )

@@ -14,6 +14,7 @@ RULES = (
     ),
     LinkRule(Link.VARIATION, "NAME COMPARE END", unless="NAME ... NAME"),
     LinkRule(Link.VARIATION, "each END, AFTER_GROUPS", unless="SUBJECT"),
+    LinkRule(Link.ROWS, "START did|have we THREADS END, AFTER_THREADS"),
     LinkRule(
         Link.VARIATION,
         "START AND|CONTINUATION ... VALUE|PARTICIPLE ones|one END",
@@ -79,7 +80,7 @@ RULES = (
         unless="AFTER_PERIOD|AFTER_MERCHANT",
     ),
     LinkRule(Link.ROWS, "START COUNT|which|are|were are|were|any NAME END"),
-    LinkRule(Link.NARROWING, "START that EVENT&PARTICIPLE END"),
+    LinkRule(Link.NARROWING, "START that are|were|got? PARTICIPLE|VALUE|FLAG END"),
     LinkRule(Link.VARIATION, "START PARTICIPLE|VALUE DEALS END, AFTER_MEAN&AFTER_STATUS"),
     LinkRule(Link.NONE, "PIPELINE"),
     # A connective: "and declines?", "what about October"

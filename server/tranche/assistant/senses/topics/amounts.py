@@ -137,7 +137,7 @@ RULES = (
     Rule("FUNDINGS&PLURAL [outstanding]", "IS_ACTIVE", unless="RANK|NUMBER|SUM|HOW_MUCH|AMOUNT"),
     Rule("[outstanding] +DEALS&PLURAL", "OPEN", unless="RANK|NUMBER|SUM|HOW_MUCH|AMOUNT"),
     Rule(
-        "SIZE|QUANTITY&LOWEST [BALANCE]",
+        "SIZE|QUANTITY&LOWEST INTEGER? [BALANCE]",
         "$1 IS_ACTIVE",
         unless="POSITIONS|@merchant|IS_ACTIVE|SYNDICATOR",
     ),

@@ -25,7 +25,7 @@ EVENT_TIMES = "DAYS_TO_FUNDING|DAYS_TO_APPROVAL|DAYS_TO_DECISION|DAYS_APPROVAL_T
 
 RULES = (
     Rule("DEALS .. [NOT SENT VAGUE]", "IDLE_DAYS"),
-    Rule("been .. status= [~since&PERIOD]", "UNKNOWN"),
+    Rule("status= +[~since&PERIOD]", "UNKNOWN", when="been|~before"),
     Rule("[DAYS_TO_DECISION] from? status=|SUBMISSIONS to APPROVALS|FUNDINGS", "ELAPSED_TIME"),
     Rule("ELAPSED_TIME [from status=new] to", ""),
     Rule(

@@ -37,6 +37,7 @@ RULES = (
     Rule("START [drafts] COMPARATOR", "$1 OFFERS"),
     # "Sent" is a submission for a deal, and for an offer either its status or "not a draft".
     Rule("[OPEN|PENDING]", "", when="offer_status=draft"),
+    Rule("status=contracts_out to be [offer_status=accepted]", ""),
     Rule("[NOT SENT]", "", when="offer_status=draft"),
     Rule("[~out&FUNDINGS]", "ISSUED", when="OFFERS"),
     Rule("[~out&FUNDINGS]", "", when="DECLINES|APPROVALS&PLURAL"),

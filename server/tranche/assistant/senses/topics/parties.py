@@ -44,6 +44,7 @@ RULES = (
         )
     ),
     Rule("is [@broker] NOW? our RANK BROKER", ""),
+    Rule("COUNT of ME? [BROKER&PLURAL] +SUBJECT&PLURAL", ""),
     Rule("[BY] NOT? NAME|ME", "", unless="BY NAME .. BY"),
     Rule("[ME] RANK|VALUE? BROKER", ""),
     Rule("[ME] RANK|VALUE? ASSIGNEE&PLURAL", ""),

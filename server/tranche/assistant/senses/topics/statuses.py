@@ -55,7 +55,7 @@ RULES = (
         "[new]",
         "SUBMISSIONS",
         when="PERIOD|DATE_UNIT",
-        unless="in|are|NOW|NOT|MOVED new, status= OR|AND new, new OR|AND status=, need"
+        unless="in|are|NOW|NOT|MOVED new, status= OR|AND new, new OR|AND status=, new .. need"
         ", BANK_FIGURE MONTHS&ROLLING, SUBMISSIONS&!PLURAL ~ago|~before",
     ),
     Rule("[closed_out|close_out]", "new_status=closed", when="PERIOD"),
@@ -93,6 +93,7 @@ RULES = (
         when="status=, was|were|had|did|as",
         unless="SUBJECT&!DEALS&!INHERITED, from PERIOD",
     ),
+    Rule("ME got|have [TODAY] END", "UNDECIDED", unless="SUBJECT|VALUE|FIELD"),
     Rule(
         "[TODAY]",
         "",
@@ -163,7 +164,7 @@ RULES = (
         "$1 OPEN",
         when="AGGREGATION|RANK|HOW_MUCH|FIELD|NUMBER|DEALS|WHO|value|worth&!dollar_amounts|amounts"
         "|dollars",
-        unless="STATUS, !NOT status=",
+        unless="STATUS, !NOT status=, START DEALS +PIPELINE END",
     ),
     Rule("[PIPELINE]", "$1 BY STATUS", unless="STATUS, !NOT status="),
 )

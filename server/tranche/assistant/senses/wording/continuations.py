@@ -34,12 +34,16 @@ RULES = (
     Rule("START [any AMOUNT] END", "UNKNOWN"),
     Rule("NAME +[paper]", "", when="FOLLOW_UP"),
     Rule("START ONLY? [INTEGER] POSTFIX END", "$1 POSITIONS", when="AFTER_STACKED"),
+    Rule("which_one is [weekly] END", "frequency=weekly"),
+    Rule("which_one is [daily] END", "frequency=daily"),
     Rule("START NAME +[number|numbers] END", "", when="FOLLOW_UP"),
     # Another figure
     Rule("START AND|CONTINUATION? [max|maximum] END", "MAXIMUM", when="AFTER_MEAN"),
     Rule("START AND|CONTINUATION? [min|minimum] END", "MINIMUM", when="AFTER_MEAN"),
     Rule("HOW_MUCH [came_back] END", "COLLECTED", when="AFTER_SYNDICATIONS"),
     Rule("START [that happened] WHEN", "STATUS_CHANGES", when="AFTER_MERCHANT"),
+    Rule("START COUNT [to go] END", "PAYMENTS_LEFT", when="AFTER_PAYMENTS&AFTER_MERCHANT"),
+    Rule("START what [rate] SET_REFERENCE END", "UNKNOWN", when="AFTER_DECISION"),
     Rule("START [WHO are they with] END", "POSITIONS", when="AFTER_POSITIONS&AFTER_MERCHANT"),
     # Another order
     Rule("DIMENSION .. RANK +[one] END", "CONTINUATION", when="AFTER_RATE"),

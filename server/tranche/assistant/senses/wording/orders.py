@@ -22,6 +22,7 @@ RULES = (
     # Verbs of change that only shape the answer: "drop the Summit ones", "lower it to 1.3"
     Rule("[ACTION|NOT BROKER|NAME|ASSIGNEE filter]", "EVERYONE", when="FOLLOW_UP"),
     Rule("[ACTION|NOT WHEN filter|limit]", "ever", when="FOLLOW_UP"),
+    Rule("[create|make|draft&IMPERATIVE] an|a OFFERS", READ_ONLY),
     Rule(
         "[ACTION|change|lower|increase|~stretch|lowered|raised|dropped|bumped]",
         "WHAT_IF",
@@ -80,6 +81,7 @@ RULES = (
     Rule(f"[have&IMPERATIVE] +@assignee +{ORDER_VERBS}|look|review|check|handle|work", READ_ONLY),
     Rule("so [move] it to", READ_ONLY),
     Rule("[send_the_money&IMPERATIVE]", READ_ONLY),
+    Rule("[~send&IMPERATIVE] .. to @merchant", READ_ONLY),
     # Advice and forecasts
     Rule("can|could +we|i +[offer|lend|advance|fund]", PREDICTION, unless="FACTOR"),
     Rule("we|i +can|could|should +[offer|lend|advance|fund]", PREDICTION, unless="FACTOR"),
@@ -123,9 +125,10 @@ RULES = (
         RefusalTerm("Why a merchant turned down an offer isn’t recorded."),
         when="OFFERS, DECLINES",
     ),
-    Rule("START WHO our|the [ASSIGNEE&PLURAL] END", TEAM, unless="FOLLOW_UP"),
+    Rule("START WHO our|the [ASSIGNEE&PLURAL] END", TEAM, unless="AFTER_LIST"),
     Rule("COUNT [people] .. staff|work|team", TEAM, unless="NAME|SUBJECT&!people"),
     Rule("what does @assignee [do] here|END", TEAM, unless="PERIOD"),
     Rule("WHO on the [team] does", TEAM),
+    Rule("START WHO on the [team] END", TEAM),
     Rule("[role|roles]", TEAM),
 )

@@ -67,6 +67,7 @@ RULES = (
     Rule("[~holdback] .. OFFERS", "UNKNOWN"),
     Rule("FUNDER on this [app|platform]", "UNKNOWN"),
     Rule("[on_deck] POSITIONS", "UNKNOWN"),
+    Rule("with [day] +@merchant", "UNKNOWN"),
     Rule("[happy] .. BROKER|DEALS|NAME", "UNKNOWN", when="how happy"),
     Rule("FUNDER .. @broker [SENT] .. to $", "UNKNOWN"),
     # Adverbs that change their verb
