@@ -114,3 +114,7 @@ def test_threads_with_no_deal_come_last_in_a_breakdown_by_status(book):
     rows = book.ask("thread count by deal status").result.rows
 
     assert rows[-1].cells[0] == "None"
+
+
+def test_a_question_of_more_than_60_words_is_refused_with_that_limit(book):
+    assert "up to 60 words" in book.ask("both new and new " * 16).content

@@ -44,6 +44,7 @@ from tranche.assistant.planning.periods import FUTURE_SUBJECTS, clip_period, rea
 from tranche.assistant.planning.screening import (
     build_unreadable_error,
     reject_ambiguous_words,
+    reject_long_question,
     screen_question,
 )
 from tranche.assistant.planning.shape import read_shape
@@ -96,6 +97,7 @@ def build_valid_query(
     previous = history.query and expand_scorecard(history.query)
     previous = previous and rename_subject(previous, "funded_deals", "fundings")
     sentence = read_sentence(question, names, asker, previous)
+    reject_long_question(sentence)
     if history.is_interrupted and previous is None:
         follow_ups.reject_continuation(sentence, asker.today)
     is_ambiguous = has_homonym(sentence, names)

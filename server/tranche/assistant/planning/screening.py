@@ -29,6 +29,8 @@ DEFINITION_PATTERN = re.compile(
     r"|^how .*(calculated|calcd|figured|computed|defined|work out)\b"
     r"|^(explain|what'?s|what is) r\d+\W*$"
 )
+# Matching a pattern with several gaps takes time that is polynomial in the word count.
+MAX_WORD_COUNT = 60
 LEADING_WORDS = frozenset({"from", "for", "with", "in", "on", "by", "of", "at", "the", "a"})
 
 
@@ -55,6 +57,13 @@ def build_unreadable_error(sentence: Sentence, tags: Sequence[AnyTag]) -> Unread
     if not any(isinstance(tag.term, DATA_TERMS) for tag in sentence.tags):
         error.message += f" {CAPABILITIES}"
     return error
+
+
+def reject_long_question(sentence: Sentence) -> None:
+    if len(sentence.tokens) > MAX_WORD_COUNT:
+        raise RefusalError(
+            f"That’s too long for me. Ask one thing, in up to {MAX_WORD_COUNT} words."
+        )
 
 
 def reject_definitions(sentence: Sentence) -> None:

@@ -67,6 +67,7 @@ RULES = (
     Rule("NUMBER POSTFIX|plus? SUBJECT|FIELD [SUM] $", "", unless="RANK"),
     Rule("[all_months]", ""),
     # Words that repeat the rows' own meaning
+    Rule("[for_the_day] +@merchant", ""),
     Rule("from [WHO] NOT", ""),
     Rule("[PENDING] sent", ""),
     Rule("[WHO is? up AND WHO is? down] COMPARE", ""),
