@@ -138,7 +138,7 @@ def asks_for_mean_of_groups(draft: Draft, request: Request) -> bool:
     sentence, fields = draft.sentence, request.find_all(FieldTerm)
     if not sentence.has_word("per", "a", "an", "each", "daily", "weekly", "monthly"):
         return False
-    if len(draft.requests) > 1 and not request.find_all(SubjectTerm):
+    if len(draft.requests) > 1 and (fields or not request.find_all(SubjectTerm)):
         return False
     if not fields:
         is_counted = any(tag.is_plural for tag in request.find_all(SubjectTerm))

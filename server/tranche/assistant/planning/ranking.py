@@ -183,6 +183,9 @@ def order_rows(
         name = ranked_name or select_sort_field(draft, rank, names)
     if rank and descending is not False:
         descending = is_descending(rank, subject, name)
+    elif get_field(subject.entity, name).type == FieldType.NAME:
+        # Names sort from A to Z.
+        descending = sentence.has_term(Cue.DESCENDING)
     draft.order = Order(field=name, descending=descending is not False)
     if rank and draft.limit is None and not is_sorted:
         draft.limit = TOP_ROW_COUNT if asks_for_several(draft, rank) else 1

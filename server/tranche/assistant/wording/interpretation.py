@@ -156,6 +156,9 @@ def describe_order(query: Query) -> str:
     words = ("highest", "lowest")
     if query.order.field:
         field = get_field(SUBJECTS[query.subject].entity, query.order.field)
+        if field.type == FieldType.NAME:
+            direction = "Z to A" if query.order.descending else "A to Z"
+            return f", by {get_field_noun(field)} from {direction}"
         words = ("latest", "earliest") if field.type in DATE_TYPES else words
         label = "" if field.type in DATE_TYPES else f" {get_field_noun(field)}"
     else:

@@ -30,6 +30,7 @@ RULES = (
         unless="NAME|RANK|AGGREGATION",
     ),
     LinkRule(Link.NAME, "AFTER_MERCHANT what did|have we OFFERS END"),
+    LinkRule(Link.NAME, "AFTER_MERCHANT do we have #document|#offer|#position|#statement END"),
     # A question with no noun: "which is the biggest", "how many are stacked", "any declined?"
     LinkRule(
         Link.ROWS,
@@ -38,7 +39,12 @@ RULES = (
         ", WHO|DIMENSION .. RETURNS|DECLINES|COLLECTIONS",
     ),
     LinkRule(Link.ROWS, "START COUNT DEALS|DIMENSION END, AFTER_NARROWED", unless=BOOK),
-    LinkRule(Link.NAME, "AFTER_ONE_ROW", unless=f"{BROAD}, PERIOD, AGGREGATION|RANK"),
+    LinkRule(
+        Link.NAME,
+        "AFTER_ONE_ROW",
+        unless=f"{BROAD}, PERIOD, AGGREGATION|RANK, BY|PER DATE_UNIT, THREADS FLAG"
+        ", daily|weekly SUBJECT",
+    ),
     LinkRule(Link.NONE, "the SYNDICATOR&PLURAL .. in_total"),
     LinkRule(
         Link.ROWS,

@@ -71,6 +71,7 @@ RULES = (
         unless="what|which|WHO|COUNT|HOW_MUCH|AFTER_MERCHANT",
     ),
     LinkRule(Link.VARIATION, "START from|for|on|with NAME END"),
+    LinkRule(Link.NARROWING, "START from|for|on NAME DEALS END"),
     LinkRule(Link.ROWS, "START any about|on|from|for NAME", unless="SUBJECT"),
     LinkRule(Link.VARIATION, "START out_of|of COUNT SUBJECT END"),
     LinkRule(Link.ROWS, "START COUNT|which came_in|come_in, AFTER_THREADS"),

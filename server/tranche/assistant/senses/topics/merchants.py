@@ -102,6 +102,7 @@ RULES = (
     # One deal's "last update" is a status change.
     Rule("[UPDATED_DEALS]", "STATUS_CHANGES", when=f"{MERCHANT}, WHO"),
     Rule("[RECENCY] UPDATED_DEALS", "", when=MERCHANT),
+    Rule("[recent activity]", "STATUS_CHANGES", when=MERCHANT),
     Rule(
         "[RECENCY&HIGHEST]",
         "$1 STATUS_CHANGES",

@@ -23,6 +23,8 @@ RULES = (
         "status=declined",
         unless="PERIOD|@merchant|PERCENTAGE|REASON|reason=, declined BY",
     ),
+    Rule("are +[funded] +NOW", "status=funded"),
+    Rule("are +NOW +[funded]", "status=funded"),
     Rule(
         "[approved]",
         "status=approved",

@@ -46,7 +46,8 @@ RULES = (
     Rule(
         "[it]",
         "",
-        unless="FOLLOW_UP, WHY|WHO|WHEN|on|for|with it, START did|is|was|has it SUBJECT|FLAG END",
+        unless="FOLLOW_UP, WHY|WHO|WHEN|on|for|with it"
+        ", START did|is|was|has it SUBJECT|FLAG|SUMMARY END",
     ),
     Rule(f"[{REFERENCE}]", "", when="MONEY, FACTOR", unless="FOLLOW_UP"),
 )

@@ -61,7 +61,7 @@ RULES = (
     Rule("[monthly] +STATEMENTS", "", unless="@merchant"),
     Rule("what [PERCENTAGE] did .. change|changed|COMPARE", ""),
     Rule("SHARE +[PERCENTAGE]", ""),
-    Rule("PIPELINE with [SUM]", ""),
+    Rule("PIPELINE SUMMARY? with [AMOUNT? SUM]", ""),
     Rule("POSITIONS [elsewhere]", ""),
     Rule("[short|long] +TERM_DAYS", "", when="DURATION"),
     Rule("NUMBER POSTFIX|plus? SUBJECT|FIELD [SUM] $", "", unless="RANK"),

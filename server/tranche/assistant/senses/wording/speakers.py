@@ -27,7 +27,11 @@ RULES = (
     ),
     # A name that only says who wants to know: "Summit is asking why we declined Tony's"
     Rule(f"[@broker|@assignee] is|was|just|keeps? +{RELAY} ... @merchant", ""),
-    Rule(f"[@assignee] is|was|just|keeps? +{RELAY}", "", unless="FOCUS_REFERENCE"),
+    Rule(
+        f"[@assignee] is|was|just|keeps? +{RELAY}",
+        "",
+        unless="FOCUS_REFERENCE, ASSIGNEE @assignee, asking COMPARATOR|NUMBER",
+    ),
     Rule("tell +[@broker] ... @merchant", ""),
     Rule(f"[BROKER&!PLURAL] is|was|just|keeps? +{RELAY}", ""),
     Rule("START [@assignee here] ^", ""),
