@@ -39,3 +39,29 @@ def test_a_complete_question_is_read_as_in_a_new_thread(book, earlier_question, 
 
     assert answer.outcome == "answered"
     assert answer.interpretation == book.ask(question).interpretation
+
+
+@pytest.mark.parametrize("marker", ["New question:", "ok, different topic -", "Unrelated, but"])
+def test_a_new_topic_marker_clears_the_previous_filters(book, marker):
+    answer = book.ask(f"deals in review >> {marker} total requested")
+
+    assert answer.interpretation == book.ask("total requested").interpretation
+
+
+def test_an_unmarked_move_to_other_rows_offers_both_readings(book):
+    answer = book.ask("summit deals >> funded mtd")
+
+    assert answer.outcome == "clarification"
+    assert answer.suggestions == ("Of those, funded mtd", "New question: funded mtd")
+
+
+def test_the_follow_up_choice_keeps_the_previous_filters(book):
+    answer = book.ask("summit deals >> funded mtd >> Of those, funded mtd")
+
+    assert answer.interpretation == "Deals from Summit ISO, funded Nov 1–19, 2025."
+
+
+def test_the_new_question_choice_is_read_as_in_a_new_thread(book):
+    answer = book.ask("summit deals >> funded mtd >> New question: funded mtd")
+
+    assert answer.interpretation == book.ask("funded mtd").interpretation

@@ -11,12 +11,11 @@ from tranche.assistant.catalog.registry import (
 )
 from tranche.assistant.language.sentence import AnyTag
 from tranche.assistant.language.terms import Cue, FieldTerm, SubjectTerm
-from tranche.assistant.planning.draft import DEALS, Draft, get_tag_subject
+from tranche.assistant.planning.draft import DEALS, LARGE_AMOUNT_FIELDS, Draft, get_tag_subject
 from tranche.assistant.query import Filter, Query, QueryType
 
 MAX_WORD_COUNT = 24
 MAX_PHRASE_COUNT = 10
-LARGE_AMOUNT_FIELDS = ("amount_requested", "offer_amount", "funded_amount", "deposits")
 MIN_LARGE_AMOUNT = 1000
 # A question can name these with no noun for the deal: "offers on Tony's".
 NAME_FIELDS = frozenset({"deal", "merchant", "broker", "funder", "syndicator", "document_kind"})
@@ -106,6 +105,13 @@ def dates_one_deal(draft: Draft, query: Query) -> bool:
     return query.subject == "deals" and draft.is_about_one_merchant and query.period is not None
 
 
+def totals_requested_rows(draft: Draft, query: Query) -> bool:
+    """Whether "which merchants" became one figure, with no rows."""
+    first, *_ = draft.sentence.tags
+    asks_for_rows = first.follows_word("which") and get_tag_subject(first) is not None
+    return asks_for_rows and query.type == QueryType.AGGREGATE and query.group_by is None
+
+
 def omits_thousands(item: Filter) -> bool:
     """Whether an amount is too small for its field, as in "deals over 150"."""
     return item.field in LARGE_AMOUNT_FIELDS and 0 < Decimal(item.values[0]) < MIN_LARGE_AMOUNT
@@ -125,4 +131,5 @@ def is_doubtful(draft: Draft, query: Query) -> bool:
         or lists_deals_by_default(draft, query)
         or reads_money_as_requested(draft, query)
         or dates_one_deal(draft, query)
+        or totals_requested_rows(draft, query)
     )

@@ -22,6 +22,7 @@ DEALS = SUBJECTS["deals"]
 COUNT = AggregationTerm(Aggregation.COUNT)
 STAFF_FIELDS = ("assignee", "approved_by", "declined_by", "decided_by", "actor")
 OUTCOME_FIELDS = frozenset({"was_approved", "was_declined", "was_funded"})
+LARGE_AMOUNT_FIELDS = ("amount_requested", "offer_amount", "funded_amount", "deposits")
 # What a general word means for the rows of one entity.
 FIELD_ALIASES = {
     (Entity.OFFER, "status"): "offer_status",
@@ -92,6 +93,8 @@ class Draft:
     previous: Query | None = None
     """The query that a follow-up continues. None when `link` is NONE."""
     link: Link = Link.NONE
+    is_link_stated: bool = False
+    """True when a word such as "those" or "only" marks the question as a follow-up."""
     requests: list[Request] = field(default_factory=list)
     share_tags: list[AnyTag] = field(default_factory=list)
     """The conditions of the part in "what percent of deals are stacked"."""

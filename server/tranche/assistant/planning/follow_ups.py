@@ -11,7 +11,7 @@ from tranche.assistant.language.terms import Cue, FieldTerm, KnownName, NameTerm
 from tranche.assistant.planning.draft import OUTCOME_FIELDS, STAFF_FIELDS, Draft
 from tranche.assistant.planning.errors import AmbiguityError
 from tranche.assistant.query import Aggregation, Filter, Query, QueryType
-from tranche.assistant.senses.links import TOPIC, classify_link
+from tranche.assistant.senses.links import STATED_LINK, TOPIC, classify_link
 from tranche.assistant.senses.links.definitions import PERSON, REFERENCE, Link
 
 FOCUS_FIELDS = ("merchant", "broker", "syndicator", "funder", *STAFF_FIELDS)
@@ -150,7 +150,7 @@ def link_question(
     )
     if focus and is_about_leader and draft.link == Link.ROWS and not matcher.has_match("which"):
         previous = narrow_to_leader(previous, focus)
-    draft.previous = previous
+    draft.previous, draft.is_link_stated = previous, matcher.has_match(STATED_LINK)
     terms = list_inherited_terms(draft, previous, matcher)
     is_merchant = focus is not None and focus.field == "merchant"
     if draft.link == Link.NAME and not is_merchant:

@@ -25,7 +25,7 @@ from tranche.assistant.language.sentence import Sentence
 from tranche.assistant.language.tagger import tag_question
 from tranche.assistant.language.tense import has_future_tense, has_past_tense
 from tranche.assistant.language.terms import Cue, FieldTerm, KnownName, SubjectTerm
-from tranche.assistant.planning import follow_ups, reports
+from tranche.assistant.planning import follow_ups, reports, topic_changes
 from tranche.assistant.planning.conditions import read_conditions
 from tranche.assistant.planning.doubts import is_doubtful
 from tranche.assistant.planning.draft import Asker, Draft, History
@@ -93,6 +93,8 @@ def is_readable(question: str, names: Sequence[KnownName], asker: Asker, history
 def build_valid_query(
     question: str, names: Sequence[KnownName], asker: Asker, history: History
 ) -> Query:
+    if (text := topic_changes.remove_new_topic_marker(question)) != question:
+        question, history = text, NO_HISTORY
     # Undo `restrict_to_role`, so that "how much was that" asks for the funded amount.
     previous = history.query and expand_scorecard(history.query)
     previous = previous and rename_subject(previous, "funded_deals", "fundings")
@@ -107,10 +109,22 @@ def build_valid_query(
         validate_query(query)
     except (InvalidQueryError, ValidationError) as error:
         raise UnreadableError from error
+    if topic_changes.could_change_topic(draft, query) and differs_alone(
+        query, question, names, asker
+    ):
+        raise topic_changes.build_topic_error(question, draft.link)
     is_ambiguous |= history.is_interrupted and draft.link != Link.NONE
     if is_ambiguous or is_doubtful(draft, query):
         raise DoubtfulReadingError(query)
     return query
+
+
+def differs_alone(query: Query, question: str, names: Sequence[KnownName], asker: Asker) -> bool:
+    """Whether `question` has another reading than `query` as the first of a thread."""
+    try:
+        return build_valid_query(question, names, asker, NO_HISTORY) != query
+    except (PlanningError, FundingAccessError, DoubtfulReadingError):
+        return False
 
 
 def is_about_future(query: Query, today: date) -> bool:

@@ -87,6 +87,17 @@ def classify_term(sentence: Sentence, tag: Tag[NumberTerm]) -> tuple[str, Decima
     raise UnreadableError(tag.text)
 
 
+def reject_bare_number(sentence: Sentence) -> None:
+    """After a what-if, "bump it to 70" can be thousands of dollars or days."""
+    numbers = sentence.find_all(NumberTerm)
+    if len(numbers) != 1 or sentence.has_type(FieldTerm) or sentence.has_word("weekly", "payments"):
+        return
+    number = numbers[0].term
+    if number.unit is None and MAX_INFERRED_FACTOR <= number.value < 1000:
+        choices = [f"What about {number.value}k?", f"What about {number.value} days?"]
+        raise AmbiguityError(f"Is {number.value} the amount or the term?", choices)
+
+
 def plan_what_if(draft: Draft, previous: Query | None) -> Query:
     sentence = draft.sentence
     stated = [classify_term(sentence, tag) for tag in sentence.find_all(NumberTerm)]
@@ -94,6 +105,8 @@ def plan_what_if(draft: Draft, previous: Query | None) -> Query:
     if len(dict(stated)) < len(stated) or len(sentence.find_all(NameTerm)) > min(len(merchants), 1):
         raise UnreadableError("several offers at once")
     terms = previous.terms.model_dump(exclude_none=True) if previous and previous.terms else {}
+    if terms:
+        reject_bare_number(sentence)
     terms |= dict(stated)
     for unit, frequency in (("day", "daily"), ("week", "weekly")):
         terms |= {"frequency": frequency} if sentence.find_terms(FieldTerm(unit)) else {}

@@ -1,6 +1,7 @@
 """Reads each number as a rank, such as "top 5", or as a threshold, such as "over 5 NSFs"."""
 
 from dataclasses import dataclass, replace
+from decimal import Decimal
 
 from tranche.assistant.catalog.definitions import FieldType, Subject
 from tranche.assistant.catalog.registry import PRIMARY_FIELDS
@@ -29,6 +30,7 @@ from tranche.assistant.planning.comparisons import (
 from tranche.assistant.planning.draft import (
     COUNT,
     DEALS,
+    LARGE_AMOUNT_FIELDS,
     Draft,
     get_tag_field,
     get_tag_subject,
@@ -85,6 +87,9 @@ def is_group_threshold(draft: Draft, tag: AnyTag, measured: AnyTag | None) -> bo
     field = get_tag_field(measured) if measured else None
     if field and field.type == FieldType.RATE:
         return True
+    if measured and isinstance(draft.sentence.get_previous(tag).term, RankTerm):
+        # "The most 100k+ files" counts rows.
+        return False
     for earlier in reversed(draft.sentence.list_before(tag)):
         if earlier.term in map(FieldTerm, GROUP_FIELDS):
             is_selection = draft.sentence.has_word("which", "what", "any", "where")
@@ -118,6 +123,13 @@ def find_previous_threshold(draft: Draft, unit: NumberUnit | None) -> Filter | N
     filters = draft.inherited.filters if draft.inherited and draft.link == Link.VARIATION else ()
     amendable = [item for item in filters if PRIMARY_FIELDS[item.field].type in TYPES_BY_UNIT[unit]]
     return amendable[0] if len(amendable) == 1 else None
+
+
+def scale_like(number: NumberTerm, amended: Filter) -> NumberTerm:
+    """After "over 100k", "make it 75" is in thousands too."""
+    is_large = amended.field in LARGE_AMOUNT_FIELDS and Decimal(amended.values[0]) >= 10_000
+    is_short = number.unit is None and number.value < 1000
+    return replace(number, value=number.value * 1000) if is_large and is_short else number
 
 
 def find_shared_field(sentence: Sentence, comparison: Comparison) -> str | None:
@@ -167,6 +179,7 @@ def read_threshold(draft: Draft, comparison: Comparison) -> None:
         amended = find_previous_threshold(draft, unit)
         if amended and (amended.values != ("0",) or amended.field == "arrears" or not unit):
             name, default, measured = amended.field, amended.operator, None
+            comparison.numbers = [scale_like(number, amended) for number in comparison.numbers]
     operator = comparison.operator or default
     values = tuple(format_number(number, name or "") for number in comparison.numbers)
     if is_group_threshold(draft, tag, measured):

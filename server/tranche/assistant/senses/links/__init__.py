@@ -2,7 +2,7 @@
 
 from tranche.assistant.language.patterns import Matcher
 from tranche.assistant.senses.links import complete_questions, ellipses, markers
-from tranche.assistant.senses.links.definitions import Link
+from tranche.assistant.senses.links.definitions import REFERENCE, Link
 
 # A word that names something to list or measure, and does not only narrow or arrange it.
 TOPIC = (
@@ -10,6 +10,11 @@ TOPIC = (
     " SUBJECT|FIELD|PIPELINE|SUMMARY|UNDECIDED&!AMOUNT|DATE_UNIT !COMPARATOR|NUMBER"
     ", which|what|COUNT VALUE|FLAG? DEALS&!ones ... FIELD|NUMBER, RANK SUBJECT|DIMENSION"
     ", what|whats|anything|WHO|COUNT|HOW_MUCH ... VALUE|NUMBER"
+)
+# Words and fragments that only a follow-up has.
+STATED_LINK = (
+    f"{REFERENCE}|CONTINUATION|ONLY|COMPARE|any|each|already, START +SUBJECT END"
+    ", START AND|NOT|BY|PER|SORT|RANK|that|for|on|among|with|as|of|out_of"
 )
 
 

@@ -84,6 +84,7 @@ RULES = (
     LinkRule(Link.NARROWING, "START that are|were|got? PARTICIPLE|VALUE|FLAG END"),
     LinkRule(Link.VARIATION, "START PARTICIPLE|VALUE DEALS END, AFTER_MEAN&AFTER_STATUS"),
     LinkRule(Link.NONE, "PIPELINE"),
+    LinkRule(Link.NONE, "everything NAME", unless="NOT"),
     # A connective: "and declines?", "what about October"
     LinkRule(
         Link.NARROWING,
@@ -111,6 +112,8 @@ RULES = (
         unless="AFTER_PERIOD",
     ),
     LinkRule(Link.ROWS, "START which|COUNT|any NOW? NOT", unless=f"{BOOK}, DEALS"),
-    LinkRule(Link.NONE, "START LIST? @broker END, AFTER_MERCHANT"),
+    # A name replaces only one of its own kind.
+    LinkRule(Link.NONE, "@broker, AFTER_MERCHANT", unless="@syndicator|@merchant"),
+    LinkRule(Link.NONE, "@merchant, AFTER_NAME"),
     LinkRule(Link.VARIATION, "START NAME NOW? END, AFTER_MERCHANT|AFTER_NAME"),
 )

@@ -162,5 +162,6 @@ RULES = (
     ),
     Rule("[FACTOR] !FACTOR|AND", "$1 FACTOR_RATE", unless="FACTOR_RATE"),
     Rule("[FACTOR] AND !FACTOR", "$1 FACTOR_RATE", unless="FACTOR_RATE"),
+    Rule("OFFERS COMPARATOR [FACTOR] !FACTOR|AND|FACTOR_RATE", "$1 FACTOR_RATE"),
     Rule("[priced|pricing] COMPARATOR? FACTOR FACTOR_RATE", ""),
 )

@@ -88,6 +88,7 @@ RULES = (
                 value,
                 unless=f"{word} +OFFERS PERIOD",
             ),
+            Rule(f"[{word}] +OFFERS", value, when="SORT BY FIELD"),
             Rule(f"are|is|on|OR|COMPARE|ONLY INHERITED? [{word}] $|OR|COMPARE|ONLY", value),
             Rule(f"[{word}]", value, when="AFTER_FREQUENCY"),
             Rule(f"START INHERITED [{word}] ONLY END", value),

@@ -14,6 +14,7 @@ RULES = (
         unless="HOW_MUCH|SUM|RANK",
     ),
     Rule("POSITIONS|IS_STACKED WHO|FUNDER? [other_than|besides] @funder", "UNKNOWN", when="DEALS"),
+    Rule("[open] +with @funder", "POSITIONS"),
     Rule("[position|positions]", "SYNDICATIONS", when="@syndicator"),
     Rule("[paying|pay|pays out]", "POSITIONS", when="@merchant", unless="@funded"),
     Rule("[IS_STACKED]", "POSITIONS", when="@merchant|FUNDER"),
@@ -71,8 +72,10 @@ RULES = (
     Rule(
         "[daily|dailies]", "DAILY_PAYMENT", when="@merchant", unless="@funded, OFFERS|would|will|OR"
     ),
+    Rule("RANK [PAYMENTS]", "DAILY_PAYMENT", when="DAILY_PAYMENT"),
     Rule(f"[{PAYING}]", "", when="DAILY_PAYMENT"),
     Rule("[COLLECTIONS]", "DAILY_PAYMENT", when="POSITIONS", unless="weekly|daily|PERIOD"),
+    Rule("OFFERS ... ^ RANK [PAYMENTS&!PLURAL]", "PAYMENT"),
     Rule("[PAYMENTS]", "PAYMENT", when="POSITIONS|OFFERS", unless="PERIOD, daily|weekly +PAYMENTS"),
     Rule("[IS_STACKED] COMPARATOR? INTEGER !FIELD|SUBJECT", "POSITION_COUNT"),
     Rule(

@@ -66,6 +66,12 @@ RULES = (
     ),
     Rule("NUMBER POSTFIX? [AVERAGE|SUM] BANK_FIGURE", "", unless="BROKER|ASSIGNEE"),
     Rule("DEALS|WHO [AVERAGE] COMPARATOR? MONEY", "", when="BANK_FIGURE"),
+    Rule(
+        "COMPARATOR MONEY .. [AVERAGE] $",
+        "",
+        when="DEPOSITS|DAILY_BALANCE",
+        unless="BROKER|ASSIGNEE",
+    ),
     Rule("[averaging] COMPARATOR? MONEY", "", when="BANK_FIGURE"),
     Rule("[~month|~months&DURATION] AVERAGE|SUM? BANK_FIGURE", "last_$1"),
     Rule("BANK_FIGURE [~month|~months&DURATION]", "last_$1"),

@@ -23,6 +23,7 @@ RULES = (
         ", what|which|COUNT SUBJECT .. for|from|with them",
     ),
     Rule("WHO SUBJECT|NAME|VALUE&!SENT .. [their|them]", "", unless="of them"),
+    Rule("START NAME ^ WHO|which|what|COUNT|HOW_MUCH .. [them|they]", "", unless="of them"),
     Rule("@assignee|@broker ... [their|his|her]", "", unless="COMPARE"),
     Rule("SUBJECT .. NOT|COMPARE .. [ones|those]", "", unless="START ONLY|NOT|AND|CONTINUATION"),
     Rule(

@@ -13,7 +13,7 @@ RULES = (
     Rule("[COMPARE SUBJECT|FIELD than] NUMBER", "$2 over"),
     Rule("[min|minimum] +NUMBER", "at_least"),
     Rule("[max|maximum] +NUMBER", "at_most"),
-    Rule("[sub] +MONEY", "under"),
+    Rule("[sub] +MONEY|FACTOR|PERCENT|DURATION", "under"),
     Rule("MONEY|DURATION +[max|maximum|tops] $", "or_less"),
     Rule("MONEY|DURATION +[min|minimum] $", "or_more"),
     Rule("[1|one OR 2]", "between 1 AND 2"),
