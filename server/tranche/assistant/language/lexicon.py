@@ -60,7 +60,8 @@ WORDS = frozenset(
 )
 STEMS = frozenset(get_stem(word) for word in WORDS)
 SPELLINGS = sorted(
-    WORDS | {f"{word}s" for word in WORDS if len(word) > 2 and word[-1] not in "sdg"}
+    WORDS
+    | {f"{word}s" for word in WORDS if len(word) > 2 and not word.endswith(("s", "ed", "ing"))}
 )
 
 

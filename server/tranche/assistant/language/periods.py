@@ -219,7 +219,7 @@ def read_period(stems: Sequence[str], calendar: Calendar) -> tuple[PeriodTerm, i
         return PeriodTerm(Period(start=start, end=end)), length + 1 + last[1]
     if list(stems[length : length + 2]) == ["to", "date"]:
         return PeriodTerm(Period(start=start, end=calendar.today), term.unit), length + 2
-    if following in OPEN_ENDS:
+    if following in OPEN_ENDS or list(stems[length:]) == ["on"]:
         return PeriodTerm(Period(start=start)), length + 1
     bounds = {
         "since": Period(start=start),

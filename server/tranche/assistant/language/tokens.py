@@ -16,12 +16,18 @@ TOKEN_PATTERN = re.compile(
     | \b(?:[1-4]q|2day|b4)\b
     | \$?(?:\d{1,3}(?:,\d{3})+|\d+)(?:\.\d+)?(?:(?:k|mm?|st|nd|rd|th|x|s)\b)?
     | [a-z]+(?:'[a-z]+)*
-    | [<>]=? | (?<=[\dk])\s?-\s?(?=\$?\d) | (?<=[\dk%])\s?\+ | (?<=\s)\+(?=\s) | \$+ | [%#=&@]
+    | [<>]=? | (?<=[\dk])\s?-\s?(?=\$?\d) | (?<=[\dk%])\s?\+ | (?<=\s)\+(?=\s)
+    | (?<=[a-z])\+ | \$+ | [%#=&@]
     """,
     re.VERBOSE | re.IGNORECASE,
 )
 DATE_NAME = r"(?:jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec|mon|tue|wed|thu|fri|q[1-4])"
 DATE_RANGE_DASH = re.compile(rf"\b({DATE_NAME}(?: \d\d?)?) ?- ?(?={DATE_NAME}\b)", re.IGNORECASE)
+# Tokenizing or transliterating would drop these symbols, which change a condition.
+SYMBOL_WORDS = (
+    (re.compile(r"!=|<>|≠"), " not "),
+    (re.compile(r"[~≈](?= ?\$?\d)"), " about "),
+)
 CLAUSE_BREAK = re.compile(r"[,;:.?!()]|\s-|/")
 
 # The slash of "w/" and the period of "avg." end no clause.
@@ -81,6 +87,8 @@ def get_stem(word: str) -> str:
 
 def normalize_question(question: str) -> str:
     """Transliterate to ASCII. Emoji go first, because anyascii would spell out their names."""
+    for pattern, word in SYMBOL_WORDS:
+        question = pattern.sub(word, question)
     characters = (" " if unicodedata.category(item) in ("So", "Sk") else item for item in question)
     text = " ".join(anyascii("".join(characters)).replace("\0", " ").split())
     return DATE_RANGE_DASH.sub(r"\1 to ", text)

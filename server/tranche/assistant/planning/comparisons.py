@@ -107,6 +107,7 @@ def find_measured_tag(sentence: Sentence, comparison: Comparison) -> AnyTag | No
     """Return the neighbor that a number measures. A field comes before a noun."""
     tag, number = comparison.tag, comparison.numbers[-1]
     after = sentence.get_next(tag)
+    after = sentence.get_next(after) if after.term == Cue.NOW else after
     if (after.starts_clause and not after.is_rewritten) or not set(after.lead) <= {
         "in",
         "of",

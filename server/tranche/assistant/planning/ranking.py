@@ -125,7 +125,9 @@ def find_context_figure(draft: Draft, rank: AnyTag | None) -> str | None:
         return previous.name
     fields = (find_field(draft.subject.entity, item.field) for item in draft.filters)
     filtered = [field.name for field in fields if field and field.type in NUMERIC_TYPES]
-    return filtered[0] if filtered and not is_size else None
+    is_magnitude = rank is not None and rank.text not in ("biggest", "largest", "smallest")
+    is_magnitude |= filtered[:1] == ["share"]
+    return filtered[0] if filtered and (is_magnitude or not is_size) else None
 
 
 def select_sort_field(draft: Draft, rank: AnyTag | None, names: list[str]) -> str:

@@ -9,7 +9,7 @@ BROAD = (
     ", the SYNDICATOR&PLURAL .. SUM, AFTER_SUMMARY SUM BALANCE|ARREARS, what|whats FLAG|VALUE"
     ", inbox, AVERAGE|MEDIAN FIELD|EVENT|ELAPSED_TIME&!BANK_FIGURE|BALANCE|DAILY_PAYMENT"
     ", RANK DEALS|EVENT|RETURN_CODE, portfolio, FLAG list END, RANK INTEGER AMOUNT_REQUESTED"
-    ", what|whats ... status="
+    ", what|whats ... status=, ~volume&AMOUNT_REQUESTED"
     ", COUNT SUBJECT? are|were|got|need VALUE|FLAG|PARTICIPLE, COUNT VALUE|FLAG&!IS_STACKED"
     ", NOT DEALS|return_code=, MOVED ... PERIOD, COMPARATOR MONEY"
     ", SUBJECT&!STATEMENTS ... PERIOD, PERIOD +SUBJECT&!STATEMENTS"
@@ -32,6 +32,11 @@ RULES = (
     ),
     LinkRule(Link.NAME, "AFTER_MERCHANT what did|have we OFFERS END"),
     LinkRule(Link.NAME, "AFTER_MERCHANT do we have #document|#offer|#position|#statement END"),
+    LinkRule(
+        Link.ROWS,
+        "AFTER_DEALS&AFTER_LIST&AFTER_NARROWED WHO RANK POSITIONS END",
+        unless=BOOK,
+    ),
     # A question with no noun: "which is the biggest", "how many are stacked", "any declined?"
     LinkRule(
         Link.ROWS,

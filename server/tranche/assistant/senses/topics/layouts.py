@@ -15,6 +15,7 @@ LIGHT_VERBS = (
 )
 
 RULES = (
+    Rule("[SORT arrival|submission|receipt]", "oldest SORT", when="DEALS|EVENT .. SORT"),
     # Only "list" and "which" insist on rows.
     Rule("[show|display|see|view|find|pull_up|bring_up] !INHERITED|ALL|VALUE|END", ""),
     Rule(

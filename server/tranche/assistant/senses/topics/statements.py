@@ -6,6 +6,7 @@ from tranche.assistant.language.terms import AmbiguousTerm, RefusalTerm
 OWN_CASH = RefusalTerm("Your company’s own cash isn’t recorded, so I can’t answer that.")
 
 RULES = (
+    Rule("@merchant [months] ... BANK_FIGURE", "STATEMENTS", when="NUMBER"),
     # An NSF is on a bank statement, unless the question is about our own debits.
     Rule(
         "[NSF_COUNT]",
@@ -54,7 +55,7 @@ RULES = (
     Rule(
         "MONEY POSTFIX? ^? [PER? month|monthly]",
         "DEPOSITS",
-        unless="MONTHLY_COST|#payment|FUNDINGS",
+        unless="MONTHLY_COST|#payment|FUNDINGS, EVENT|OFFERS COMPARATOR MONEY",
     ),
     Rule("[DEPOSITS] ... MONEY POSTFIX? ^? DEPOSITS", ""),
     Rule("MONEY POSTFIX? ^? DEPOSITS [DEPOSITS]", ""),

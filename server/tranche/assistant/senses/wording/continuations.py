@@ -13,9 +13,13 @@ RULES = (
         unless="AFTER_RANKING, the last",
     ),
     Rule(
-        "START AND|CONTINUATION [next] END", "UNKNOWN", when="AFTER_PERIOD", unless="AFTER_RANKING"
+        "START AND|CONTINUATION? [next|this_one] END",
+        "UNKNOWN",
+        when="AFTER_PERIOD",
+        unless="AFTER_RANKING",
     ),
     # Another grouping
+    Rule("START [spread it|that|them out] BY|PER", "CONTINUATION"),
     Rule("START [daily +breakdown|split] END", "BY DAY"),
     Rule("START [weekly +breakdown|split] END", "BY WEEK"),
     Rule("START [monthly +breakdown|split] END", "BY MONTH"),
@@ -45,6 +49,7 @@ RULES = (
     Rule("START COUNT [to go] END", "PAYMENTS_LEFT", when="AFTER_PAYMENTS&AFTER_MERCHANT"),
     Rule("START what [rate] SET_REFERENCE END", "UNKNOWN", when="AFTER_DECISION"),
     Rule("START [WHO are they with] END", "POSITIONS", when="AFTER_POSITIONS&AFTER_MERCHANT"),
+    Rule("START [same terms] for|on @merchant END", "CONTINUATION", when="AFTER_WHAT_IF"),
     # Another order
     Rule("DIMENSION .. RANK +[one] END", "CONTINUATION", when="AFTER_RATE"),
     Rule("SORT [BY it|that]", "", when="FOLLOW_UP"),

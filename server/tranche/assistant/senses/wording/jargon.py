@@ -87,6 +87,11 @@ RULES = (
     Rule("[check_size]", "FUNDINGS AMOUNT", when="FUNDING_ACCESS", unless="SUBJECT"),
     Rule("SYNDICATOR .. QUANTITY [back] $", "COLLECTED"),
     Rule("COMPARE|QUANTITY [out] $", "BALANCE", when="@syndicator|SYNDICATOR"),
+    Rule(
+        "HOW_MUCH of @merchant .. SYNDICATIONS ... [PERCENTAGE]",
+        "SUM SHARE",
+        unless="NOT|@syndicator",
+    ),
     Rule("HOW_MUCH of @merchant .. [NOT SYNDICATIONS]", "COMPANY_SHARE"),
     Rule("WHO makes their [last PAYMENTS]", "MATURITIES", when="PERIOD"),
     # Returns

@@ -8,6 +8,8 @@ UNRECORDED_NOUNS = (
 )
 
 RULES = (
+    Rule("COMPARE [RELATIVE] ... COMPARE", "UNKNOWN"),
+    Rule("asking the [assistant|ai]", "UNKNOWN"),
     # Conditions that no query can state
     Rule("SUBJECT .. [both] in? PERIOD AND PERIOD", "UNKNOWN", unless="AGGREGATION"),
     Rule(

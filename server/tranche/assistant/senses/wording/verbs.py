@@ -10,6 +10,8 @@ CASH = "money|cash|funds"
 OTHER_ROWS = "SUBJECT&!DEALS|SUBMISSIONS|COLLECTIONS"
 
 RULES = (
+    Rule("[STATUS] .. went_through|go_through|gone_through", "STATUS_CHANGES"),
+    Rule("STATUS_CHANGES .. [went_through|go_through|gone_through]", ""),
     # Money goes out to a merchant when we fund, and out of its account when it pays.
     Rule(f"PAYMENTS .. [{GO_OUT}] of DEALS", "UPCOMING"),
     Rule("PAYMENTS .. coming|come|comes +[out]", ""),
