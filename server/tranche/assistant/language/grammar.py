@@ -142,7 +142,7 @@ OPERATIONS: dict[Term, str] = {
     ): "total, sum, totaling, combined, altogether, add|added up to?, in total|all, aggregate,"
     " cumulative, all together, totalling, totaled, totalled, summed, sum up, grand total,"
     " sum total, adds up to?, come|comes to in total, amount to, tot|total it|them|that|those? up,"
-    " add it|them|that|those up, in aggregate, accumulated, does it|that come to,"
+    " add it|them|em|that|those up, in aggregate, accumulated, does it|that come to,"
     " comes|come out to",
     AggregationTerm(Aggregation.AVERAGE): "average, mean, typical, typically, usual, usually,"
     " averaging, averaged, on average, normal, normally, medium,"

@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from tranche.assistant.catalog.definitions import Entity, FieldType, Subject
+from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Entity, FieldType, Subject
 from tranche.assistant.catalog.registry import (
     PRIMARY_FIELDS,
     SUBJECTS,
@@ -10,7 +10,7 @@ from tranche.assistant.catalog.registry import (
     list_entity_chain,
 )
 from tranche.assistant.language.sentence import AnyTag
-from tranche.assistant.language.terms import Cue, FieldTerm, SubjectTerm
+from tranche.assistant.language.terms import Cue, FieldTerm, NameTerm, SubjectTerm
 from tranche.assistant.planning.draft import DEALS, LARGE_AMOUNT_FIELDS, Draft, get_tag_subject
 from tranche.assistant.query import Filter, Query, QueryType
 
@@ -112,6 +112,27 @@ def totals_requested_rows(draft: Draft, query: Query) -> bool:
     return asks_for_rows and query.type == QueryType.AGGREGATE and query.group_by is None
 
 
+def ignores_sort_key(draft: Draft, query: Query) -> bool:
+    """Whether the word after "by" became a condition, so that a list has its default order."""
+    sentence = draft.sentence
+    keys = [sentence.get_next(tag).term for tag in sentence.tags if tag.term == Cue.BY]
+    has_no_key = bool(keys) and not any(isinstance(key, FieldTerm | NameTerm) for key in keys)
+    is_ranked = query.type == QueryType.LIST and query.order is not None
+    return is_ranked and has_no_key and any(isinstance(key, SubjectTerm) for key in keys)
+
+
+def ignores_amendment(draft: Draft, query: Query) -> bool:
+    """Whether "instead" replaced nothing, or "sort those" dropped the limit that selected them."""
+    previous, sentence = draft.inherited, draft.sentence
+    if previous is None or query.type != QueryType.LIST or query.subject != previous.subject:
+        return False
+    if previous.limit and not query.limit and sentence.has_word("those", "them", "these"):
+        return query.order != previous.order
+    is_same = set(query.filters) == set(previous.filters) and query.period == previous.period
+    has_threshold = any(PRIMARY_FIELDS[item.field].type in NUMERIC_TYPES for item in query.filters)
+    return sentence.has_word("instead") and is_same and has_threshold and not query.order
+
+
 def omits_thousands(item: Filter) -> bool:
     """Whether an amount is too small for its field, as in "deals over 150"."""
     return item.field in LARGE_AMOUNT_FIELDS and 0 < Decimal(item.values[0]) < MIN_LARGE_AMOUNT
@@ -132,4 +153,6 @@ def is_doubtful(draft: Draft, query: Query) -> bool:
         or reads_money_as_requested(draft, query)
         or dates_one_deal(draft, query)
         or totals_requested_rows(draft, query)
+        or ignores_sort_key(draft, query)
+        or ignores_amendment(draft, query)
     )

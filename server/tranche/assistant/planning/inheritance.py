@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from tranche.assistant.catalog.definitions import NUMERIC_TYPES, FieldType, Subject
+from tranche.assistant.catalog.definitions import NUMERIC_TYPES, Entity, FieldType, Subject
 from tranche.assistant.catalog.registry import (
     PRIMARY_FIELDS,
     SUBJECTS,
@@ -29,6 +29,15 @@ from tranche.assistant.senses.links.definitions import Link
 
 ADDITION_WORDS = ("too", "also", "include", "including", "add", "plus", "well")
 OFTEN_ZERO_FIELDS = ("arrears", "balance", "nsf_count", "negative_days")
+
+
+def is_other_flag(draft: Draft, old: Filter, new: Filter) -> bool:
+    """After "unread threads", "needing a reply instead" is not about those that are both."""
+    old_field, new_field = PRIMARY_FIELDS[old.field], PRIMARY_FIELDS[new.field]
+    is_alike = old_field.type == new_field.type == FieldType.FLAG
+    is_alike &= old_field.entity == new_field.entity
+    is_swap = draft.sentence.has_word("instead", "rather") or old_field.entity == Entity.THREAD
+    return is_alike and is_swap and draft.link == Link.VARIATION and draft.is_link_stated
 
 
 def is_replaced(old: Filter, new: Filter) -> bool:
@@ -107,6 +116,12 @@ def inherit_period(draft: Draft, previous: Query) -> None:
         draft.period = join_periods(previous.period, draft.period, is_joined=True)
     elif previous.period and draft.period and draft.link == Link.ROWS and not draft.comparison:
         draft.period = find_overlap(previous.period, draft.period) or draft.period
+    elif previous.period and draft.period and draft.period.start is None and draft.period.end:
+        # After "in July", "through September" keeps the start.
+        is_later = (previous.period.start or draft.period.end) <= draft.period.end
+        draft.period = Period(
+            start=previous.period.start if is_later else None, end=draft.period.end
+        )
     elif draft.subject.time_field and not (draft.period or draft.statement_month_count):
         draft.period = previous.period
         draft.statement_month_count = previous.statement_month_count
@@ -125,14 +140,21 @@ def inherit_filters(draft: Draft) -> None:
     own_filters = list(enumerate(draft.filters))
     for old in list_inherited_filters(draft, previous):
         is_name = PRIMARY_FIELDS[old.field].type == FieldType.NAME
-        index = next((index for index, new in own_filters if is_replaced(old, new)), None)
+        index = next(
+            (
+                index
+                for index, new in own_filters
+                if is_replaced(old, new) or is_other_flag(draft, old, new)
+            ),
+            None,
+        )
         if is_name and sentence.consume_terms(Cue.OTHERS):
             draft.filters.append(negate_filter(old, draft.subject))
         elif is_name and (sentence.has_term(Cue.EVERYONE) or is_regrouped(draft, old)):
             continue
         elif index is None:
             draft.filters.append(old)
-        elif is_added and old.operator == Operator.IN:
+        elif is_added and old.operator == Operator.IN and not mixes_merchants(previous, old):
             values = tuple(dict.fromkeys((*old.values, *draft.filters[index].values)))
             draft.filters[index] = Filter(field=old.field, values=values)
             draft.listed_fields.append(old.field)
@@ -141,6 +163,11 @@ def inherit_filters(draft: Draft) -> None:
         # "What percent is that" asks for the previous rows' share of all.
         draft.share_filters, draft.filters, draft.has_group_shares = draft.filters, [], False
     inherit_period(draft, previous)
+
+
+def mixes_merchants(previous: Query, item: Filter) -> bool:
+    """Whether a second merchant's statements would be added into the first one's months."""
+    return item.field == "merchant" and previous.subject == "statements" and bool(previous.group_by)
 
 
 def is_regrouped(draft: Draft, item: Filter) -> bool:
@@ -165,7 +192,7 @@ def inherit_grouping(draft: Draft, rank: AnyTag | None) -> None:
     )
     is_total = draft.link == Link.ROWS and any(item.aggregations for item in draft.requests)
     is_total |= draft.sentence.has_word("total", "overall", "altogether", "combined", "sum")
-    is_total &= not draft.sentence.has_word("instead", "rather", "each", *ADDITION_WORDS)
+    is_total &= not draft.sentence.has_word("instead", "rather", "each", "with", *ADDITION_WORDS)
     is_trend_end = previous.group_by in DATE_UNITS and draft.comparison is not None
     has_group = previous.group_by in DATE_UNITS or find_field(
         draft.subject.entity, previous.group_by

@@ -10,6 +10,7 @@ from tranche.assistant.language.values import AMOUNT
 from tranche.assistant.planning.draft import COUNT, Draft, Request
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.query import Aggregation, Measure
+from tranche.assistant.senses.links.definitions import Link
 
 # Without a word for either, these are measured in dollars first, and then counted.
 TOTAL_WORDS = ("volume", "amount", "dollar", "dollars", "money")
@@ -70,7 +71,7 @@ def build_default_measures(draft: Draft, request: Request) -> list[Measure]:
 def find_previous_aggregation(draft: Draft, request: Request) -> Aggregation | None:
     """After "average NSFs", "negative days instead" is an average too."""
     measures = draft.inherited.measures if draft.inherited else ()
-    is_replaced = draft.sentence.has_term(Cue.CONTINUATION) and not request.is_how_much
+    is_replaced = draft.link == Link.VARIATION and not request.is_how_much
     is_mean = bool(measures) and measures[0].aggregation == Aggregation.AVERAGE
     is_bank_figure = any(name in STATEMENT_FIELDS for name in list_field_names(draft, request))
     return Aggregation.AVERAGE if is_replaced and is_mean and is_bank_figure else None

@@ -41,6 +41,7 @@ from tranche.assistant.planning.groups import read_groups
 from tranche.assistant.planning.inheritance import inherit_filters
 from tranche.assistant.planning.names import resolve_names
 from tranche.assistant.planning.periods import FUTURE_SUBJECTS, clip_period, read_periods
+from tranche.assistant.planning.removals import remove_part
 from tranche.assistant.planning.screening import (
     build_unreadable_error,
     reject_ambiguous_words,
@@ -109,8 +110,9 @@ def build_valid_query(
         validate_query(query)
     except (InvalidQueryError, ValidationError) as error:
         raise UnreadableError from error
-    if topic_changes.could_change_topic(draft, query) and differs_alone(
-        query, question, names, asker
+    if topic_changes.could_continue_topic(draft, previous, query) or (
+        topic_changes.could_change_topic(draft, query)
+        and differs_alone(query, question, names, asker)
     ):
         raise topic_changes.build_topic_error(question, draft.link)
     is_ambiguous |= history.is_interrupted and draft.link != Link.NONE
@@ -162,6 +164,9 @@ def list_facts(sentence: Sentence, asker: Asker, previous: Query | None) -> froz
 def compose_query(draft: Draft, names: Sequence[KnownName], previous: Query | None) -> Query:
     sentence, asker, today = draft.sentence, draft.asker, draft.asker.today
     facts = list_facts(sentence, asker, previous)
+    if previous and (query := remove_part(draft, previous, Matcher(sentence.tags, facts, today))):
+        draft.previous = previous
+        return query
     apply_rules(sentence, wording.RULES, facts, today)
     matcher = Matcher(sentence.tags, facts, today)
     if (

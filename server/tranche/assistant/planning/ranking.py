@@ -19,6 +19,7 @@ TOP_ROW_COUNT = 10
 SORT_CUES = (Cue.SORT, Cue.ASCENDING, Cue.DESCENDING)
 NEUTRAL_RANKS = ("top", "bottom", "number", "lead", "led")
 AMOUNT_RANKS = ("top", "best", "bottom", "most", "least")
+QUALITY_ORDERS = ("worst to best", "best to worst")
 GENERAL_RANKS = ("top", "first")
 
 
@@ -125,7 +126,7 @@ def find_context_figure(draft: Draft, rank: AnyTag | None) -> str | None:
         return previous.name
     fields = (find_field(draft.subject.entity, item.field) for item in draft.filters)
     filtered = [field.name for field in fields if field and field.type in NUMERIC_TYPES]
-    is_magnitude = rank is not None and rank.text not in ("biggest", "largest", "smallest")
+    is_magnitude = rank is None or rank.text not in ("biggest", "largest", "smallest")
     is_magnitude |= filtered[:1] == ["share"]
     return filtered[0] if filtered and (is_magnitude or not is_size) else None
 
@@ -185,6 +186,8 @@ def order_rows(
         name = ranked_name or select_sort_field(draft, rank, names)
     if rank and descending is not False:
         descending = is_descending(rank, subject, name)
+    elif any(tag.text in QUALITY_ORDERS for tag in sentence.tags):
+        descending = descending != get_field(subject.entity, name).is_adverse
     elif get_field(subject.entity, name).type == FieldType.NAME:
         # Names sort from A to Z.
         descending = sentence.has_term(Cue.DESCENDING)

@@ -82,6 +82,23 @@ def read_rank_number(draft: Draft, tag: Tag[NumberTerm]) -> bool:
     return True
 
 
+def narrows_rows(sentence: Sentence, group: AnyTag, tag: AnyTag, measured: AnyTag | None) -> bool:
+    """In "subs by month over 20k" and "by broker for asks over 75k", each row has the amount."""
+    if sentence.get_previous(group).term not in (Cue.BY, Cue.PER):
+        return False
+    if measured and isinstance(measured.term, FieldTerm):
+        is_total = isinstance(sentence.get_previous(measured).term, AggregationTerm)
+        return measured.follows_word("for", "on", "where", "a") and not is_total
+    head = [item for item in sentence.list_before(group) if not item.is_inherited]
+    nouns = [item for item in head if isinstance(item.term, SubjectTerm) and item.is_plural]
+    has_amount = any(
+        item.term != COUNT
+        and (isinstance(item.term, FieldTerm | AggregationTerm) or item.term == Cue.HOW_MUCH)
+        for item in head
+    )
+    return tag.term.unit == NumberUnit.MONEY and bool(nouns) and not has_amount
+
+
 def is_group_threshold(draft: Draft, tag: AnyTag, measured: AnyTag | None) -> bool:
     """Tell "brokers with over 1m funded" from "brokers with deals over 100k"."""
     field = get_tag_field(measured) if measured else None
@@ -92,6 +109,8 @@ def is_group_threshold(draft: Draft, tag: AnyTag, measured: AnyTag | None) -> bo
         return False
     for earlier in reversed(draft.sentence.list_before(tag)):
         if earlier.term in map(FieldTerm, GROUP_FIELDS):
+            if narrows_rows(draft.sentence, earlier, tag, measured):
+                return False
             is_selection = draft.sentence.has_word("which", "what", "any", "where")
             if earlier.term.name in DATE_UNITS and not is_selection:
                 raise UnreadableError(draft.sentence.quote_tag(earlier))

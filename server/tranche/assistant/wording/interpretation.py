@@ -159,6 +159,8 @@ def describe_order(query: Query) -> str:
         if field.type == FieldType.NAME:
             direction = "Z to A" if query.order.descending else "A to Z"
             return f", by {get_field_noun(field)} from {direction}"
+        if field.name == "updated_at":
+            return f", {'most' if query.order.descending else 'least'} recently updated first"
         words = ("latest", "earliest") if field.type in DATE_TYPES else words
         label = "" if field.type in DATE_TYPES else f" {get_field_noun(field)}"
     else:

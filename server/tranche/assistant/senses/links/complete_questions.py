@@ -70,6 +70,11 @@ RULES = (
         "START RANK|SUM? BALANCE|ARREARS SUM? END",
         unless="AFTER_FUNDING|AFTER_MERCHANT|AFTER_NAME, any",
     ),
+    LinkRule(
+        Link.NONE,
+        "AFTER_MERCHANT status=|offer_status=draft NOT? SENT? END",
+        unless="any|is|AFTER_OFFERS",
+    ),
     LinkRule(Link.NONE, "START RANK INTEGER SUBMISSIONS|DEALS END, AFTER_MERCHANT"),
     LinkRule(
         Link.NONE,

@@ -9,7 +9,7 @@ BROAD = (
     ", the SYNDICATOR&PLURAL .. SUM, AFTER_SUMMARY SUM BALANCE|ARREARS, what|whats FLAG|VALUE"
     ", inbox, AVERAGE|MEDIAN FIELD|EVENT|ELAPSED_TIME&!BANK_FIGURE|BALANCE|DAILY_PAYMENT"
     ", RANK DEALS|EVENT|RETURN_CODE, portfolio, FLAG list END, RANK INTEGER AMOUNT_REQUESTED"
-    ", what|whats ... status=, ~volume&AMOUNT_REQUESTED"
+    ", what|whats ... status=, ~volume&!DEPOSITS, FUNDINGS volume, ALL_TIME&~all"
     ", COUNT SUBJECT? are|were|got|need VALUE|FLAG|PARTICIPLE, COUNT VALUE|FLAG&!IS_STACKED"
     ", NOT DEALS|return_code=, MOVED ... PERIOD, COMPARATOR MONEY"
     ", SUBJECT&!STATEMENTS ... PERIOD, PERIOD +SUBJECT&!STATEMENTS"
@@ -61,7 +61,7 @@ RULES = (
         Link.ROWS,
         "START COUNT|which|PERCENTAGE|any +already|NOW?"
         " +PARTICIPLE|VALUE|FLAG|NOT|with|from|NUMBER|COMPARATOR",
-        unless=f"{BOOK}, DEALS, SUBJECT&PLURAL",
+        unless=f"{BOOK}, DEALS, SUBJECT&PLURAL, FLAG THREADS",
     ),
     LinkRule(Link.ROWS, "AFTER_NARROWED, START COUNT|which did|have we SUBJECT&!PLURAL END"),
     LinkRule(
@@ -80,6 +80,7 @@ RULES = (
         unless=f"{BOOK}, SUBJECT|PERIOD",
     ),
     LinkRule(Link.ROWS, "any END", unless="PERIOD|NAME"),
+    LinkRule(Link.ROWS, "has|does|is +each, AFTER_LIST", unless="SUBJECT|DIMENSION"),
     LinkRule(Link.ROWS, "each END, AFTER_NARROWED", unless="SUBJECT&PLURAL"),
     # A detail of the rows: "which brokers", "who declined", "total balance"
     LinkRule(Link.ROWS, "START LIST|what|WHO DEALS|DIMENSION END", unless=BOOK),
@@ -99,8 +100,8 @@ RULES = (
     LinkRule(Link.VARIATION, "START FIGURE AMOUNT? END, AFTER_GROUPS"),
     LinkRule(
         Link.ROWS,
-        "AFTER_POSITIONS&AFTER_NARROWED, BALANCE|PAYMENT|DAILY_PAYMENT",
-        unless=f"{BOOK}, SUBJECT|PERIOD|NAME|~rtr",
+        "AFTER_POSITIONS&AFTER_NARROWED, BALANCE|PAYMENT|DAILY_PAYMENT|payment",
+        unless=f"{BOOK}, SUBJECT&!payment, PERIOD|NAME|~rtr",
     ),
     LinkRule(Link.NAME, "AFTER_SYNDICATIONS&AFTER_NAME, START HOW_MUCH NOW? FIELD END"),
     LinkRule(Link.NAME, "START COUNT SUBJECT END, AFTER_NAME", unless="AFTER_LIST"),
@@ -110,7 +111,7 @@ RULES = (
         unless=f"{BOOK}, FUNDING_FIELD, BY|PER DIMENSION, SUBJECT&!PARTICIPLE, PERIOD, NAME, VALUE"
         f", RATE, WHO, FLAG|AFTER_SUMMARY, which DIMENSION ... FIGURE, RETURN_CODE, {EVENT_TIME}"
         ", RANK INTEGER ... FIGURE, leaderboard|reason=, MEDIAN, NUMBER, BY|PER DATE_UNIT"
-        ", DIMENSION|DATE_UNIT .. PARTICIPLE .. RANK",
+        ", DIMENSION|DATE_UNIT .. PARTICIPLE .. RANK, FUNDINGS volume",
     ),
     LinkRule(Link.ROWS, "START SUBJECT END, AFTER_RANKING, AFTER_LIST", unless="DEALS|EVENT"),
     # A leading preposition: "by month", "for open deals"

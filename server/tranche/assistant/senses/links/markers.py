@@ -20,6 +20,7 @@ RULES = (
         "START AND|CONTINUATION ... VALUE|PARTICIPLE ones|one END",
         unless="AFTER_MERCHANT|ONLY|NOT",
     ),
+    LinkRule(Link.NONE, "START @broker HOW SUMMARY END"),
     # A pronoun for the merchant or broker: "how many positions do they have"
     LinkRule(
         Link.NAME,
@@ -32,7 +33,9 @@ RULES = (
         ", AFTER_MERCHANT",
         unless="@merchant, SUBJECT&PLURAL ... that",
     ),
-    LinkRule(Link.NAME, f"{REFERENCE}, AFTER_ONE_ROW", unless="@merchant, ones|those|these"),
+    LinkRule(
+        Link.NAME, f"{REFERENCE}, AFTER_ONE_ROW", unless="@merchant, ones|those|these, them ALL"
+    ),
     LinkRule(Link.VARIATION, "START do it in|BY|as, AFTER_GROUPS"),
     LinkRule(Link.VARIATION, "they each, AFTER_GROUPS"),
     LinkRule(Link.VARIATION, "they, AFTER_GROUPS&AFTER_SYNDICATIONS", unless="AFTER_RANKING"),
@@ -64,6 +67,15 @@ RULES = (
     ),
     LinkRule(Link.NARROWING, "ONLY $", unless="AGGREGATION|HOW_MUCH|WHO|which|what"),
     LinkRule(Link.NARROWING, "START RANK SORT", unless="SUBJECT&PLURAL"),
+    LinkRule(
+        Link.NARROWING,
+        "SORT END, AFTER_LIST",
+        unless="DEALS|EVENT|OFFERS|THREADS|#payment&PLURAL&!REWRITTEN, DIMENSION|PERIOD|NAME|VALUE",
+    ),
+    LinkRule(Link.VARIATION, "START RANK SUBJECT|FIGURE SORT END, AFTER_GROUPS"),
+    LinkRule(Link.NARROWING, "START about|linked|re @merchant END, AFTER_THREADS"),
+    LinkRule(Link.NARROWING, "START WHO DEALS ^? BY|PER DIMENSION END"),
+    LinkRule(Link.NAME, "AFTER_SUMMARY any PARTICIPLE? #payment END"),
     LinkRule(Link.NARROWING, "START NOW FLAG|VALUE END"),
     LinkRule(
         Link.NARROWING,

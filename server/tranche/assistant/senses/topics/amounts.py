@@ -91,7 +91,7 @@ RULES = (
         "[size|sizes|ticket|ticket_size]",
         "AVERAGE $1",
         unless="AGGREGATION|RANK|SORT|NUMBER|LIST|@merchant|PIPELINE|portfolio|book|AFTER_LIST"
-        ", BY AMOUNT",
+        ", BY PAYMENT? AMOUNT",
     ),
     # "Did we fund over a million" is about the total, and not about each deal.
     Rule(
@@ -146,7 +146,7 @@ RULES = (
         "IS_ACTIVE $1",
         unless="POSITIONS|@merchant|IS_ACTIVE|SYNDICATOR",
     ),
-    Rule("[PAYBACK]", "", when="BALANCE", unless="AND|COMPARE"),
+    Rule("[PAYBACK]", "", when="BALANCE", unless="AND|COMPARE, BALANCE ... RANK|BY PAYBACK"),
     # The terms of one merchant's deal are those of its funding, or else of its offers.
     Rule(
         "[FACTOR_RATE|TERM_DAYS|PAYMENT|PAYBACK]",

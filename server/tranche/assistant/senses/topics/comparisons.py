@@ -55,12 +55,12 @@ RULES = (
         "PERIOD [AND|OR] PERIOD",
         "COMPARE",
         when="AGGREGATION|FIELD|HOW_MUCH|COMPARE",
-        unless="combined|together|across|altogether",
+        unless="SORT|combined|together|across|altogether",
     ),
     Rule(
         "PERIOD [AND|OR] PERIOD",
         "COMPARE",
-        unless="ONE_DAY|LIST|WHO|what|combined|together|across|altogether",
+        unless="ONE_DAY|SORT|LIST|WHO|what|combined|together|across|altogether",
     ),
     Rule("PERIOD $ [PERIOD]", "COMPARE $1"),
     Rule(

@@ -162,7 +162,7 @@ RULES = (
         "[DURATION]",
         "$1 TERM_DAYS",
         when="OFFERS|FUNDINGS",
-        unless="DAY_FIGURE|NEGATIVE_DAYS|RANK, in|since|within COMPARATOR? DURATION",
+        unless="DAY_FIGURE|NEGATIVE_DAYS, RANK !FIGURE, in|since|within COMPARATOR? DURATION",
     ),
     # Only an open deal or thread is waiting.
     Rule("[APPROVALS]", "status=approved", when="WAITING_DAYS|IDLE_DAYS", unless="PERIOD"),

@@ -15,7 +15,6 @@ LIGHT_VERBS = (
 )
 
 RULES = (
-    Rule("[SORT arrival|submission|receipt]", "oldest SORT", when="DEALS|EVENT .. SORT"),
     # Only "list" and "which" insist on rows.
     Rule("[show|display|see|view|find|pull_up|bring_up] !INHERITED|ALL|VALUE|END", ""),
     Rule(
@@ -107,7 +106,7 @@ RULES = (
     Rule("[each] $|FIELD", "", when="AFTER_GROUPS"),
     Rule("[each|every] SUBJECT|INHERITED|$|one", "LIST", unless=f"COUNT, {CHILD} ... each DEALS"),
     Rule("[each] !DIMENSION|DATE_UNIT|SUBJECT|RANK", "LIST", unless="COUNT"),
-    Rule("BY|PER [DEALS&!PLURAL] !FIELD|COUNT", "MERCHANT"),
+    Rule("BY|PER [DEALS&!PLURAL&!INHERITED] !FIELD|COUNT", "MERCHANT"),
     Rule(
         "START [PER INHERITED] END",
         AmbiguousTerm(("by broker", "by month", "by week", "by status")),
@@ -116,7 +115,7 @@ RULES = (
         f"[BY] {NUMERIC_GROUP}",
         "PER",
         when=f"{MEASURED}|PER|POSITION_COUNT",
-        unless="RANK|SORT|DIMENSION|LIST",
+        unless="RANK|SORT|ASCENDING|DESCENDING|DIMENSION|LIST",
     ),
     Rule(
         "[~common|~frequent|~often|~popular|~used&QUANTITY] TERM_DAYS|FACTOR_RATE", "$1 COUNT PER"
@@ -139,6 +138,7 @@ RULES = (
         when="RANK|SORT, AMOUNT|PERIOD",
         unless="BY collected END",
     ),
+    Rule(f"[DEALS] BY {CHILD}&PLURAL", "MERCHANT", when="RANK|SORT"),
     Rule(f"[DEALS] BY COUNT|SUM {CHILD}|#syndication", "MERCHANT", when="RANK|SORT"),
     Rule("which [DEALS] COLLECTIONS&!PLURAL COMPARATOR MONEY", "MERCHANT", when="PERIOD"),
     Rule("INTEGER [DEALS] QUANTITY SYNDICATOR? AMOUNT? INVESTED", "MERCHANT"),
@@ -200,6 +200,8 @@ RULES = (
         when="PER DIMENSION|DATE_UNIT",
         unless="AGGREGATION|RATE|which|INTEGER",
     ),
+    Rule(f"[max|maximum] FIGURE|SUBJECT .. {GROUPED}", "MAXIMUM", unless="AGGREGATION|RATE"),
+    Rule(f"[min|minimum] FIGURE|SUBJECT .. {GROUPED}", "MINIMUM", unless="AGGREGATION|RATE"),
     Rule(f"[RANK +SUBJECT] {GROUPED}", "UNKNOWN", unless="QUANTITY"),
     Rule(f"{PARTY} .. [SIZE] +SUBJECT&PLURAL", "$1 AVERAGE", unless="AGGREGATION|INTEGER"),
     Rule(f"{PARTY} .. [QUALITY +SUBJECT&PLURAL]", "UNKNOWN"),

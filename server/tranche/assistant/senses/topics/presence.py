@@ -22,7 +22,7 @@ RULES = (
     ),
     Rule(f"DEALS [~went|~go|~gone|~overdrew&NEGATIVE_DAYS] !{MEASURED}", "$1 over 0"),
     Rule(
-        f"!INTEGER|POSTFIX|RANK [CONSECUTIVE_RETURNS] !{MEASURED}",
+        f"!INTEGER|POSTFIX|RANK|BY [CONSECUTIVE_RETURNS] !{MEASURED}",
         "$1 over 1",
         unless="@merchant|RANK|COUNT&!DEALS",
     ),

@@ -41,6 +41,7 @@ RULES = (
     Rule("[PAYMENTS]", "", when="PAYMENTS_LEFT|PAYMENTS_BEHIND|ARREARS", unless="PERIOD|WHEN|RANK"),
     Rule("INTEGER POSTFIX? [behind]", "PAYMENTS_BEHIND"),
     Rule("RETURNS COMPARATOR? INTEGER POSTFIX? [PAYMENTS]", "", unless="RANK"),
+    Rule("PERCENT +[paid]", "PERCENT_PAID", when="PERCENT_PAID"),
     Rule("[COLLECTIONS|PAYOFFS]", "PERCENT_PAID", when="PERCENT", unless="PERCENT_PAID"),
     Rule(
         "[PERCENT] POSTFIX? $|in|ONLY",

@@ -45,12 +45,15 @@ RULES = (
         "[offered] +DEALS", "status=offered", unless="PERIOD +offered, offered DEALS +in? +PERIOD"
     ),
     Rule("are|is|among NOW? [offered]", "status=offered", unless="PERIOD|@merchant"),
+    Rule("DEALS +NOW +[offered]", "status=offered"),
+    Rule("[funded] ... BY DATE_UNIT SUBMISSIONS", "status=funded"),
     Rule("DEALS .. ^ [offered] END", "status=offered"),
     Rule("START [offered] ^", "status=offered"),
     Rule("POSITIONS|BANK_FIGURE AND [offered] END", "status=offered"),
     Rule("[APPROVALS&PARTICIPLE] AND|OR|^ status=offered", "status=approved"),
     Rule("at +[offer]", "status=offered"),
     # "New" is a status, or only says that the rows are recent.
+    Rule("DIMENSION|WHO .. [most_new] +DEALS|SUBMISSIONS&PLURAL", "most new"),
     Rule("[new +BROKER]", "UNKNOWN"),
     Rule("[new] RETURNS", "since_yesterday", unless="PERIOD"),
     Rule(
@@ -58,6 +61,7 @@ RULES = (
         "SUBMISSIONS",
         when="PERIOD|DATE_UNIT",
         unless="in|are|NOW|NOT|MOVED new, status= OR|AND new, new OR|AND status=, new .. need"
+        ", new FLAG, ME +new ... from PERIOD"
         ", BANK_FIGURE MONTHS&ROLLING, SUBMISSIONS&!PLURAL ~ago|~before",
     ),
     Rule("[closed_out|close_out]", "new_status=closed", when="PERIOD"),
@@ -67,6 +71,14 @@ RULES = (
     Rule("[MOVED status=] PERIOD .. NOW", "UNKNOWN"),
     # A status that a deal moved to is in the status history.
     Rule("[marked|marked_as|set_as|set_to]", "", when="NOW|are|is|LIST|ALL", unless="PERIOD"),
+    *(
+        Rule(f"STATUS_CHANGES +to|ONLY? [{event}&!INHERITED] !DEALS", f"new_status={status}")
+        for event, status in (
+            ("DECLINES", "declined"),
+            ("APPROVALS", "approved"),
+            ("FUNDINGS", "funded"),
+        )
+    ),
     Rule("[~to&MOVED] DEALS", "FUNDINGS"),
     *(
         rule
@@ -77,6 +89,7 @@ RULES = (
                 f"MOVED|put|previous_status= @merchant|DEALS|INHERITED? [status={status}]",
                 f"new_status={status}",
             ),
+            Rule(f"MOVED|STATUS_CHANGES .. to|into +[status={status}]", f"new_status={status}"),
             Rule(f"[status={status}]", f"new_status={status}", when="@merchant, WHEN|ALL_TIME"),
         )
     ),
@@ -86,6 +99,7 @@ RULES = (
         when="PERIOD",
         unless="SUBMISSIONS, from PERIOD, are|is|NOW|PERIOD status=",
     ),
+    Rule("[WHO] MOVED", "ASSIGNEE", when="new_status=, QUANTITY"),
     Rule("[MOVED]", "", when="new_status="),
     Rule("[moved|changed|move]", "STATUS_CHANGES"),
     Rule("[MOVED]", "", when="EVENT|OFFERS"),
@@ -142,8 +156,8 @@ RULES = (
         f"[{WORKLOAD}]",
         "$1 OPEN",
         when="DEALS|ME|@assignee|ASSIGNEE|BROKER|IS_UNASSIGNED|AMOUNT_REQUESTED",
-        unless="VALUE|PERIOD|PIPELINE|SUMMARY|@merchant|FOLLOW_UP, still our, SUBJECT&!DEALS"
-        ", FIELD&!ASSIGNEE|BROKER|AMOUNT|AMOUNT_REQUESTED|IS_UNASSIGNED",
+        unless="VALUE|PERIOD|PIPELINE|SUMMARY|@merchant|FOLLOW_UP, every DEALS, still our"
+        ", SUBJECT&!DEALS, FIELD&!ASSIGNEE|BROKER|AMOUNT|AMOUNT_REQUESTED|IS_UNASSIGNED",
     ),
     Rule("[~need|~needs|~needing&IS_UNASSIGNED]", "$1 OPEN", unless="VALUE"),
     Rule("[happened] on ME|NAME DEALS", "STATUS_CHANGES", when="PERIOD"),

@@ -19,6 +19,7 @@ OUTPUT = "LIST|PER|SUMMARY|COMPARE|TREND|RANK|SORT|AGGREGATION|chart|table|graph
 TEAM = RefusalTerm("I don’t answer questions about staff and their roles.")
 
 RULES = (
+    Rule("START [take|leave NAME out|off] END", "NOT $2", when="FOLLOW_UP"),
     # Verbs of change that only shape the answer: "drop the Summit ones", "lower it to 1.3"
     Rule("[ACTION|NOT BROKER|NAME|ASSIGNEE filter]", "EVERYONE", when="FOLLOW_UP"),
     Rule("[ACTION|NOT WHEN filter|limit]", "ever", when="FOLLOW_UP"),

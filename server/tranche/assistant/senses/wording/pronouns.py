@@ -24,6 +24,8 @@ RULES = (
     ),
     Rule("WHO SUBJECT|NAME|VALUE&!SENT .. [their|them]", "", unless="of them"),
     Rule("START NAME ^ WHO|which|what|COUNT|HOW_MUCH .. [them|they]", "", unless="of them"),
+    Rule("START NAME HOW [they] SUMMARY", ""),
+    Rule("BY [WHO FOCUS_REFERENCE] ASSIGNEE END", ""),
     Rule("@assignee|@broker ... [their|his|her]", "", unless="COMPARE"),
     Rule("SUBJECT .. NOT|COMPARE .. [ones|those]", "", unless="START ONLY|NOT|AND|CONTINUATION"),
     Rule(

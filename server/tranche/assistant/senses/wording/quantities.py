@@ -36,18 +36,15 @@ RULES = (
     Rule("START [record] OFFERS|EVENT&!PLURAL", "biggest"),
     Rule("[cheapest|cheaper money?]", "lowest FACTOR_RATE", unless="FIGURE&!AMOUNT, COMPARATOR"),
     Rule(
-        "[priciest|pricier|most_expensive money?]", "highest FACTOR_RATE", unless="FIGURE&!AMOUNT"
+        "[priciest|pricier|most_expensive money?]",
+        "highest FACTOR_RATE",
+        unless="FIGURE&!AMOUNT, DEALS ... MONEY",
     ),
     Rule("[slowest] +DATE_UNIT", "fewest"),
     Rule("[SIZE ticket?] +SUBJECT&PLURAL COMPARATOR MONEY", "", when="small|big|large"),
     Rule("[LENGTH waiting INTEGER] in", "top $3 $1 $2"),
     Rule("[low|high] $", "", when="DECLINES .. because"),
     # A superlative that sorts, and does not select: "oldest first"
-    Rule("[beginning with] RANK", "SORT"),
-    Rule("RANK ... [first|1st] $|AND|ONLY", "SORT"),
-    Rule("[start with] RANK", "SORT"),
-    Rule("[starting with] RANK", "SORT"),
-    Rule("RANK ... [on|at|up the? top] $", "SORT"),
     # Dates and trends
     Rule("how .. SUBJECT|COUNT has|have [moved|changed]", "TREND", unless="PERIOD ... PERIOD"),
     Rule(

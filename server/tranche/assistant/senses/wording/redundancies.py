@@ -67,6 +67,11 @@ RULES = (
     Rule("NUMBER POSTFIX|plus? SUBJECT|FIELD [SUM] $", "", unless="RANK"),
     Rule("[all_months]", ""),
     # Words that repeat the rows' own meaning
+    Rule(
+        "SUBJECT ... [including VALUE DEALS|SET_REFERENCE?] $",
+        "",
+        unless="VALUE ... including, NOT",
+    ),
     Rule("[for_the_day] +@merchant", ""),
     Rule("from [WHO] NOT", ""),
     Rule("[PENDING] sent", ""),

@@ -12,6 +12,9 @@ OTHER_ROWS = "SUBJECT&!DEALS|SUBMISSIONS|COLLECTIONS"
 RULES = (
     Rule("[STATUS] .. went_through|go_through|gone_through", "STATUS_CHANGES"),
     Rule("STATUS_CHANGES .. [went_through|go_through|gone_through]", ""),
+    Rule("START [what] has|have @merchant paid|paid_us", "HOW_MUCH"),
+    Rule("PAYMENTS .. [OPEN NOT ARREARS] for PERIOD", ""),
+    Rule("THREADS [owed]", "NEEDS_REPLY"),
     # Money goes out to a merchant when we fund, and out of its account when it pays.
     Rule(f"PAYMENTS .. [{GO_OUT}] of DEALS", "UPCOMING"),
     Rule("PAYMENTS .. coming|come|comes +[out]", ""),
