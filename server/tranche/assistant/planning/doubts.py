@@ -10,7 +10,7 @@ from tranche.assistant.catalog.registry import (
     list_entity_chain,
 )
 from tranche.assistant.language.sentence import AnyTag
-from tranche.assistant.language.terms import Cue, FieldTerm, NameTerm, SubjectTerm
+from tranche.assistant.language.terms import Cue, FieldTerm, SubjectTerm
 from tranche.assistant.planning.draft import DEALS, LARGE_AMOUNT_FIELDS, Draft, get_tag_subject
 from tranche.assistant.query import Filter, Query, QueryType
 
@@ -116,9 +116,8 @@ def ignores_sort_key(draft: Draft, query: Query) -> bool:
     """Whether the word after "by" became a condition, so that a list has its default order."""
     sentence = draft.sentence
     keys = [sentence.get_next(tag).term for tag in sentence.tags if tag.term == Cue.BY]
-    has_no_key = bool(keys) and not any(isinstance(key, FieldTerm | NameTerm) for key in keys)
     is_ranked = query.type == QueryType.LIST and query.order is not None
-    return is_ranked and has_no_key and any(isinstance(key, SubjectTerm) for key in keys)
+    return is_ranked and not query.columns and any(isinstance(key, SubjectTerm) for key in keys)
 
 
 def ignores_amendment(draft: Draft, query: Query) -> bool:

@@ -99,6 +99,7 @@ RULES = (
         when="PERIOD",
         unless="SUBMISSIONS, from PERIOD, are|is|NOW|PERIOD status=",
     ),
+    *(Rule(f"new_status= OR [status={status}]", f"new_status={status}") for status in DealStatus),
     Rule("[WHO] MOVED", "ASSIGNEE", when="new_status=, QUANTITY"),
     Rule("[MOVED]", "", when="new_status="),
     Rule("[moved|changed|move]", "STATUS_CHANGES"),

@@ -2,7 +2,7 @@
 
 from tranche.assistant.language.rules import Rule
 
-GROUPED = "BY|PER DIMENSION|DATE_UNIT"
+GROUPED = "BY|PER DIMENSION|DATE_UNIT, AFTER_GROUPS"
 KEY_END = "ASCENDING|DESCENDING? $"
 DEAL_LIST = "DEALS|FUNDINGS|IS_RENEWAL_READY|IS_STACKED|status=|AFTER_DEALS|AFTER_FUNDING"
 # As a sort key, a noun for a deal's own rows stands for their number or total.
