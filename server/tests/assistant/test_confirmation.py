@@ -89,3 +89,9 @@ def test_a_typed_word_that_every_choice_has_selects_none(book):
     answer = book.ask("who has the most deals >> deals")
 
     assert answer.query.group_by is None
+
+
+def test_a_what_if_does_not_skip_an_amendment_that_got_no_answer(book):
+    answer = book.ask("tonys 40k 1.4 100 days >> bump it to 70 >> at 1.45")
+
+    assert answer.needs_confirmation

@@ -118,3 +118,11 @@ def test_threads_with_no_deal_come_last_in_a_breakdown_by_status(book):
 
 def test_a_question_of_more_than_60_words_is_refused_with_that_limit(book):
     assert "up to 60 words" in book.ask("both new and new " * 16).content
+
+
+def test_a_deal_with_arrears_gets_the_projected_payoff_of_its_summary(book):
+    summary = book.ask("rundown on alder creek hardware")
+    answer = book.ask("when will alder creek hardware pay off")
+
+    assert "payoff projected for Dec 3, 2025" in summary.content
+    assert answer.content.endswith("**Oct 22, 2025**. Payoff is projected for **Dec 3, 2025**.")

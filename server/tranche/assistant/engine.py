@@ -169,6 +169,8 @@ async def execute_query(context: RequestContext, query: Query) -> Answer:
             query = rename_subject(query, "fundings", "funded_deals")
         run = tabulation.run_list if query.type == QueryType.LIST else tabulation.run_aggregate
         answer = await run(context, query)
+        if (query.type, query.subject) == (QueryType.LIST, "maturities"):
+            answer = await reports.add_projected_payoff(context, answer)
     draft_permissions = (
         permissions & {Permission.UNDERWRITE} if reads_offers(query) else frozenset()
     )

@@ -1,5 +1,6 @@
 """The deal summary and the offer what-if, whose figures come from the features' own services."""
 
+from dataclasses import replace
 from decimal import Decimal
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -99,6 +100,18 @@ def describe_offer(offer: OfferRead) -> str:
     factor_rate = format_value(offer.factor_rate, ColumnType.FACTOR)
     terms = f"{format_money(offer.amount)} at {factor_rate} over {offer.term_days} days"
     return f"{terms} ({offer.status})"
+
+
+async def add_projected_payoff(context: RequestContext, answer: Answer) -> Answer:
+    """Add the Funding tab's payoff date to an answer that lists one deal's last payment."""
+    deal_ids = [row.deal_id for row in answer.result.rows if row.deal_id] if answer.result else []
+    if len(deal_ids) != 1:
+        return answer
+    payoff_date = (await get_funded_deal_detail(context, deal_ids[0])).projected_payoff_date
+    if payoff_date is None:
+        return answer
+    text = f"Payoff is projected for {format_bold(format_date(payoff_date))}."
+    return replace(answer, content=f"{answer.content} {text}")
 
 
 async def summarize_funding(context: RequestContext, deal_id: UUID) -> tuple[str, list[Metric]]:

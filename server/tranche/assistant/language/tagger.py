@@ -192,7 +192,9 @@ def build_calendar(
     words = {token.word for token in tokens}
     is_past, has_past_verb = has_past_tense(tokens), bool(words & {"was", "were"})
     is_scheduled = bool(words & DEBIT_WORDS) or has_deadline(tokens)
-    is_scheduled |= bool(words & {"payments", "payoffs"} and words & MONTH_WORDS)
+    is_scheduled |= bool(
+        words & {"payments", "payoffs", "remits", "paying"} and words & MONTH_WORDS
+    )
     is_expected = bool(words & FUTURE_WORDS) or (has_future_tense(tokens) and "have" not in words)
     prefers_future |= has_obligation(tokens) or (is_scheduled and not is_past)
     prefers_future |= is_expected and not has_past_verb

@@ -10,7 +10,7 @@ from tranche.assistant.catalog.registry import (
     list_entity_chain,
 )
 from tranche.assistant.language.sentence import AnyTag
-from tranche.assistant.language.terms import Cue, FieldTerm, SubjectTerm
+from tranche.assistant.language.terms import Cue, FieldTerm, PeriodTerm, SubjectTerm
 from tranche.assistant.planning.draft import DEALS, LARGE_AMOUNT_FIELDS, Draft, get_tag_subject
 from tranche.assistant.query import Filter, Query, QueryType
 
@@ -132,6 +132,14 @@ def ignores_amendment(draft: Draft, query: Query) -> bool:
     return sentence.has_word("instead") and is_same and has_threshold and not query.order
 
 
+def invents_comparison(draft: Draft, query: Query) -> bool:
+    """Whether "vs declined ones" compares two months, which no word named."""
+    has_period = any(isinstance(tag.term, PeriodTerm) for tag in draft.sentence.tags)
+    previous = draft.inherited
+    is_new = previous is not None and previous.period is None and not has_period
+    return is_new and query.comparison is not None
+
+
 def omits_thousands(item: Filter) -> bool:
     """Whether an amount is too small for its field, as in "deals over 150"."""
     return item.field in LARGE_AMOUNT_FIELDS and 0 < Decimal(item.values[0]) < MIN_LARGE_AMOUNT
@@ -154,4 +162,5 @@ def is_doubtful(draft: Draft, query: Query) -> bool:
         or totals_requested_rows(draft, query)
         or ignores_sort_key(draft, query)
         or ignores_amendment(draft, query)
+        or invents_comparison(draft, query)
     )

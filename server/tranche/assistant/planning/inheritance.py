@@ -192,7 +192,9 @@ def inherit_grouping(draft: Draft, rank: AnyTag | None) -> None:
     )
     is_total = draft.link == Link.ROWS and any(item.aggregations for item in draft.requests)
     is_total |= draft.sentence.has_word("total", "overall", "altogether", "combined", "sum")
-    is_total &= not draft.sentence.has_word("instead", "rather", "each", "with", *ADDITION_WORDS)
+    is_total &= not draft.sentence.has_word(
+        "instead", "rather", "each", "with", "by", *ADDITION_WORDS
+    )
     is_trend_end = previous.group_by in DATE_UNITS and draft.comparison is not None
     has_group = previous.group_by in DATE_UNITS or find_field(
         draft.subject.entity, previous.group_by

@@ -165,7 +165,7 @@ def compose_query(draft: Draft, names: Sequence[KnownName], previous: Query | No
     sentence, asker, today = draft.sentence, draft.asker, draft.asker.today
     facts = list_facts(sentence, asker, previous)
     if previous and (query := remove_part(draft, previous, Matcher(sentence.tags, facts, today))):
-        draft.previous = previous
+        draft.previous, draft.link, draft.is_link_stated = previous, Link.VARIATION, True
         return query
     apply_rules(sentence, wording.RULES, facts, today)
     matcher = Matcher(sentence.tags, facts, today)

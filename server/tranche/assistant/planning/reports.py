@@ -29,6 +29,7 @@ from tranche.assistant.query import (
     QueryType,
     WhatIfTerms,
 )
+from tranche.assistant.senses.links.definitions import Link
 
 # A question is a what-if when it has an offer's terms, and no word that searches the book.
 WHAT_IF_SIGNS = (
@@ -106,6 +107,7 @@ def plan_what_if(draft: Draft, previous: Query | None) -> Query:
         raise UnreadableError("several offers at once")
     terms = previous.terms.model_dump(exclude_none=True) if previous and previous.terms else {}
     if terms:
+        draft.link = Link.VARIATION if len(stated) < len(TERM_PROMPTS) else Link.NONE
         reject_bare_number(sentence)
     terms |= dict(stated)
     for unit, frequency in (("day", "daily"), ("week", "weekly")):

@@ -9,7 +9,8 @@ BROAD = (
     ", the SYNDICATOR&PLURAL .. SUM, AFTER_SUMMARY SUM BALANCE|ARREARS, what|whats FLAG|VALUE"
     ", inbox, AVERAGE|MEDIAN FIELD|EVENT|ELAPSED_TIME&!BANK_FIGURE|BALANCE|DAILY_PAYMENT"
     ", RANK DEALS|EVENT|RETURN_CODE, portfolio, FLAG list END, RANK INTEGER AMOUNT_REQUESTED"
-    ", what|whats ... status=, ~volume&!DEPOSITS, FUNDINGS volume, ALL_TIME&~all"
+    ", what|whats ... status=, ~volume&!DEPOSITS, FUNDINGS volume"
+    ", IS_UNLINKED, RANK VALUE DEALS, ALL_TIME&~all"
     ", COUNT SUBJECT? are|were|got|need VALUE|FLAG|PARTICIPLE, COUNT VALUE|FLAG&!IS_STACKED"
     ", NOT DEALS|return_code=, MOVED ... PERIOD, COMPARATOR MONEY"
     ", SUBJECT&!STATEMENTS ... PERIOD, PERIOD +SUBJECT&!STATEMENTS"
@@ -31,6 +32,8 @@ RULES = (
         unless="NAME|RANK|AGGREGATION",
     ),
     LinkRule(Link.NAME, "AFTER_MERCHANT what did|have we OFFERS END"),
+    LinkRule(Link.NAME, "AFTER_MERCHANT&AFTER_FUNDING HOW_MUCH did we FUNDINGS END"),
+    LinkRule(Link.ROWS, "AFTER_OFFERS&AFTER_NARROWED AGGREGATION PAYBACK END"),
     LinkRule(Link.NAME, "AFTER_MERCHANT do we have #document|#offer|#position|#statement END"),
     LinkRule(
         Link.ROWS,
@@ -77,7 +80,7 @@ RULES = (
     LinkRule(
         Link.ROWS,
         "START anything COMPARATOR|NUMBER|FLAG, AFTER_LIST",
-        unless=f"{BOOK}, SUBJECT|PERIOD",
+        unless=f"{BOOK}, SUBJECT|PERIOD|NEEDS_REPLY|IS_UNREAD",
     ),
     LinkRule(Link.ROWS, "any END", unless="PERIOD|NAME"),
     LinkRule(Link.ROWS, "has|does|is +each, AFTER_LIST", unless="SUBJECT|DIMENSION"),

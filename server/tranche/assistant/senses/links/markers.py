@@ -22,6 +22,7 @@ RULES = (
     ),
     LinkRule(Link.NONE, "START @broker HOW SUMMARY END"),
     # A pronoun for the merchant or broker: "how many positions do they have"
+    LinkRule(Link.NARROWING, "START FLAG ones END, AFTER_THREADS"),
     LinkRule(
         Link.NAME,
         f"{REFERENCE}|its, AFTER_MERCHANT",
@@ -94,6 +95,14 @@ RULES = (
     ),
     LinkRule(Link.ROWS, "START COUNT|which|are|were are|were|any NAME END"),
     LinkRule(Link.NARROWING, "START that are|were|got? PARTICIPLE|VALUE|FLAG END"),
+    LinkRule(
+        Link.NARROWING, "START that +have|has|had|NOT|PENDING|are|were", unless="WHO|what|which"
+    ),
+    LinkRule(Link.NARROWING, "START due PERIOD END, AFTER_PAYMENTS", unless="AFTER_PERIOD"),
+    LinkRule(Link.ROWS, "START any PARTICIPLE|#payment yet END, AFTER_LIST"),
+    LinkRule(Link.VARIATION, "START to status= END"),
+    LinkRule(Link.NARROWING, "START +IS_UNASSIGNED|IS_STACKED END, AFTER_DEALS&AFTER_PERIOD"),
+    LinkRule(Link.ROWS, "START anyone|anybody|anything return_code= END, AFTER_PAYMENTS"),
     LinkRule(Link.VARIATION, "START PARTICIPLE|VALUE DEALS END, AFTER_MEAN&AFTER_STATUS"),
     LinkRule(Link.NONE, "PIPELINE"),
     LinkRule(Link.NONE, "everything NAME", unless="NOT"),
@@ -126,6 +135,7 @@ RULES = (
     LinkRule(Link.ROWS, "START which|COUNT|any NOW? NOT", unless=f"{BOOK}, DEALS"),
     # A name replaces only one of its own kind.
     LinkRule(Link.NONE, "@broker, AFTER_MERCHANT", unless="@syndicator|@merchant"),
+    LinkRule(Link.NARROWING, "START in|on @merchant END, AFTER_SYNDICATIONS"),
     LinkRule(Link.NONE, "@merchant, AFTER_NAME"),
     LinkRule(Link.VARIATION, "START NAME NOW? END, AFTER_MERCHANT|AFTER_NAME"),
 )

@@ -93,7 +93,9 @@ RULES = (
         when=f"{MERCHANT}, BANK_FIGURE",
         unless="PERIOD ... PERIOD",
     ),
-    Rule("[RECENCY&HIGHEST] !INTEGER|SUBJECT", "last_1_months", when=f"{MERCHANT}, BANK_FIGURE"),
+    Rule(
+        "[RECENCY&HIGHEST] !INTEGER|SUBJECT|SORT", "last_1_months", when=f"{MERCHANT}, BANK_FIGURE"
+    ),
     Rule(
         "[ROLLING&MONTHS]", "$1 STATEMENTS", when=MERCHANT, unless="SUBJECT|FIELD|VALUE|FOLLOW_UP"
     ),

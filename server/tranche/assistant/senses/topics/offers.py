@@ -55,6 +55,8 @@ RULES = (
     Rule("to|be +[SENT&~send|~sent]", "offer_status=draft", when="OFFERS"),
     Rule("@broker +[SENT&!out|REWRITTEN]", "SUBMISSIONS", unless="SENT +OFFERS"),
     Rule("any|the|ALL +[sent] +OFFERS", "offer_status=sent", unless="PERIOD"),
+    Rule("START|for|on|of [sent] +OFFERS", "offer_status=sent", unless="COUNT"),
+    Rule("[offer_status=draft] on VALUE|NAME? DEALS", "$1 OFFERS", unless="OFFERS"),
     Rule(
         "[SENT&!out|REWRITTEN]",
         "ISSUED",

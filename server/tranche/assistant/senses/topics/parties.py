@@ -17,6 +17,7 @@ RULES = (
     Rule("[AMOUNT COLLECTIONS] BY|PER SYNDICATOR", "COLLECTED"),
     Rule("[NOT WHO ASSIGNEE] $", "IS_UNASSIGNED"),
     Rule("BY|PER [WHO] $", "ASSIGNEE", unless="@merchant"),
+    Rule("the whole|entire [shop]", ""),
     Rule("[own|owns]", "SYNDICATIONS", when="@syndicator"),
     Rule("[due] to @syndicator|SYNDICATOR", "BALANCE"),
     Rule("DEALS|FUNDINGS .. QUANTITY [SYNDICATOR&PLURAL]", "SYNDICATOR_COUNT"),

@@ -75,7 +75,8 @@ RULES = (
     Rule("RANK [PAYMENTS]", "DAILY_PAYMENT", when="DAILY_PAYMENT"),
     Rule(f"[{PAYING}]", "", when="DAILY_PAYMENT"),
     Rule("[COLLECTIONS]", "DAILY_PAYMENT", when="POSITIONS", unless="weekly|daily|PERIOD"),
-    Rule("OFFERS ... ^ RANK [PAYMENTS&!PLURAL]", "PAYMENT"),
+    Rule("OFFERS .. with [PAYMENTS] COMPARATOR MONEY|INTEGER", "PAYMENT"),
+    Rule("BALANCE [any DEALS&!PLURAL] .. @funder", ""),
     Rule("[PAYMENTS]", "PAYMENT", when="POSITIONS|OFFERS", unless="PERIOD, daily|weekly +PAYMENTS"),
     Rule("[IS_STACKED] COMPARATOR? INTEGER !FIELD|SUBJECT", "POSITION_COUNT"),
     Rule(

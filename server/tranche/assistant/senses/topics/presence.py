@@ -26,6 +26,7 @@ RULES = (
         "$1 over 1",
         unless="@merchant|RANK|COUNT&!DEALS",
     ),
+    Rule("AND a [BALANCE] $", "IS_ACTIVE", when=f"{HAVE} .. NUMBER", unless="@merchant|POSITIONS"),
     Rule(f"{HAVE} a|an [BALANCE BALANCE?] !{MEASURED}", "IS_ACTIVE", unless="@merchant|POSITIONS"),
     Rule(
         f"DEALS|PERIOD LIST|DEALS? NOW? [~owe|~owes|~owing AMOUNT?] !{MEASURED}|@funder",

@@ -30,7 +30,8 @@ RULES = (
     Rule("[~back&~with&OFFERS]", "RETURNS", when="RETURN_CODE|return_code="),
     Rule("[DECLINES]", "RETURNS", when="PAYMENTS|return_code="),
     Rule("[rejects]", "RETURNS", when="COLLECTOR"),
-    Rule("[IS_IN_RETURNS]", "RETURNS", when="PERIOD&!TODAY"),
+    Rule("[IS_IN_RETURNS]", "RETURNS", when="PERIOD&!TODAY", unless="EVENT PERIOD"),
+    Rule("[PAYMENTS back] PERIOD|$", "RETURNS", unless="pay|paid|paying"),
     Rule(
         "[left|remaining]",
         "PAYMENTS_LEFT",

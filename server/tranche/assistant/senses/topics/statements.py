@@ -6,7 +6,7 @@ from tranche.assistant.language.terms import AmbiguousTerm, RefusalTerm
 OWN_CASH = RefusalTerm("Your company’s own cash isn’t recorded, so I can’t answer that.")
 
 RULES = (
-    Rule("@merchant [months] ... BANK_FIGURE", "STATEMENTS", when="NUMBER"),
+    Rule("@merchant [months] ... BANK_FIGURE", "STATEMENTS", when="NUMBER|any"),
     # An NSF is on a bank statement, unless the question is about our own debits.
     Rule(
         "[NSF_COUNT]",
@@ -53,10 +53,12 @@ RULES = (
     Rule("[any single? month]", "UNKNOWN", when="BANK_FIGURE, NUMBER, COUNT"),
     # "Over 100k a month" is a merchant's deposits, and no grouping.
     Rule(
-        "MONEY POSTFIX? ^? [PER? month|monthly]",
+        "MONEY POSTFIX? ^? [per|a|each|every? month|monthly] !SUBMISSIONS|FUNDINGS",
         "DEPOSITS",
         unless="MONTHLY_COST|#payment|FUNDINGS, EVENT|OFFERS COMPARATOR MONEY",
     ),
+    Rule("DEALS [AVERAGE BALANCE] COMPARATOR MONEY", "DAILY_BALANCE", unless="FUNDINGS|POSITIONS"),
+    Rule("[BANK_FIGURE] BY DEALS for|in PERIOD&!ROLLING", "STATEMENTS $1", when="SUM"),
     Rule("[DEPOSITS] ... MONEY POSTFIX? ^? DEPOSITS", ""),
     Rule("MONEY POSTFIX? ^? DEPOSITS [DEPOSITS]", ""),
     Rule("DEPOSITS [PER|a month]", "", unless="@merchant", when="AVERAGE|NUMBER|RANK"),

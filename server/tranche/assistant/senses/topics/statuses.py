@@ -42,7 +42,9 @@ RULES = (
         "[offered]", "status=offered", when="AMOUNT_REQUESTED", unless="PERIOD|AND|COMPARE|we|were"
     ),
     Rule(
-        "[offered] +DEALS", "status=offered", unless="PERIOD +offered, offered DEALS +in? +PERIOD"
+        "[offered] @broker? +DEALS",
+        "status=offered",
+        unless="PERIOD +offered, offered DEALS +in? +PERIOD",
     ),
     Rule("are|is|among NOW? [offered]", "status=offered", unless="PERIOD|@merchant"),
     Rule("DEALS +NOW +[offered]", "status=offered"),
@@ -54,6 +56,12 @@ RULES = (
     Rule("at +[offer]", "status=offered"),
     # "New" is a status, or only says that the rows are recent.
     Rule("DIMENSION|WHO .. [most_new] +DEALS|SUBMISSIONS&PLURAL", "most new"),
+    Rule(
+        "[new] +DEALS|SUBMISSIONS .. from|SUBMISSIONS PERIOD",
+        "status=new",
+        when="NUMBER|RANK|FLAG",
+        unless="COUNT",
+    ),
     Rule("[new +BROKER]", "UNKNOWN"),
     Rule("[new] RETURNS", "since_yesterday", unless="PERIOD"),
     Rule(
@@ -77,6 +85,7 @@ RULES = (
             ("DECLINES", "declined"),
             ("APPROVALS", "approved"),
             ("FUNDINGS", "funded"),
+            ("offered", "offered"),
         )
     ),
     Rule("[~to&MOVED] DEALS", "FUNDINGS"),

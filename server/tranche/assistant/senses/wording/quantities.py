@@ -38,7 +38,7 @@ RULES = (
     Rule(
         "[priciest|pricier|most_expensive money?]",
         "highest FACTOR_RATE",
-        unless="FIGURE&!AMOUNT, DEALS ... MONEY",
+        unless="FIGURE&!AMOUNT, DEALS ... MONEY, AFTER_LIST&!AFTER_OFFERS|AFTER_FUNDING",
     ),
     Rule("[slowest] +DATE_UNIT", "fewest"),
     Rule("[SIZE ticket?] +SUBJECT&PLURAL COMPARATOR MONEY", "", when="small|big|large"),

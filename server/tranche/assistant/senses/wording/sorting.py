@@ -33,6 +33,11 @@ RULES = (
     # The key is a figure, and no condition.
     Rule("BY [HOW far? ARREARS FOCUS_REFERENCE?]", "ARREARS"),
     Rule("BY [UPCOMING payoff WHEN?] $", "FINAL_DUE_ON ASCENDING"),
+    Rule("[RECENCY&LOWEST payoff WHEN?] SORT", "lowest FINAL_DUE_ON"),
+    Rule("[recently] UPDATED_DEALS first END", "latest"),
+    Rule("latest|RECENCY UPDATED_DEALS [first] END", "SORT"),
+    Rule("SIZE&HIGHEST [IS_STACKED] DEALS", "POSITION_COUNT", when="heaviest|deepest"),
+    Rule("[first in first SENT] END", "oldest SORT"),
     Rule("BY [amount FUNDINGS&!PLURAL] $", "FUNDED_AMOUNT"),
     *(
         Rule(pattern, figure, when="SORT|RANK|ASCENDING|DESCENDING", unless=OTHER_ROWS)

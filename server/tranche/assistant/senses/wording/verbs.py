@@ -14,6 +14,8 @@ RULES = (
     Rule("STATUS_CHANGES .. [went_through|go_through|gone_through]", ""),
     Rule("START [what] has|have @merchant paid|paid_us", "HOW_MUCH"),
     Rule("PAYMENTS .. [OPEN NOT ARREARS] for PERIOD", ""),
+    Rule("[outstanding] +offer_status=draft", ""),
+    Rule("PAYMENTS ... that [RETURNS&~cleared]", "NOT COLLECTIONS"),
     Rule("THREADS [owed]", "NEEDS_REPLY"),
     # Money goes out to a merchant when we fund, and out of its account when it pays.
     Rule(f"PAYMENTS .. [{GO_OUT}] of DEALS", "UPCOMING"),
