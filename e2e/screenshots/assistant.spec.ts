@@ -93,3 +93,13 @@ test('a reading to confirm, then offline', async ({ page, workspace, capture }) 
   await expect(page.getByRole('status')).toBeVisible();
   await capture('assistant-offline');
 });
+
+test('a question that may or may not follow on', async ({ page, workspace, capture }) => {
+  await workspace.createDeal();
+  await workspace.createDeal({ merchantName: 'Harbor HVAC' });
+  await openAssistant(page, workspace.admin.email);
+  await askQuestion(page, 'Deals from Summit');
+  await askQuestion(page, 'Funded this month');
+  await expect(getVisibleText(page, 'New question: Funded this month')).toBeVisible();
+  await capture('assistant-topic-choice');
+});

@@ -18,8 +18,7 @@ IDIOMS = {
     "over 80% paid": "almost|nearly paid|done off?, close|about to paying|pay|payoff off?,"
     " almost|nearly finished|repaid|complete paying?, near|nearing|approaching payoff|end,"
     " close to being? done|finished|paid off?, home stretch, about done",
-    "bounced": "not pay|clear, not go through, not make their? payment, not went|gone through,"
-    " not cleared",
+    "bounced": "not pay|clear, not go through, not make their? payment, not went|gone through",
     "active not behind": "pay|paying? on time, up to date, current on payments, caught up,"
     " in good standing, paying as agreed, on schedule,"
     " performing advances|accounts|book|portfolio, good payer, keeping up, good standing,"

@@ -11,11 +11,12 @@ from tranche.assistant.catalog.registry import (
 )
 from tranche.assistant.language.sentence import AnyTag
 from tranche.assistant.language.terms import Cue, FieldTerm, PeriodTerm, SubjectTerm
-from tranche.assistant.planning.draft import DEALS, LARGE_AMOUNT_FIELDS, Draft, get_tag_subject
+from tranche.assistant.planning.draft import DEALS, Draft, get_tag_subject
 from tranche.assistant.query import Filter, Query, QueryType
 
 MAX_WORD_COUNT = 24
 MAX_PHRASE_COUNT = 10
+LARGE_AMOUNT_FIELDS = ("amount_requested", "offer_amount", "funded_amount", "deposits")
 MIN_LARGE_AMOUNT = 1000
 # A question can name these with no noun for the deal: "offers on Tony's".
 NAME_FIELDS = frozenset({"deal", "merchant", "broker", "funder", "syndicator", "document_kind"})

@@ -22,7 +22,6 @@ DEALS = SUBJECTS["deals"]
 COUNT = AggregationTerm(Aggregation.COUNT)
 STAFF_FIELDS = ("assignee", "approved_by", "declined_by", "decided_by", "actor")
 OUTCOME_FIELDS = frozenset({"was_approved", "was_declined", "was_funded"})
-LARGE_AMOUNT_FIELDS = ("amount_requested", "offer_amount", "funded_amount", "deposits")
 # What a general word means for the rows of one entity.
 FIELD_ALIASES = {
     (Entity.OFFER, "status"): "offer_status",

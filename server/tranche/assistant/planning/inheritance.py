@@ -166,8 +166,9 @@ def inherit_filters(draft: Draft) -> None:
 
 
 def mixes_merchants(previous: Query, item: Filter) -> bool:
-    """Whether a second merchant's statements would be added into the first one's months."""
-    return item.field == "merchant" and previous.subject == "statements" and bool(previous.group_by)
+    """Whether two merchants would share one month's total, or one "next payment"."""
+    is_monthly = previous.subject == "statements" and previous.group_by is not None
+    return item.field == "merchant" and (is_monthly or previous.limit == 1)
 
 
 def is_regrouped(draft: Draft, item: Filter) -> bool:

@@ -29,7 +29,9 @@ def build_count(request: Request) -> Measure:
     compounds = (
         noun
         for noun, tag in pairwise(request.tags)
-        if tag.term == COUNT and tag.text == "count" and not (tag.lead or tag.starts_clause)
+        if tag.term == COUNT
+        and tag.tokens[0].text == "count"
+        and not (tag.lead or tag.starts_clause)
     )
     later = (*compounds, *dropwhile(lambda tag: tag.term != COUNT, request.tags))
     counted = [
@@ -137,7 +139,8 @@ def is_bare_amount(request: Request) -> bool:
 def asks_for_mean_of_groups(draft: Draft, request: Request) -> bool:
     """ "Average subs per day" is each day's count, of which the answer states the mean."""
     sentence, fields = draft.sentence, request.find_all(FieldTerm)
-    if not sentence.has_word("per", "a", "an", "each", "daily", "weekly", "monthly"):
+    is_periodic = sentence.has_word("a", "an", "daily", "weekly", "monthly")
+    if not (sentence.has_word("per", "each") or (is_periodic and not sentence.has_word("by"))):
         return False
     if len(draft.requests) > 1 and (fields or not request.find_all(SubjectTerm)):
         return False

@@ -127,6 +127,7 @@ def find_context_figure(draft: Draft, rank: AnyTag | None) -> str | None:
     fields = (find_field(draft.subject.entity, item.field) for item in draft.filters)
     filtered = [field.name for field in fields if field and field.type in NUMERIC_TYPES]
     is_magnitude = rank is None or rank.text not in ("biggest", "largest", "smallest")
+    is_magnitude &= get_amount_field(draft.subject.entity) not in filtered
     is_magnitude |= filtered[:1] == ["share"]
     return filtered[0] if filtered and (is_magnitude or not is_size) else None
 

@@ -8,7 +8,7 @@ from tranche.assistant.planning.draft import STAFF_FIELDS, Draft
 from tranche.assistant.query import Filter, Query
 
 DISMISSAL = "~mind|nvm|forget|forget_about|ignore|drop|remove"
-PART = "COMPARATOR? [FIELD|NUMBER|WHEN] POSTFIX?"
+PART = "COMPARATOR? [FIELD|NUMBER|WHEN] POSTFIX? filter|limit?"
 REMOVAL_PATTERNS = (
     f"START {DISMISSAL} {PART} END",
     "START ~mind|nvm [NAME] END",

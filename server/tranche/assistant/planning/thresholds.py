@@ -30,7 +30,6 @@ from tranche.assistant.planning.comparisons import (
 from tranche.assistant.planning.draft import (
     COUNT,
     DEALS,
-    LARGE_AMOUNT_FIELDS,
     Draft,
     get_tag_field,
     get_tag_subject,
@@ -42,6 +41,7 @@ from tranche.assistant.senses.links.definitions import Link
 MEASURE = "measure"
 # No deal has this many offers or returns, so such a number is dollars.
 MIN_BARE_AMOUNT = 100
+MAX_AMENDMENT_RATIO = 5
 # "Missed 3 in a row" and "50% paid in" name a level that has been reached.
 CUMULATIVE_FIELDS = frozenset(
     {"consecutive_returns", "percent_paid", "waiting_days", "idle_days", "age", "arrears"}
@@ -146,9 +146,10 @@ def find_previous_threshold(draft: Draft, unit: NumberUnit | None) -> Filter | N
 
 def scale_like(number: NumberTerm, amended: Filter) -> NumberTerm:
     """After "over 100k", "make it 75" is in thousands too."""
-    is_large = amended.field in LARGE_AMOUNT_FIELDS and Decimal(amended.values[0]) >= 10_000
-    is_short = number.unit is None and number.value < 1000
-    return replace(number, value=number.value * 1000) if is_large and is_short else number
+    if number.unit or PRIMARY_FIELDS[amended.field].type != FieldType.MONEY:
+        return number
+    is_comparable = number.value * 1000 <= Decimal(amended.values[0]) * MAX_AMENDMENT_RATIO
+    return replace(number, value=number.value * 1000) if is_comparable else number
 
 
 def find_shared_field(sentence: Sentence, comparison: Comparison) -> str | None:

@@ -101,6 +101,13 @@ RULES = (
     LinkRule(Link.NARROWING, "START due PERIOD END, AFTER_PAYMENTS", unless="AFTER_PERIOD"),
     LinkRule(Link.ROWS, "START any PARTICIPLE|#payment yet END, AFTER_LIST"),
     LinkRule(Link.VARIATION, "START to status= END"),
+    LinkRule(Link.NARROWING, "START to @broker DEALS? END"),
+    LinkRule(Link.NARROWING, "START paying daily|weekly END, AFTER_FUNDING"),
+    LinkRule(
+        Link.NARROWING,
+        "START any? we? IS_UNLINKED|NEEDS_REPLY END, AFTER_THREADS",
+        unless="what|whats|anything",
+    ),
     LinkRule(Link.NARROWING, "START +IS_UNASSIGNED|IS_STACKED END, AFTER_DEALS&AFTER_PERIOD"),
     LinkRule(Link.ROWS, "START anyone|anybody|anything return_code= END, AFTER_PAYMENTS"),
     LinkRule(Link.VARIATION, "START PARTICIPLE|VALUE DEALS END, AFTER_MEAN&AFTER_STATUS"),

@@ -50,7 +50,7 @@ RULES = (
     Rule(
         "MONEY POSTFIX? [PER|a? day|daily]",
         "PAYMENT frequency=daily IS_ACTIVE",
-        unless="#offer|#position|DAILY_PAYMENT",
+        unless="#offer|#position|DAILY_PAYMENT, on daily DEALS",
     ),
     Rule(
         "MONEY POSTFIX? [PER|a? week|weekly]",

@@ -66,7 +66,7 @@ RULES = (
         "[balance|balances]",
         "DAILY_BALANCE",
         when=MERCHANT,
-        unless="@funded, POSITIONS|FUNDER|@funder",
+        unless="@funded, POSITIONS|POSITION_COUNT|FUNDER|@funder",
     ),
     Rule(
         "[balance|balances]",
@@ -104,6 +104,7 @@ RULES = (
     # One deal's "last update" is a status change.
     Rule("[UPDATED_DEALS]", "STATUS_CHANGES", when=f"{MERCHANT}, WHO"),
     Rule("[RECENCY] UPDATED_DEALS", "", when=MERCHANT),
+    Rule("POSITION_COUNT AND [SUM? BALANCE]", "POSITION_BALANCE", when=MERCHANT, unless="@funded"),
     Rule("[recent activity]", "STATUS_CHANGES", when=MERCHANT),
     Rule(
         "[RECENCY&HIGHEST]",

@@ -18,6 +18,8 @@ RULES = (
     Rule("[NOT WHO ASSIGNEE] $", "IS_UNASSIGNED"),
     Rule("BY|PER [WHO] $", "ASSIGNEE", unless="@merchant"),
     Rule("the whole|entire [shop]", ""),
+    Rule("SYNDICATIONS&PLURAL COMPARATOR [PERCENT]", "$1 SHARE", unless="SHARE|PERCENT_PAID"),
+    Rule("BY|PER [SYNDICATIONS&!PLURAL] $", "SYNDICATOR"),
     Rule("[own|owns]", "SYNDICATIONS", when="@syndicator"),
     Rule("[due] to @syndicator|SYNDICATOR", "BALANCE"),
     Rule("DEALS|FUNDINGS .. QUANTITY [SYNDICATOR&PLURAL]", "SYNDICATOR_COUNT"),

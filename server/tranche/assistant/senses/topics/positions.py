@@ -76,6 +76,7 @@ RULES = (
     Rule(f"[{PAYING}]", "", when="DAILY_PAYMENT"),
     Rule("[COLLECTIONS]", "DAILY_PAYMENT", when="POSITIONS", unless="weekly|daily|PERIOD"),
     Rule("OFFERS .. with [PAYMENTS] COMPARATOR MONEY|INTEGER", "PAYMENT"),
+    Rule("AVERAGE [PAYMENTS&!PLURAL] .. OFFERS", "PAYMENT"),
     Rule("BALANCE [any DEALS&!PLURAL] .. @funder", ""),
     Rule("[PAYMENTS]", "PAYMENT", when="POSITIONS|OFFERS", unless="PERIOD, daily|weekly +PAYMENTS"),
     Rule("[IS_STACKED] COMPARATOR? INTEGER !FIELD|SUBJECT", "POSITION_COUNT"),

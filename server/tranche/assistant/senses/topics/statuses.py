@@ -47,6 +47,7 @@ RULES = (
         unless="PERIOD +offered, offered DEALS +in? +PERIOD",
     ),
     Rule("are|is|among NOW? [offered]", "status=offered", unless="PERIOD|@merchant"),
+    Rule("DEALS ... PERIOD that are +[offered]", "status=offered"),
     Rule("DEALS +NOW +[offered]", "status=offered"),
     Rule("[funded] ... BY DATE_UNIT SUBMISSIONS", "status=funded"),
     Rule("DEALS .. ^ [offered] END", "status=offered"),

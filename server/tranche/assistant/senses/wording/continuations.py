@@ -59,6 +59,18 @@ RULES = (
     Rule("START PERIOD [WHO it] END", "CONTINUATION", when="AFTER_GROUPS&AFTER_RANKING"),
     Rule("START CONTINUATION [ones] that", "", when="AFTER_THREADS"),
     # Another figure
+    Rule("START AND|CONTINUATION [funded amount] END", "FUNDED_AMOUNT", when="AFTER_FUNDING"),
+    Rule(
+        "START [whose are they] END",
+        "LIST SET_REFERENCE COLUMN ASSIGNEE COLUMN BROKER",
+        when="AFTER_DEALS",
+    ),
+    Rule(
+        "START where [they ALL? stand] END",
+        "SET_REFERENCE BY STATUS",
+        when="AFTER_DEALS&AFTER_LIST",
+        unless="AFTER_MERCHANT|AFTER_ONE_ROW",
+    ),
     Rule("START what|whats [rate] END", "CONTINUATION APPROVAL_RATE", when="AFTER_DECISION"),
     Rule("HOW_MUCH of it|SET_REFERENCE [SUBMISSIONS] END", "COLLECTED", when="AFTER_FUNDING"),
     Rule("START AND|CONTINUATION? [max|maximum] END", "MAXIMUM", when="AFTER_MEAN"),

@@ -43,7 +43,7 @@ RULES = (
         unless="COMMENTS|NUMBER|VALUE|MOVED|ASSIGNEE|RANK, @merchant .. NAME",
     ),
     Rule(
-        "[ACTION|lower|change] it|that to NUMBER END",
+        "[ACTION|lower|change it|that] to NUMBER END",
         "CONTINUATION",
         when="FOLLOW_UP",
         unless="AFTER_MERCHANT|AFTER_ONE_ROW",

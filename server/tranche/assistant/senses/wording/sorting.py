@@ -35,6 +35,7 @@ RULES = (
     Rule("BY [UPCOMING payoff WHEN?] $", "FINAL_DUE_ON ASCENDING"),
     Rule("[RECENCY&LOWEST payoff WHEN?] SORT", "lowest FINAL_DUE_ON"),
     Rule("[recently] UPDATED_DEALS first END", "latest"),
+    Rule("[recently] UPDATED_DEALS ... top INTEGER END", "latest"),
     Rule("latest|RECENCY UPDATED_DEALS [first] END", "SORT"),
     Rule("SIZE&HIGHEST [IS_STACKED] DEALS", "POSITION_COUNT", when="heaviest|deepest"),
     Rule("[first in first SENT] END", "oldest SORT"),

@@ -15,7 +15,12 @@ RULES = (
     Rule("START [what] has|have @merchant paid|paid_us", "HOW_MUCH"),
     Rule("PAYMENTS .. [OPEN NOT ARREARS] for PERIOD", ""),
     Rule("[outstanding] +offer_status=draft", ""),
-    Rule("PAYMENTS ... that [RETURNS&~cleared]", "NOT COLLECTIONS"),
+    Rule("START WHO [brought_in] @merchant END", "SUBMISSIONS"),
+    Rule("anything [new_with NSF_COUNT|NEGATIVE_DAYS] END", "status=new $2 over 0"),
+    Rule("[estimated_payoff] WHEN", "MATURITIES"),
+    Rule("RETURNS INTEGER [times] CONSECUTIVE_RETURNS", ""),
+    Rule("PAYMENT_LOAD +[PERCENTAGE]", ""),
+    Rule("PAYMENTS ... [NOT cleared]", "payment_status=scheduled,pending,returned"),
     Rule("THREADS [owed]", "NEEDS_REPLY"),
     # Money goes out to a merchant when we fund, and out of its account when it pays.
     Rule(f"PAYMENTS .. [{GO_OUT}] of DEALS", "UPCOMING"),
