@@ -5,7 +5,7 @@ from tranche.assistant.catalog.registry import get_field
 from tranche.assistant.language.sentence import AnyTag
 from tranche.assistant.language.terms import AggregationTerm, Cue, FieldTerm, SubjectTerm
 from tranche.assistant.language.values import AMOUNT
-from tranche.assistant.planning import inheritance
+from tranche.assistant.planning import shape_inheritance
 from tranche.assistant.planning.draft import Draft
 from tranche.assistant.planning.errors import UnreadableError
 from tranche.assistant.planning.measures import list_field_names, read_measures
@@ -90,22 +90,22 @@ def read_figures(draft: Draft, rank: AnyTag | None, ranked_name: str | None) -> 
     names = [name for request in draft.requests for name in list_field_names(draft, request)]
     if asks_for_rows(draft, rank, names):
         read_columns(draft, rank, ranked_name, names)
-        inheritance.inherit_layout(draft)
+        shape_inheritance.inherit_layout(draft)
     else:
         read_measures(draft)
-        inheritance.add_previous_figures(draft)
+        shape_inheritance.add_previous_figures(draft)
 
 
 def read_shape(draft: Draft) -> None:
     sentence = draft.sentence
     rank = consume_rank(draft)
     ranked_name = find_ranked_field(draft, rank)
-    inheritance.inherit_grouping(draft, rank)
-    if not inheritance.inherit_measures(draft, rank):
+    shape_inheritance.inherit_grouping(draft, rank)
+    if not shape_inheritance.inherit_measures(draft, rank):
         read_figures(draft, rank, ranked_name)
     if draft.measures and draft.group_by:
         order_groups(draft, rank, ranked_name)
-        inheritance.inherit_group_order(draft)
+        shape_inheritance.inherit_group_order(draft)
     elif draft.measures and rank:
         raise UnreadableError(rank.text)
     for tag in sentence.tags:
