@@ -112,7 +112,7 @@ def build_valid_query(
         raise UnreadableError from error
     if topic_changes.could_continue_topic(draft, previous, query) or (
         topic_changes.could_change_topic(draft, query)
-        and differs_alone(query, question, names, asker)
+        and has_other_standalone_reading(query, question, names, asker)
     ):
         raise topic_changes.build_topic_error(question, draft.link)
     is_ambiguous |= history.is_interrupted and draft.link != Link.NONE
@@ -121,7 +121,9 @@ def build_valid_query(
     return query
 
 
-def differs_alone(query: Query, question: str, names: Sequence[KnownName], asker: Asker) -> bool:
+def has_other_standalone_reading(
+    query: Query, question: str, names: Sequence[KnownName], asker: Asker
+) -> bool:
     """Whether `question` has another reading than `query` as the first of a thread."""
     try:
         return build_valid_query(question, names, asker, NO_HISTORY) != query

@@ -144,7 +144,7 @@ def find_previous_threshold(draft: Draft, unit: NumberUnit | None) -> Filter | N
     return amendable[0] if len(amendable) == 1 else None
 
 
-def scale_like(number: NumberTerm, amended: Filter) -> NumberTerm:
+def infer_thousands(number: NumberTerm, amended: Filter) -> NumberTerm:
     """After "over 100k", "make it 75" is in thousands too."""
     if number.unit or PRIMARY_FIELDS[amended.field].type != FieldType.MONEY:
         return number
@@ -199,7 +199,7 @@ def read_threshold(draft: Draft, comparison: Comparison) -> None:
         amended = find_previous_threshold(draft, unit)
         if amended and (amended.values != ("0",) or amended.field == "arrears" or not unit):
             name, default, measured = amended.field, amended.operator, None
-            comparison.numbers = [scale_like(number, amended) for number in comparison.numbers]
+            comparison.numbers = [infer_thousands(number, amended) for number in comparison.numbers]
     operator = comparison.operator or default
     values = tuple(format_number(number, name or "") for number in comparison.numbers)
     if is_group_threshold(draft, tag, measured):
